@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { idSchema, instantSchema, line } from './common';
+
+export const THEMES = ['light', 'dark', 'system'] as const;
+
+export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
+
+export const userSchema = z.object({
+  id: idSchema,
+  email: z.string(),
+  /** Empty until the user gives one. */
+  displayName: z.string(),
+  plan: z.enum(['free', 'pro']),
+  proExpiresAt: instantSchema.nullable(),
+  theme: z.enum(THEMES),
+  locale: z.string(),
+  createdAt: instantSchema,
+});
+export type User = z.infer<typeof userSchema>;
+
+export const userChangeSchema = z.object({ displayName: line(60), theme: z.enum(THEMES), locale: line(35) }).partial();
+export type UserChange = z.infer<typeof userChangeSchema>;
+
+export const codeRequestSchema = z.object({ email: emailSchema });
+
+export const signInSchema = codeRequestSchema.extend({
+  code: z
+    .string()
+    .overwrite((code) => code.replace(/[\s-]/g, ''))
+    .regex(/^\d{6}$/, 'The code has six digits.'),
+});
+
+export const sessionSchema = z.object({ token: z.string(), user: userSchema });
+export type Session = z.infer<typeof sessionSchema>;

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+export const API_BASE = '/api/v1';
+
+export const idSchema = z.guid().toLowerCase();
+
+export const idParamsSchema = z.object({ id: idSchema });
+
+export const instantSchema = z.iso.datetime({ offset: true });
+
+/** `code` is stable and the app translates it; `message` is one English sentence that names the cause. */
+export const errorSchema = z.object({ error: z.object({ code: z.string(), message: z.string() }) });
+
+export const pageQuerySchema = z.object({ page: z.coerce.number().int().min(1).max(100_000).default(1) });
+
+export const pageOf = <Item extends z.ZodType>(item: Item) =>
+  z.object({ items: z.array(item), nextPage: z.int().nullable() });
+
+export interface Page<Item> {
+  items: Item[];
+  nextPage: number | null;
+}
+
+/** Control characters and halves of a character arrive by pasting, and neither XML nor PostgreSQL can hold them. */
+const tidy = (text: string) =>
+  text
+    .replace(/\r\n?/g, '\n')
+    .replace(/(?![\n\t])[\p{Cc}\p{Cs}\uFEFF\uFFFE\uFFFF]/gu, '')
+    .normalize('NFC')
+    .trim();
+
+/** Typed or pasted text that may have several lines. */
+export const paragraphs = (longest: number) => z.string().overwrite(tidy).max(longest);
+
+/** Typed or pasted text of one line, not empty. */
+export const line = (longest: number) =>
+  z
+    .string()
+    .overwrite((text) => tidy(text).replace(/\s+/g, ' '))
+    .min(1)
+    .max(longest);

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { idSchema, instantSchema, line, paragraphs } from './common';
+
+export const mergeSchema = z.object({
+  status: z.enum(['none', 'running', 'done', 'failed', 'stale']),
+  /** From 0 to 1. */
+  progress: z.number(),
+  /** Why it failed, as a sentence and as a code for the app to translate. */
+  reason: z.string().nullable(),
+  reasonCode: z.string().nullable(),
+  /** The last finished merge, also when it is stale. */
+  url: z.string().nullable(),
+  durationMs: z.int().nullable(),
+});
+export type Merge = z.infer<typeof mergeSchema>;
+
+const episodeTextSchema = z.object({ title: line(200), description: paragraphs(4000), showNotes: paragraphs(20_000) });
+
+export const episodeChangeSchema = episodeTextSchema.partial();
+export type EpisodeChange = z.infer<typeof episodeChangeSchema>;
+
+/** With an `id`, the call can be repeated safely. */
+export const newEpisodeSchema = episodeChangeSchema.required({ title: true }).extend({ id: idSchema.optional() });
+export type NewEpisode = z.infer<typeof newEpisodeSchema>;
+
+export const episodeSchema = z.object({
+  id: idSchema,
+  podcastId: idSchema,
+  title: z.string(),
+  description: z.string(),
+  showNotes: z.string(),
+  audioUrl: z.string().nullable(),
+  durationSec: z.int(),
+  status: z.enum(['draft', 'scheduled', 'published', 'failed']),
+  scheduledAt: instantSchema.nullable(),
+  publishedAt: instantSchema.nullable(),
+  transcriptId: idSchema.nullable(),
+  loveCount: z.int(),
+  commentCount: z.int(),
+  updatedAt: instantSchema,
+  merge: mergeSchema,
+});
+export type Episode = z.infer<typeof episodeSchema>;

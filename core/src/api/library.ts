@@ -1,0 +1,22 @@
+import { z } from 'zod';
+import { measurementSchema, type Source } from '../audio/source';
+import { clipDetailsSchema } from '../library/pack';
+
+export const clipSchema = clipDetailsSchema.extend({
+  ...measurementSchema.pick({ durationMs: true, lufs: true, peakDb: true }).shape,
+  url: z.string(),
+  durationSec: z.int(),
+  /** The media id of the audio as it is now. A clip that changes gets a new one, and the old audio stays. */
+  sourceId: z.guid(),
+  /** A few dozen peaks, packed as a measurement's are. */
+  waveform: z.string(),
+});
+export type Clip = z.infer<typeof clipSchema>;
+
+export const libraryQuerySchema = z.object({ kind: clipSchema.shape.kind.optional() });
+
+/** A clip carries all that the mix plan needs, so it can be placed with no further call. */
+export function sourceOfClip(clip: Omit<Clip, 'url'>): Source {
+  const { sourceId, durationMs, lufs, peakDb, waveform, loopPoints, barMs } = clip;
+  return { id: sourceId, durationMs, lufs, peakDb, levels: '', peaks: waveform, loopPoints, barMs };
+}

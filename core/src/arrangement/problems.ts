@@ -1,0 +1,68 @@
+import type { Sources } from '../audio/source';
+import { LIMITS } from '../limits';
+import { isInSequence, type Arrangement, type Segment } from './segment';
+import { sourceOf } from './source-url';
+import { keptMs, timelineOf } from './timeline';
+
+const MESSAGES = {
+  too_many_segments: `An episode holds at most ${LIMITS.segments} segments.`,
+  too_long: 'An episode can be at most 6 hours long.',
+  duplicate_segment: 'Two segments have the same id.',
+  unknown_segment: 'That segment is not in the episode.',
+  unknown_source: 'A segment names audio that is neither in the library nor a finished upload of yours.',
+  crop_backwards: 'A crop must end after it starts.',
+  crop_too_short: 'A crop must keep at least 1 second.',
+  crop_outside: 'A crop reaches past the end of its audio.',
+  bad_host: 'A layer or a bed must lie under segments that play in the episode, and cannot be both.',
+  split_in_fade: 'A split cannot be that close to a fade.',
+} as const;
+
+export type ProblemCode = keyof typeof MESSAGES;
+
+/** Why an arrangement or an edit is refused. */
+export class ArrangementProblem extends Error {
+  constructor(
+    readonly code: ProblemCode,
+    readonly segmentId?: string,
+  ) {
+    super(MESSAGES[code]);
+  }
+}
+
+/** A clip's `durationSec` is rounded, so a crop made from it can end a little past the audio. */
+const ROUNDING_MS = 1000;
+
+/** Ends each crop that overshoots by no more than rounding at the true end of its audio. */
+export function withExactEnds(segments: Arrangement, sources: Sources): Segment[] {
+  return segments.map((segment) => {
+    const endMs = sourceOf(segment, sources)?.durationMs ?? Infinity;
+    const overshoot = segment.trimEndMs - endMs;
+    return overshoot > 0 && overshoot <= ROUNDING_MS ? { ...segment, trimEndMs: endMs } : segment;
+  });
+}
+
+function cropProblem(segment: Segment, sources: Sources): ProblemCode | undefined {
+  const source = sourceOf(segment, sources);
+  if (!source) return 'unknown_source';
+  if (segment.trimEndMs <= segment.trimStartMs) return 'crop_backwards';
+  if (segment.trimEndMs > source.durationMs) return 'crop_outside';
+  return keptMs(segment) < Math.min(LIMITS.shortestCropMs, source.durationMs) ? 'crop_too_short' : undefined;
+}
+
+function hostProblem({ under, bed }: Segment, hosts: ReadonlySet<string>): ProblemCode | undefined {
+  const members = !bed || bed.segmentIds === 'all' ? [] : bed.segmentIds;
+  const named = under ? [under.segmentId] : members;
+  return (under && bed) || named.some((id) => !hosts.has(id)) ? 'bad_host' : undefined;
+}
+
+/** The first reason why an arrangement cannot be stored or merged. */
+export function problemWith(segments: Arrangement, sources: Sources): ArrangementProblem | undefined {
+  if (segments.length > LIMITS.segments) return new ArrangementProblem('too_many_segments');
+  if (new Set(segments.map(({ id }) => id)).size < segments.length) return new ArrangementProblem('duplicate_segment');
+  const hosts = new Set(segments.filter(isInSequence).map(({ id }) => id));
+  for (const segment of segments) {
+    const code = cropProblem(segment, sources) ?? hostProblem(segment, hosts);
+    if (code) return new ArrangementProblem(code, segment.id);
+  }
+  return timelineOf(segments).durationMs > LIMITS.episodeMs ? new ArrangementProblem('too_long') : undefined;
+}

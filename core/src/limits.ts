@@ -1,0 +1,12 @@
+/** Sizes that the app and the server both enforce. */
+export const LIMITS = {
+  uploadBytes: 500 * 1024 * 1024,
+  episodeMs: 6 * 60 * 60 * 1000,
+  shortestCropMs: 1000,
+  segments: 1000,
+  cutsPerSegment: 10_000,
+  marksPerSegment: 1000,
+  segmentName: 120,
+  removedTakeDays: 30,
+  pageSize: 20,
+} as const;
