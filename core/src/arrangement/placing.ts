@@ -47,13 +47,19 @@ export function addAtIndex(segments: Arrangement, segment: Segment, index: numbe
   return resequence(segments, inserted(sequenceOf(segments), index, segment));
 }
 
-/** Adds after everything but a theme's outro. Where the theme has stings between takes, a new take gets one too. */
-export function addAtEnd(segments: Arrangement, segment: Segment, newId: NewId): Segment[] {
+/**
+ * Adds after everything but a theme's outro. Where the theme has stings between takes, a new take gets one too. An
+ * episode with one take has none to copy yet, so a themed episode names its `firstSting`.
+ */
+export function addAtEnd(segments: Arrangement, segment: Segment, newId: NewId, firstSting?: Sound): Segment[] {
   const sequence = sequenceOf(segments);
   const index = sequence.length - (sequence.at(-1)?.theme === 'outro' ? 1 : 0);
   const before = sequence[index - 1];
-  const sting = before && isVoice(before) && isVoice(segment) && sequence.find(({ theme }) => theme === 'sting');
-  return resequence(segments, inserted(sequence, index, ...(sting ? [{ ...sting, id: newId() }] : []), segment));
+  const isSecondTake = firstSting && sequence.filter(isVoice).length === 1;
+  const sting = isSecondTake ? newSegment(newId(), firstSting) : sequence.find(({ theme }) => theme === 'sting');
+  const between: Segment[] =
+    sting && before && isVoice(before) && isVoice(segment) ? [{ ...sting, id: newId(), theme: 'sting' }] : [];
+  return resequence(segments, inserted(sequence, index, ...between, segment));
 }
 
 /** Adds at a moment of the episode, splitting what plays there, or beside it where that cannot be split. */
