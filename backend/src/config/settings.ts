@@ -1,0 +1,45 @@
+import path from 'node:path';
+import { z } from 'zod';
+import { OperatorError } from '../errors';
+
+const address = (protocol: RegExp, example: string) => z.url({ protocol, error: `an address such as ${example}` });
+
+const whole = (lowest: number, highest: number) =>
+  z.coerce.number(`a number from ${lowest} to ${highest}`).int().min(lowest).max(highest);
+
+/** Each key is read from the variable of the same name in capitals, and its error completes "Set NAME to …". */
+const settingsSchema = z.object({
+  databaseUrl: z
+    .string('an address such as postgres://user:password@localhost:5432/mynah')
+    .regex(/^postgres(ql)?:\/\//),
+  publicUrl: address(/^https?$/, 'https://mynah.example.com')
+    .regex(/^\w+:\/\/[^/?#]+\/?$/, 'an address with no path, such as https://mynah.example.com')
+    .transform((url) => new URL(url).origin),
+  host: z.string().default('127.0.0.1'),
+  port: whole(0, 65_535).default(3000),
+  secretKey: z.string('32 or more random characters, such as the output of `openssl rand -hex 32`').min(32),
+  smtpUrl: address(/^smtps?$/, 'smtps://user:password@mail.example.com'),
+  mailFrom: z.string('a sender such as "Mynah <hello@example.com>"').includes('@'),
+  dataDir: z.string('the folder in which to keep audio and pictures').transform((folder) => path.resolve(folder)),
+  trustedProxies: z.string().optional(),
+  databaseConnections: whole(2, 500).default(10),
+  logLevel: z.enum(['silent', 'error', 'warn', 'info', 'debug'], 'silent, error, warn, info or debug').default('info'),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+export type Environment = Record<string, string | undefined>;
+
+const variableOf = (key: string) => key.replace(/[A-Z]/g, '_$&').toUpperCase();
+
+export function readSettings(environment: Environment): Settings {
+  const given = Object.keys(settingsSchema.shape).map((key) => [
+    key,
+    environment[variableOf(key)]?.trim() || undefined,
+  ]);
+  const result = settingsSchema.safeParse(Object.fromEntries(given));
+  if (result.success) return result.data;
+
+  const wanted = Object.entries(z.flattenError(result.error).fieldErrors);
+  throw new OperatorError(wanted.map(([key, [what]]) => `Set ${variableOf(key)} to ${what}.`).join('\n'));
+}

@@ -1,0 +1,10 @@
+import { accounts } from './001-accounts';
+import { podcasts } from './002-podcasts';
+import { operations } from './003-operations';
+
+/** SQL by name, run once each in the order of the names. A released migration is never edited. */
+export const MIGRATIONS: Record<string, string> = {
+  '001-accounts': accounts,
+  '002-podcasts': podcasts,
+  '003-operations': operations,
+};

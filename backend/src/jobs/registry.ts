@@ -1,0 +1,7 @@
+import { forgetExpired } from './forget-expired';
+import type { JobName } from './payloads';
+import type { Job } from './queue';
+
+export const JOBS: { [Name in JobName]: Job<Name> } = {
+  forgetExpired: { run: forgetExpired, cron: '17 * * * *' },
+};

@@ -1,0 +1,70 @@
+/** Every decision about who may reach a podcast or an episode. Routes ask here first, and hand the rows to a service. */
+import { can, type Ability, type Role } from '@mynah/core/roles';
+import type { Context } from '../context';
+import type { UserRow } from '../db/tables/accounts';
+import type { EpisodeRow, PodcastRow } from '../db/tables/podcasts';
+import { ApiError, notFound } from '../errors';
+
+/** Null when nobody is signed in. */
+export type Caller = Pick<UserRow, 'id'> | null;
+
+export interface PodcastAccess {
+  podcast: PodcastRow;
+  role: Role;
+}
+
+export interface EpisodeAccess extends PodcastAccess {
+  episode: EpisodeRow;
+}
+
+function roleIn(podcast: PodcastRow, caller: Caller): Role | null {
+  if (podcast.ownerId === caller?.id) return 'owner';
+  return podcast.visibility === 'public' ? 'listener' : null;
+}
+
+/** Null if the podcast does not exist, is deleted, or is hidden from the caller. */
+async function findAccess(ctx: Context, caller: Caller, podcastId: string): Promise<PodcastAccess | null> {
+  const podcast = await ctx.db
+    .selectFrom('podcasts')
+    .selectAll()
+    .where('id', '=', podcastId)
+    .where('deletedAt', 'is', null)
+    .executeTakeFirst();
+  const role = podcast && roleIn(podcast, caller);
+  return role ? { podcast, role } : null;
+}
+
+function requireAbility(role: Role, ability: Ability): void {
+  if (!can(role, ability)) throw new ApiError(403, 'forbidden', 'You are not allowed to do this in this podcast.');
+}
+
+export async function requirePodcast(
+  ctx: Context,
+  caller: Caller,
+  id: string,
+  ability: Ability,
+): Promise<PodcastAccess> {
+  const access = await findAccess(ctx, caller, id);
+  if (!access) throw notFound('podcast');
+  requireAbility(access.role, ability);
+  return access;
+}
+
+/** Until it is published, an episode exists only for those who may edit it. */
+export async function requireEpisode(
+  ctx: Context,
+  caller: Caller,
+  id: string,
+  ability: Ability,
+): Promise<EpisodeAccess> {
+  const episode = await ctx.db
+    .selectFrom('episodes')
+    .selectAll()
+    .where('id', '=', id)
+    .where('deletedAt', 'is', null)
+    .executeTakeFirst();
+  const access = episode && (await findAccess(ctx, caller, episode.podcastId));
+  if (!access || (episode.status !== 'published' && !can(access.role, 'edit'))) throw notFound('episode');
+  requireAbility(access.role, ability);
+  return { ...access, episode };
+}

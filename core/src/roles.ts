@@ -1,0 +1,19 @@
+/** What someone is to a podcast. A listener is anyone at all for a public show, and an invited one for a private show. */
+export type Role = 'owner' | 'editor' | 'viewer' | 'listener';
+
+/**
+ * - `listen`: the show and its published episodes.
+ * - `analyse`: its analytics.
+ * - `edit`: its episodes, drafts included.
+ * - `manage`: its details, distribution, listeners and team, and deleting it.
+ */
+export type Ability = 'listen' | 'analyse' | 'edit' | 'manage';
+
+const ABILITIES: Record<Role, readonly Ability[]> = {
+  owner: ['listen', 'analyse', 'edit', 'manage'],
+  editor: ['listen', 'edit'],
+  viewer: ['listen', 'analyse'],
+  listener: ['listen'],
+};
+
+export const can = (role: Role, ability: Ability) => ABILITIES[role].includes(ability);

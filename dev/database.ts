@@ -1,0 +1,37 @@
+import pg from 'pg';
+
+export const DEV_DATABASE_URL = process.env.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432/mynah_dev';
+
+/** The address of another database on the same server. */
+export function databaseUrlOf(name: string): string {
+  const url = new URL(DEV_DATABASE_URL);
+  url.pathname = name;
+  return url.href;
+}
+
+async function onServer(statement: string, values?: string[]) {
+  const client = new pg.Client(databaseUrlOf('postgres'));
+  await client.connect();
+  try {
+    return await client.query<{ name: string }>(statement, values);
+  } finally {
+    await client.end();
+  }
+}
+
+export async function databasesStartingWith(prefix: string): Promise<string[]> {
+  const { rows } = await onServer('select datname as name from pg_database where starts_with(datname, $1)', [prefix]);
+  return rows.map(({ name }) => name);
+}
+
+/** Returns the new database's address. */
+export async function createDatabase(name: string, template = 'template0'): Promise<string> {
+  await onServer(
+    `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(template)} encoding 'UTF8'`,
+  );
+  return databaseUrlOf(name);
+}
+
+export async function dropDatabase(name: string): Promise<void> {
+  await onServer(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`);
+}
