@@ -1,0 +1,29 @@
+import { SAMPLE_RATE } from '@mynah/core/audio/loudness';
+import { run } from './ffmpeg';
+import { samplesToMs } from './pcm';
+
+/** Up to 160 kbps LAME scales its input by 0.95. Undoing that keeps levels as they were measured. */
+const LEVEL_FILTER = `volume=${1 / 0.95}`;
+const STARTUP_ALLOWANCE_MS = 60_000;
+
+export interface Samples {
+  /** Interleaved, at 44.1 kHz. */
+  blocks: AsyncIterable<Float32Array>;
+  channels: number;
+  length: number;
+}
+
+function encode({ blocks, channels, length }: Samples, kbps: number, output: string[], signal?: AbortSignal) {
+  const args = [
+    ...['-filter_threads', '1', '-protocol_whitelist', 'pipe', '-probesize', '32'],
+    ...['-f', 'f32le', '-ar', `${SAMPLE_RATE}`, '-ac', `${channels}`, '-i', 'pipe:0'],
+    ...['-af', LEVEL_FILTER, '-c:a', 'libmp3lame', '-b:a', `${kbps}k`, '-f', 'mp3', ...output],
+  ];
+  // An encoder that falls behind real time is stuck.
+  return run('ffmpeg', args, { input: blocks, signal, timeLimitMs: STARTUP_ALLOWANCE_MS + samplesToMs(length) });
+}
+
+/** A constant-rate MP3 file, in which every player seeks exactly and which decodes to exactly the same length. */
+export async function writeMp3(samples: Samples, kbps: number, path: string, signal?: AbortSignal): Promise<void> {
+  await encode(samples, kbps, ['-y', `file:${path}`], signal);
+}
