@@ -3,16 +3,17 @@ export type Role = 'owner' | 'editor' | 'viewer' | 'listener';
 
 /**
  * - `listen`: the show and its published episodes.
+ * - `oversee`: the podcast as its creator's dashboard shows it.
  * - `analyse`: its analytics.
  * - `edit`: its episodes, drafts included.
  * - `manage`: its details, distribution, listeners and team, and deleting it.
  */
-export type Ability = 'listen' | 'analyse' | 'edit' | 'manage';
+export type Ability = 'listen' | 'oversee' | 'analyse' | 'edit' | 'manage';
 
 const ABILITIES: Record<Role, readonly Ability[]> = {
-  owner: ['listen', 'analyse', 'edit', 'manage'],
-  editor: ['listen', 'edit'],
-  viewer: ['listen', 'analyse'],
+  owner: ['listen', 'oversee', 'analyse', 'edit', 'manage'],
+  editor: ['listen', 'oversee', 'edit'],
+  viewer: ['listen', 'oversee', 'analyse'],
   listener: ['listen'],
 };
 

@@ -1,6 +1,7 @@
 /** Every job's name and payload. A payload holds ids, and the job reads the rest when it runs. */
 export interface JobPayloads {
   forgetExpired: object;
+  purgeDeletedEpisodes: object;
 }
 
 export type JobName = keyof JobPayloads;

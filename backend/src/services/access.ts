@@ -4,6 +4,7 @@ import type { Context } from '../context';
 import type { UserRow } from '../db/tables/accounts';
 import type { EpisodeRow, PodcastRow } from '../db/tables/podcasts';
 import { ApiError, notFound } from '../errors';
+import { isSameSecret } from './secrets';
 
 /** Null when nobody is signed in. */
 export type Caller = Pick<UserRow, 'id'> | null;
@@ -67,4 +68,14 @@ export async function requireEpisode(
   if (!access || (episode.status !== 'published' && !can(access.role, 'edit'))) throw notFound('episode');
   requireAbility(access.role, ability);
   return { ...access, episode };
+}
+
+/** For podcast apps, which cannot sign in: a private show opens only with the token in its address. */
+export async function requireFeed(ctx: Context, id: string, token = ''): Promise<PodcastRow> {
+  const podcast = await ctx.db.selectFrom('podcasts').selectAll().where('id', '=', id).executeTakeFirst();
+  if (!podcast || (podcast.visibility === 'private' && !isSameSecret(token, podcast.feedToken))) {
+    throw notFound('podcast');
+  }
+  if (podcast.deletedAt) throw new ApiError(410, 'podcast_deleted', 'This podcast was deleted.');
+  return podcast;
 }

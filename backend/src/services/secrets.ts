@@ -1,4 +1,4 @@
-import { createHmac, randomBytes } from 'node:crypto';
+import { createHmac, hash, randomBytes, timingSafeEqual } from 'node:crypto';
 import type { Context } from '../context';
 
 /** 256 random bits, safe in an address. */
@@ -9,3 +9,7 @@ export const keyedHash = (ctx: Pick<Context, 'settings'>, purpose: string, ...pa
   createHmac('sha256', ctx.settings.secretKey)
     .update(JSON.stringify([purpose, ...parts]))
     .digest('base64url');
+
+/** Takes the same time wherever the two differ. */
+export const isSameSecret = (given: string, known: string) =>
+  timingSafeEqual(hash('sha256', given, 'buffer'), hash('sha256', known, 'buffer'));

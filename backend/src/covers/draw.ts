@@ -1,0 +1,70 @@
+import { hash } from 'node:crypto';
+import { FULL_COVER_SIZE, type CoverSize } from '@mynah/core/covers';
+import markup from 'escape-html-template-tag';
+import { LRUCache } from 'lru-cache';
+import sharp, { type OverlayOptions } from 'sharp';
+import { drawable, familiesFor, loadFonts } from './fonts';
+import { MOTIFS, pick, PICTURE, type Chance } from './motifs';
+import { PALETTES } from './palettes';
+
+interface Show {
+  id: string;
+  title: string;
+}
+
+const UNIT = FULL_COVER_SIZE / PICTURE.width;
+const MARGIN = 8 * UNIT;
+const TITLE_BOX = {
+  width: FULL_COVER_SIZE - 2 * MARGIN,
+  height: FULL_COVER_SIZE - (PICTURE.height + 4) * UNIT - MARGIN,
+};
+const JPEG = { quality: 88, chromaSubsampling: '4:4:4' };
+
+function chanceFrom(seed: string): Chance {
+  let draws = 0;
+  return () => hash('sha256', `${seed}:${draws++}`, 'buffer').readUInt32BE() / 2 ** 32;
+}
+
+/** The title, as large as fits, standing on the bottom margin. */
+async function lettering(title: string, ink: string): Promise<OverlayOptions> {
+  await loadFonts();
+  const text = markup`<span foreground="${ink}" weight="800" line_height="0.88">${title}</span>`.toString();
+  const { data, info } = await sharp({ text: { text, font: `${familiesFor(title)}, 12`, rgba: true, ...TITLE_BOX } })
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return { input: data, raw: info, left: MARGIN, top: FULL_COVER_SIZE - MARGIN - info.height };
+}
+
+async function paint({ id, title }: Show): Promise<Buffer> {
+  const chance = chanceFrom(id);
+  const palette = pick(PALETTES, chance);
+  const picture = `<svg xmlns="http://www.w3.org/2000/svg" width="${FULL_COVER_SIZE}" height="${FULL_COVER_SIZE}">
+    <rect width="100%" height="100%" fill="${palette.ground}"/>
+    <g transform="scale(${UNIT})">${pick(MOTIFS, chance)(palette, chance)}</g>
+  </svg>`;
+
+  const words = drawable(title);
+  const layers = /[\p{L}\p{N}]/u.test(words) ? [await lettering(words, palette.ink)] : [];
+  return sharp(Buffer.from(picture)).composite(layers).jpeg(JPEG).toBuffer();
+}
+
+const drawn = new LRUCache<string, Buffer, { show: Show; size: CoverSize }>({
+  maxSize: 64 * 1024 * 1024,
+  sizeCalculation: (picture) => picture.length,
+  ignoreFetchAbort: true,
+  async fetchMethod(_key, _stale, { context: { show, size } }) {
+    if (size === FULL_COVER_SIZE) return paint(show);
+    return sharp(await drawCover(show, FULL_COVER_SIZE))
+      .resize(size)
+      .jpeg(JPEG)
+      .toBuffer();
+  },
+});
+
+/** Changes when the cover does. It goes in the address, since directories fetch a cover again only from a new one. */
+export const coverVersion = ({ title }: Show) => hash('sha256', title).slice(0, 8);
+
+/** A JPEG of the title under a picture. The id chooses picture and colours, so a renamed show keeps its look. */
+export function drawCover(show: Show, size: CoverSize): Promise<Buffer> {
+  return drawn.forceFetch(`${show.id}/${coverVersion(show)}/${size}`, { context: { show, size } });
+}

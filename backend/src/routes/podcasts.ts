@@ -1,0 +1,45 @@
+import { idParamsSchema } from '@mynah/core/api/common';
+import { newPodcastSchema, podcastSchema, podcastThemeSchema } from '@mynah/core/api/podcasts';
+import type { Context } from '../context';
+import type { App } from '../http/app';
+import { requirePodcast } from '../services/access';
+import { createPodcast, listOwnPodcasts, readPodcast, setTheme } from '../services/podcasts';
+
+export function podcastRoutes(app: App, ctx: Context): void {
+  app.get(
+    '/podcasts',
+    { schema: { summary: 'My podcasts, newest first', response: { 200: podcastSchema.array() } } },
+    ({ user }) => listOwnPodcasts(ctx, user.id),
+  );
+
+  app.post(
+    '/podcasts',
+    { schema: { summary: 'Start a podcast', body: newPodcastSchema, response: { 201: podcastSchema } } },
+    async ({ user, body }, reply) => reply.status(201).send(await createPodcast(ctx, user.id, body)),
+  );
+
+  app.get(
+    '/podcasts/:id',
+    { schema: { summary: 'One of my podcasts', params: idParamsSchema, response: { 200: podcastSchema } } },
+    async ({ user, params }) => {
+      const { podcast } = await requirePodcast(ctx, user, params.id, 'oversee');
+      return readPodcast(ctx, podcast.id);
+    },
+  );
+
+  app.put(
+    '/podcasts/:id/theme',
+    {
+      schema: {
+        summary: 'Choose or clear the theme music',
+        params: idParamsSchema,
+        body: podcastThemeSchema,
+        response: { 200: podcastSchema },
+      },
+    },
+    async ({ user, params, body }) => {
+      const { podcast } = await requirePodcast(ctx, user, params.id, 'edit');
+      return setTheme(ctx, podcast, body.piece);
+    },
+  );
+}
