@@ -1,0 +1,5 @@
+import type { Services } from '@/services/context';
+import { deviceServices } from '@/services/device-services';
+
+/** What the app runs on in development and in the browser tests. Stand-ins replace the real services here. */
+export const services: Services = { ...deviceServices };

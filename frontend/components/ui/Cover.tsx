@@ -1,0 +1,33 @@
+import { coverAt } from '@mynah/core/covers';
+import { Image } from 'expo-image';
+import Podcast from 'lucide-react-native/icons/podcast';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import { makeStyles, radius } from '@/theme';
+import { Icon } from './Icon';
+
+interface Props {
+  url: string | undefined;
+  size: number;
+  borderRadius?: number;
+}
+
+/** A podcast's square picture. Its title always stands beside it, so screen readers skip it. */
+export function Cover({ url, size, borderRadius = size < 56 ? radius.md : radius.lg }: Props) {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={[styles.frame, { width: size, height: size, borderRadius }]}>
+      <Icon icon={Podcast} size={Math.round(size * 0.4)} color="border" />
+      <Image
+        source={url && coverAt(url, PixelRatio.getPixelSizeForLayoutSize(size))}
+        recyclingKey={url}
+        accessibilityLabel=""
+        cachePolicy="memory-disk"
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', backgroundColor: colors.raised },
+}));

@@ -1,0 +1,46 @@
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, StyleSheet } from 'react-native';
+import { BottomInsetContext } from '@/hooks/useBottomInset';
+import { GestureRoot } from './GestureRoot';
+
+export interface LayerProps {
+  title: string;
+  open: boolean;
+  /** The user asked to leave: by a button, the backdrop, Escape or Android's Back. */
+  onClose: () => void;
+  /** The layer has gone. iOS can present the next sheet or picker only from then on. */
+  onClosed?: () => void;
+  children: ReactNode;
+}
+
+/** What sheets and dialogs are built on: a window above the app that holds the focus and avoids the keyboard. */
+export function Layer({ title, open, onClose, onClosed, children }: LayerProps) {
+  const wasOpen = useRef(open);
+  const reportClosed = useEffectEvent(() => onClosed?.());
+  // Android's modal has no dismiss event.
+  useEffect(() => {
+    if (Platform.OS === 'android' && wasOpen.current && !open) reportClosed();
+    wasOpen.current = open;
+  }, [open]);
+
+  return (
+    <Modal
+      aria-label={title}
+      visible={open}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+      onDismiss={onClosed}
+    >
+      <GestureRoot style={styles.fill}>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <BottomInsetContext value={0}>{children}</BottomInsetContext>
+        </KeyboardAvoidingView>
+      </GestureRoot>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

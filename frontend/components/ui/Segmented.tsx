@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+import { Chip } from './Chip';
+import type { ChoiceProps } from './OptionSheet';
+
+/** Pills that share a row, of which one is always chosen. With `tabs` they switch what is shown below them. */
+export function Segmented<Value extends string | number>(props: ChoiceProps<Value> & { tabs?: boolean }) {
+  const { label, options, value, onChange, tabs } = props;
+  // Equal widths while the labels fit; a longer label takes more, or a second line, and is never cut.
+  const share = { flexGrow: 1, minWidth: `${Math.floor(90 / options.length)}%` } as const;
+  return (
+    <View role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.row}>
+      {options.map((option) => {
+        const selected = option.value === value;
+        return (
+          <Chip
+            key={option.value}
+            {...(tabs ? { role: 'tab', 'aria-selected': selected } : { role: 'radio', 'aria-checked': selected })}
+            label={option.label}
+            icon={option.icon}
+            selected={selected}
+            solid
+            style={share}
+            onPress={() => onChange(option.value)}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+});

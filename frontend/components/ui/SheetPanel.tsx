@@ -1,0 +1,83 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useGlide } from '@/hooks/useGlide';
+import { useIsDesktop } from '@/hooks/useIsDesktop';
+import { layout, makeStyles, motion, radius, space } from '@/theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface SheetPanelProps {
+  title: string;
+  onClose: () => void;
+  /** Takes most of the height, and leaves padding and scrolling to the children: for a long list. */
+  tall?: boolean;
+  /** Buttons that stay in view below the content. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function SheetPanel({ title, onClose, tall, footer, children }: SheetPanelProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const desktop = useIsDesktop();
+  const insets = useSafeAreaInsets();
+  const opacity = useGlide(1, { from: 0, duration: motion.normal });
+  const translateY = opacity.interpolate({ inputRange: [0, 1], outputRange: [desktop ? 12 : 120, 0] });
+  const shape = desktop ? styles.dialog : [styles.sheet, { paddingBottom: insets.bottom }];
+  return (
+    <Animated.View style={[styles.stage, desktop && styles.centred, { opacity, paddingTop: insets.top + space.xxl }]}>
+      <Touchable aria-hidden tabIndex={-1} style={styles.backdrop} onPress={onClose} />
+      <Animated.View style={[styles.panel, shape, tall && styles.tall, { transform: [{ translateY }] }]}>
+        <View style={styles.top}>
+          <Text variant="title" role="heading" aria-level={2} numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+        </View>
+        {tall ? (
+          children
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </Animated.View>
+    </Animated.View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  centred: { justifyContent: 'center', paddingBottom: space.xxl },
+  backdrop: { ...StyleSheet.absoluteFill, backgroundColor: 'transparent', cursor: 'auto' },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.page,
+    overflow: 'hidden',
+  },
+  sheet: { maxWidth: 560, borderBottomWidth: 0, borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl },
+  dialog: { maxWidth: layout.dialog, borderRadius: radius.xl },
+  tall: { height: 640 },
+  top: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+    paddingVertical: space.sm,
+  },
+  title: { flex: 1 },
+  content: { gap: space.lg, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
+}));

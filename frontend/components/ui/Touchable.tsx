@@ -1,0 +1,60 @@
+import type { KeyboardEvent, ReactNode, Ref } from 'react';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
+import { layout, makeStyles, tint } from '@/theme';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+  onPress?: () => void;
+  /** How hovering and pressing show. By default a filled shape fades, and a bare one gets a wash behind it. */
+  feedback?: 'fade' | 'wash';
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+  ref?: Ref<View>;
+}
+
+/** Browsers press only real buttons with the space bar, and people expect it of switches, tabs and options too. */
+const spaceBarPresses = (onPress?: () => void) => ({
+  onKeyDown(event: KeyboardEvent) {
+    if (event.key !== ' ' || event.target !== event.currentTarget) return;
+    event.preventDefault();
+    onPress?.();
+  },
+});
+
+/** The base of all that can be pressed: at least 44 points each way, with hover, pressed and disabled looks. */
+export function Touchable({ role = 'button', feedback, style, onPress, ...props }: TouchableProps) {
+  const styles = useStyles();
+  const fades = feedback ? feedback === 'fade' : StyleSheet.flatten(style)?.backgroundColor !== undefined;
+  const needsSpaceBar = Platform.OS === 'web' && role !== 'button' && role !== 'link' && !props.disabled;
+  return (
+    <Pressable
+      role={role}
+      onPress={onPress && (() => onPress())}
+      {...(needsSpaceBar && (spaceBarPresses(onPress) as object))}
+      {...props}
+      style={({ pressed, hovered }) => [
+        styles.target,
+        style,
+        hovered && (fades ? styles.hoverFade : styles.hoverWash),
+        pressed && (fades ? styles.pressFade : styles.pressWash),
+        props.disabled && !props['aria-busy'] && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  target: { minWidth: layout.target, minHeight: layout.target },
+  hoverFade: { opacity: 0.92 },
+  pressFade: { opacity: 0.7 },
+  hoverWash: { backgroundColor: tint(colors.text, 0.04) },
+  pressWash: { backgroundColor: tint(colors.text, 0.1) },
+  disabled: { opacity: 0.4 },
+}));

@@ -1,0 +1,55 @@
+import type { Episode, EpisodeChange, NewEpisode } from '@mynah/core/api/episodes';
+import { useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { episodesApi } from '@/services/api/episodes';
+import { usePagedQuery } from './usePagedQuery';
+import { podcastKeys } from './usePodcasts';
+
+export const episodeKeys = {
+  list: (podcastId: string) => ['episodes', 'list', podcastId] as const,
+  one: (id: string) => ['episodes', 'one', id] as const,
+};
+
+function refreshLists(client: QueryClient, podcastId: string) {
+  void client.invalidateQueries({ queryKey: episodeKeys.list(podcastId) });
+  void client.invalidateQueries({ queryKey: podcastKeys.all });
+}
+
+/** Shows an episode that the server has just returned on every screen that has it. */
+export function storeEpisode(client: QueryClient, episode: Episode) {
+  client.setQueryData(episodeKeys.one(episode.id), episode);
+  refreshLists(client, episode.podcastId);
+}
+
+export const useEpisodes = (podcastId: string) =>
+  usePagedQuery({ queryKey: episodeKeys.list(podcastId), fetchPage: (page) => episodesApi.list(podcastId, page) });
+
+export const useEpisode = (id: string) =>
+  useQuery({ queryKey: episodeKeys.one(id), queryFn: () => episodesApi.get(id) });
+
+export function useCreateEpisode(podcastId: string) {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: (episode: NewEpisode) => episodesApi.create(podcastId, episode),
+    onSuccess: (episode) => storeEpisode(client, episode),
+  });
+}
+
+export function useChangeEpisode(id: string) {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: (change: EpisodeChange) => episodesApi.change(id, change),
+    meta: { quiet: true },
+    onSuccess: (episode) => storeEpisode(client, episode),
+  });
+}
+
+export function useDeleteEpisode({ id, podcastId }: Episode) {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: () => episodesApi.delete(id),
+    onSuccess() {
+      client.removeQueries({ queryKey: episodeKeys.one(id) });
+      refreshLists(client, podcastId);
+    },
+  });
+}

@@ -1,0 +1,46 @@
+import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import type { Podcast } from '@mynah/core/api/podcasts';
+import { podcastsApi } from '@/services/api/podcasts';
+import { useUser } from '@/stores/session';
+
+export const podcastKeys = {
+  all: ['podcasts'] as const,
+  mine: ['podcasts', 'mine'] as const,
+  one: (id?: string) => ['podcasts', 'one', id] as const,
+};
+
+export function useMyPodcasts() {
+  const enabled = useUser() !== null;
+  return useQuery({ queryKey: podcastKeys.mine, queryFn: podcastsApi.mine, enabled });
+}
+
+export function usePodcast(id: string | undefined) {
+  const client = useQueryClient();
+  return useQuery({
+    queryKey: podcastKeys.one(id),
+    queryFn: id ? () => podcastsApi.get(id) : skipToken,
+    placeholderData: () => client.getQueryData<Podcast[]>(podcastKeys.mine)?.find((podcast) => podcast.id === id),
+  });
+}
+
+export function useCreatePodcast() {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: podcastsApi.create,
+    meta: { quiet: true },
+    onSuccess(podcast) {
+      client.setQueryData(podcastKeys.one(podcast.id), podcast);
+      return client.invalidateQueries({ queryKey: podcastKeys.mine });
+    },
+  });
+}
+
+export function useSetPodcastTheme(id: string) {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: (piece: string | null) => podcastsApi.setTheme(id, piece),
+    // A theme can be chosen offline, and is sent when the connection returns.
+    networkMode: 'online',
+    onSuccess: () => client.invalidateQueries({ queryKey: podcastKeys.all }),
+  });
+}

@@ -1,0 +1,44 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef } from 'react';
+import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
+import type { z } from 'zod';
+import { i18n } from '@/locales';
+import { errorMessage } from '@/utils/errors';
+
+function describeIssue(issue: z.core.$ZodRawIssue) {
+  if (issue.code === 'invalid_value') return i18n.t('forms.choose');
+  if (issue.input === undefined || issue.input === '') return i18n.t('forms.required');
+  if (issue.code === 'too_big' && issue.origin === 'string') return i18n.t('forms.tooLong', { most: issue.maximum });
+  if (issue.code === 'invalid_format' && issue.format === 'email') return i18n.t('forms.email');
+  if (issue.code === 'invalid_format' && issue.format === 'url') return i18n.t('forms.url');
+  return i18n.t('forms.invalid');
+}
+
+interface Options<Input, Output> {
+  defaultValues: DefaultValues<Input>;
+  /** What this throws becomes the form's `error`, and the typed values stay. */
+  onSubmit: (values: Output) => unknown;
+}
+
+/** A form that is checked by the same schema as the server's route, with its errors in the user's language. */
+export function useSchemaForm<Input extends FieldValues, Output>(
+  schema: z.ZodType<Output, Input>,
+  { defaultValues, onSubmit }: Options<NoInfer<Input>, NoInfer<Output>>,
+) {
+  const form = useForm<Input, unknown, Output>({
+    resolver: zodResolver(schema, { error: describeIssue }),
+    defaultValues,
+  });
+  const busy = useRef(false);
+
+  function submit() {
+    if (busy.current) return;
+    busy.current = true;
+    form
+      .handleSubmit(onSubmit)()
+      .catch((error: unknown) => form.setError('root', { message: errorMessage(error) }))
+      .finally(() => (busy.current = false));
+  }
+
+  return { ...form, submit, submitting: form.formState.isSubmitting, error: form.formState.errors.root?.message };
+}

@@ -1,0 +1,5 @@
+export const account = {
+  signIn: 'Sign in',
+  needed: 'Sign in to continue',
+  neededMessage: 'All it takes is your email address.',
+};

@@ -1,0 +1,12 @@
+import type { Page } from '@mynah/core/api/common';
+import type { Episode, EpisodeChange, NewEpisode } from '@mynah/core/api/episodes';
+import { http } from './client';
+
+export const episodesApi = {
+  list: (podcastId: string, page: number) =>
+    http.get<Page<Episode>>(`/podcasts/${podcastId}/episodes`, { query: { page } }),
+  get: (id: string) => http.get<Episode>(`/episodes/${id}`),
+  create: (podcastId: string, episode: NewEpisode) => http.post<Episode>(`/podcasts/${podcastId}/episodes`, episode),
+  change: (id: string, change: EpisodeChange) => http.patch<Episode>(`/episodes/${id}`, change),
+  delete: (id: string) => http.delete(`/episodes/${id}`),
+};

@@ -1,0 +1,13 @@
+import { API_BASE } from '@mynah/core/api/common';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+function serverUrl() {
+  const configured: unknown = Constants.expoConfig?.extra?.apiUrl;
+  if (typeof configured === 'string' && configured) return configured.replace(/\/+$/, '');
+  if (Platform.OS === 'web') return window.location.origin;
+  throw new Error('Set EXPO_PUBLIC_API_URL to the address of the Mynah server, and build the app again.');
+}
+
+/** The full address of an API path such as `/media`. */
+export const apiUrl = (path: string) => serverUrl() + API_BASE + path;

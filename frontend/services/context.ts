@@ -1,0 +1,20 @@
+import { createContext, use } from 'react';
+
+export interface Sharing {
+  /** False in a browser that has no share sheet. */
+  canShareLinks: boolean;
+  shareLink: (url: string) => Promise<void>;
+}
+
+/** What the app needs from the world around it. The entry point hands these to the root. */
+export interface Services {
+  sharing: Sharing;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices() {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices needs the app root above it.');
+  return services;
+}

@@ -1,0 +1,37 @@
+import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { onAccountChange } from '@/stores/session';
+import { toastError } from '@/stores/toast';
+import { isTemporary } from './api/api-error';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    /** `persist: false` keeps a query off the device's storage. */
+    queryMeta: { persist?: boolean };
+    /** A failed mutation shows a toast, unless it is `quiet` because its caller shows the error. */
+    mutationMeta: { quiet?: boolean };
+  }
+}
+
+export const CACHE_AGE_MS = 21 * 24 * 60 * 60 * 1000;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      staleTime: 15_000,
+      gcTime: CACHE_AGE_MS,
+      retry: (failures, error) => failures < 2 && isTemporary(error),
+    },
+    // With no connection a save fails at once and says so, instead of waiting unseen.
+    mutations: { networkMode: 'always' },
+  },
+  mutationCache: new MutationCache({
+    onError(error, _variables, _result, mutation) {
+      if (!mutation.meta?.quiet) toastError(error);
+    },
+  }),
+});
+
+// Resetting, unlike clearing, also empties the screens that are showing the data.
+onAccountChange(() => {
+  for (const query of queryClient.getQueryCache().getAll()) query.reset();
+});

@@ -1,0 +1,36 @@
+import type { Session } from '@mynah/core/api/accounts';
+import { router } from 'expo-router';
+import { endSession, isRefused, useSession } from '@/stores/session';
+import { accountsApi } from './api/accounts';
+
+let waiting: (() => void) | undefined;
+
+export const openSignIn = () => router.navigate('/sign-in');
+
+/** Runs an action now or, for someone who is not signed in, as soon as they are. */
+export function withAccount(action: () => void) {
+  if (useSession.getState().token) return action();
+  waiting = action;
+  openSignIn();
+}
+
+/** Starts the session, leaves the Sign in screen, and completes the action that asked for it. */
+export function completeSignIn(session: Session, leave: () => void) {
+  const action = waiting;
+  waiting = undefined;
+  useSession.setState(session);
+  leave();
+  action?.();
+}
+
+/** Leaving Sign in drops the waiting action. After a refused token it also signs out; local work stays stored. */
+export function abandonSignIn() {
+  waiting = undefined;
+  if (isRefused(useSession.getState())) endSession();
+}
+
+export function signOut() {
+  // Signing out works offline too: a token that the server never hears of again expires by itself.
+  accountsApi.signOut().catch(() => {});
+  endSession();
+}

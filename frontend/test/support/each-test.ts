@@ -1,0 +1,3 @@
+import { resetApi } from './api';
+
+beforeEach(resetApi);

@@ -1,0 +1,2 @@
+export { makeStyles, useColors, useScheme } from './styles';
+export * from './tokens';
