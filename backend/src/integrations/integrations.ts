@@ -1,11 +1,19 @@
+import { join } from 'node:path';
+import { PcmCache } from '../audio/pcm-cache';
 import type { Settings } from '../config/settings';
 import { smtpMail, type Mail } from './mail';
+import { createStorage } from './storage/create-storage';
+import type { Storage } from './storage/storage';
 
 /** Everything outside this process that the server talks to, PostgreSQL aside. */
 export interface Integrations {
   mail: Mail;
+  storage: Storage;
+  pcm: PcmCache;
 }
 
 export const createIntegrations = (settings: Settings): Integrations => ({
   mail: smtpMail(settings),
+  storage: createStorage(settings),
+  pcm: new PcmCache(join(settings.dataDir, 'pcm'), settings.pcmCacheGb * 1024 ** 3),
 });

@@ -1,0 +1,30 @@
+import type { Readable } from 'node:stream';
+import type { DataStore } from '@tus/server';
+
+/** Both ends are included, as in HTTP. */
+export interface ByteRange {
+  start: number;
+  end: number;
+}
+
+/** Where media lives. A key is a path of our own making, such as `media/<id>`, and never a user's text. */
+export interface Storage {
+  /** A reader finds the earlier object or all of this one, never a part of it. */
+  put(key: string, body: Readable | Uint8Array): Promise<void>;
+  /** Rejects before any byte flows if the object cannot be read. */
+  read(key: string, range?: ByteRange): Promise<Readable>;
+  /** Undefined if there is no such object. */
+  size(key: string): Promise<number | undefined>;
+  /** Lends the object as a local file, for programs such as ffmpeg. The file must not be changed. */
+  withFile<Result>(key: string, use: (path: string) => Promise<Result>): Promise<Result>;
+  /** Removes an object, or an unfinished upload of it. Neither has to exist. */
+  remove(key: string): Promise<void>;
+  /** The tus store for one request. An upload's id is the key that it will have. */
+  uploads(): DataStore;
+  /** Makes a lasting object of an upload whose bytes have all arrived. It can be repeated. */
+  keepUpload(key: string): Promise<void>;
+}
+
+/** Whether a tus store is saying that it has nothing of an upload. */
+export const isLostUpload = (error: unknown) =>
+  [404, 410].includes((error as { status_code?: number }).status_code ?? 0);
