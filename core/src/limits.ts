@@ -1,6 +1,9 @@
 /** Sizes that the app and the server both enforce. */
 export const LIMITS = {
   uploadBytes: 500 * 1024 * 1024,
+  /** A take joined from parts: room for six hours of uncompressed stereo. */
+  takeBytes: 5 * 1024 ** 3,
+  partsPerTake: 100,
   episodeMs: 6 * 60 * 60 * 1000,
   shortestCropMs: 1000,
   segments: 1000,
@@ -8,5 +11,6 @@ export const LIMITS = {
   marksPerSegment: 1000,
   segmentName: 120,
   removedTakeDays: 30,
+  savedSounds: 500,
   pageSize: 20,
 } as const;

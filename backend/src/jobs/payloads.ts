@@ -2,6 +2,10 @@
 export interface JobPayloads {
   forgetExpired: object;
   purgeDeletedEpisodes: object;
+  takeInUpload: { id: string };
+  takeInLargeUpload: { id: string };
+  recoverUpload: { id: string };
+  makePreview: { id: string };
 }
 
 export type JobName = keyof JobPayloads;

@@ -1,9 +1,16 @@
 import { purgeDeletedEpisodes } from '../services/episodes';
 import { forgetExpired } from './forget-expired';
+import { makePreview } from './make-preview';
 import type { JobName } from './payloads';
 import type { Job } from './queue';
+import { recoverUpload } from './recover-upload';
+import { takeInUpload } from './take-in-upload';
 
 export const JOBS: { [Name in JobName]: Job<Name> } = {
   forgetExpired: { run: forgetExpired, cron: '17 * * * *' },
   purgeDeletedEpisodes: { run: purgeDeletedEpisodes, cron: '23 * * * *' },
+  takeInUpload: { run: takeInUpload },
+  takeInLargeUpload: { run: takeInUpload, heavy: true },
+  recoverUpload: { run: recoverUpload },
+  makePreview: { run: makePreview, heavy: true },
 };

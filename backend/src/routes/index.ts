@@ -1,13 +1,25 @@
 import type { Routes } from '../http/app';
 import { accountRoutes } from './accounts';
+import { audioRoutes } from './audio';
 import { coverRoutes } from './covers';
 import { episodeRoutes } from './episodes';
 import { feedRoutes } from './feeds';
 import { healthRoutes } from './health';
+import { mediaRoutes } from './media';
 import { podcastRoutes } from './podcasts';
+import { segmentRoutes } from './segments';
+import { uploadRoutes } from './uploads';
 
 /** Served under /api/v1. */
-export const API_ROUTES: Routes[] = [accountRoutes, podcastRoutes, episodeRoutes, healthRoutes];
+export const API_ROUTES: Routes[] = [
+  accountRoutes,
+  podcastRoutes,
+  episodeRoutes,
+  segmentRoutes,
+  uploadRoutes,
+  mediaRoutes,
+  healthRoutes,
+];
 
 /** Served from the root: what podcast apps and browsers open, such as feeds, covers and audio. */
-export const PAGE_ROUTES: Routes[] = [feedRoutes, coverRoutes];
+export const PAGE_ROUTES: Routes[] = [feedRoutes, coverRoutes, audioRoutes];

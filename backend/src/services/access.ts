@@ -24,7 +24,7 @@ function roleIn(podcast: PodcastRow, caller: Caller): Role | null {
 }
 
 /** Null if the podcast does not exist, is deleted, or is hidden from the caller. */
-async function findAccess(ctx: Context, caller: Caller, podcastId: string): Promise<PodcastAccess | null> {
+export async function findAccess(ctx: Context, caller: Caller, podcastId: string): Promise<PodcastAccess | null> {
   const podcast = await ctx.db
     .selectFrom('podcasts')
     .selectAll()

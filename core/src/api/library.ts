@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { measurementSchema, type Source } from '../audio/source';
 import { clipDetailsSchema } from '../library/pack';
+import { idSchema, line } from './common';
 
 export const clipSchema = clipDetailsSchema.extend({
   ...measurementSchema.pick({ durationMs: true, lufs: true, peakDb: true }).shape,
@@ -14,6 +15,15 @@ export const clipSchema = clipDetailsSchema.extend({
 export type Clip = z.infer<typeof clipSchema>;
 
 export const libraryQuerySchema = z.object({ kind: clipSchema.shape.kind.optional() });
+
+const soundDetailsSchema = z.object({ name: line(100), kind: clipSchema.shape.kind });
+
+/** Saves one's own recording or import to "Mine". Saving the same audio again changes its name and kind. */
+export const newSoundSchema = soundDetailsSchema.extend({ sourceId: idSchema });
+export type NewSound = z.infer<typeof newSoundSchema>;
+
+export const soundChangeSchema = soundDetailsSchema.partial();
+export type SoundChange = z.infer<typeof soundChangeSchema>;
 
 /** A clip carries all that the mix plan needs, so it can be placed with no further call. */
 export function sourceOfClip(clip: Omit<Clip, 'url'>): Source {

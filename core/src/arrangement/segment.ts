@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { paragraphs } from '../api/common';
 import { LIMITS } from '../limits';
 
 export const SEGMENT_KINDS = ['recording', 'upload', 'music', 'sfx'] as const;
@@ -12,7 +13,7 @@ const ms = z
   .min(0)
   .max(2 ** 31 - 1)
   .overwrite(Math.round);
-const title = z.string().trim().max(LIMITS.segmentName);
+const title = paragraphs(LIMITS.segmentName);
 
 const cutSchema = z
   .object({
@@ -52,7 +53,7 @@ export const segmentSchema = z.object({
   reduceNoise: z.boolean().optional(),
   evenVoices: z.boolean().optional(),
   /** The library clip it was made from. The audio is named by `sourceUrl` alone. */
-  clipId: z.string().max(200).optional(),
+  clipId: paragraphs(200).optional(),
   theme: z.enum(['intro', 'sting', 'outro']).optional(),
 });
 export type Segment = z.infer<typeof segmentSchema>;

@@ -1,10 +1,16 @@
 import { accounts } from './001-accounts';
 import { podcasts } from './002-podcasts';
 import { operations } from './003-operations';
+import { media } from './010-media';
+import { arrangements } from './011-arrangements';
+import { library } from './012-library';
 
 /** SQL by name, run once each in the order of the names. A released migration is never edited. */
 export const MIGRATIONS: Record<string, string> = {
   '001-accounts': accounts,
   '002-podcasts': podcasts,
   '003-operations': operations,
+  '010-media': media,
+  '011-arrangements': arrangements,
+  '012-library': library,
 };

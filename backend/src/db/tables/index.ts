@@ -1,6 +1,9 @@
 import type { AccountTables } from './accounts';
+import type { ArrangementTables } from './arrangements';
+import type { LibraryTables } from './library';
+import type { MediaTables } from './media';
 import type { OperationTables } from './operations';
 import type { PodcastTables } from './podcasts';
 
 /** Every table. Names are camelCase here and snake_case in SQL. */
-export type Tables = AccountTables & OperationTables & PodcastTables;
+export type Tables = AccountTables & ArrangementTables & LibraryTables & MediaTables & OperationTables & PodcastTables;

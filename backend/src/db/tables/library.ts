@@ -1,0 +1,33 @@
+import type { PackClip } from '@mynah/core/library/pack';
+import type { Generated, JSONColumnType } from 'kysely';
+
+interface PacksTable {
+  name: string;
+  /** Where packs share a clip's id, the highest wins. */
+  rank: number;
+  /** Changes whenever any of its clips does. */
+  digest: string;
+}
+
+interface ClipsTable {
+  pack: string;
+  id: string;
+  position: number;
+  mediaId: string;
+  details: JSONColumnType<Omit<PackClip, 'file'>>;
+}
+
+interface SavedSoundsTable {
+  id: Generated<string>;
+  ownerId: string;
+  mediaId: string;
+  name: string;
+  kind: PackClip['kind'];
+  createdAt: Date;
+}
+
+export interface LibraryTables {
+  packs: PacksTable;
+  clips: ClipsTable;
+  savedSounds: SavedSoundsTable;
+}

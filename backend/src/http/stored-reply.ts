@@ -1,0 +1,58 @@
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import fresh from 'fresh';
+import parseRange from 'range-parser';
+import { ApiError } from '../errors';
+import type { ByteRange, Storage } from '../integrations/storage/storage';
+
+export interface StoredFile {
+  key: string;
+  bytes: number;
+  contentType: string;
+  /** Names exactly these bytes, and becomes the ETag. */
+  version: string;
+  cacheControl: string;
+}
+
+/** Lets a player on any page read the file, as a browser's gain nodes need to. */
+const ANY_PAGE = {
+  'access-control-allow-origin': '*',
+  'access-control-expose-headers': 'accept-ranges, content-range, etag',
+  'cross-origin-resource-policy': 'cross-origin',
+};
+
+/** HTTP lets a server ignore a range that it cannot read, and several at once: the whole file is sent then. */
+function rangeOf({ headers }: FastifyRequest, bytes: number, etag: string): ByteRange | undefined {
+  if (!headers.range?.startsWith('bytes=') || (headers['if-range'] ?? etag) !== etag) return undefined;
+  // range-parser refuses a suffix that is longer than the file, which HTTP takes to mean all of it.
+  if (Number(/^bytes=-(\d+)$/.exec(headers.range)?.[1]) > bytes) return { start: 0, end: bytes - 1 };
+  const ranges = parseRange(bytes, headers.range, { combine: true });
+  if (ranges === -1) {
+    throw new ApiError(416, 'bad_range', `This file has ${bytes} bytes.`, {
+      headers: { 'content-range': `bytes */${bytes}` },
+    });
+  }
+  return ranges !== -2 && ranges.length === 1 ? ranges[0] : undefined;
+}
+
+/**
+ * Answers GET or HEAD for a stored file, with ranges and revalidation, and asks the store for nothing but the bytes that
+ * it sends. Give the route both methods: the HEAD that Fastify adds by itself would lose the length.
+ */
+export async function sendStored(reply: FastifyReply, storage: Storage, file: StoredFile): Promise<FastifyReply> {
+  const { request } = reply;
+  const caching = { etag: `"${file.version}"`, 'cache-control': file.cacheControl };
+  reply.headers(ANY_PAGE);
+  if (fresh(request.headers, caching)) return reply.status(304).headers(caching).send();
+
+  const range = rangeOf(request, file.bytes, caching.etag);
+  const body = request.method === 'HEAD' ? undefined : await storage.read(file.key, range);
+  if (range) reply.status(206).header('content-range', `bytes ${range.start}-${range.end}/${file.bytes}`);
+  return reply
+    .headers({
+      ...caching,
+      'accept-ranges': 'bytes',
+      'content-type': file.contentType,
+      'content-length': range ? range.end - range.start + 1 : file.bytes,
+    })
+    .send(body);
+}

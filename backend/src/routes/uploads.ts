@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+import { API_BASE, idParamsSchema } from '@mynah/core/api/common';
+import { uploadMetadataSchema, type UploadMetadata } from '@mynah/core/api/media';
+import { LIMITS } from '@mynah/core/limits';
+import { EXPOSED_HEADERS, Metadata, TUS_RESUMABLE } from '@tus/server';
+import { z } from 'zod';
+import type { Context } from '../context';
+import { ApiError } from '../errors';
+import type { App } from '../http/app';
+import { exchangeTus, wrongOffset } from '../http/tus';
+import { mediaKey } from '../services/media';
+import { requireFreeOrOwnId, requireOwnMedia } from '../services/media-access';
+import { withUploadLock } from '../services/upload-locks';
+import { beginUpload, expectBytes, finishUpload } from '../services/uploads';
+import { HOUR, MINUTE } from '../time';
+
+const UPLOADS = { name: 'uploads', max: 2000, windowMs: HOUR };
+const CHUNKS = { name: 'upload chunks', max: 12_000, windowMs: MINUTE };
+
+const TUS_HEADERS = {
+  'tus-resumable': TUS_RESUMABLE,
+  'tus-version': TUS_RESUMABLE,
+  'tus-extension': 'creation,creation-with-upload',
+  'tus-max-size': LIMITS.uploadBytes,
+  'access-control-expose-headers': EXPOSED_HEADERS,
+  'cache-control': 'no-store',
+};
+
+function readMetadata(header?: string): UploadMetadata {
+  try {
+    return uploadMetadataSchema.parse(header ? Metadata.parse(header) : {});
+  } catch (error) {
+    const [issue] = error instanceof z.ZodError ? error.issues : [];
+    const fault = issue ? `${issue.path.join('.')}: ${issue.message}` : 'Give pairs of a key and a Base64 value.';
+    throw new ApiError(400, 'invalid_input', `Upload-Metadata: ${fault}`);
+  }
+}
+
+const creationHeadersSchema = z.looseObject({
+  'upload-length': z.string('Give the size in bytes.').regex(/^\d+$/),
+  'upload-metadata': z.string().optional(),
+});
+
+export function uploadRoutes(app: App, ctx: Context): void {
+  const { storage } = ctx.integrations;
+
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', (_request, _body, done) => done(null));
+  app.addHook('onRequest', async (_, reply) => void reply.headers(TUS_HEADERS));
+
+  app.post(
+    '/media',
+    { config: { limit: UPLOADS }, schema: { summary: 'Begin an upload (tus 1.0)', headers: creationHeadersSchema } },
+    async ({ user, headers }, reply) => {
+      const bytes = Number(headers['upload-length']);
+      if (bytes > LIMITS.uploadBytes) {
+        throw new ApiError(413, 'file_too_large', 'A file can be at most 500 MB.', {
+          headers: { connection: 'close' },
+        });
+      }
+      const { id = randomUUID(), kind } = readMetadata(headers['upload-metadata']);
+      const upload = { id, kind, bytes, ownerId: user.id };
+      await requireFreeOrOwnId(ctx, user, id);
+      await withUploadLock(ctx, id, async (signal) => {
+        const beforeCreate = () => beginUpload(ctx, upload);
+        const offset = await exchangeTus(reply, { store: storage.uploads(), key: mediaKey(id), signal, beforeCreate });
+        if (offset === bytes) await finishUpload(ctx, upload);
+      });
+      return reply.header('location', `${ctx.settings.publicUrl}${API_BASE}/media/${id}`).send();
+    },
+  );
+
+  app.route({
+    method: ['HEAD', 'PATCH'],
+    url: '/media/:id',
+    config: { limit: CHUNKS },
+    schema: { summary: 'Ask how far an upload is, or send more of it (tus 1.0)', params: idParamsSchema },
+    async handler({ user, method, params: { id } }, reply) {
+      // Checked first so that only the owner can interrupt an upload, and again as it may have finished meanwhile.
+      await requireOwnMedia(ctx, user, id);
+      await withUploadLock(ctx, id, async (signal) => {
+        const media = await requireOwnMedia(ctx, user, id);
+        reply.header('upload-length', media.bytes);
+        if (media.status !== 'uploading') {
+          if (method === 'PATCH') throw wrongOffset();
+          return void reply.header('upload-offset', media.bytes);
+        }
+        if (method === 'PATCH') await expectBytes(ctx, id);
+        const offset = await exchangeTus(reply, { store: storage.uploads(), key: mediaKey(id), signal });
+        if (offset === media.bytes) await finishUpload(ctx, media);
+      });
+      return reply.send();
+    },
+  });
+}

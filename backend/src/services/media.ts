@@ -1,0 +1,134 @@
+import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
+import type { Media } from '@mynah/core/api/media';
+import { waveformBars, type Measurement, type Source } from '@mynah/core/audio/source';
+import type { MeasuredAudio } from '../audio/decode';
+import type { Original } from '../audio/pcm-cache';
+import { transaction, type Context } from '../context';
+import { anyOf } from '../db/any-of';
+import type { MediaRow } from '../db/tables/media';
+import { enqueue } from '../jobs/queue';
+import { audioUrlOf, previewUrlOf } from './media-addresses';
+
+const WAVEFORM_PEAKS = 48;
+
+const ROW_COLUMNS = [
+  ...(['id', 'kind', 'ownerId', 'status', 'reason', 'reasonCode', 'bytes', 'contentType', 'extension'] as const),
+  ...(['durationMs', 'lufs', 'peakDb', 'waveform', 'loopPoints', 'barMs'] as const),
+  ...(['needsPreview', 'previewBytes', 'cleanedId'] as const),
+];
+
+export const mediaKey = (id: string) => `media/${id}`;
+
+export const previewKey = (id: string) => `previews/${id}`;
+
+export const selectMedia = (ctx: Context) => ctx.db.selectFrom('media').select(ROW_COLUMNS);
+
+export const findMedia = (ctx: Context, id: string): Promise<MediaRow | undefined> =>
+  selectMedia(ctx).where('id', '=', id).executeTakeFirst();
+
+/** Measured audio, which a segment can play. */
+export const isSource = ({ status, kind }: MediaRow) =>
+  status === 'ready' && ['audio', 'clip', 'cleaned'].includes(kind);
+
+/** Without `readings` it has no waveform and no speech, which is enough to check an arrangement. */
+export function toSource(media: MediaRow, readings?: Pick<Measurement, 'levels' | 'peaks'>): Source {
+  const { id, durationMs, lufs, peakDb } = media;
+  return {
+    id,
+    durationMs,
+    lufs,
+    peakDb,
+    levels: readings?.levels ?? '',
+    peaks: readings?.peaks ?? '',
+    loopPoints: media.loopPoints ?? undefined,
+    barMs: media.barMs ?? undefined,
+    cleanedId: media.cleanedId ?? undefined,
+  };
+}
+
+/** Stored audio as the PCM cache takes it. */
+export const originalOf = (ctx: Context, { id, kind }: Pick<MediaRow, 'id' | 'kind'>): Original => ({
+  id,
+  mastered: kind !== 'audio',
+  withFile: (use) => ctx.integrations.storage.withFile(mediaKey(id), use),
+});
+
+/** Those of these media that are measured audio, with all their readings. */
+export async function loadSources(
+  ctx: Context,
+  ids: readonly string[],
+): Promise<{ media: MediaRow; source: Source }[]> {
+  const rows = await selectMedia(ctx).select(['levels', 'peaks']).where('id', '=', anyOf(ids)).execute();
+  return rows.filter(isSource).map((row) => ({ media: row, source: toSource(row, row) }));
+}
+
+export async function describeMedia(ctx: Context, media: MediaRow): Promise<Media> {
+  const { id, status, reason, reasonCode } = media;
+  const source = isSource(media) ? ((await loadSources(ctx, [id]))[0]?.source ?? null) : null;
+  return {
+    id,
+    status,
+    reason,
+    reasonCode,
+    source,
+    durationMs: source && source.durationMs,
+    audioUrl: source && audioUrlOf(ctx, media),
+    previewUrl: source && previewUrlOf(ctx, media),
+  };
+}
+
+export function measuredColumns(kind: MediaRow['kind'], { measurement, playsEverywhere, ...format }: MeasuredAudio) {
+  const waveform = Buffer.from(waveformBars(measurement, WAVEFORM_PEAKS).map((bar) => Math.round(bar * 255)));
+  // Nobody cuts a library clip to a word, so it only has to play.
+  const plays = playsEverywhere || (kind === 'clip' && format.extension === 'mp3');
+  return {
+    ...measurement,
+    ...format,
+    status: 'ready' as const,
+    waveform: waveform.toString('base64'),
+    needsPreview: !plays,
+  };
+}
+
+/** Behind merges in the queue, and one at a time for each owner. */
+export async function queuePreview(ctx: Context, media: Pick<MediaRow, 'id' | 'ownerId' | 'needsPreview'>) {
+  const { id, ownerId, needsPreview } = media;
+  if (needsPreview) await enqueue(ctx, 'makePreview', { id }, { key: id, priority: 10, series: `previews:${ownerId}` });
+}
+
+/** Stores a local file, and returns its size. */
+export async function storeFile(ctx: Context, key: string, path: string): Promise<number> {
+  const { size } = await stat(path);
+  await ctx.integrations.storage.put(key, createReadStream(path));
+  return size;
+}
+
+type NewAudio = Pick<MediaRow, 'id' | 'kind' | 'ownerId'> & Pick<Source, 'loopPoints' | 'barMs'>;
+
+/** Measures and stores audio that is on this machine. Throws `AudioRejection` for a bad file. */
+export async function addAudio(ctx: Context, audio: NewAudio, path: string, signal?: AbortSignal): Promise<void> {
+  const local: Original = { ...originalOf(ctx, audio), withFile: (use) => use(path) };
+  const measured = measuredColumns(audio.kind, await ctx.integrations.pcm.measure(local, signal));
+  const row = { ...audio, ...measured, bytes: await storeFile(ctx, mediaKey(audio.id), path), unusedSince: ctx.now() };
+  await transaction(ctx, async (tx) => {
+    await tx.db
+      .insertInto('media')
+      .values(row)
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    await queuePreview(tx, row);
+  });
+}
+
+/**
+ * Fails, and keeps the files, if anything refers to the media. The row stays locked until they are gone, so nothing can
+ * begin to use it meanwhile, and a store that is down leaves it for the next try.
+ */
+export function deleteMedia(ctx: Context, id: string): Promise<void> {
+  return transaction(ctx, async ({ db, integrations: { storage } }) => {
+    await db.deleteFrom('media').where('id', '=', id).execute();
+    await storage.remove(previewKey(id));
+    await storage.remove(mediaKey(id));
+  });
+}

@@ -1,0 +1,75 @@
+import type { RemovedTake } from '@mynah/core/api/segments';
+import { layersOf, type Arrangement, type Segment } from '@mynah/core/arrangement/segment';
+import { sourceUrlOf } from '@mynah/core/arrangement/source-url';
+import { LIMITS } from '@mynah/core/limits';
+import type { Context } from '../context';
+import { anyOf } from '../db/any-of';
+import { DAY, earlier } from '../time';
+import { mediaIdsOf, playableAddresses } from './episode-media';
+
+const oldestKept = (ctx: Context) => earlier(ctx.now(), LIMITS.removedTakeDays * DAY);
+
+/** Undoing a split or a duplicate removes a segment, and yet none of its audio. */
+const isStillIn = (segments: Arrangement, take: Segment) =>
+  segments.some(
+    ({ id, sourceUrl, trimStartMs, trimEndMs }) =>
+      sourceUrl === take.sourceUrl &&
+      (id === take.id || (trimStartMs <= take.trimStartMs && take.trimEndMs <= trimEndMs)),
+  );
+
+/** A take is any recording or import, also one marked as music. A library clip can simply be added again. */
+export async function keepRemovedTakes(ctx: Context, episodeId: string, before: Arrangement, after: Arrangement) {
+  const sourcesNow = new Map(after.map(({ id, sourceUrl }) => [id, sourceUrl]));
+  const gone = before.filter((segment) => sourcesNow.get(segment.id) !== segment.sourceUrl);
+  if (gone.length === 0) return;
+
+  const uploads = await ctx.db
+    .selectFrom('media')
+    .select('id')
+    .where('id', '=', anyOf(mediaIdsOf(gone)))
+    .where('kind', '=', 'audio')
+    .execute();
+  const uploaded = new Set(uploads.map(({ id }) => sourceUrlOf(id)));
+  const lost = gone.filter((segment) => uploaded.has(segment.sourceUrl) && !isStillIn(after, segment));
+  const lostIds = new Set(lost.map(({ id }) => id));
+  const takes = lost.filter(({ under }) => !under || !lostIds.has(under.segmentId));
+  if (takes.length === 0) return;
+
+  const rows = takes.map((take) => ({
+    episodeId,
+    segmentId: take.id,
+    segment: JSON.stringify(take),
+    layers: JSON.stringify(layersOf(gone, take.id)),
+    removedAt: ctx.now(),
+  }));
+  const earlierRemovals = ctx.db.deleteFrom('removedTakes').where('episodeId', '=', episodeId);
+  await earlierRemovals.where('segmentId', '=', anyOf(takes.map(({ id }) => id))).execute();
+  await ctx.db.insertInto('removedTakes').values(rows).execute();
+}
+
+/** The latest first, leaving out those that are back among the `present` segments. */
+export async function listRemovedTakes(ctx: Context, episodeId: string, present: Arrangement): Promise<RemovedTake[]> {
+  const rows = await ctx.db
+    .selectFrom('removedTakes')
+    .select(['segment', 'layers', 'removedAt'])
+    .where('episodeId', '=', episodeId)
+    .where('removedAt', '>', oldestKept(ctx))
+    .orderBy('removedAt', 'desc')
+    .orderBy('segmentId')
+    .execute();
+  const removed = rows.filter(({ segment }) => !isStillIn(present, segment));
+  const playable = await playableAddresses(
+    ctx,
+    removed.flatMap(({ segment, layers }) => [segment, ...layers]),
+  );
+  return removed.map(({ segment, layers, removedAt }) => ({
+    segment: playable(segment),
+    layers: layers.map(playable),
+    removedAt: removedAt.toISOString(),
+  }));
+}
+
+export async function forgetRemovedTakes(ctx: Context): Promise<void> {
+  await ctx.db.deleteFrom('removedTakes').where('removedAt', '<=', oldestKept(ctx)).execute();
+  await ctx.db.deleteFrom('episodeMedia').where('removedAt', '<=', oldestKept(ctx)).execute();
+}
