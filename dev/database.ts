@@ -1,3 +1,4 @@
+import { unreachableDatabase } from '@mynah/backend/db/faults';
 import pg from 'pg';
 
 export const DEV_DATABASE_URL = process.env.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432/mynah_dev';
@@ -9,15 +10,19 @@ export function databaseUrlOf(name: string): string {
   return url.href;
 }
 
-async function onServer(statement: string, values?: string[]) {
-  const client = new pg.Client(databaseUrlOf('postgres'));
-  await client.connect();
+async function query(url: string, statement: string, values?: string[]) {
+  const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 20_000 });
+  await client.connect().catch((cause: Error) => {
+    throw unreachableDatabase(DEV_DATABASE_URL, cause);
+  });
   try {
     return await client.query<{ name: string }>(statement, values);
   } finally {
     await client.end();
   }
 }
+
+const onServer = (statement: string, values?: string[]) => query(databaseUrlOf('postgres'), statement, values);
 
 export async function databasesStartingWith(prefix: string): Promise<string[]> {
   const { rows } = await onServer('select datname as name from pg_database where starts_with(datname, $1)', [prefix]);
@@ -34,4 +39,9 @@ export async function createDatabase(name: string, template = 'template0'): Prom
 
 export async function dropDatabase(name: string): Promise<void> {
   await onServer(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`);
+}
+
+export async function ensureDevDatabase(): Promise<void> {
+  const name = decodeURIComponent(new URL(DEV_DATABASE_URL).pathname.slice(1));
+  await query(DEV_DATABASE_URL, 'select').catch(() => createDatabase(name));
 }

@@ -3,19 +3,31 @@ import Fastify, { type FastifyBaseLogger } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Context } from './context';
 import { notFound } from './errors';
+import { serveApiDocs } from './http/api-docs';
 import type { App, Routes } from './http/app';
 import { authenticate } from './http/authentication';
+import { setBrowserRules } from './http/browser-rules';
 import { replyWithError } from './http/error-replies';
+import { acceptEmptyJson } from './http/json-bodies';
+import { RequestLog } from './http/request-log';
 import { throttle } from './http/throttling';
+import { serveWebApp } from './http/web-app';
 import { API_ROUTES, PAGE_ROUTES } from './routes';
+import { MINUTE } from './time';
 
-/** The whole HTTP server, not yet listening. It reaches the outside only through the context's integrations. */
-export async function buildServer(ctx: Context): Promise<App> {
+/**
+ * The whole HTTP server, not yet listening. It reaches the outside only through the context's integrations.
+ * `webDir` is the exported web app, if it is to be served too.
+ */
+export async function buildServer(ctx: Context, webDir?: string): Promise<App> {
   const loggerInstance: FastifyBaseLogger = ctx.log;
   const app: App = Fastify({
     loggerInstance,
+    logController: new RequestLog(),
     trustProxy: ctx.settings.trustedProxies ?? false,
     frameworkErrors: replyWithError,
+    connectionTimeout: 5 * MINUTE,
+    return503OnClosing: false,
   }).withTypeProvider();
 
   app.setValidatorCompiler(validatorCompiler);
@@ -24,11 +36,16 @@ export async function buildServer(ctx: Context): Promise<App> {
   app.setNotFoundHandler(() => {
     throw notFound('address');
   });
+  acceptEmptyJson(app);
+  await setBrowserRules(app, ctx.settings);
   authenticate(app, ctx);
   throttle(app, ctx);
+  await serveApiDocs(app);
 
-  const mount = (routes: Routes, prefix: string) => app.register(async (scope: App) => routes(scope, ctx), { prefix });
-  for (const routes of API_ROUTES) void mount(routes, API_BASE);
-  for (const routes of PAGE_ROUTES) void mount(routes, '');
+  const mount = (routes: Routes, prefix = '') =>
+    void app.register(async (scope: App) => routes(scope, ctx), { prefix });
+  for (const routes of API_ROUTES) mount(routes, API_BASE);
+  for (const routes of PAGE_ROUTES) mount(routes);
+  if (webDir) mount((scope) => serveWebApp(scope, webDir));
   return app;
 }

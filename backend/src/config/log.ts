@@ -1,3 +1,4 @@
+import type { FastifyRequest } from 'fastify';
 import { pino, stdSerializers, type DestinationStream, type Logger } from 'pino';
 import type { Settings } from './settings';
 
@@ -9,5 +10,8 @@ function describeError(error: Error & { code?: string }) {
   return { type, code: error.code, message, stack };
 }
 
+/** Fastify would log the whole address, with any token or signature in it. */
+const describeRequest = ({ method, routeOptions }: FastifyRequest) => ({ method, route: routeOptions.url });
+
 export const createLog = (level: Settings['logLevel'], destination?: DestinationStream): Log =>
-  pino({ level, serializers: { err: describeError } }, destination);
+  pino({ level, serializers: { err: describeError, req: describeRequest } }, destination);

@@ -27,8 +27,15 @@ const settingsSchema = z.object({
   s3AccessKeyId: z.string().optional(),
   s3SecretAccessKey: z.string().optional(),
   pcmCacheGb: whole(0, 10_000).default(10),
-  trustedProxies: z.string().optional(),
+  trustedProxies: z
+    .string()
+    .transform((list) => list.split(/[\s,]+/))
+    .pipe(
+      z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'addresses or ranges such as 127.0.0.1,10.0.0.0/8').array(),
+    )
+    .optional(),
   databaseConnections: whole(2, 500).default(10),
+  heavyJobs: whole(1, 64).default(2),
   logLevel: z.enum(['silent', 'error', 'warn', 'info', 'debug'], 'silent, error, warn, info or debug').default('info'),
 });
 

@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { OperatorError } from '../errors';
 
 /** NUL bytes, half characters, and numbers, dates or ids that no column can hold. */
 const UNSTORABLE = /^(22001|22003|2200[789]|22021|22P0[25])$/;
@@ -14,5 +15,14 @@ export function isLostConnection(error: Error & { code?: string }): boolean {
   // The driver gives its own faults no code.
   return (
     error.code === 'ECONNREFUSED' || /^Connection terminated|trying to connect$|not queryable$/.test(error.message)
+  );
+}
+
+export function unreachableDatabase(databaseUrl: string, cause: Error & { code?: string }): OperatorError {
+  const withoutPassword = databaseUrl.replace(/^.*(@|:\/\/)|\?.*$/g, '');
+  return new OperatorError(
+    `Cannot use PostgreSQL at ${withoutPassword} (${cause.message || cause.code}): start it, or set DATABASE_URL to ` +
+      'a server and login that work.',
+    { cause },
   );
 }

@@ -41,3 +41,7 @@ export async function resumeSession(ctx: Context, token: string): Promise<UserRo
 export async function endSession(ctx: Context, token: string): Promise<void> {
   await ctx.db.deleteFrom('sessions').where('tokenHash', '=', hashOf(ctx, token)).execute();
 }
+
+export async function endAllSessions(ctx: Context, userId: string): Promise<void> {
+  await ctx.db.deleteFrom('sessions').where('userId', '=', userId).execute();
+}

@@ -65,7 +65,7 @@ export async function startServer(options: Options = {}) {
   const ctx = createContext(settings, integrations, { now: clock.now, log: options.log });
   const app = await buildServer(ctx);
   await app.listen({ host: '127.0.0.1', port });
-  const worker = options.worker ? await startWorker(ctx) : undefined;
+  const worker = options.worker ? startWorker(ctx) : undefined;
 
   return {
     url,

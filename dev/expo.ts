@@ -1,0 +1,32 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+
+const CLIENT_DIR = path.join(import.meta.dirname, 'client');
+
+/** Expo's dev server for the app with its stand-ins. It shares this terminal, so its keys and QR code work. */
+export function startExpo(port: number, apiUrl: string) {
+  const cli = createRequire(path.join(CLIENT_DIR, 'package.json')).resolve('expo/bin/cli');
+  const defaults = {
+    // Nothing here needs an Expo account or the network.
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    ...(!process.stdout.isTTY && { EXPO_UNSTABLE_HEADLESS: '1' }),
+  };
+  const child = spawn(process.execPath, [cli, 'start', '--port', String(port)], {
+    cwd: CLIENT_DIR,
+    stdio: 'inherit',
+    env: { ...defaults, ...process.env, EXPO_PUBLIC_API_URL: apiUrl },
+  });
+  process.once('exit', () => child.kill());
+
+  const exited = once(child, 'exit');
+  return {
+    exited,
+    stop: async () => {
+      child.kill();
+      await exited;
+    },
+  };
+}

@@ -1,0 +1,43 @@
+import { createLog } from '@mynah/backend/config/log';
+import { readSettings, type Environment } from '@mynah/backend/config/settings';
+import { createContext } from '@mynah/backend/context';
+import { createIntegrations, type Integrations } from '@mynah/backend/integrations/integrations';
+import { prepare, start } from '@mynah/backend/lifecycle';
+import pretty from 'pino-pretty';
+import { LOCAL_ENVIRONMENT } from './environment';
+import { freePort } from './free-port';
+import { startInbox, type ReceivedMail } from './inbox/smtp';
+
+interface Options {
+  /** Settings by their variables; DATABASE_URL and DATA_DIR are enough. Without a PORT, a free one is taken. */
+  env: Environment;
+  /** An exported web app to serve on the same port. */
+  webDir?: string;
+  /** Stand-ins, in place of the real integrations. */
+  integrations?: Partial<Integrations>;
+  now?: () => Date;
+  onMail?: (mail: ReceivedMail) => void;
+}
+
+/** The real API and worker in this process, with their mail going to a local inbox. */
+export async function startLocalServer({ env, webDir, integrations, now, onMail }: Options) {
+  const inbox = await startInbox(onMail);
+  const port = env.PORT || String(await freePort());
+  const defaults = { ...LOCAL_ENVIRONMENT, PUBLIC_URL: `http://localhost:${port}`, LOG_LEVEL: 'warn' };
+  const settings = readSettings({ ...defaults, ...env, PORT: port, SMTP_URL: inbox.smtpUrl });
+
+  const log = createLog(settings.logLevel, pretty({ ignore: 'pid,hostname', sync: true }));
+  const ctx = createContext(settings, { ...createIntegrations(settings), ...integrations }, { log, now });
+  await prepare(ctx);
+  const mynah = await start(ctx, { api: true, worker: true, webDir });
+
+  return {
+    url: settings.publicUrl,
+    ctx,
+    inbox,
+    stop: async () => {
+      await mynah.stop();
+      await inbox.close();
+    },
+  };
+}

@@ -1,0 +1,56 @@
+/** `npm run dev` */
+import path from 'node:path';
+import { OperatorError } from '@mynah/backend/errors';
+import { askedToStop, runProcess } from '@mynah/backend/process';
+import { DEV_DATABASE_URL, ensureDevDatabase } from './database';
+import { startExpo } from './expo';
+import { freePort } from './free-port';
+import { serveInboxPage } from './inbox/page';
+import type { ReceivedMail } from './inbox/smtp';
+import { startLocalServer } from './local-server';
+import { SAMPLE_CREATOR } from './samples/accounts';
+import { loadSamples } from './samples/load';
+
+const DATA_DIR = path.resolve(import.meta.dirname, '../.data');
+
+/** The port that the variable names. Without one, the usual port, or any other if that is taken. */
+function choosePort(variable: string, usual: number): Promise<number> {
+  const named = process.env[variable];
+  if (!named) return freePort(usual).catch(() => freePort());
+  return freePort(Number(named)).catch((cause: unknown) => {
+    throw new OperatorError(`Port ${named} is not free: stop what uses it, or set another ${variable}.`, { cause });
+  });
+}
+
+function announce({ to, code, subject }: ReceivedMail): void {
+  console.log(code ? `\n  Sign-in code for ${to}: ${code}\n` : `\n  Mail for ${to}: ${subject}\n`);
+}
+
+await runProcess(async () => {
+  const apiPort = await choosePort('PORT', 3000);
+  const appPort = await choosePort('APP_PORT', 8081);
+  const inboxPort = await choosePort('INBOX_PORT', 8025);
+
+  await ensureDevDatabase();
+  const env = { DATA_DIR, ...process.env, DATABASE_URL: DEV_DATABASE_URL, PORT: String(apiPort) };
+  const server = await startLocalServer({ env, onMail: announce });
+  const inboxPage = await serveInboxPage(server.inbox, inboxPort);
+  await loadSamples(server.ctx);
+
+  const stopping = askedToStop();
+  const expo = startExpo(appPort, server.url);
+  console.log(`
+  Mynah is running.
+
+    App    http://localhost:${appPort}
+    Inbox  http://localhost:${inboxPort}
+    API    ${server.url}/api/docs
+
+  Sign in with any email address, or as ${SAMPLE_CREATOR}. The code appears here and in the inbox.
+`);
+
+  // Expo reads the keyboard, so Ctrl+C may reach it alone.
+  await Promise.race([stopping, expo.exited]);
+  inboxPage.close().closeAllConnections();
+  await Promise.all([expo.stop(), server.stop()]);
+});
