@@ -1,4 +1,4 @@
-import { writeMp3 } from './lame';
+import { writeMp3 } from './mp3/lame';
 import type { Original, PcmCache } from './pcm-cache';
 
 const KBPS_PER_CHANNEL = 64;

@@ -1,6 +1,7 @@
 import { SAMPLE_RATE } from '@mynah/core/audio/loudness';
-import { run } from './ffmpeg';
-import { samplesToMs } from './pcm';
+import { run } from '../ffmpeg';
+import { samplesToMs } from '../pcm';
+import { EPISODE_KBPS } from './frames';
 
 /** Up to 160 kbps LAME scales its input by 0.95. Undoing that keeps levels as they were measured. */
 const LEVEL_FILTER = `volume=${1 / 0.95}`;
@@ -26,4 +27,10 @@ function encode({ blocks, channels, length }: Samples, kbps: number, output: str
 /** A constant-rate MP3 file, in which every player seeks exactly and which decodes to exactly the same length. */
 export async function writeMp3(samples: Samples, kbps: number, path: string, signal?: AbortSignal): Promise<void> {
   await encode(samples, kbps, ['-y', `file:${path}`], signal);
+}
+
+/** Bare frames of an episode's format, with no tags and no Info frame. */
+export async function encodeFrames(samples: Samples, signal?: AbortSignal): Promise<Buffer> {
+  const bare = ['-write_xing', '0', '-id3v2_version', '0', '-flush_packets', '0', 'pipe:1'];
+  return (await encode(samples, EPISODE_KBPS, bare, signal)).output;
 }

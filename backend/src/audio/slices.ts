@@ -1,0 +1,35 @@
+import { clamp } from '@mynah/core/numbers';
+import { FRAME_SAMPLES } from './mp3/frames';
+
+/** Frame sizes repeat every 49 frames (1.28 s). Slices that start on such a block keep the bit rate exactly constant. */
+export const BLOCK_SAMPLES = 49 * FRAME_SAMPLES;
+
+/** In blocks. */
+export interface SliceSizes {
+  shortest: number;
+  longest: number;
+  overlap: number;
+}
+
+/** Under 10 s, starting an encoder costs more than it saves. Five minutes of frames are 5 MB of memory. */
+const SIZES: SliceSizes = { shortest: 8, longest: 240, overlap: 3 };
+
+/** The samples of the episode that one encoder gets. */
+export interface Slice {
+  from: number;
+  to: number;
+}
+
+/** Overlapping slices, long at first and shorter towards the end, so that all cores finish together. */
+export function slicesOf(samples: number, cores: number, { shortest, longest, overlap } = SIZES): Slice[] {
+  const slices: Slice[] = [];
+  const blocks = Math.ceil(samples / BLOCK_SAMPLES);
+  for (let block = 0, size = 0; slices.at(-1)?.to !== samples; block += size) {
+    if (slices.length % cores === 0) {
+      const share = (blocks - overlap - block) / cores;
+      size = clamp(Math.ceil(share > 6 * shortest ? 0.8 * share : share), shortest, longest);
+    }
+    slices.push({ from: block * BLOCK_SAMPLES, to: Math.min((block + size + overlap) * BLOCK_SAMPLES, samples) });
+  }
+  return slices;
+}
