@@ -8,7 +8,8 @@ const PROCESSES_PER_CORE = 2;
 const shares = new Set<LimitFunction>();
 
 function rebalance() {
-  for (const share of shares) share.concurrency = Math.min(CORES, Math.ceil((PROCESSES_PER_CORE * CORES) / shares.size));
+  for (const share of shares)
+    share.concurrency = Math.min(CORES, Math.ceil((PROCESSES_PER_CORE * CORES) / shares.size));
 }
 
 /** Gives a merge an equal share of the machine, in a queue of its own, so that it never waits in line behind another. */

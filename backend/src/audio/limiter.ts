@@ -1,11 +1,11 @@
 import { dbToGain, SAMPLE_RATE } from '@mynah/core/audio/loudness';
+import { CEILING_DB } from '@mynah/core/mix/levels';
 
 // ffmpeg's own limiter watches samples only, and lets claps and sibilants out of the MP3 above full scale.
 
-/** Leaves room under −1 dBTP for the noise that encoding adds. */
-const CEILING = dbToGain(-2);
+const CEILING = dbToGain(CEILING_DB);
 /** Hiss is coded more roughly than tones, so a peak counts as higher by this share of the steepest step near it. */
-const ROUGHNESS_SHARE = 0.28;
+const ROUGHNESS_SHARE = 0.4;
 /** Around samples lower than this, the wave cannot reach the ceiling. */
 const WORTH_A_LOOK = CEILING / 2;
 

@@ -20,7 +20,7 @@ function addRamped(mix: Float32Array, source: Float32Array, channels: number, ga
 /** `mix` starts at sample `from` of the episode. */
 function addUnderCurve(mix: Float32Array, source: Float32Array, channels: number, curve: Curve, from: number) {
   const count = mix.length / 2;
-  for (let at = 0; at < count; ) {
+  for (let at = 0; at < count;) {
     const atMs = samplesToMs(from + at);
     const bendMs = curve[firstPassing(curve, (point) => point.atMs > atMs)]?.atMs ?? Infinity;
     const end = clamp(Math.ceil(bendMs / MS_PER_SAMPLE) - from, at + 1, count);
@@ -62,7 +62,7 @@ export class Mixer {
     for (const cue of cuesBetween(this.cues, from, to)) {
       const pcm = this.sources.get(cue.sourceId)!;
       const end = Math.min(to, msToSamples(cue.endMs));
-      for (let at = Math.max(from, msToSamples(cue.startMs)); at < end; ) {
+      for (let at = Math.max(from, msToSamples(cue.startMs)); at < end;) {
         const { position, unbroken } = readingAt(cue, at);
         const count = Math.min(unbroken, end - at);
         const source = await pcm.read(position, count, this.space);

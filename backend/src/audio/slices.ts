@@ -12,7 +12,7 @@ export interface SliceSizes {
 }
 
 /** Under 10 s, starting an encoder costs more than it saves. Five minutes of frames are 5 MB of memory. */
-const SIZES: SliceSizes = { shortest: 8, longest: 240, overlap: 3 };
+const SIZES: SliceSizes = { shortest: 8, longest: 240, overlap: 2 };
 
 /** The samples of the episode that one encoder gets. */
 export interface Slice {

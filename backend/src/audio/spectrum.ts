@@ -4,7 +4,9 @@ export const WINDOW_SAMPLES = 2048;
 export const BINS = WINDOW_SAMPLES / 2 + 1;
 
 /** Applied going in and again coming out, windows that overlap by half add up to exactly 1. */
-const WINDOW = Float64Array.from({ length: WINDOW_SAMPLES }, (_, at) => Math.sin((Math.PI * (at + 0.5)) / WINDOW_SAMPLES));
+const WINDOW = Float64Array.from({ length: WINDOW_SAMPLES }, (_, at) =>
+  Math.sin((Math.PI * (at + 0.5)) / WINDOW_SAMPLES),
+);
 
 /**
  * The spectrum of one window of mono or stereo audio. The two channels go in as the real and imaginary parts of one
@@ -43,7 +45,8 @@ export class Spectrum {
     }
     this.fft.inverseTransform(wave, values);
     for (let channel = 0; channel < channels; channel++) {
-      for (let at = 0; at < WINDOW_SAMPLES; at++) samples[at * channels + channel]! += wave[2 * at + channel]! * WINDOW[at]!;
+      for (let at = 0; at < WINDOW_SAMPLES; at++)
+        samples[at * channels + channel]! += wave[2 * at + channel]! * WINDOW[at]!;
     }
   }
 }

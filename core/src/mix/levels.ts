@@ -1,16 +1,43 @@
 import { isVoice, type Segment } from '../arrangement/segment';
-import { dbToGain } from '../audio/loudness';
-import type { Measurement } from '../audio/source';
+import { dbToGain, lufsToPower, powerToLufs } from '../audio/loudness';
+import { levelsOf, waveformBars, type Measurement } from '../audio/source';
+import { perObject } from '../memo';
+import { firstPassing, sum } from '../numbers';
 
 export const VOICE_LUFS = -16;
 export const MUSIC_LUFS = -18;
 export const MOST_BOOST_DB = 30;
+/** Where the merge's limiter holds peaks. It leaves room under −1 dBTP for the noise that encoding adds. */
+export const CEILING_DB = -2;
 const HIGHEST_PEAK_DB = -1;
+const MOST_MAKE_UP_DB = 4;
+const MAKE_UP_STEP_DB = 0.1;
+
+/** What a peaky voice needs on top of its levelling, to be as loud as any other once the limiter has held its peaks. */
+const makeUpDb = perObject((source: Measurement): number => {
+  const overshootDb = source.peakDb + VOICE_LUFS - (source.lufs ?? 0) - CEILING_DB;
+  if (overshootDb <= 0) return 0;
+  const powers = levelsOf(source).map(lufsToPower);
+  const total = sum(powers);
+  const lowestLimited = dbToGain(-overshootDb - MOST_MAKE_UP_DB);
+  const steps = waveformBars(source, powers.length).flatMap((peak, step) =>
+    peak > lowestLimited ? { peak, power: powers[step]! } : [],
+  );
+  const lossDb = (extraDb: number) => {
+    const ceiling = dbToGain(-overshootDb - extraDb);
+    const lost = sum(steps.map(({ peak, power }) => power * Math.max(0, 1 - (ceiling / peak) ** 2)));
+    return powerToLufs(total) - powerToLufs(total - lost);
+  };
+  const choices = Array.from({ length: MOST_MAKE_UP_DB / MAKE_UP_STEP_DB }, (_, step) => step * MAKE_UP_STEP_DB);
+  const isEnough = (extraDb: number) => steps.length === 0 || lossDb(extraDb) < extraDb + MAKE_UP_STEP_DB;
+  return choices[firstPassing(choices, isEnough)] ?? MOST_MAKE_UP_DB;
+});
 
 /** The change that brings a source to the level of its kind. Silence stays as it is. */
-export function levellingDb(segment: Pick<Segment, 'kind' | 'bed'>, { lufs, peakDb }: Measurement): number {
+export function levellingDb(segment: Pick<Segment, 'kind' | 'bed'>, source: Measurement): number {
+  const { lufs, peakDb } = source;
   if (lufs === null) return 0;
-  const wanted = (isVoice(segment) ? VOICE_LUFS : MUSIC_LUFS) - lufs;
+  const wanted = (isVoice(segment) ? VOICE_LUFS + makeUpDb(source) : MUSIC_LUFS) - lufs;
   // A click or a knock is all peak: raising it to the loudness of music would only crush it in the limiter.
   const headroom = segment.kind === 'sfx' && !segment.bed ? Math.max(0, HIGHEST_PEAK_DB - peakDb) : Infinity;
   return Math.min(wanted, headroom, MOST_BOOST_DB);

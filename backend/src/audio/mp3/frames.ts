@@ -16,7 +16,7 @@ export class MalformedMp3 extends Error {}
 export function readFrames(bytes: Buffer): Buffer[] {
   const frames: Buffer[] = [];
   let reservoirRoom = 0;
-  for (let at = 0; at < bytes.length; ) {
+  for (let at = 0; at < bytes.length;) {
     const header = at + UNPADDED_FRAME_BYTES <= bytes.length ? bytes.readUInt32BE(at) : 0;
     const end = at + UNPADDED_FRAME_BYTES + (header & PADDING_BIT ? 1 : 0);
     const isFrame = ((header ^ FRAME_HEADER) & FORMAT_BITS) === 0 && (header & MONO_BITS) !== MONO_BITS;
