@@ -1,0 +1,10 @@
+export const shell = {
+  create: 'Create',
+  settings: 'Settings',
+  notFound: 'Not found',
+  notFoundTitle: 'Nothing at this address',
+  notFoundMessage: 'The link may be mistyped, or what it led to is gone.',
+  toStart: 'Go to the start',
+  crashTitle: 'Something went wrong',
+  crashMessage: 'Mynah couldn’t show this screen. What you saved is safe.',
+};
