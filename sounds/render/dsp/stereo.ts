@@ -1,0 +1,62 @@
+import { SAMPLE_RATE } from '@mynah/core/audio/loudness';
+
+export type Stereo = readonly [left: Float32Array, right: Float32Array];
+
+export const toSamples = (seconds: number) => Math.round(seconds * SAMPLE_RATE);
+
+export const secondsOf = (audio: Stereo) => audio[0].length / SAMPLE_RATE;
+
+export const silence = (samples: number): Stereo => [new Float32Array(samples), new Float32Array(samples)];
+
+/** Audio that is the same in both ears shares one array, and is processed once. */
+export function perChannel([left, right]: Stereo, process: (channel: Float32Array) => Float32Array): Stereo {
+  const first = process(left);
+  return [first, left === right ? first : process(right)];
+}
+
+/** A copy of a stretch, with silence where the audio has run out. */
+export const excerpt = (audio: Stereo, from: number, length: number) =>
+  perChannel(audio, (channel) => {
+    const copy = new Float32Array(length);
+    copy.set(channel.subarray(from, from + length));
+    return copy;
+  });
+
+export function addChannel(target: Float32Array, source: Float32Array, at: number, gain: number) {
+  const end = Math.min(source.length, target.length - at);
+  for (let i = Math.max(0, -at); i < end; i++) target[at + i]! += source[i]! * gain;
+}
+
+export function addInto(target: Stereo, source: Stereo, at = 0, leftGain = 1, rightGain = leftGain) {
+  addChannel(target[0], source[0], at, leftGain);
+  addChannel(target[1], source[1], at, rightGain);
+}
+
+export const scaled = (audio: Stereo, gain: number) =>
+  perChannel(audio, (channel) => {
+    const result = new Float32Array(channel.length);
+    addChannel(result, channel, 0, gain);
+    return result;
+  });
+
+/** Constant-power gains for a position from −1 (left) to 1 (right). The centre leaves both at 1. */
+export function panGains(pan: number): [number, number] {
+  const angle = ((pan + 1) * Math.PI) / 4;
+  return [Math.SQRT2 * Math.cos(angle), Math.SQRT2 * Math.sin(angle)];
+}
+
+/** Scales the difference between the ears: 0 is mono, 1 is unchanged. */
+export function widened([left, right]: Stereo, width: number): Stereo {
+  const result = silence(left.length);
+  addInto(result, [left, right], 0, (1 + width) / 2);
+  addInto(result, [right, left], 0, (1 - width) / 2);
+  return result;
+}
+
+export function dot(a: Float32Array, b: Float32Array): number {
+  let total = 0;
+  for (let i = 0; i < a.length; i++) total += a[i]! * b[i]!;
+  return total;
+}
+
+export const energyOf = ([left, right]: Stereo) => dot(left, left) + dot(right, right);

@@ -1,0 +1,56 @@
+import { readFileSync } from 'node:fs';
+import { SAMPLE_RATE } from '@mynah/core/audio/loudness';
+import { SoundBankLoader, SpessaSynthProcessor, type BasicSoundBank } from 'spessasynth_core';
+import { perChannel, silence, toSamples, type Stereo } from '../dsp/stereo';
+import { packageFile } from './samples';
+
+export const DRUM_BANK = 128;
+
+export type Preset = readonly [bank: number, program: number];
+
+const BLOCK = 128;
+const BANK_SELECT = 0;
+const DRUM_CHANNEL = 9;
+
+let generalUser: BasicSoundBank | undefined;
+
+function createSynth(): SpessaSynthProcessor {
+  generalUser ??= SoundBankLoader.fromArrayBuffer(new Uint8Array(readFileSync(packageFile('generaluser'))).buffer);
+  const synth = new SpessaSynthProcessor(SAMPLE_RATE, { effectsEnabled: false, eventsEnabled: false });
+  synth.soundBankManager.addSoundBank(generalUser, 'GeneralUser');
+  return synth;
+}
+
+/** Synthesises each distinct note once. Music repeats its notes, so most are then a copy. */
+export class SoundFont {
+  private synth?: SpessaSynthProcessor;
+  private readonly notes = new Map<string, { audio: Stereo; seconds: number }>();
+
+  /** A key held down for at least `seconds`, or until it has died away. */
+  held(preset: Preset, key: number, velocity: number, seconds: number): Stereo {
+    const id = [...preset, key, velocity].join();
+    let note = this.notes.get(id);
+    if (!note || note.seconds < seconds) {
+      const generous = seconds * 1.3;
+      note = { audio: this.synthesise(preset, key, velocity, generous), seconds: generous };
+      this.notes.set(id, note);
+    }
+    return note.audio;
+  }
+
+  private synthesise([bank, program]: Preset, key: number, velocity: number, seconds: number): Stereo {
+    const synth = (this.synth ??= createSynth());
+    const channel = bank === DRUM_BANK ? DRUM_CHANNEL : 0;
+    if (bank !== DRUM_BANK) synth.controllerChange(channel, BANK_SELECT, bank);
+    synth.programChange(channel, program);
+    synth.noteOn(channel, key, velocity);
+    const audio = silence(Math.ceil(toSamples(seconds) / BLOCK) * BLOCK);
+    let length = 0;
+    do {
+      synth.process(audio[0], audio[1], length, BLOCK);
+      length += BLOCK;
+    } while (length < audio[0].length && synth.voiceCount > 0);
+    synth.stopAll(true);
+    return perChannel(audio, (samples) => samples.subarray(0, length));
+  }
+}
