@@ -1,8 +1,8 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import fresh from 'fresh';
 import parseRange from 'range-parser';
 import { ApiError } from '../errors';
 import type { ByteRange, Storage } from '../integrations/storage/storage';
+import { callerHas } from './etags';
 
 export interface StoredFile {
   key: string;
@@ -12,13 +12,6 @@ export interface StoredFile {
   version: string;
   cacheControl: string;
 }
-
-/** Lets a player on any page read the file, as a browser's gain nodes need to. */
-const ANY_PAGE = {
-  'access-control-allow-origin': '*',
-  'access-control-expose-headers': 'accept-ranges, content-range, etag',
-  'cross-origin-resource-policy': 'cross-origin',
-};
 
 /** HTTP lets a server ignore a range that it cannot read, and several at once: the whole file is sent then. */
 function rangeOf({ headers }: FastifyRequest, bytes: number, etag: string): ByteRange | undefined {
@@ -41,8 +34,7 @@ function rangeOf({ headers }: FastifyRequest, bytes: number, etag: string): Byte
 export async function sendStored(reply: FastifyReply, storage: Storage, file: StoredFile): Promise<FastifyReply> {
   const { request } = reply;
   const caching = { etag: `"${file.version}"`, 'cache-control': file.cacheControl };
-  reply.headers(ANY_PAGE);
-  if (fresh(request.headers, caching)) return reply.status(304).headers(caching).send();
+  if (callerHas(request, caching.etag)) return reply.status(304).headers(caching).send();
 
   const range = rangeOf(request, file.bytes, caching.etag);
   const body = request.method === 'HEAD' ? undefined : await storage.read(file.key, range);

@@ -6,9 +6,6 @@ import { ERRORS, Server, type DataStore } from '@tus/server';
 import type { FastifyReply } from 'fastify';
 import { ApiError, notFound } from '../errors';
 import { isLostUpload } from '../integrations/storage/storage';
-import { MINUTE } from '../time';
-
-const STALLED_AFTER_MS = 2 * MINUTE;
 
 interface Exchange {
   store: DataStore;
@@ -44,7 +41,6 @@ function bodyUntilCut(incoming: IncomingMessage, signal: AbortSignal): PassThrou
   finished(incoming, cut);
   if (signal.aborted) cut();
   signal.addEventListener('abort', cut);
-  incoming.setTimeout(STALLED_AFTER_MS);
   return body;
 }
 

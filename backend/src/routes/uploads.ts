@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { API_BASE, idParamsSchema } from '@mynah/core/api/common';
 import { uploadMetadataSchema, type UploadMetadata } from '@mynah/core/api/media';
 import { LIMITS } from '@mynah/core/limits';
-import { EXPOSED_HEADERS, Metadata, TUS_RESUMABLE } from '@tus/server';
+import { Metadata, TUS_RESUMABLE } from '@tus/server';
 import { z } from 'zod';
 import type { Context } from '../context';
 import { ApiError } from '../errors';
 import type { App } from '../http/app';
+import { NO_CONTENT } from '../http/schemas';
 import { exchangeTus, wrongOffset } from '../http/tus';
 import { mediaKey } from '../services/media';
 import { requireFreeOrOwnId, requireOwnMedia } from '../services/media-access';
@@ -22,7 +23,6 @@ const TUS_HEADERS = {
   'tus-version': TUS_RESUMABLE,
   'tus-extension': 'creation,creation-with-upload',
   'tus-max-size': LIMITS.uploadBytes,
-  'access-control-expose-headers': EXPOSED_HEADERS,
   'cache-control': 'no-store',
 };
 
@@ -47,6 +47,12 @@ export function uploadRoutes(app: App, ctx: Context): void {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', (_request, _body, done) => done(null));
   app.addHook('onRequest', async (_, reply) => void reply.headers(TUS_HEADERS));
+
+  app.options(
+    '/media',
+    { config: { auth: 'public' }, schema: { summary: 'What the server supports of tus', response: NO_CONTENT } },
+    (_, reply) => reply.status(204).send(),
+  );
 
   app.post(
     '/media',

@@ -106,11 +106,9 @@ export async function storeFile(ctx: Context, key: string, path: string): Promis
 
 type NewAudio = Pick<MediaRow, 'id' | 'kind' | 'ownerId'> & Pick<Source, 'loopPoints' | 'barMs'>;
 
-/** Measures and stores audio that is on this machine. Throws `AudioRejection` for a bad file. */
-export async function addAudio(ctx: Context, audio: NewAudio, path: string, signal?: AbortSignal): Promise<void> {
-  const local: Original = { ...originalOf(ctx, audio), withFile: (use) => use(path) };
-  const measured = measuredColumns(audio.kind, await ctx.integrations.pcm.measure(local, signal));
-  const row = { ...audio, ...measured, bytes: await storeFile(ctx, mediaKey(audio.id), path), unusedSince: ctx.now() };
+export async function addMeasuredAudio(ctx: Context, audio: NewAudio, path: string, measured: MeasuredAudio) {
+  const bytes = await storeFile(ctx, mediaKey(audio.id), path);
+  const row = { ...audio, ...measuredColumns(audio.kind, measured), bytes, unusedSince: ctx.now() };
   await transaction(ctx, async (tx) => {
     await tx.db
       .insertInto('media')
@@ -119,6 +117,12 @@ export async function addAudio(ctx: Context, audio: NewAudio, path: string, sign
       .execute();
     await queuePreview(tx, row);
   });
+}
+
+/** Measures and stores audio that is on this machine. Throws `AudioRejection` for a bad file. */
+export async function addAudio(ctx: Context, audio: NewAudio, path: string, signal?: AbortSignal): Promise<void> {
+  const local: Original = { ...originalOf(ctx, audio), withFile: (use) => use(path) };
+  await addMeasuredAudio(ctx, audio, path, await ctx.integrations.pcm.measure(local, signal));
 }
 
 /**

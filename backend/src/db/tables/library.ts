@@ -1,5 +1,5 @@
 import type { PackClip } from '@mynah/core/library/pack';
-import type { Generated, JSONColumnType } from 'kysely';
+import type { Generated, JSONColumnType, Selectable } from 'kysely';
 
 interface PacksTable {
   name: string;
@@ -25,6 +25,7 @@ interface SavedSoundsTable {
   kind: PackClip['kind'];
   createdAt: Date;
 }
+export type SavedSoundRow = Selectable<SavedSoundsTable>;
 
 export interface LibraryTables {
   packs: PacksTable;

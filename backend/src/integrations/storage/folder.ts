@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { createWriteStream, mkdirSync } from 'node:fs';
-import { mkdir, open, rename, rm, stat } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { FileStore } from '@tus/file-store';
+import { FileConfigstore, FileStore } from '@tus/file-store';
+import { DAY } from '../../time';
 import type { Storage } from './storage';
 
 const READ_BYTES = 256 * 1024;
@@ -14,16 +15,21 @@ async function flush(path: string) {
   await file.datasync().finally(() => file.close());
 }
 
+/** A path at which to write a file until it is whole. Those that a killed process left behind are removed. */
+async function newDraft(folder: string): Promise<string> {
+  await mkdir(folder, { recursive: true });
+  const leftBehind = (await readdir(folder)).filter((name) => parseInt(name) < Date.now() - DAY);
+  await Promise.all(leftBehind.map((name) => rm(join(folder, name), { force: true })));
+  return join(folder, `${Date.now()}-${randomUUID()}`);
+}
+
 /** Media in a folder, for one machine. */
 export function folderStorage(root: string): Storage {
-  const unfinished = join(root, 'unfinished');
-  mkdirSync(unfinished, { recursive: true });
-  const uploads = new FileStore({ directory: root });
   const pathOf = (key: string) => join(root, key);
 
   return {
     async put(key, body) {
-      const draft = join(unfinished, randomUUID());
+      const draft = await newDraft(join(root, 'unfinished'));
       try {
         await pipeline(body instanceof Readable ? body : [body], createWriteStream(draft, { flush: true }));
         await mkdir(dirname(pathOf(key)), { recursive: true });
@@ -54,11 +60,15 @@ export function folderStorage(root: string): Storage {
     },
 
     async remove(key) {
-      await uploads.configstore.delete(key);
+      await new FileConfigstore(root).delete(key);
       await rm(pathOf(key), { force: true });
     },
 
-    uploads: () => uploads,
+    uploads() {
+      // The store makes its folder in the background, where a failure would end the process.
+      mkdirSync(root, { recursive: true });
+      return new FileStore({ directory: root });
+    },
 
     keepUpload: (key) => flush(pathOf(key)),
   };
