@@ -5,8 +5,8 @@ import path from 'node:path';
 
 const CLIENT_DIR = path.join(import.meta.dirname, 'client');
 
-/** Expo's dev server for the app with its stand-ins. It shares this terminal, so its keys and QR code work. */
-export function startExpo(port: number, apiUrl: string) {
+/** Runs an Expo command on the app with its stand-ins. With no API address, the web app calls its own origin. */
+export function runExpo(command: string[], apiUrl = '') {
   const cli = createRequire(path.join(CLIENT_DIR, 'package.json')).resolve('expo/bin/cli');
   const defaults = {
     // Nothing here needs an Expo account or the network.
@@ -14,13 +14,18 @@ export function startExpo(port: number, apiUrl: string) {
     EXPO_NO_TELEMETRY: '1',
     ...(!process.stdout.isTTY && { EXPO_UNSTABLE_HEADLESS: '1' }),
   };
-  const child = spawn(process.execPath, [cli, 'start', '--port', String(port)], {
+  const child = spawn(process.execPath, [cli, ...command], {
     cwd: CLIENT_DIR,
     stdio: 'inherit',
     env: { ...defaults, ...process.env, EXPO_PUBLIC_API_URL: apiUrl },
   });
   process.once('exit', () => child.kill());
+  return child;
+}
 
+/** Expo's dev server. It shares this terminal, so its keys and QR code work. */
+export function startExpo(port: number, apiUrl: string) {
+  const child = runExpo(['start', '--port', String(port)], apiUrl);
   const exited = once(child, 'exit');
   return {
     exited,

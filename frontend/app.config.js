@@ -24,7 +24,7 @@ module.exports = ({ projectRoot }) => {
     web: { output: 'single' },
     extra: { apiUrl: process.env.EXPO_PUBLIC_API_URL },
     plugins: [
-      'expo-router',
+      ['expo-router', { sitemap: false }],
       [
         'expo-audio',
         { microphonePermission: MICROPHONE, enableBackgroundPlayback: true, enableBackgroundRecording: true },

@@ -1,6 +1,8 @@
 import type { Episode, EpisodeChange, NewEpisode } from '@mynah/core/api/episodes';
 import { useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import { episodesApi } from '@/services/api/episodes';
+import { toast, toastError } from '@/stores/toast';
 import { usePagedQuery } from './usePagedQuery';
 import { podcastKeys } from './usePodcasts';
 
@@ -44,12 +46,16 @@ export function useChangeEpisode(id: string) {
 }
 
 export function useDeleteEpisode({ id, podcastId }: Episode) {
+  const { t } = useTranslation();
   const client = useQueryClient();
+  const restore = () =>
+    void episodesApi.restore(podcastId, id).then((episode) => storeEpisode(client, episode), toastError);
   return useMutation({
     mutationFn: () => episodesApi.delete(id),
     onSuccess() {
       client.removeQueries({ queryKey: episodeKeys.one(id) });
       refreshLists(client, podcastId);
+      toast(t('podcast.episodeDeleted'), { label: t('common.undo'), onPress: restore });
     },
   });
 }

@@ -35,10 +35,22 @@ export function useSchemaForm<Input extends FieldValues, Output>(
     if (busy.current) return;
     busy.current = true;
     form
-      .handleSubmit(onSubmit)()
+      .handleSubmit(async (values) => {
+        const sent = form.getValues();
+        await onSubmit(values);
+        form.reset(sent, { keepValues: true });
+      })()
       .catch((error: unknown) => form.setError('root', { message: errorMessage(error) }))
       .finally(() => (busy.current = false));
   }
 
-  return { ...form, submit, submitting: form.formState.isSubmitting, error: form.formState.errors.root?.message };
+  const { isSubmitting, dirtyFields, errors } = form.formState;
+  return {
+    ...form,
+    submit,
+    submitting: isSubmitting,
+    error: errors.root?.message,
+    /** For `useLeaveGuard`. It is false during a save, so that `onSubmit` can leave the screen. */
+    unsaved: Object.keys(dirtyFields).length > 0 && !isSubmitting,
+  };
 }

@@ -1,11 +1,18 @@
 import type { Session } from '@mynah/core/api/accounts';
 import { router } from 'expo-router';
+import { usePreferences } from '@/stores/preferences';
 import { endSession, isRefused, useSession } from '@/stores/session';
+import { goBack } from '@/utils/navigation';
 import { accountsApi } from './api/accounts';
 
 let waiting: (() => void) | undefined;
 
 export const openSignIn = () => router.navigate('/sign-in');
+
+export function leaveSignIn() {
+  usePreferences.setState({ welcomed: true });
+  goBack('/');
+}
 
 /** Runs an action now or, for someone who is not signed in, as soon as they are. */
 export function withAccount(action: () => void) {
@@ -15,11 +22,13 @@ export function withAccount(action: () => void) {
 }
 
 /** Starts the session, leaves the Sign in screen, and completes the action that asked for it. */
-export function completeSignIn(session: Session, leave: () => void) {
+export function completeSignIn(session: Session) {
   const action = waiting;
   waiting = undefined;
   useSession.setState(session);
-  leave();
+  // The account's theme is for a device on which none has been chosen.
+  usePreferences.setState(({ theme }) => ({ theme: theme === 'system' ? session.user.theme : theme }));
+  leaveSignIn();
   action?.();
 }
 

@@ -27,7 +27,8 @@ export function useColumnStyle(): ViewStyle {
   return { flexGrow: 1, width: '100%', maxWidth: layout.column, alignSelf: 'center', padding: space.lg, paddingBottom };
 }
 
-function Column({ children }: { children: ReactNode }) {
+/** What a screen scrolls by default. */
+export function Column({ children }: { children: ReactNode }) {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[useColumnStyle(), { gap: space.xl }]}>
       {children}

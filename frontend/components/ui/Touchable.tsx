@@ -19,10 +19,10 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   ref?: Ref<View>;
 }
 
-/** Browsers press only real buttons with the space bar, and people expect it of switches, tabs and options too. */
-const spaceBarPresses = (onPress?: () => void) => ({
+/** In a browser only buttons get their keys for free. A link needs Enter, and a switch, tab or option the space bar. */
+const pressedByKey = (key: string, onPress?: () => void) => ({
   onKeyDown(event: KeyboardEvent) {
-    if (event.key !== ' ' || event.target !== event.currentTarget) return;
+    if (event.key !== key || event.target !== event.currentTarget) return;
     event.preventDefault();
     onPress?.();
   },
@@ -32,12 +32,12 @@ const spaceBarPresses = (onPress?: () => void) => ({
 export function Touchable({ role = 'button', feedback, style, onPress, ...props }: TouchableProps) {
   const styles = useStyles();
   const fades = feedback ? feedback === 'fade' : StyleSheet.flatten(style)?.backgroundColor !== undefined;
-  const needsSpaceBar = Platform.OS === 'web' && role !== 'button' && role !== 'link' && !props.disabled;
+  const needsKey = Platform.OS === 'web' && role !== 'button' && !props.disabled;
   return (
     <Pressable
       role={role}
       onPress={onPress && (() => onPress())}
-      {...(needsSpaceBar && (spaceBarPresses(onPress) as object))}
+      {...(needsKey && (pressedByKey(role === 'link' ? 'Enter' : ' ', onPress) as object))}
       {...props}
       style={({ pressed, hovered }) => [
         styles.target,

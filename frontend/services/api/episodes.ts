@@ -8,5 +8,6 @@ export const episodesApi = {
   get: (id: string) => http.get<Episode>(`/episodes/${id}`),
   create: (podcastId: string, episode: NewEpisode) => http.post<Episode>(`/podcasts/${podcastId}/episodes`, episode),
   change: (id: string, change: EpisodeChange) => http.patch<Episode>(`/episodes/${id}`, change),
+  restore: (podcastId: string, id: string) => http.post<Episode>(`/podcasts/${podcastId}/episodes/${id}/restore`),
   delete: (id: string) => http.delete(`/episodes/${id}`),
 };

@@ -3,7 +3,9 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 function serverUrl() {
-  const configured: unknown = Constants.expoConfig?.extra?.apiUrl;
+  // Metro caches a browser's copy of the app config, so there the variable is read directly.
+  const configured: unknown =
+    Platform.OS === 'web' ? process.env.EXPO_PUBLIC_API_URL : Constants.expoConfig?.extra?.apiUrl;
   if (typeof configured === 'string' && configured) return configured.replace(/\/+$/, '');
   if (Platform.OS === 'web') return window.location.origin;
   throw new Error('Set EXPO_PUBLIC_API_URL to the address of the Mynah server, and build the app again.');

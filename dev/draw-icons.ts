@@ -1,0 +1,18 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { markSvg } from '@mynah/core/mark';
+import sharp from 'sharp';
+
+const inFrontend = (file: string) => path.join(import.meta.dirname, '../frontend', file);
+const picture = (options: Parameters<typeof markSvg>[0]) => sharp(Buffer.from(markSvg(options)));
+
+await mkdir(inFrontend('assets/brand'), { recursive: true });
+await Promise.all([
+  // The App Store refuses an icon with an alpha channel, and rounds the corners itself.
+  picture({ size: 1024, rounding: 0 }).removeAlpha().toFile(inFrontend('assets/brand/icon.png')),
+  // Android shows the middle two thirds of an adaptive icon, often as a circle.
+  picture({ size: 1024, rounding: 0, bleed: 0.29 }).toFile(inFrontend('assets/brand/adaptive-icon.png')),
+  picture({ size: 512 }).toFile(inFrontend('assets/brand/splash.png')),
+  picture({ size: 180, rounding: 0 }).toFile(inFrontend('public/apple-touch-icon.png')),
+  writeFile(inFrontend('public/favicon.svg'), markSvg()),
+]);

@@ -1,0 +1,38 @@
+import type { Podcast } from '@mynah/core/api/podcasts';
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { NewEpisodeButton } from '@/components/podcast/NewEpisodeButton';
+import { PodcastSummary } from '@/components/podcast/PodcastSummary';
+import { AddressField } from '@/components/ui/AddressField';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { radius, space } from '@/theme';
+
+export function PodcastCard({ podcast }: { podcast: Podcast }) {
+  const { t } = useTranslation();
+  return (
+    <Card style={styles.card}>
+      <Touchable role="link" feedback="fade" style={styles.link} onPress={() => router.push(`/podcasts/${podcast.id}`)}>
+        <PodcastSummary podcast={podcast} coverSize={82} />
+        <Icon icon={ChevronRight} color="faint" />
+      </Touchable>
+      <View style={styles.tools}>
+        <View style={styles.address}>
+          <AddressField label={t('podcast.rss')} url={podcast.rssUrl} />
+        </View>
+        <NewEpisodeButton podcast={podcast} variant="secondary" style={styles.button} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.lg, padding: space.lg, borderRadius: radius.xl },
+  link: { flexDirection: 'row', alignItems: 'center', gap: space.xs, borderRadius: radius.lg },
+  tools: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: space.md },
+  address: { flexGrow: 20, flexShrink: 1, flexBasis: 300 },
+  button: { flexGrow: 1, minHeight: 46 },
+});

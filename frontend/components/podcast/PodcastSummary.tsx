@@ -1,0 +1,41 @@
+import type { Podcast } from '@mynah/core/api/podcasts';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Cover } from '@/components/ui/Cover';
+import { Text, type TextProps } from '@/components/ui/Text';
+import { space } from '@/theme';
+import { languageName } from '@/utils/languages';
+
+interface Props {
+  podcast: Podcast;
+  coverSize: number;
+  titleVariant?: TextProps['variant'];
+}
+
+/** A podcast's cover beside its kind, its title and how much is in it. */
+export function PodcastSummary({ podcast, coverSize, titleVariant = 'title' }: Props) {
+  const { t } = useTranslation();
+  const counts = [
+    podcast.publishedCount > 0 && t('podcast.published', { count: podcast.publishedCount }),
+    podcast.draftCount > 0 && t('podcast.drafts', { count: podcast.draftCount }),
+  ].filter(Boolean);
+  return (
+    <View style={styles.summary}>
+      <Cover url={podcast.coverUrl} size={coverSize} />
+      <View style={styles.words}>
+        <Text variant="overline" numberOfLines={2}>
+          {t(`categories.${podcast.category}`)} · {languageName(podcast.language)}
+        </Text>
+        <Text variant={titleVariant} align="left" numberOfLines={3}>
+          {podcast.title}
+        </Text>
+        <Text variant="summary">{counts.join(' · ') || t('podcast.nothingPublished')}</Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  words: { flex: 1, gap: space.xs },
+});

@@ -1,0 +1,33 @@
+import { router, usePathname, useSegments } from 'expo-router';
+import type { ParseKeys } from 'i18next';
+import type { LucideIcon } from 'lucide-react-native';
+import Mic from 'lucide-react-native/icons/mic';
+import Settings from 'lucide-react-native/icons/settings';
+
+export interface Place {
+  href: string;
+  label: ParseKeys;
+  icon: LucideIcon;
+  /** The first parts of the addresses that belong to it. */
+  owns: string[];
+}
+
+export const SETTINGS: Place = { href: '/settings', label: 'shell.settings', icon: Settings, owns: ['settings'] };
+
+/** In the order shown. Each has its route in `app/(places)`. */
+export const PLACES: Place[] = [
+  { href: '/create', label: 'shell.create', icon: Mic, owns: ['create', 'podcasts', 'studio'] },
+];
+
+/** Whether the user is in a place, and the props of a `Touchable` that leads there. */
+export function usePlace(place: Place) {
+  const active = place.owns.includes(usePathname().split('/')[1] ?? '');
+  const amongPlaces = useSegments()[0] === '(places)';
+  const link = {
+    role: 'link',
+    'aria-current': active ? 'page' : undefined,
+    accessibilityState: { selected: active },
+    onPress: () => (amongPlaces || place === SETTINGS ? router.navigate(place.href) : router.dismissTo(place.href)),
+  } as const;
+  return { active, link };
+}

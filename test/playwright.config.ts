@@ -1,0 +1,23 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumOptions } from './support/chromium';
+import { PHONE } from './support/screens';
+
+export default defineConfig({
+  testDir: 'journeys',
+  globalSetup: './support/web-export.ts',
+  workers: 2,
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  forbidOnly: !!process.env.CI,
+  reporter: 'list',
+  use: {
+    launchOptions: chromiumOptions(),
+    viewport: PHONE,
+    locale: 'en-US',
+    colorScheme: 'dark',
+    contextOptions: { reducedMotion: 'reduce' },
+    permissions: ['microphone', 'clipboard-read', 'clipboard-write'],
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
+});

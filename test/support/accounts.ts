@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto';
+import type { startLocalServer } from '@mynah/dev/local-server';
+import { expect, type BrowserContext, type Page } from '@playwright/test';
+import { createClient } from '../../backend/test/support/client';
+
+export type LocalServer = Awaited<ReturnType<typeof startLocalServer>>;
+export type Account = Awaited<ReturnType<typeof createAccount>>;
+
+export const newEmail = () => `${randomUUID().slice(0, 8)}@example.com`;
+
+/** Signs in through the API, and returns a client for it. */
+export async function createAccount(server: LocalServer, email = newEmail()) {
+  const guest = createClient(server.url);
+  await guest.post('/auth/code', { email });
+  const { token, user } = (await guest.post('/auth/signin', { email, code: server.inbox.latestTo(email)?.code })).body;
+  const client = createClient(server.url, token);
+
+  async function create(path: string, body: object) {
+    const reply = await client.post(path, body);
+    expect(reply).toMatchObject({ status: 201 });
+    return reply.body;
+  }
+
+  return {
+    ...client,
+    token,
+    user,
+    addPodcast: (details = {}) =>
+      create('/podcasts', { title: 'Night Tales', category: 'Fiction', language: 'en', ...details }),
+    addEpisode: (podcastId: string, details = {}) =>
+      create(`/podcasts/${podcastId}/episodes`, { title: 'The last lighthouse', ...details }),
+  };
+}
+
+/** Leaves the session in the browser as signing in would. */
+export function signInBrowser(context: BrowserContext, server: LocalServer, { token, user }: Account) {
+  const session = { name: 'mynah.session', value: JSON.stringify({ version: 1, state: { token, user } }) };
+  return context.setStorageState({ cookies: [], origins: [{ origin: server.url, localStorage: [session] }] });
+}
+
+/** Goes through the Sign in screen, which must be showing. */
+export async function signInByCode(page: Page, server: LocalServer, email = newEmail()) {
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await page.getByRole('button', { name: 'Send a code' }).click();
+  const field = page.getByRole('textbox', { name: 'Code' });
+  await field.waitFor();
+  await field.fill(server.inbox.latestTo(email)!.code!);
+}

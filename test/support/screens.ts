@@ -1,0 +1,35 @@
+import path from 'node:path';
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+export const SMALL_PHONE = { width: 320, height: 568 };
+export const PHONE = { width: 390, height: 844 };
+export const DESKTOP = { width: 1440, height: 900 };
+
+/** Fails on anything in view that axe rates serious or worse. */
+export async function expectAccessible(page: Page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+  const found = serious.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
+  expect.soft(found, 'accessibility faults').toEqual([]);
+}
+
+/** When SCREENSHOTS names a folder, saves the page there in both themes at each size. Otherwise does nothing. */
+export async function capture(page: Page, name: string, sizes = [SMALL_PHONE, PHONE, DESKTOP]) {
+  const folder = process.env.SCREENSHOTS;
+  if (!folder) return;
+  const before = page.viewportSize()!;
+  for (const size of sizes) {
+    await page.setViewportSize(size);
+    for (const colorScheme of ['light', 'dark'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(200);
+      await page.waitForFunction('[...document.images].every((image) => image.complete || !image.checkVisibility())');
+      await page.screenshot({ path: path.join(folder, `${name}-${size.width}-${colorScheme}.png`) });
+    }
+  }
+  await page.setViewportSize(before);
+}

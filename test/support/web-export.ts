@@ -1,0 +1,38 @@
+import { createHash } from 'node:crypto';
+import { once } from 'node:events';
+import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { runExpo } from '@mynah/dev/expo';
+
+const ROOT = path.join(import.meta.dirname, '../..');
+const SOURCES = ['core/src', 'frontend', 'dev/client', 'sounds/bundled'];
+const NOT_BUNDLED = /^(\..*|node_modules|dist|test)$/;
+
+export const WEB_DIR = path.join(ROOT, 'dev/client/.cache/web');
+const STAMP = `${WEB_DIR}.sha1`;
+
+function filesIn(folder: string): string[] {
+  return readdirSync(folder, { withFileTypes: true })
+    .filter(({ name }) => !NOT_BUNDLED.test(name))
+    .flatMap((entry) => (entry.isDirectory() ? filesIn(path.join(folder, entry.name)) : path.join(folder, entry.name)));
+}
+
+function fingerprint() {
+  const folders = SOURCES.map((folder) => path.join(ROOT, folder)).filter(existsSync);
+  // The export itself copies the app's public folder there.
+  const sources = folders.flatMap(filesIn).filter((file) => !file.startsWith(path.join(ROOT, 'dev/client/public')));
+  const hash = createHash('sha1');
+  for (const file of [path.join(ROOT, 'package-lock.json'), ...sources]) hash.update(file).update(readFileSync(file));
+  return hash.digest('hex');
+}
+
+/** Exports the app with its stand-ins for the browser, unless nothing that goes into it has changed. */
+export default async function exportWebApp() {
+  const wanted = fingerprint();
+  if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === wanted) return;
+
+  rmSync(STAMP, { force: true });
+  const [code] = await once(runExpo(['export', '--platform', 'web', '--output-dir', WEB_DIR]), 'exit');
+  if (code !== 0) throw new Error('The web app could not be exported.');
+  writeFileSync(STAMP, wanted);
+}
