@@ -7,14 +7,13 @@ import type { EpisodeTags } from './mp3/tags';
 import { msToSamples } from './pcm';
 import { SliceEncoder, type EncoderOptions } from './slice-encoder';
 import { slicesOf, type Slice, type SliceSizes } from './slices';
+import type { Work } from './work';
 
 /** Bounds memory: no more slices than this are under way or waiting to be written. */
 const SLICES_AHEAD = 2 * CORES;
 
-interface MergeOptions extends EncoderOptions {
+interface MergeOptions extends EncoderOptions, Work {
   tags: EpisodeTags;
-  /** From 0 to 1. */
-  onProgress?: (progress: number) => void;
   sliceSizes?: SliceSizes;
 }
 

@@ -3,6 +3,7 @@ import { levelsOf, type Measurement } from '@mynah/core/audio/source';
 import { writeMp3 } from './mp3/lame';
 import { msToSamples, type Pcm } from './pcm';
 import { BINS, Spectrum, WINDOW_SAMPLES } from './spectrum';
+import type { Work } from './work';
 
 const HOP_SAMPLES = WINDOW_SAMPLES / 2;
 const BLOCK_SAMPLES = 32 * HOP_SAMPLES;
@@ -73,7 +74,7 @@ function hopCleaner(channels: number, noise: Float64Array) {
   };
 }
 
-async function* cleanedBlocks(pcm: Pcm, measurement: Measurement): AsyncGenerator<Float32Array> {
+async function* cleanedBlocks(pcm: Pcm, measurement: Measurement, { onProgress }: Work): AsyncGenerator<Float32Array> {
   const { channels } = pcm;
   const clean = hopCleaner(channels, await noiseProfile(pcm, measurement));
   const space = new Float32Array(2 * BLOCK_SAMPLES);
@@ -84,11 +85,12 @@ async function* cleanedBlocks(pcm: Pcm, measurement: Measurement): AsyncGenerato
     const block = await pcm.read(from, BLOCK_SAMPLES, space);
     for (let at = 0; at < block.length; at += hopLength) clean(block.subarray(at, at + hopLength));
     yield block.subarray(from === 0 ? hopLength : 0, (end - from) * channels);
+    onProgress?.(from / end);
   }
 }
 
 /** Writes an MP3 of a take with its steady noise turned down, and with exactly its length and timing. */
-export function writeCleaned(pcm: Pcm, measurement: Measurement, path: string, signal?: AbortSignal): Promise<void> {
+export function writeCleaned(pcm: Pcm, measurement: Measurement, path: string, work: Work): Promise<void> {
   const { channels, length } = pcm;
-  return writeMp3({ blocks: cleanedBlocks(pcm, measurement), channels, length }, CLEANED_KBPS, path, signal);
+  return writeMp3({ blocks: cleanedBlocks(pcm, measurement, work), channels, length }, CLEANED_KBPS, path, work.signal);
 }

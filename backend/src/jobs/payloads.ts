@@ -6,6 +6,10 @@ export interface JobPayloads {
   takeInLargeUpload: { id: string };
   recoverUpload: { id: string };
   makePreview: { id: string };
+  cleanTake: { id: string };
+  cleanLongTake: { id: string };
+  mergeEpisode: { id: string };
+  mergeLongEpisode: { id: string };
 }
 
 export type JobName = keyof JobPayloads;

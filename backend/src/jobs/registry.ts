@@ -1,6 +1,8 @@
 import { purgeDeletedEpisodes } from '../services/episodes';
+import { cleanTake } from './clean-take';
 import { forgetExpired } from './forget-expired';
 import { makePreview } from './make-preview';
+import { mergeEpisode } from './merge-episode';
 import type { JobName } from './payloads';
 import type { Job } from './queue';
 import { recoverUpload } from './recover-upload';
@@ -13,4 +15,8 @@ export const JOBS: { [Name in JobName]: Job<Name> } = {
   takeInLargeUpload: { run: takeInUpload, heavy: true },
   recoverUpload: { run: recoverUpload },
   makePreview: { run: makePreview, heavy: true },
+  cleanTake: { run: cleanTake },
+  cleanLongTake: { run: cleanTake, heavy: true },
+  mergeEpisode: { run: mergeEpisode },
+  mergeLongEpisode: { run: mergeEpisode, heavy: true },
 };

@@ -1,11 +1,13 @@
 import type { Routes } from '../http/app';
 import { accountRoutes } from './accounts';
 import { audioRoutes } from './audio';
+import { cleaningRoutes } from './cleaning';
 import { coverRoutes } from './covers';
 import { episodeRoutes } from './episodes';
 import { feedRoutes } from './feeds';
 import { healthRoutes } from './health';
 import { mediaRoutes } from './media';
+import { mergeRoutes } from './merges';
 import { podcastRoutes } from './podcasts';
 import { segmentRoutes } from './segments';
 import { uploadRoutes } from './uploads';
@@ -18,6 +20,8 @@ export const API_ROUTES: Routes[] = [
   segmentRoutes,
   uploadRoutes,
   mediaRoutes,
+  cleaningRoutes,
+  mergeRoutes,
   healthRoutes,
 ];
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@mynah/core/api/common';
-import type { Episode, EpisodeChange, Merge, NewEpisode } from '@mynah/core/api/episodes';
+import type { Episode, EpisodeChange, NewEpisode } from '@mynah/core/api/episodes';
 import { LIMITS } from '@mynah/core/limits';
 import { can, type Role } from '@mynah/core/roles';
 import type { Context } from '../context';
@@ -9,20 +9,14 @@ import type { EpisodeRow } from '../db/tables/podcasts';
 import { ApiError, notFound } from '../errors';
 import { DAY, earlier } from '../time';
 import type { EpisodeAccess, PodcastAccess } from './access';
-
-const NO_MERGE: Merge = { status: 'none', progress: 0, reason: null, reasonCode: null, url: null, durationMs: null };
-
-/** What is known of each episode's merge, by the episode's id. */
-async function mergesOf(_ctx: Context, _episodes: EpisodeRow[]): Promise<Map<string, Merge>> {
-  return new Map();
-}
+import { mergesOf, NO_MERGE } from './merge-status';
 
 /** Episodes as someone in this role sees them: a merge is work in progress, so listeners are shown none. */
 async function presentEpisodes(ctx: Context, episodes: EpisodeRow[], role: Role): Promise<Episode[]> {
   const merges = can(role, 'edit') ? await mergesOf(ctx, episodes) : undefined;
   return episodes.map((episode) => ({
     ...episode,
-    audioUrl: null,
+    audioUrl: merges?.get(episode.id)?.url ?? null,
     scheduledAt: episode.scheduledAt?.toISOString() ?? null,
     publishedAt: episode.publishedAt?.toISOString() ?? null,
     updatedAt: episode.updatedAt.toISOString(),

@@ -1,8 +1,10 @@
 /** Judges audio by decoding and measuring it. */
 import { execFile } from 'node:child_process';
+import { writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { gainToDb, SAMPLE_RATE } from '@mynah/core/audio/loudness';
 import { ChannelMeter, measurementOf } from '@mynah/core/audio/meter';
+import { withScratchFile } from '../../src/scratch';
 
 export const ffmpeg = (...args: string[]) =>
   promisify(execFile)('ffmpeg', ['-hide_banner', '-nostdin', '-nostats', '-y', ...args], {
@@ -22,6 +24,13 @@ export async function decodeAudio(path: string, channels = 2): Promise<Float32Ar
     return samples;
   });
 }
+
+/** Downloads with no header, as a plain player does, and decodes. */
+export const decodeAddress = (url: string, channels = 2) =>
+  withScratchFile(async (path) => {
+    await writeFile(path, (await fetch(url)).body!);
+    return decodeAudio(path, channels);
+  });
 
 /** By ffmpeg's meter, which shares no code with ours. */
 export async function loudnessOfFile(path: string) {

@@ -10,6 +10,8 @@ export const mergeSchema = z.object({
   reasonCode: z.string().nullable(),
   /** The last finished merge, also when it is stale. */
   url: z.string().nullable(),
+  /** The same audio, which a browser saves under the episode's title. */
+  downloadUrl: z.string().nullable(),
   durationMs: z.int().nullable(),
 });
 export type Merge = z.infer<typeof mergeSchema>;

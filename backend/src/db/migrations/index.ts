@@ -4,6 +4,7 @@ import { operations } from './003-operations';
 import { media } from './010-media';
 import { arrangements } from './011-arrangements';
 import { library } from './012-library';
+import { merges } from './020-merges';
 
 /** SQL by name, run once each in the order of the names. A released migration is never edited. */
 export const MIGRATIONS: Record<string, string> = {
@@ -13,4 +14,5 @@ export const MIGRATIONS: Record<string, string> = {
   '010-media': media,
   '011-arrangements': arrangements,
   '012-library': library,
+  '020-merges': merges,
 };

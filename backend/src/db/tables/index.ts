@@ -2,8 +2,15 @@ import type { AccountTables } from './accounts';
 import type { ArrangementTables } from './arrangements';
 import type { LibraryTables } from './library';
 import type { MediaTables } from './media';
+import type { MergeTables } from './merges';
 import type { OperationTables } from './operations';
 import type { PodcastTables } from './podcasts';
 
 /** Every table. Names are camelCase here and snake_case in SQL. */
-export type Tables = AccountTables & ArrangementTables & LibraryTables & MediaTables & OperationTables & PodcastTables;
+export type Tables = AccountTables &
+  ArrangementTables &
+  LibraryTables &
+  MediaTables &
+  MergeTables &
+  OperationTables &
+  PodcastTables;

@@ -1,12 +1,13 @@
 import type { Media, UploadMetadata } from '@mynah/core/api/media';
+import type { Chapter } from '@mynah/core/arrangement/chapters';
 import type { Stretch } from '@mynah/core/audio/stretch';
-import type { Generated, Selectable } from 'kysely';
+import type { Generated, JSONColumnType, Selectable } from 'kysely';
 
 /** One stored file. A row that any foreign key points at is never cleaned up. */
 interface MediaTable {
   id: string;
   /** A `clip` is library audio, which is public. A `cleaned` is the noise-reduced copy of an upload. */
-  kind: UploadMetadata['kind'] | 'clip' | 'cleaned';
+  kind: UploadMetadata['kind'] | 'clip' | 'cleaned' | 'merge';
   ownerId: string | null;
   status: Media['status'];
   reason: string | null;
@@ -26,6 +27,8 @@ interface MediaTable {
   needsPreview: Generated<boolean>;
   previewBytes: number | null;
   cleanedId: string | null;
+  /** Of a `merge`. */
+  chapters: JSONColumnType<Chapter[] | null, string | undefined>;
   /** For a part: the take that it is being joined into, and its place there. */
   wholeId: string | null;
   partNumber: number | null;
@@ -38,7 +41,7 @@ interface MediaTable {
 /** Without the readings, which run to a megabyte for a long take. */
 export type MediaRow = Omit<
   Selectable<MediaTable>,
-  'levels' | 'peaks' | 'wholeId' | 'partNumber' | 'permanent' | 'unusedSince'
+  'levels' | 'peaks' | 'chapters' | 'wholeId' | 'partNumber' | 'permanent' | 'unusedSince'
 >;
 
 interface UploadLocksTable {
