@@ -1,9 +1,9 @@
 import { SAMPLE_RATE } from '@mynah/core/audio/loudness';
 import { dying } from './curve';
-import { DENORMAL_BIAS, filtered } from './filter';
-import { addChannel, energyOf, excerpt, scaled, silence, toSamples, type Stereo } from './stereo';
+import { DENORMAL_BIAS } from './filter';
+import { energyOf, silence, toSamples, type Stereo } from './stereo';
 
-export const SPACES = {
+const SPACES = {
   booth: { decaySeconds: 0.35, size: 0.35, dampingHz: 7000, delaySeconds: 0.003 },
   room: { decaySeconds: 0.9, size: 0.6, dampingHz: 6500, delaySeconds: 0.008 },
   chamber: { decaySeconds: 1.6, size: 0.85, dampingHz: 6500, delaySeconds: 0.014 },
@@ -14,33 +14,53 @@ export const SPACES = {
 };
 export type Space = keyof typeof SPACES;
 
-const LINE_LENGTHS = [1087, 1283, 1511, 1759, 2003, 2311, 2657, 3037];
-const DIFFUSER_LENGTHS = [
-  [131, 223, 397, 613],
-  [149, 251, 367, 659],
-] as const;
+/** A room keeps almost nothing above 10 kHz, so it is computed at half the sample rate. */
+const RATE = SAMPLE_RATE / 2;
+const LINE_LENGTHS = [541, 641, 757, 881, 1009, 1153, 1327, 1523];
+const LEFT_DIFFUSERS = [67, 113, 199, 307];
+const RIGHT_DIFFUSERS = [73, 127, 181, 331];
 const DIFFUSION = 0.62;
-/** Shorter than every line, so a block never reads what it writes. */
-const BLOCK = 256;
-const MUD_HZ = 160;
+/** A power of two that is longer than any line. */
+const RING = 4096;
+const MUD_HZ = 180;
 
-/** The reverberation alone, with as much energy as the audio that caused it. A feedback network of eight delays. */
+const poleSpeed = (hz: number) => 1 - Math.exp((-2 * Math.PI * hz) / RATE);
+
+/** The reverberation alone, with as much energy as the audio that caused it, less its bass. */
 export function reverberation(audio: Stereo, space: Space): Stereo {
-  const { decaySeconds, size, dampingHz, delaySeconds } = SPACES[space];
-  const length = Math.ceil((audio[0].length + toSamples(decaySeconds + 0.1)) / BLOCK) * BLOCK;
-  const body = filtered(excerpt(audio, 0, length), 'highpass', MUD_HZ);
-  const inputs = body.map((channel, side) => DIFFUSER_LENGTHS[side]!.reduce<Float32Array>(diffuse, channel.slice()));
-  const lines = LINE_LENGTHS.map((samples) => new Line(Math.round(samples * size) | 1, decaySeconds, dampingHz));
-  const blocks = lines.map((line) => line.block);
-  const wet = silence(length);
-  for (let at = 0; at < length; at += BLOCK) {
-    lines.forEach((line, index) => addChannel(wet[index % 2]!, line.read(), at + toSamples(delaySeconds), 1));
-    crossMix(blocks);
-    lines.forEach((line, index) => line.write(inputs[(index >> 1) % 2]!, at));
-  }
-  return scaled(wet, Math.sqrt(energyOf(body) / (energyOf(wet) + 1e-12)));
+  const { decaySeconds, delaySeconds } = SPACES[space];
+  const length = (audio[0].length + toSamples(decaySeconds + 0.1)) >> 1;
+  const input: Stereo = [
+    LEFT_DIFFUSERS.reduce(diffuse, halved(audio[0], length)),
+    RIGHT_DIFFUSERS.reduce(diffuse, halved(audio[1], length)),
+  ];
+  const wet = circulate(input, space);
+  const gain = Math.sqrt(energyOf(input) / (energyOf(wet) + 1e-12));
+  return [doubled(wet[0], gain, toSamples(delaySeconds)), doubled(wet[1], gain, toSamples(delaySeconds))];
 }
 
+/** Half the sample rate, and without the bass that would muddy the room. */
+function halved(input: Float32Array, length: number): Float32Array {
+  const output = new Float32Array(length);
+  const [speed, bias] = [poleSpeed(MUD_HZ), DENORMAL_BIAS];
+  for (let i = 1, bass = 0; i < input.length - 1; i += 2) {
+    const sample = 0.5 * input[i]! + 0.25 * (input[i - 1]! + input[i + 1]!);
+    bass += speed * (sample + bias - bass);
+    output[i >> 1] = sample - bass;
+  }
+  return output;
+}
+
+function doubled(input: Float32Array, gain: number, delay: number): Float32Array {
+  const output = new Float32Array(2 * input.length + delay);
+  for (let i = 1; i < input.length - 2; i++) {
+    output[delay + 2 * i] = gain * input[i]!;
+    output[delay + 2 * i + 1] = gain * (0.5625 * (input[i]! + input[i + 1]!) - 0.0625 * (input[i - 1]! + input[i + 2]!));
+  }
+  return output;
+}
+
+/** An all-pass, in place: it smears a click into many without colouring it. */
 function diffuse(channel: Float32Array, delay: number): Float32Array {
   const memory = new Float64Array(delay);
   const bias = DENORMAL_BIAS;
@@ -54,56 +74,38 @@ function diffuse(channel: Float32Array, delay: number): Float32Array {
   return channel;
 }
 
-/** A Hadamard matrix: every line feeds every other, and no energy is gained or lost. */
-function crossMix(blocks: readonly Float32Array[]) {
-  for (let span = 1; span < blocks.length; span *= 2) {
-    for (let index = 0; index < blocks.length; index++) {
-      if (index & span) continue;
-      const first = blocks[index]!;
-      const second = blocks[index + span]!;
-      for (let i = 0; i < BLOCK; i++) {
-        const a = first[i]!;
-        const b = second[i]!;
-        first[i] = (a + b) * Math.SQRT1_2;
-        second[i] = (a - b) * Math.SQRT1_2;
-      }
+/** Eight damped delay lines, each feeding all the others through a Hadamard matrix. */
+function circulate([left, right]: Stereo, space: Space): Stereo {
+  const { decaySeconds, size, dampingHz } = SPACES[space];
+  const delays = Int32Array.from(LINE_LENGTHS, (samples) => Math.round(samples * size) | 1);
+  const gains = Float64Array.from(delays, (samples) => dying(samples / RATE, decaySeconds) / Math.sqrt(8));
+  const brightness = poleSpeed(dampingHz);
+  const ring = new Float32Array(8 * RING);
+  const out = new Float64Array(8);
+  const [wetLeft, wetRight] = silence(left.length);
+  for (let i = 0; i < left.length; i++) {
+    for (let line = 0; line < 8; line++) {
+      out[line]! += brightness * (gains[line]! * ring[8 * ((i - delays[line]!) & (RING - 1)) + line]! - out[line]!);
     }
+    const a = out[0]! + out[1]!;
+    const b = out[0]! - out[1]!;
+    const c = out[2]! + out[3]!;
+    const d = out[2]! - out[3]! + left[i]!;
+    const e = out[4]! + out[5]! + right[i]!;
+    const f = out[4]! - out[5]!;
+    const g = out[6]! + out[7]!;
+    const h = out[6]! - out[7]!;
+    const at = 8 * (i & (RING - 1));
+    ring[at] = a + c + (e + g);
+    ring[at + 1] = b + d + (f + h);
+    ring[at + 2] = a - c + (e - g);
+    ring[at + 3] = b - d + (f - h);
+    ring[at + 4] = a + c - (e + g);
+    ring[at + 5] = b + d - (f + h);
+    ring[at + 6] = a - c - (e - g);
+    ring[at + 7] = b - d - (f - h);
+    wetLeft[i] = out[0]! - out[3]! + out[4]! - out[7]!;
+    wetRight[i] = out[1]! - out[2]! + out[5]! - out[6]!;
   }
-}
-
-class Line {
-  readonly block = new Float32Array(BLOCK);
-  private readonly memory: Float32Array;
-  private readonly gain: number;
-  private readonly brightness: number;
-  private position = 0;
-  private smoothed = 0;
-
-  constructor(samples: number, decaySeconds: number, dampingHz: number) {
-    this.memory = new Float32Array(samples);
-    this.gain = dying(samples / SAMPLE_RATE, decaySeconds);
-    this.brightness = 1 - Math.exp((-2 * Math.PI * dampingHz) / SAMPLE_RATE);
-  }
-
-  read(): Float32Array {
-    const { block, memory, gain, brightness } = this;
-    let { position, smoothed } = this;
-    for (let i = 0; i < BLOCK; i++) {
-      smoothed += brightness * (memory[position]! - smoothed);
-      block[i] = smoothed * gain;
-      if (++position === memory.length) position = 0;
-    }
-    this.smoothed = smoothed;
-    return block;
-  }
-
-  write(input: Float32Array, from: number) {
-    const { block, memory } = this;
-    let { position } = this;
-    for (let i = 0; i < BLOCK; i++) {
-      memory[position] = block[i]! + input[from + i]!;
-      if (++position === memory.length) position = 0;
-    }
-    this.position = position;
-  }
+  return [wetLeft, wetRight];
 }

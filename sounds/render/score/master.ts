@@ -12,6 +12,7 @@ import type { Colour } from './piece';
 
 const AIR_BAND = [5000, 16_000] as const;
 const LIMITING_DB = 8;
+const UNHEARD_DB = 0.5;
 const CRACKLES_PER_SECOND = 30;
 
 /** The corrections that bring a mix to the library's balance. Found on the bed, and used on every cut. */
@@ -51,10 +52,10 @@ function wobbled(audio: Stereo, cents: number, periodSeconds: number): Stereo {
 
 export function mastered(mix: Stereo, tone: Tone, { wobbleCents, lowpassHz }: Colour, periodSeconds: number): Stereo {
   let audio = filtered(mix, 'highpass', 28);
-  if (tone.bassDb) audio = filtered(audio, 'lowShelf', 170, undefined, tone.bassDb);
-  if (tone.voiceDb) audio = filtered(audio, 'bell', 2000, 0.6, tone.voiceDb);
+  if (Math.abs(tone.bassDb) > UNHEARD_DB) audio = filtered(audio, 'lowShelf', 170, undefined, tone.bassDb);
+  if (Math.abs(tone.voiceDb) > UNHEARD_DB) audio = filtered(audio, 'bell', 2000, 0.6, tone.voiceDb);
   if (lowpassHz) audio = filtered(audio, 'lowpass', lowpassHz);
-  else audio = filtered(audio, 'highShelf', 5000, undefined, tone.airDb);
+  else if (Math.abs(tone.airDb) > UNHEARD_DB) audio = filtered(audio, 'highShelf', 5000, undefined, tone.airDb);
   if (tone.width !== 1) audio = widened(audio, tone.width);
   if (wobbleCents) audio = wobbled(audio, wobbleCents, periodSeconds);
   return levelled(audio, LIMITING_DB);

@@ -2,7 +2,7 @@ import { SAMPLE_RATE } from '@mynah/core/audio/loudness';
 import { clamp } from '@mynah/core/numbers';
 import { dying, eased, shaped } from '../dsp/curve';
 import type { Random } from '../dsp/random';
-import { addChannel, silence, toSamples, type Stereo } from '../dsp/stereo';
+import { addChannel, toSamples, type Stereo } from '../dsp/stereo';
 import { semitonesToRatio, varispeed } from '../dsp/varispeed';
 import type { Instrument } from './palette';
 import { SoundFont } from './soundfont';
@@ -23,7 +23,7 @@ export interface Played {
 }
 
 /** Tone changes with velocity in steps of this size, and level continuously. */
-const VELOCITY_STEP = 14;
+const VELOCITY_STEP = 18;
 
 /** Turns notes into audio. */
 export class Player {
@@ -34,15 +34,24 @@ export class Player {
 
   play(instrument: Instrument, notes: readonly Played[]): Stereo {
     const { releaseSeconds } = instrument;
-    const audio = silence(toSamples(Math.max(...notes.map(({ at, seconds }) => at + seconds)) + releaseSeconds));
-    for (const note of notes) {
-      const layer = clamp(Math.round(note.velocity / VELOCITY_STEP), 2, 9) * VELOCITY_STEP;
-      const gain = (note.velocity / (typeof instrument.source === 'string' ? 127 : layer)) ** 2;
-      this.voice(instrument, note, layer).forEach((channel, side) => {
-        addNote(audio[side]!.subarray(toSamples(note.at)), channel, gain, toSamples(note.seconds), releaseSeconds);
+    // The longest first, so that shorter notes of the same key reuse it.
+    const voices = notes
+      .toSorted((a, b) => b.seconds - a.seconds)
+      .map((note) => {
+        const layer = clamp(Math.round(note.velocity / VELOCITY_STEP), 2, 7) * VELOCITY_STEP;
+        const gain = (note.velocity / (typeof instrument.source === 'string' ? 127 : layer)) ** 2;
+        return { ...note, gain, audio: this.voice(instrument, note, layer) };
       });
-    }
-    return audio;
+    const length = toSamples(Math.max(...notes.map(({ at, seconds }) => at + seconds)) + releaseSeconds);
+    const channelOn = (side: 0 | 1) => {
+      const channel = new Float32Array(length);
+      for (const { at, seconds, gain, audio } of voices) {
+        addNote(channel.subarray(toSamples(at)), audio[side], gain, toSamples(seconds), releaseSeconds);
+      }
+      return channel;
+    };
+    const left = channelOn(0);
+    return [left, voices.every(({ audio }) => audio[0] === audio[1]) ? left : channelOn(1)];
   }
 
   private voice(instrument: Instrument, note: Played, layer: number): Stereo {

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { SAMPLE_RATE } from '@mynah/core/audio/loudness';
 import { SoundBankLoader, SpessaSynthProcessor, type BasicSoundBank } from 'spessasynth_core';
+import { sideToMidDb } from '../dsp/measure';
 import { perChannel, silence, toSamples, type Stereo } from '../dsp/stereo';
 import { packageFile } from './samples';
 
@@ -11,6 +12,7 @@ export type Preset = readonly [bank: number, program: number];
 const BLOCK = 128;
 const BANK_SELECT = 0;
 const DRUM_CHANNEL = 9;
+const MONO_DB = -35;
 
 let generalUser: BasicSoundBank | undefined;
 
@@ -31,8 +33,7 @@ export class SoundFont {
     const id = [...preset, key, velocity].join();
     let note = this.notes.get(id);
     if (!note || note.seconds < seconds) {
-      const generous = seconds * 1.3;
-      note = { audio: this.synthesise(preset, key, velocity, generous), seconds: generous };
+      note = { audio: this.synthesise(preset, key, velocity, seconds), seconds };
       this.notes.set(id, note);
     }
     return note.audio;
@@ -51,6 +52,7 @@ export class SoundFont {
       length += BLOCK;
     } while (length < audio[0].length && synth.voiceCount > 0);
     synth.stopAll(true);
-    return perChannel(audio, (samples) => samples.subarray(0, length));
+    const note = perChannel(audio, (samples) => samples.subarray(0, length));
+    return sideToMidDb(note) < MONO_DB ? [note[0], note[0]] : note;
   }
 }
