@@ -11,6 +11,7 @@ export async function withWorkers<Result>(use: (run: RunJob) => Promise<Result>,
   const pool = new Tinypool({
     runtime: 'child_process',
     execArgv: ['--import', pathToFileURL(packageFile('tsx')).href],
+    env: process.env as Record<string, string>,
     minThreads: 0,
     maxThreads: count,
     idleTimeout: 60_000,

@@ -5,8 +5,10 @@ import { dot, energyOf, type Stereo } from './stereo';
 
 export const powerToDb = (power: number) => 10 * Math.log10(Math.max(power, 1e-20));
 
-export const measure = ([left, right]: Stereo): Measurement =>
-  measurementOf(new ChannelMeter().read(left), new ChannelMeter().read(right));
+export function measure([left, right]: Stereo): Measurement {
+  const first = new ChannelMeter().read(left);
+  return measurementOf(first, left === right ? first : new ChannelMeter().read(right));
+}
 
 export function peakOf(audio: Stereo): number {
   let peak = 0;

@@ -55,7 +55,8 @@ function doubled(input: Float32Array, gain: number, delay: number): Float32Array
   const output = new Float32Array(2 * input.length + delay);
   for (let i = 1; i < input.length - 2; i++) {
     output[delay + 2 * i] = gain * input[i]!;
-    output[delay + 2 * i + 1] = gain * (0.5625 * (input[i]! + input[i + 1]!) - 0.0625 * (input[i - 1]! + input[i + 2]!));
+    output[delay + 2 * i + 1] =
+      gain * (0.5625 * (input[i]! + input[i + 1]!) - 0.0625 * (input[i - 1]! + input[i + 2]!));
   }
   return output;
 }

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { SAMPLE_RATE } from '@mynah/core/audio/loudness';
 import { SoundBankLoader, SpessaSynthProcessor, type BasicSoundBank } from 'spessasynth_core';
 import { sideToMidDb } from '../dsp/measure';
-import { perChannel, silence, toSamples, type Stereo } from '../dsp/stereo';
+import { excerpt, perChannel, silence, toSamples, type Stereo } from '../dsp/stereo';
 import { packageFile } from './samples';
 
 export const DRUM_BANK = 128;
@@ -53,6 +53,6 @@ export class SoundFont {
     } while (length < audio[0].length && synth.voiceCount > 0);
     synth.stopAll(true);
     const note = perChannel(audio, (samples) => samples.subarray(0, length));
-    return sideToMidDb(note) < MONO_DB ? [note[0], note[0]] : note;
+    return sideToMidDb(excerpt(note, 0, toSamples(0.2))) < MONO_DB ? [note[0], note[0]] : note;
   }
 }
