@@ -1,14 +1,42 @@
-import { expect, test } from 'vitest';
+import { once } from 'node:events';
+import { connect, createServer, type Socket } from 'node:net';
+import { pipeline } from 'node:stream';
+import { freePort } from '@mynah/dev/free-port';
+import { sql } from 'kysely';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { jobs } from '../src/admin/jobs';
 import { transaction } from '../src/context';
+import { freeAbandonedJobs, reportAlive } from '../src/jobs/heartbeat';
 import { enqueue } from '../src/jobs/queue';
+import { JOBS } from '../src/jobs/registry';
 import { DAY, later } from '../src/time';
-import { useServer } from './support/server';
+import { startServer, useServer } from './support/server';
 
 const server = useServer();
 
-const sessions = () => server.ctx.db.selectFrom('sessions').selectAll().execute();
+const queue = () => jobs.run(server.ctx);
+
+/** A way to the database that can be cut and mended, as a restart of PostgreSQL would. */
+async function relayTo(databaseUrl: string) {
+  const url = new URL(databaseUrl);
+  const target = { host: url.hostname, port: Number(url.port || 5432) };
+  const sockets = new Set<Socket>();
+  const relay = createServer((socket) => {
+    sockets.add(socket);
+    pipeline(socket, connect(target), socket, () => sockets.delete(socket));
+  });
+  url.host = `127.0.0.1:${await freePort()}`;
+  const mend = () => once(relay.listen(Number(url.port), '127.0.0.1'), 'listening');
+  const cut = () => {
+    relay.close();
+    for (const socket of sockets) socket.destroy();
+  };
+  await mend();
+  return { url: url.href, cut, mend };
+}
 
 test('a job runs when it is due, and not at all if its transaction fails', async () => {
+  const sessions = () => server.ctx.db.selectFrom('sessions').selectAll().execute();
   await server.signIn();
   server.clock.advance(100 * DAY);
 
@@ -17,12 +45,41 @@ test('a job runs when it is due, and not at all if its transaction fails', async
     throw new Error('undone');
   });
   await expect(failing).rejects.toThrow('undone');
-  await enqueue(server.ctx, 'forgetExpired', {}, { runAt: later(server.clock.now(), DAY), key: 'once' });
+  await enqueue(server.ctx, 'forgetExpired', {}, { runAt: later(server.clock.now(), DAY) });
   await server.runJobs();
   expect(await sessions()).toHaveLength(1);
 
   server.clock.advance(DAY);
   await server.runJobs();
   expect(await sessions()).toHaveLength(0);
-  expect((await server.guest.get('/health')).status).toBe(200);
+});
+
+test('a worker’s jobs are freed once it has been silent for half a minute, and no sooner', async () => {
+  const { ctx } = server;
+  await enqueue(ctx, 'forgetExpired', {});
+  await reportAlive(ctx, 'killed');
+  await sql`update graphile_worker._private_jobs set locked_by = 'killed', locked_at = now()`.execute(ctx.db);
+  await freeAbandonedJobs(ctx);
+  expect(await queue()).toBe('forgetExpired: 1 running');
+
+  await sql`update workers set seen_at = now() - interval '31 seconds'`.execute(ctx.db);
+  await freeAbandonedJobs(ctx);
+  expect(await queue()).toBe('forgetExpired: 1 waiting');
+  await server.runJobs();
+});
+
+test('the API and a worker in the middle of a job both outlive a loss of the database', async () => {
+  const relay = await relayTo(server.env.DATABASE_URL);
+  const distant = await startServer({ worker: true, env: { DATABASE_URL: relay.url, LOG_LEVEL: 'silent' } });
+  const job = vi.spyOn(JOBS.forgetExpired, 'run').mockImplementationOnce(async () => relay.cut());
+  onTestFinished(() => distant.close().then(relay.cut));
+
+  await enqueue(server.ctx, 'forgetExpired', {});
+  await expect.poll(() => job).toHaveBeenCalled();
+  expect(await distant.guest.get('/health')).toMatchObject({ status: 503, body: { error: { code: 'unavailable' } } });
+
+  await enqueue(server.ctx, 'forgetExpired', {});
+  await relay.mend();
+  expect((await distant.guest.get('/health')).status).toBe(200);
+  await expect.poll(queue).toBe('The queue is empty.');
 });

@@ -3,7 +3,7 @@ import { FULL_COVER_SIZE, type CoverSize } from '@mynah/core/covers';
 import markup from 'escape-html-template-tag';
 import { LRUCache } from 'lru-cache';
 import sharp, { type OverlayOptions } from 'sharp';
-import { drawable, familiesFor, loadFonts } from './fonts';
+import { drawable, loadFonts, typeFor } from './fonts';
 import { MOTIFS, pick, PICTURE, type Chance } from './motifs';
 import { PALETTES } from './palettes';
 
@@ -20,6 +20,10 @@ const TITLE_BOX = {
 };
 const JPEG = { quality: 88, chromaSubsampling: '4:4:4' };
 
+/** Kept whole, such a word would make the whole title too small to read. */
+const ENDLESS_WORD = /\S{28}/u;
+const RIGHT_TO_LEFT = /^\P{L}*[\p{sc=Arabic}\p{sc=Hebrew}]/u;
+
 function chanceFrom(seed: string): Chance {
   let draws = 0;
   return () => hash('sha256', `${seed}:${draws++}`, 'buffer').readUInt32BE() / 2 ** 32;
@@ -28,11 +32,14 @@ function chanceFrom(seed: string): Chance {
 /** The title, as large as fits, standing on the bottom margin. */
 async function lettering(title: string, ink: string): Promise<OverlayOptions> {
   await loadFonts();
-  const text = markup`<span foreground="${ink}" weight="800" line_height="0.88">${title}</span>`.toString();
-  const { data, info } = await sharp({ text: { text, font: `${familiesFor(title)}, 12`, rgba: true, ...TITLE_BOX } })
+  const { font, lineHeight } = typeFor(title);
+  const text = markup`<span foreground="${ink}" line_height="${lineHeight}">${title}</span>`.toString();
+  const wrap = ENDLESS_WORD.test(title) ? 'word-char' : 'word';
+  const { data, info } = await sharp({ text: { text, font, wrap, rgba: true, ...TITLE_BOX } })
     .raw()
     .toBuffer({ resolveWithObject: true });
-  return { input: data, raw: info, left: MARGIN, top: FULL_COVER_SIZE - MARGIN - info.height };
+  const left = RIGHT_TO_LEFT.test(title) ? FULL_COVER_SIZE - MARGIN - info.width : MARGIN;
+  return { input: data, raw: info, left, top: FULL_COVER_SIZE - MARGIN - info.height };
 }
 
 async function paint({ id, title }: Show): Promise<Buffer> {

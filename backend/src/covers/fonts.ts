@@ -24,13 +24,18 @@ const NOTO_SCRIPTS = [
   'Thai',
 ];
 
-/** In order of preference. Each is a package under @expo-google-fonts, so covers are the same on every machine. */
+const EXTRA_BOLD = '800ExtraBold';
+const DISPLAY = '400Regular';
+
+const INTER: Font = { family: 'Inter', weight: EXTRA_BOLD, scripts: ['Latin', 'Greek', 'Cyrillic'] };
+
+/** In order of preference. Each is a package under @expo-google-fonts, so the machine needs no font of its own. */
 const FONTS: Font[] = [
-  { family: 'Inter', weight: '800ExtraBold', scripts: ['Latin', 'Greek', 'Cyrillic'] },
-  ...NOTO_SCRIPTS.map((script) => ({ family: `Noto Sans ${script}`, weight: '800ExtraBold', scripts: [script] })),
-  { family: 'Black Han Sans', weight: '400Regular', scripts: ['Hangul'] },
-  { family: 'Dela Gothic One', weight: '400Regular', scripts: ['Hiragana', 'Katakana'] },
-  { family: 'ZCOOL QingKe HuangYou', weight: '400Regular', scripts: ['Han'] },
+  { family: 'Black Han Sans', weight: DISPLAY, scripts: ['Hangul'] },
+  { family: 'Dela Gothic One', weight: DISPLAY, scripts: ['Hiragana', 'Katakana'] },
+  { family: 'ZCOOL QingKe HuangYou', weight: DISPLAY, scripts: ['Han'] },
+  INTER,
+  ...NOTO_SCRIPTS.map((script) => ({ family: `Noto Sans ${script}`, weight: EXTRA_BOLD, scripts: [script] })),
 ];
 
 const classOf = (property: 'sc' | 'scx', scripts: string[]) =>
@@ -50,10 +55,14 @@ export const drawable = (text: string) =>
     .replace(/ [ \u200d]*/g, ' ')
     .trim();
 
-/** Font families for Pango. Those of the text's own scripts lead, so its spaces and signs come from them too. */
-export function familiesFor(text: string): string {
+/** Pango's description of the type for this text. The fonts of its own scripts lead, and the rest fill gaps. */
+export function typeFor(text: string): { font: string; lineHeight: number } {
   const own = FONTS.filter(({ scripts }) => new RegExp(`[${classOf('sc', scripts)}]`, 'u').test(text));
-  return [...new Set([...own, ...FONTS])].map(({ family }) => family).join(',');
+  const families = [...new Set([...own, INTER, ...FONTS])].map(({ family }) => family).join(',');
+  // A display font is heavy at its only weight, and asking it for bold would clog its strokes.
+  return own[0]?.weight === DISPLAY
+    ? { font: `${families}, 12`, lineHeight: 1.05 }
+    : { font: `${families}, Ultra-Bold 12`, lineHeight: 0.9 };
 }
 
 function fileOf({ family, weight }: Font): string {

@@ -19,6 +19,10 @@ export async function reportAlive(ctx: Context, id: string): Promise<void> {
     .execute();
 }
 
+export async function freeJobsOf(ctx: Context, id: string): Promise<void> {
+  await sql`select graphile_worker.force_unlock_workers(array[${id}])`.execute(ctx.db);
+}
+
 export async function freeAbandonedJobs(ctx: Context): Promise<void> {
   await sql`
     with silent as (delete from workers where seen_at < ${SILENT_SINCE} returning id)

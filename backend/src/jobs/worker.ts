@@ -2,7 +2,7 @@ import { parseCronItems, run, type RunnerOptions, type Task, type TaskList } fro
 import type { Context } from '../context';
 import { openPool } from '../db/database';
 import { pause, SECOND } from '../time';
-import { keepBeating, reportAlive } from './heartbeat';
+import { freeJobsOf, keepBeating, reportAlive } from './heartbeat';
 import { queueLogger } from './logger';
 import { JOBS } from './registry';
 
@@ -33,8 +33,8 @@ function laneOptions(ctx: Context, heavy: boolean): RunnerOptions {
   };
 }
 
-/** Runs a lane until the signal aborts or the queue gives up. Its id is in `alive` before it takes any job. */
-async function runLane(ctx: Context, options: RunnerOptions, alive: Set<string>, signal: AbortSignal): Promise<void> {
+/** Runs a lane until the signal aborts or the queue gives up. Returns its id, which is in `alive` while it works. */
+async function runLane(ctx: Context, options: RunnerOptions, alive: Set<string>, signal: AbortSignal): Promise<string> {
   let id = '';
   const reporting: GraphileConfig.Plugin = {
     name: 'ReportAlive',
@@ -47,7 +47,7 @@ async function runLane(ctx: Context, options: RunnerOptions, alive: Set<string>,
       },
     },
   };
-  // Only batched results are retried; an unbatched one that meets a database restart ends the process.
+  // A batched result that cannot be saved ends the lane; an unbatched one would end the process.
   const preset = { plugins: [reporting], worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
 
   const runner = await run({ ...options, preset });
@@ -58,6 +58,7 @@ async function runLane(ctx: Context, options: RunnerOptions, alive: Set<string>,
   await runner.promise;
   signal.removeEventListener('abort', stop);
   alive.delete(id);
+  return id;
 }
 
 /** Takes jobs from the queue until stopped, through any outage of the database. Any number can run at once. */
@@ -69,10 +70,14 @@ export function startWorker(ctx: Context): { stop: () => Promise<void> } {
 
   const heartbeat = keepBeating(ctx, alive, beating.signal);
   const lanes = [false, true].map(async (heavy) => {
+    let ended = '';
     while (!working.signal.aborted) {
-      await runLane(ctx, { ...laneOptions(ctx, heavy), pgPool }, alive, working.signal).catch((err: unknown) =>
-        ctx.log.warn({ err }, 'could not reach the job queue'),
-      );
+      try {
+        if (ended) await freeJobsOf(ctx, ended);
+        ended = await runLane(ctx, { ...laneOptions(ctx, heavy), pgPool }, alive, working.signal);
+      } catch (err) {
+        ctx.log.warn({ err }, 'could not reach the job queue');
+      }
       await pause(RESTART_MS, working.signal);
     }
   });
