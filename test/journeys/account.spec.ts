@@ -1,0 +1,60 @@
+import { signInByCode } from '../support/accounts';
+import { expect, test } from '../support/fixtures';
+
+test('a refused token leads to Sign in, and back to the form as it was left', async ({
+  page,
+  server,
+  account,
+  allowErrors,
+}) => {
+  allowErrors(/status of 401/);
+  await page.goto('/podcasts/new');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Chai Break');
+  await page.getByRole('button', { name: /^Category/ }).click();
+  await page.getByRole('radio', { name: 'Comedy' }).click();
+
+  await account.post('/auth/signout');
+  await page.getByRole('button', { name: 'Create podcast' }).click();
+  await expect(page.getByRole('heading', { name: 'Sign in again' })).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Email' })).toHaveValue(account.user.email);
+  await signInByCode(page, server, account.user.email);
+
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Chai Break');
+  await page.getByRole('button', { name: 'Create podcast' }).click();
+  await expect(page.getByRole('link', { name: /Chai Break/ })).toBeVisible();
+});
+
+test('after a token is refused at start, another account sees nothing of the first', async ({
+  page,
+  server,
+  account,
+  allowErrors,
+}) => {
+  allowErrors(/status of 401/);
+  const stored = () => page.evaluate(() => JSON.stringify(localStorage));
+  await account.addPodcast();
+  await page.goto('/create');
+  await expect.poll(stored).toContain('Night Tales');
+
+  await account.post('/auth/signout');
+  await page.reload();
+  await signInByCode(page, server);
+  await expect(page.getByRole('button', { name: 'Start a podcast' })).toBeVisible();
+  await expect.poll(stored).not.toContain('Night Tales');
+});
+
+test('a guest is asked to sign in, and then gets what they asked for', async ({ page, server }) => {
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Not now' }).click();
+  await page.getByRole('button', { name: 'Start a podcast' }).click();
+  await signInByCode(page, server);
+  await page.getByRole('textbox', { name: 'Title' }).fill('Half a thought');
+  await expect(page).toHaveURL('/podcasts/new');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Half a thought');
+  await page.getByRole('link', { name: 'Create' }).click();
+  await page.getByRole('button', { name: 'Discard' }).click();
+  await expect(page).toHaveURL('/create');
+});
