@@ -22,7 +22,7 @@ export class ChannelMeter {
   readonly energies: number[] = [];
   readonly peaks: number[] = [];
   samples = 0;
-  private state: [number, number, number, number] = [0, 0, 0, 0];
+  private readonly state = new Float64Array(4);
 
   /** `block` holds whole frames of `channels` interleaved samples. */
   read(block: Float32Array, channel = 0, channels = 1): this {
@@ -40,7 +40,11 @@ export class ChannelMeter {
   }
 
   private accumulate(block: Float32Array, from: number, count: number, stride: number) {
-    let [shelf1, shelf2, pass1, pass2] = this.state;
+    // Read one by one: V8 boxes destructured values, which makes this loop twice as slow.
+    let shelf1 = this.state[0]!;
+    let shelf2 = this.state[1]!;
+    let pass1 = this.state[2]!;
+    let pass2 = this.state[3]!;
     let energy = 0;
     let peak = 0;
     for (let at = from, end = from + count * stride; at < end; at += stride) {
@@ -58,7 +62,7 @@ export class ChannelMeter {
     this.energies[last]! += energy;
     this.peaks[last] = Math.max(this.peaks[last]!, peak);
     this.samples += count;
-    this.state = [shelf1, shelf2, pass1, pass2];
+    this.state.set([shelf1, shelf2, pass1, pass2]);
   }
 }
 

@@ -70,3 +70,9 @@ export function waveformBars(outline: Outline, count: number, stretch?: Stretch)
     return covered.reduce((most, byte) => Math.max(most, byte), 0) / 255;
   });
 }
+
+const SMALL_WAVEFORM_BARS = 48;
+
+/** The few dozen peaks that a list draws, packed as a measurement's are. */
+export const smallWaveform = (outline: Outline) =>
+  toBase64(waveformBars(outline, SMALL_WAVEFORM_BARS), (bar) => bar * 255);
