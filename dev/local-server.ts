@@ -1,3 +1,4 @@
+import { BUNDLED_PACK, loadBuiltInPack } from '@mynah/backend/built-in-sounds';
 import { createLog } from '@mynah/backend/config/log';
 import { readSettings, type Environment } from '@mynah/backend/config/settings';
 import { createContext } from '@mynah/backend/context';
@@ -29,6 +30,7 @@ export async function startLocalServer({ env, webDir, integrations, now, onMail 
   const log = createLog(settings.logLevel, pretty({ ignore: 'pid,hostname', sync: true }));
   const ctx = createContext(settings, { ...createIntegrations(settings), ...integrations }, { log, now });
   await prepare(ctx);
+  await loadBuiltInPack(ctx, BUNDLED_PACK);
   const mynah = await start(ctx, { api: true, worker: true, webDir });
 
   return {

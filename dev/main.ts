@@ -1,7 +1,7 @@
 /** `npm run dev` */
 import path from 'node:path';
 import { OperatorError } from '@mynah/backend/errors';
-import { askedToStop, runProcess } from '@mynah/backend/process';
+import { askedToStop, inBackground, runProcess } from '@mynah/backend/process';
 import { DEV_DATABASE_URL, ensureDevDatabase } from './database';
 import { startExpo } from './expo';
 import { freePort } from './free-port';
@@ -10,6 +10,7 @@ import type { ReceivedMail } from './inbox/smtp';
 import { startLocalServer } from './local-server';
 import { SAMPLE_CREATOR } from './samples/accounts';
 import { loadSamples } from './samples/load';
+import { renderSounds } from './sounds';
 
 const DATA_DIR = path.resolve(import.meta.dirname, '../.data');
 
@@ -39,6 +40,8 @@ await runProcess(async () => {
 
   const stopping = askedToStop();
   const expo = startExpo(appPort, server.url);
+  const sounds =
+    process.env.RENDER_SOUNDS === '0' ? undefined : inBackground((signal) => renderSounds(server.ctx, signal));
   console.log(`
   Mynah is running.
 
@@ -52,5 +55,6 @@ await runProcess(async () => {
   // Expo reads the keyboard, so Ctrl+C may reach it alone.
   await Promise.race([stopping, expo.exited]);
   inboxPage.close().closeAllConnections();
+  await sounds?.stop();
   await Promise.all([expo.stop(), server.stop()]);
 });

@@ -26,7 +26,7 @@ export async function renderSounds(ctx: Context, signal: AbortSignal): Promise<v
   const renderer = startRenderer(signal);
   let loadedTime: number | undefined;
   let clips = 0;
-  for (let isLast = false; !isLast && !signal.aborted; ) {
+  for (let isLast = false; !isLast && !signal.aborted;) {
     await pause(LOOK_EVERY_MS, signal);
     isLast = renderer.hasEnded();
     const time = manifestTime();

@@ -1,9 +1,10 @@
 /** `npm start [-- api | worker]` */
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { BUILT_PACK, BUNDLED_PACK, loadBuiltInPack } from './built-in-sounds';
 import { OperatorError } from './errors';
 import { start } from './lifecycle';
-import { askedToStop, runProcess } from './process';
+import { askedToStop, inBackground, runProcess } from './process';
 import { productionContext } from './production';
 
 const ROOT = path.resolve(import.meta.dirname, '../..');
@@ -19,10 +20,13 @@ await runProcess(async () => {
   const webDir = existsSync(WEB_DIR) ? WEB_DIR : undefined;
   if (!webDir && only !== 'worker') ctx.log.warn('The web app is not built, so it is not served: run `npm run build`.');
 
+  await loadBuiltInPack(ctx, BUNDLED_PACK);
   const stopping = askedToStop();
   const mynah = await start(ctx, { api: only !== 'worker', worker: only !== 'api', webDir });
   ctx.log.info({ publicUrl: ctx.settings.publicUrl, only }, 'started');
+  const loading = inBackground((signal) => loadBuiltInPack(ctx, BUILT_PACK, signal));
   await stopping;
+  await loading.stop();
   await mynah.stop();
   ctx.log.info('stopped');
 });

@@ -10,6 +10,18 @@ export async function askedToStop(): Promise<void> {
   setTimeout(() => process.exit(1), LONGEST_STOP_MS).unref();
 }
 
+/** Starts work that start-up does not wait for. */
+export function inBackground(work: (signal: AbortSignal) => Promise<void>): { stop: () => Promise<void> } {
+  const running = new AbortController();
+  const ended = work(running.signal);
+  return {
+    stop() {
+      running.abort();
+      return ended;
+    },
+  };
+}
+
 /** Runs an entry point. A fault that the operator can mend is printed as its sentence alone. */
 export async function runProcess(main: () => Promise<void>): Promise<void> {
   try {

@@ -73,7 +73,9 @@ test('a table added later protects its media by a foreign key alone, even one th
 test('of clips that left the library, those stay that a draft uses or an app was bundled with', async () => {
   const files = { 'a.wav': toneWav(1, 200), 'b.wav': toneWav(1, 300), 'c.wav': toneWav(1, 400) };
   const load = async (name: string, ...ids: string[]) =>
-    loadPack(server.ctx, await writePack(server, { name, clips: ids.map((id) => clipEntry(id)) }, files), { builtIn: true });
+    loadPack(server.ctx, await writePack(server, { name, clips: ids.map((id) => clipEntry(id)) }, files), {
+      builtIn: true,
+    });
   await load('library', 'a', 'b');
   await load('bundled', 'c');
   const ids = (await server.guest.get('/library')).body.map(({ sourceId }: any) => sourceId);

@@ -6,7 +6,8 @@ import { addEpisode } from './support/shows';
 const server = useServer();
 let user: SignedIn, take: any, sound: any;
 
-const save = (who: SignedIn, sourceId: string, name = 'My jingle') => who.post('/sounds', { sourceId, name, kind: 'music' });
+const save = (who: SignedIn, sourceId: string, name = 'My jingle') =>
+  who.post('/sounds', { sourceId, name, kind: 'music' });
 
 beforeEach(async () => {
   user = await server.signIn();

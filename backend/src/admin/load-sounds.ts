@@ -9,7 +9,9 @@ export const loadSounds: Command = {
   async run(ctx, named) {
     // npm runs this in the project's root, and INIT_CWD is where the operator typed it.
     const folder = path.resolve(process.env.INIT_CWD ?? '', named);
-    const { name, clips, newFiles } = await loadPack(ctx, folder, { builtIn: [BUNDLED_PACK, BUILT_PACK].includes(folder) });
+    const { name, clips, newFiles } = await loadPack(ctx, folder, {
+      builtIn: [BUNDLED_PACK, BUILT_PACK].includes(folder),
+    });
     return `Loaded the pack "${name}". Clips: ${clips}. New audio files: ${newFiles}.`;
   },
 };

@@ -17,7 +17,8 @@ async function unusedCondition({ db }: Context) {
     from pg_constraint join pg_attribute on attrelid = conrelid and attnum = conkey[1]
     where contype = 'f' and confrelid = 'media'::regclass`.execute(db);
   const unreferenced = rows.map(
-    ({ relation, column }) => sql`not exists (select from ${sql.raw(relation)} holder where holder.${sql.raw(column)} = media.id)`,
+    ({ relation, column }) =>
+      sql`not exists (select from ${sql.raw(relation)} holder where holder.${sql.raw(column)} = media.id)`,
   );
   return sql<boolean>`(not media.permanent and ${sql.join(unreferenced, sql` and `)})`;
 }
@@ -28,7 +29,9 @@ const selectDue = ({ db, now }: Context) =>
     .select('id')
     .where('unusedSince', '<=', earlier(now(), ABANDONED_AFTER_MS))
     .where((where) =>
-      where('status', '=', 'uploading').or('kind', '=', 'part').or('unusedSince', '<=', earlier(now(), UNUSED_AFTER_MS)),
+      where('status', '=', 'uploading')
+        .or('kind', '=', 'part')
+        .or('unusedSince', '<=', earlier(now(), UNUSED_AFTER_MS)),
     );
 
 /** Deletes abandoned uploads, and media that nothing has used for 30 days. */

@@ -6,6 +6,7 @@ export interface JobPayloads {
   takeInLargeUpload: { id: string };
   recoverUpload: { id: string };
   makePreview: { id: string };
+  cleanUpMedia: object;
   cleanTake: { id: string };
   cleanLongTake: { id: string };
   mergeEpisode: { id: string };

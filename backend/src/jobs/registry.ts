@@ -1,5 +1,6 @@
 import { purgeDeletedEpisodes } from '../services/episodes';
 import { cleanTake } from './clean-take';
+import { cleanUpMedia } from './clean-up-media';
 import { forgetExpired } from './forget-expired';
 import { makePreview } from './make-preview';
 import { mergeEpisode } from './merge-episode';
@@ -15,6 +16,7 @@ export const JOBS: { [Name in JobName]: Job<Name> } = {
   takeInLargeUpload: { run: takeInUpload, heavy: true },
   recoverUpload: { run: recoverUpload },
   makePreview: { run: makePreview, heavy: true },
+  cleanUpMedia: { run: cleanUpMedia, cron: '41 3 * * *' },
   cleanTake: { run: cleanTake },
   cleanLongTake: { run: cleanTake, heavy: true },
   mergeEpisode: { run: mergeEpisode },

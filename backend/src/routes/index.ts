@@ -6,9 +6,11 @@ import { coverRoutes } from './covers';
 import { episodeRoutes } from './episodes';
 import { feedRoutes } from './feeds';
 import { healthRoutes } from './health';
+import { libraryRoutes } from './library';
 import { mediaRoutes } from './media';
 import { mergeRoutes } from './merges';
 import { podcastRoutes } from './podcasts';
+import { savedSoundRoutes } from './saved-sounds';
 import { segmentRoutes } from './segments';
 import { uploadRoutes } from './uploads';
 
@@ -20,6 +22,8 @@ export const API_ROUTES: Routes[] = [
   segmentRoutes,
   uploadRoutes,
   mediaRoutes,
+  libraryRoutes,
+  savedSoundRoutes,
   cleaningRoutes,
   mergeRoutes,
   healthRoutes,

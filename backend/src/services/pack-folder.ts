@@ -2,7 +2,13 @@
 import { readFile, realpath, stat } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
-import { CLIP_AUDIO_NAMESPACE, MANIFEST_FILE, manifestSchema, type Manifest, type PackClip } from '@mynah/core/library/pack';
+import {
+  CLIP_AUDIO_NAMESPACE,
+  MANIFEST_FILE,
+  manifestSchema,
+  type Manifest,
+  type PackClip,
+} from '@mynah/core/library/pack';
 import { LIMITS } from '@mynah/core/limits';
 import pLimit from 'p-limit';
 import { v5 } from 'uuid';

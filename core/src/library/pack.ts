@@ -25,9 +25,7 @@ export const clipDetailsSchema = z.object({
   licence: line(500),
   /** An ambience is an `sfx` that loops. */
   loop: z.boolean().default(false),
-  loopPoints: stretchSchema
-.refine((loop) => loop.startMs >= 0 && lengthOf(loop) >= 100, 'A loop must last 100 ms or more.')
-.optional(),
+  loopPoints: stretchSchema.refine((loop) => lengthOf(loop) >= 100, 'A loop must last 100 ms or more.').optional(),
   /** Silences the voice while it plays, as a censor bleep does. */
   mutesVoice: z.boolean().optional(),
   piece: slug.optional(),
