@@ -27,7 +27,9 @@ export async function capture(page: Page, name: string, sizes = [SMALL_PHONE, PH
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(200);
-      await page.waitForFunction('[...document.images].every((image) => image.complete || !image.checkVisibility())');
+      await page.waitForFunction(() =>
+        [...document.images].every((image) => image.complete || !image.checkVisibility()),
+      );
       await page.screenshot({ path: path.join(folder, `${name}-${size.width}-${colorScheme}.png`) });
     }
   }
