@@ -59,6 +59,9 @@ test('a merge plays in order and at its exact length, from an address that needs
       { title: 'Second', startMs: 1500, endMs: 3500 },
     ],
   });
+  expect((await server.guest.get(episode.merge.downloadUrl)).headers.get('content-disposition')).toBe(
+    `attachment; filename="_____ one & two.mp3"; filename*=UTF-8''${encodeURIComponent('कहानी one & two.mp3')}`,
+  );
   expect(await server.guest.get(url.split('?')[0])).toMatchObject({ status: 404 });
   server.clock.advance(DAY);
   expect(await server.guest.get(url)).toMatchObject({ status: 403 });

@@ -1,4 +1,7 @@
+import { extname } from 'node:path';
+import { line } from '@mynah/core/api/common';
 import { sourceIdOf } from '@mynah/core/arrangement/source-url';
+import contentDisposition from 'content-disposition';
 import { z } from 'zod';
 import type { Context } from '../context';
 import type { MediaRow } from '../db/tables/media';
@@ -27,6 +30,12 @@ function fileNamed(name: string, media: MediaRow) {
   throw notFound('audio');
 }
 
+/** The extension is always the file's own, and characters that some file system refuses are left out. */
+function savedAs(title: string, name: string): string {
+  const fileName = (title.replace(/[\\/:*?"<>|\s]+/g, ' ').trim() || 'audio') + extname(name);
+  return contentDisposition(fileName, { fallback: fileName.replace(/[^ -~]/g, '_') });
+}
+
 export function audioRoutes(app: App, ctx: Context): void {
   app.route({
     method: ['GET', 'HEAD'],
@@ -35,13 +44,18 @@ export function audioRoutes(app: App, ctx: Context): void {
     schema: {
       summary: 'Audio, at an address that another call gave',
       params: z.object({ name: z.string() }),
-      querystring: z.object({ expires: z.coerce.number().int().optional(), signature: z.string().optional() }),
+      querystring: z.object({
+        expires: z.coerce.number().int().optional(),
+        signature: z.string().optional(),
+        download: line(200).optional().describe('A title to save the file under'),
+      }),
     },
     async handler({ params: { name }, query }, reply) {
       const id = sourceIdOf(`/audio/${name}`);
       const media = id === undefined ? undefined : await findMedia(ctx, id);
       if (media?.status !== 'ready') throw notFound('audio');
       const cacheControl = cacheControlFor(ctx, media, query);
+      if (query.download) reply.header('content-disposition', savedAs(query.download, name));
       return sendStored(reply, ctx.integrations.storage, { ...fileNamed(name, media), version: name, cacheControl });
     },
   });
