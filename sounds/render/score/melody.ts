@@ -31,9 +31,12 @@ export const sargam = (text: string, options: MelodyOptions = {}) =>
 
 function line(text: string, options: MelodyOptions, read: (name: string, setting: Setting) => number): Phrase {
   const { step = 1, octave = 0, pedal = false } = options;
+  const bars = barsIn(text).length;
   return {
-    bars: barsIn(text).length,
+    bars,
     notes(setting) {
+      if (setting.bars % bars !== 0)
+        throw new Error(`A line of ${bars} bars does not fit a section of ${setting.bars}.`);
       const keyNamed = (name: string) => read(name, setting) + 12 * octave;
       const notes: Note[] = [];
       for (const { symbol, marks, touch } of cellsThrough(text, setting, step).map(articulate)) {

@@ -2,7 +2,7 @@ import { Note as Pitch } from 'tonal';
 import type { Point } from '../dsp/curve';
 import type { Instrument } from '../sources/palette';
 import type { Stroke } from '../sources/tabla';
-import { barsIn, readGrid, type Cell } from './grid';
+import { barsIn, readGrid, TINY, type Cell } from './grid';
 import type { Harmony } from './harmony';
 
 /** A written note, in beats from the start of its section. */
@@ -54,14 +54,14 @@ export function saOf({ sa }: Setting): number {
   return sa;
 }
 
-/** The text's cells, repeated through the section. */
+/** The text's cells, repeated until the section ends. */
 export function cellsThrough(text: string, { bars, beatsPerBar }: Setting, step?: number): Cell[] {
   const own = barsIn(text).length;
-  if (bars % own !== 0) throw new Error(`A phrase of ${own} bars does not fit a section of ${bars}.`);
   const cells = readGrid(text, beatsPerBar, step);
-  return Array.from({ length: bars / own }, (_, repeat) =>
+  const repeats = Array.from({ length: Math.ceil(bars / own) }, (_, repeat) =>
     cells.map((cell) => ({ ...cell, beat: cell.beat + repeat * own * beatsPerBar })),
-  ).flat();
+  );
+  return repeats.flat().filter(({ beat }) => beat < bars * beatsPerBar - TINY);
 }
 
 /** Splits off the marks that follow a symbol: `!` accent, `?` soft, `*` staccato, `<` swell, `~` and `~~` shakes. */
