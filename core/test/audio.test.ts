@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { ChannelMeter, measurementOf } from '../src/audio/meter';
-import { waveformBars } from '../src/audio/source';
+import { joinedBars, waveformBars } from '../src/audio/source';
 import { lastSentence, pausesIn, snapToPause } from '../src/audio/speech';
 import { ROOM, sourceWith } from './support';
 
@@ -26,6 +26,15 @@ describe('the meter', () => {
     const measurement = measure([...tone(5, -43), ...tone(15, -23)]);
     expect(Math.abs(measurement.lufs + 23)).toBeLessThan(0.1);
     expect(waveformBars(measurement, 4).map((bar) => bar.toFixed(1))).toEqual(['0.1', '1.0', '1.0', '1.0']);
+  });
+
+  test('draws only what is kept, each stretch as wide as it is long', () => {
+    const measurement = measure([...tone(2, -43), ...tone(6, -23)]);
+    const kept = [
+      { startMs: 0, endMs: 2000 },
+      { startMs: 7000, endMs: 8000 },
+    ];
+    expect(joinedBars(measurement, 3, kept).map((bar) => bar.toFixed(1))).toEqual(['0.1', '0.1', '1.0']);
   });
 
   test('gives silence no loudness', () => {

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { chaptersOf } from '../src/arrangement/chapters';
-import { addAtEnd, addAtTime, addLayer, duplicate, move, remove } from '../src/arrangement/placing';
+import { addAtEnd, addAtTime, addLayer, duplicate, move, putUnderVoice, remove } from '../src/arrangement/placing';
 import { problemWith, withExactEnds } from '../src/arrangement/problems';
 import { reconcile } from '../src/arrangement/reconcile';
 import { layersOf, segmentInputSchema, sequenceOf } from '../src/arrangement/segment';
@@ -177,5 +177,21 @@ describe('two devices', () => {
     const theirs = remove(base, first.id);
     expect(reconcile(base, adjust(base, first.id, { volume: 0.8 }), theirs).segments).toHaveLength(2);
     expect(reconcile(base, base, theirs).removedElsewhere).toEqual([first]);
+  });
+});
+
+describe('putting a sound under the voice', () => {
+  test('music becomes a quiet bed under every take, and keeps its crop', () => {
+    const song = segmentOf(retake, { kind: 'music', trimStartMs: 4000 });
+    const edited = putUnderVoice(inOrder(song, first), song.id);
+    expect(edited.at(-1)).toMatchObject({ id: song.id, trimStartMs: 4000, volume: 0.5, bed: { segmentIds: 'all' } });
+    expect(lengthMs(edited)).toBe(voice.durationMs);
+    expect(problemWith(edited, sources)).toBeUndefined();
+  });
+
+  test('an effect becomes a layer on the first word of the next take, and needs one', () => {
+    const edited = putUnderVoice(inOrder(first, effect, { ...second, trimStartMs: 2000 }), effect.id);
+    expect(layersOf(edited, second.id)).toMatchObject([{ id: effect.id, under: { atMs: 2000 } }]);
+    expect(() => putUnderVoice([effect], effect.id)).toThrow(/must lie under/);
   });
 });

@@ -15,7 +15,7 @@ import {
 } from './segment';
 import { split } from './shaping';
 import { sourceUrlOf } from './source-url';
-import { timelineOf, toSourceMs } from './timeline';
+import { keptStretches, timelineOf, toSourceMs } from './timeline';
 
 /** Audio that can be put into an episode: a take, an import or a library clip. */
 export interface Sound extends Pick<Segment, 'kind' | 'clipId'> {
@@ -23,7 +23,7 @@ export interface Sound extends Pick<Segment, 'kind' | 'clipId'> {
   label: string;
 }
 
-const BED_FADES = { fadeInMs: 1500, fadeOutMs: 3000 };
+const BED_LEVELS = { volume: DEFAULT_BED_VOLUME, fadeInMs: 1500, fadeOutMs: 3000 };
 
 const wholeOf = ({ source, kind, label, clipId }: Sound) => ({
   sourceUrl: sourceUrlOf(source.id),
@@ -40,7 +40,7 @@ export function newSegment(id: string, sound: Sound): Segment {
 }
 
 export function newBed(id: string, sound: Sound, segmentIds: Bed['bed']['segmentIds']): Bed {
-  return { ...newSegment(id, sound), ...BED_FADES, volume: DEFAULT_BED_VOLUME, bed: { segmentIds } };
+  return { ...newSegment(id, sound), ...BED_LEVELS, bed: { segmentIds } };
 }
 
 export function addAtIndex(segments: Arrangement, segment: Segment, index: number): Segment[] {
@@ -114,6 +114,20 @@ export function move(segments: Arrangement, id: string, toIndex: number): Segmen
 export function remove(segments: Arrangement, id: string): Segment[] {
   const others = (segment: Segment) => segment.id !== id;
   return resequence(segments, sequenceOf(segments).filter(others)).filter(others);
+}
+
+/** Takes a sound out of the sequence. Music becomes a bed under every take, and an effect a layer on the nearest one. */
+export function putUnderVoice(segments: Arrangement, id: string): Segment[] {
+  const sequence = sequenceOf(segments);
+  const sound = { ...segmentById(sequence, id), overlapMs: undefined, theme: undefined };
+  const others = remove(segments, id);
+  if (sound.kind === 'music') {
+    return addBed(others, { ...sound, ...BED_LEVELS, bed: { segmentIds: 'all' } });
+  }
+  const takes = sequence.filter(isVoice);
+  const host = takes.find(({ order }) => order > sound.order) ?? takes.at(-1);
+  if (!host || isVoice(sound)) throw new ArrangementProblem('bad_host', id);
+  return addLayer(others, sound, { segmentId: host.id, atMs: keptStretches(host)[0]!.startMs });
 }
 
 /** Puts a copy, with copies of its layers and in the same beds, after a segment. */

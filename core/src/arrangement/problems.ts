@@ -14,6 +14,7 @@ const MESSAGES = {
   crop_too_short: 'A crop must keep at least 1 second.',
   crop_outside: 'A crop reaches past the end of its audio.',
   bad_host: 'A layer or a bed must lie under segments that play in the episode, and cannot be both.',
+  split_at_edge: 'A split must leave at least 1 second on each side.',
   split_in_fade: 'A split cannot be that close to a fade.',
 } as const;
 

@@ -88,7 +88,7 @@ export function split(segments: Arrangement, id: string, sourceMs: number, newId
   const rest = partOf(slot.segment, { startMs: atMs, endMs: Infinity });
   const second = { ...rest, id: newId(), fadeInMs: 0, overlapMs: undefined };
   if (Math.min(keptMs(first), keptMs(second)) < LIMITS.shortestCropMs) {
-    throw new ArrangementProblem('crop_too_short', id);
+    throw new ArrangementProblem('split_at_edge', id);
   }
   const overlapBefore = (sequence[index - 1]?.endMs ?? 0) - slot.startMs;
   const overlapAfter = slot.endMs - (sequence[index + 1]?.startMs ?? slot.endMs);

@@ -47,6 +47,9 @@ function slotFrom(startMs: number, segment: Segment): Slot {
   return { segment, startMs, endMs, spans };
 }
 
+/** A segment on a clock of its own, which starts where it does. */
+export const slotAlone = perObject((segment: Segment) => slotFrom(0, segment));
+
 export const isHeard = (segment: Segment, sourceMs: number) =>
   keptStretches(segment).some((kept) => holds(kept, sourceMs));
 

@@ -4,9 +4,10 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { layout, makeStyles, space } from '@/theme';
+import { layout, makeStyles, radius, space } from '@/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 const EXITS = {
   back: { icon: ArrowLeft, label: 'common.back' },
@@ -17,6 +18,8 @@ const EXITS = {
 export interface HeaderProps {
   title: string;
   subtitle?: string;
+  /** Makes the title a button, such as one that renames. */
+  titleAction?: { label: string; onPress: () => void };
   /** Shows a button that leaves, drawn as `exit` says. */
   onExit?: () => void;
   exit?: keyof typeof EXITS;
@@ -24,7 +27,7 @@ export interface HeaderProps {
   actions?: ReactNode;
 }
 
-export function Header({ title, subtitle, onExit, exit = 'back', actions }: HeaderProps) {
+export function Header({ title, subtitle, titleAction, onExit, exit = 'back', actions }: HeaderProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   return (
@@ -38,6 +41,9 @@ export function Header({ title, subtitle, onExit, exit = 'back', actions }: Head
           <Text variant="caption" align="left" numberOfLines={1}>
             {subtitle}
           </Text>
+        )}
+        {titleAction && (
+          <Touchable aria-label={titleAction.label} onPress={titleAction.onPress} style={styles.titleAction} />
         )}
       </View>
       {actions}
@@ -55,6 +61,7 @@ const useStyles = makeStyles((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
-  words: { flex: 1, marginRight: space.xs },
+  words: { flex: 1, justifyContent: 'center', minHeight: layout.target, marginRight: space.xs },
+  titleAction: { position: 'absolute', top: 0, bottom: 0, left: -space.xs, right: 0, borderRadius: radius.md },
   first: { marginLeft: 14 },
 }));

@@ -1,4 +1,4 @@
-import { waveformBars, type Measurement } from '@mynah/core/audio/source';
+import { joinedBars, waveformBars, type Measurement } from '@mynah/core/audio/source';
 import type { Stretch } from '@mynah/core/audio/stretch';
 import { clamp } from '@mynah/core/numbers';
 import { memo, useMemo } from 'react';
@@ -8,8 +8,8 @@ import { useWidth } from '@/hooks/useWidth';
 import { tint, useColors, type ColorName } from '@/theme';
 
 interface BarsProps {
-  /** Heights from 0 to 1, drawn from the left. */
-  bars: readonly number[];
+  /** Heights from 0 to 1, drawn from the left. Undefined leaves a gap. */
+  bars: readonly (number | undefined)[];
   /** The distance from one bar to the next. */
   pitch: number;
   height: number;
@@ -20,6 +20,7 @@ interface BarsProps {
 export const Bars = memo(function Bars({ bars, pitch, height, stroke }: BarsProps) {
   const thickness = pitch * 0.6;
   const path = bars.map((bar, index) => {
+    if (bar === undefined) return '';
     const length = Math.max(bar * (height - thickness), 0.1);
     return `M${(index + 0.5) * pitch} ${((height - length) / 2).toFixed(1)}v${length.toFixed(1)}`;
   });
@@ -33,8 +34,8 @@ export const Bars = memo(function Bars({ bars, pitch, height, stroke }: BarsProp
 interface Props {
   /** A source, or anything else with its packed peaks. */
   source: Pick<Measurement, 'durationMs' | 'peaks'>;
-  /** The part to draw; all of it by default. */
-  stretch?: Stretch;
+  /** The parts to draw, back to back; all of it by default. */
+  stretches?: readonly Stretch[];
   height: number;
   color?: ColorName;
   /** From 0 to 1: what lies past it is dimmed. */
@@ -43,12 +44,14 @@ interface Props {
 }
 
 /** Fills its parent's width. Moving `progress` resizes a clip, and redraws no bars. */
-export function Waveform({ source, stretch, height, color = 'accent', progress, pitch = 4 }: Props) {
+export function Waveform({ source, stretches, height, color = 'accent', progress, pitch = 4 }: Props) {
   const stroke = useColors()[color];
   const { width, onLayout } = useWidth();
-  const { startMs, endMs } = stretch ?? { startMs: 0, endMs: source.durationMs };
   const count = Math.floor(width / pitch);
-  const bars = useMemo(() => waveformBars(source, count, { startMs, endMs }), [source, count, startMs, endMs]);
+  const bars = useMemo(
+    () => (stretches ? joinedBars(source, count, stretches) : waveformBars(source, count)),
+    [source, count, stretches],
+  );
   const shape = { bars, pitch, height };
   return (
     <View aria-hidden style={{ height }} onLayout={onLayout}>

@@ -2,11 +2,15 @@ import { account } from './account';
 import { categories } from './categories';
 import { common } from './common';
 import { create } from './create';
+import { editor } from './editor';
 import { errors } from './errors';
 import { forms } from './forms';
+import { merge } from './merge';
 import { podcast } from './podcast';
+import { reorder } from './reorder';
 import { settings } from './settings';
 import { shell } from './shell';
+import { studio } from './studio';
 import { units } from './units';
 
 export const en = {
@@ -14,10 +18,14 @@ export const en = {
   categories,
   common,
   create,
+  editor,
   errors,
   forms,
+  merge,
   podcast,
+  reorder,
   settings,
   shell,
+  studio,
   units,
 };

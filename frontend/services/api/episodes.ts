@@ -9,5 +9,7 @@ export const episodesApi = {
   create: (podcastId: string, episode: NewEpisode) => http.post<Episode>(`/podcasts/${podcastId}/episodes`, episode),
   change: (id: string, change: EpisodeChange) => http.patch<Episode>(`/episodes/${id}`, change),
   restore: (podcastId: string, id: string) => http.post<Episode>(`/podcasts/${podcastId}/episodes/${id}/restore`),
+  merge: (id: string) => http.post<Episode>(`/episodes/${id}/merge`),
+  cancelMerge: (id: string) => http.delete(`/episodes/${id}/merge`),
   delete: (id: string) => http.delete(`/episodes/${id}`),
 };

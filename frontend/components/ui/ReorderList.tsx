@@ -1,0 +1,68 @@
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import { createContext, use, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
+import { Icon } from './Icon';
+import { NEAR_ROWS, type ReorderListProps } from './reorder-props';
+import { Touchable } from './Touchable';
+
+const RowContext = createContext({ lifted: false, lift: () => {}, step: (_by: number) => {} });
+
+/** True inside the row that is being dragged. */
+export const useIsLifted = () => use(RowContext).lifted;
+
+/** What a row is dragged by. A screen reader gets "earlier" and "later" actions instead. */
+export function ReorderHandle({ name }: { name: string }) {
+  const { t } = useTranslation();
+  const { lift, step } = use(RowContext);
+  return (
+    <Touchable
+      aria-label={t('reorder.handle', { name })}
+      accessibilityActions={[
+        { name: 'earlier', label: t('reorder.earlier') },
+        { name: 'later', label: t('reorder.later') },
+      ]}
+      onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName === 'earlier' ? -1 : 1)}
+      onPressIn={lift}
+      feedback="fade"
+      style={styles.handle}
+    >
+      <Icon icon={GripVertical} color="faint" />
+    </Touchable>
+  );
+}
+
+/** A scrolling list whose rows can be dragged into a new order. */
+export function ReorderList<Item>(props: ReorderListProps<Item>) {
+  const { items, keyOf, renderItem, onMove } = props;
+  const count = items.length;
+  const renderRow = useCallback(
+    ({ item, drag, isActive, getIndex }: RenderItemParams<Item>) => {
+      function step(by: number) {
+        const toIndex = (getIndex() ?? 0) + by;
+        if (toIndex >= 0 && toIndex < count) onMove(keyOf(item), toIndex);
+      }
+      return <RowContext value={{ lifted: isActive, lift: drag, step }}>{renderItem(item)}</RowContext>;
+    },
+    [count, keyOf, onMove, renderItem],
+  );
+  return (
+    <DraggableFlatList
+      {...NEAR_ROWS}
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={renderRow}
+      onDragEnd={({ data, from, to }) => from !== to && onMove(keyOf(data[to]!), to)}
+      ListHeaderComponent={props.header}
+      ListFooterComponent={props.footer}
+      containerStyle={styles.list}
+      contentContainerStyle={props.contentStyle}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  handle: { alignItems: 'center', justifyContent: 'center' },
+});
