@@ -1,13 +1,14 @@
+import { perObject } from '../memo';
 import { assemble, inserted } from './list';
 import { isInSequence, isVoice, segmentSchema, sequenceOf, type Arrangement, type Segment } from './segment';
 
 const FIELDS = segmentSchema.keyof().options.filter((field) => field !== 'order');
 
 /** Field values as text. Parsing puts nested keys in the schema's order, whichever order they were stored in. */
-function printed(segment: Segment): string[] {
+const printed = perObject((segment: Segment): string[] => {
   const parsed = segmentSchema.parse(segment);
   return FIELDS.map((field) => JSON.stringify(parsed[field]));
-}
+});
 
 function changedFields(before: Segment, after: Segment) {
   const [was, is] = [printed(before), printed(after)];
@@ -24,6 +25,21 @@ function combine(base: Segment, mine: Segment, theirs: Segment): Segment {
 }
 
 const byId = (segments: Arrangement) => new Map(segments.map((segment) => [segment.id, segment]));
+
+const isSameSegment = (a: Segment | undefined, b: Segment): a is Segment =>
+  a === b || (a?.order === b.order && changedFields(a, b).length === 0);
+
+/** `after`, made of the objects of `before` wherever nothing changed. It is `before` itself if nothing did. */
+export function reusing(before: Arrangement, after: Arrangement): Arrangement {
+  const known = byId(before);
+  const reused = after.map((segment) => {
+    const was = known.get(segment.id);
+    return isSameSegment(was, segment) ? was : segment;
+  });
+  return reused.length === before.length && reused.every((each) => each === known.get(each.id)) ? before : reused;
+}
+
+export const isSameArrangement = (a: Arrangement, b: Arrangement) => reusing(a, b) === a;
 
 const orderOf = (segments: Arrangement) => sequenceOf(segments).map(({ id }) => id);
 

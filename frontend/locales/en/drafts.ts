@@ -1,0 +1,7 @@
+export const drafts = {
+  removedElsewhere_one: 'A take was removed from “{{title}}” on another device.',
+  removedElsewhere_other: '{{count}} takes were removed from “{{title}}” on another device.',
+  bringBack: 'Bring back',
+  recovered: '“{{name}}” was interrupted. It is safe in “{{title}}”.',
+  notImported: 'Couldn’t import “{{name}}”. {{reason}}',
+};

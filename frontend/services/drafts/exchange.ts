@@ -1,0 +1,122 @@
+import { isSameArrangement, reconcile } from '@mynah/core/arrangement/reconcile';
+import { restoreTake } from '@mynah/core/arrangement/removed';
+import type { Arrangement } from '@mynah/core/arrangement/segment';
+import { episodeKeys, storeEpisode } from '@/hooks/useEpisodes';
+import { i18n } from '@/locales';
+import { toast } from '@/stores/toast';
+import { ApiError, hasStatus } from '../api/api-error';
+import { episodesApi } from '../api/episodes';
+import { segmentsApi, type Revision } from '../api/segments';
+import { exclusively } from '../device/locks';
+import { queryClient } from '../query-client';
+import { emptyDraft, mediaIdsOf, sendable, withSegments, type Draft } from './draft';
+import { editDraft, newId } from './editing';
+import { fetchSources, findMedia } from './sources';
+import { changeDraft, changeFile, putDraft, settle } from './storage';
+import { asOwner, draftIn, type Workspace } from './workspace';
+
+type ServerCopy = NonNullable<Draft['server']>;
+
+/** What was last sent on top of each known revision. The server may have taken it even though no reply came. */
+const sentAfter = new WeakMap<ServerCopy, Arrangement>();
+
+function tellOfRemoved(before: Draft, { id, title, removed }: Draft) {
+  const takes = removed.filter((take) => !before.removed.includes(take));
+  if (takes.length === 0) return;
+  const inOrder = takes.sort((a, b) => a.segment.order - b.segment.order);
+  toast(i18n.t('drafts.removedElsewhere', { count: takes.length, title }), {
+    label: i18n.t('drafts.bringBack'),
+    onPress: () => editDraft(id, (segments) => inOrder.reduce((all, take) => restoreTake(all, take, newId), segments)),
+  });
+}
+
+function joinServer(draft: Draft, theirs: ServerCopy): Draft {
+  const { server } = draft;
+  if (server?.revision === theirs.revision && server.title === theirs.title && !draft.discarded) return draft;
+  const sent = server && sentAfter.get(server);
+  const base = sent && isSameArrangement(sent, theirs.segments) ? sent : (server?.segments ?? []);
+  const joined = withSegments(draft, reconcile(base, draft.segments, theirs.segments).segments);
+  const title = draft.title === server?.title ? theirs.title : draft.title;
+  return { ...joined, title, server: theirs, discarded: false };
+}
+
+async function pull(workspace: Workspace, id: string) {
+  const [episode, stored] = await asOwner(workspace, () => Promise.all([episodesApi.get(id), segmentsApi.get(id)]));
+  await fetchSources(workspace, stored.segments);
+  const draft = draftIn(workspace, id) ?? emptyDraft(episode);
+  const joined = joinServer(draft, { ...stored, title: episode.title });
+  putDraft(workspace, joined);
+  tellOfRemoved(draft, joined);
+}
+
+async function pushTitle(workspace: Workspace, { id, podcastId, title, server }: Draft) {
+  if (title === server?.title) return;
+  const episode = await asOwner(workspace, () =>
+    server ? episodesApi.change(id, { title }) : episodesApi.create(podcastId, { id, title }),
+  );
+  changeDraft(workspace, id, (draft) => ({
+    ...draft,
+    // A repeated creation answers with the title of the first.
+    title: server && draft.title === title ? episode.title : draft.title,
+    server: { revision: 0, segments: [], ...draft.server, title: episode.title },
+  }));
+  await asOwner(workspace, () => queryClient.cancelQueries({ queryKey: episodeKeys.one(id) }));
+  storeEpisode(queryClient, episode);
+}
+
+function acceptReply(draft: Draft, sent: Arrangement, reply: Revision): Draft {
+  const isAsSent = isSameArrangement(sent, reply.segments);
+  const segments = isAsSent ? draft.segments : reconcile(sent, draft.segments, reply.segments).segments;
+  const server = { title: draft.title, ...draft.server, ...reply, ...(isAsSent && { segments: sent }) };
+  return { ...withSegments(draft, segments), server };
+}
+
+/** The server deletes uploads that no episode took up. Returns whether this device can send any of those again. */
+async function queueLostUploads(workspace: Workspace, draft: Draft) {
+  let queued = false;
+  for (const id of mediaIdsOf(sendable(draft)).filter((each) => each in draft.files)) {
+    if (await findMedia(workspace, id)) continue;
+    const estimatedMs = workspace.getState().sources[id]?.durationMs;
+    changeFile(workspace, draft.id, id, { estimatedMs, uploadIds: undefined });
+    queued = true;
+  }
+  return queued;
+}
+
+async function pushSegments(workspace: Workspace, draft: Draft) {
+  const { id, server } = draft;
+  const segments = sendable(draft);
+  if (!server || isSameArrangement(server.segments, segments)) return;
+  sentAfter.set(server, sentAfter.get(server) ?? segments);
+  try {
+    const reply = await asOwner(workspace, () => segmentsApi.put(id, { revision: server.revision, segments }));
+    changeDraft(workspace, id, (now) => acceptReply(now, segments, reply));
+    void queryClient.invalidateQueries({ queryKey: episodeKeys.one(id) });
+  } catch (error) {
+    if (hasStatus(error, 409)) return pull(workspace, id);
+    const lacksAudio = error instanceof ApiError && error.code === 'unknown_source';
+    if (!lacksAudio || !(await queueLostUploads(workspace, draft))) throw error;
+  }
+}
+
+/** One tab at a time talks to the server about a draft, starting from what the one before it stored. */
+function inTurn(workspace: Workspace, id: string, work: (draft: Draft | undefined) => Promise<void>) {
+  return exclusively(`exchange.${workspace.accountId}.${id}`, async () => {
+    await settle(workspace, id);
+    await work(draftIn(workspace, id)).finally(() => settle(workspace, id));
+  });
+}
+
+/** Joins the server's version of an episode into the draft, which is made if the device has none. */
+export const pullDraft = (workspace: Workspace, id: string) =>
+  inTurn(workspace, id, async (draft) => {
+    if (draft?.server !== null) await pull(workspace, id);
+  });
+
+/** Sends what the server can accept. Where the server turns out to be ahead, it joins that in and sends nothing. */
+export const pushDraft = (workspace: Workspace, id: string) =>
+  inTurn(workspace, id, async (draft) => {
+    if (!draft) return;
+    await pushTitle(workspace, draft);
+    await pushSegments(workspace, draftIn(workspace, id) ?? draft);
+  });
