@@ -4,4 +4,6 @@ export const drafts = {
   bringBack: 'Bring back',
   recovered: '“{{name}}” was interrupted. It is safe in “{{title}}”.',
   notImported: 'Couldn’t import “{{name}}”. {{reason}}',
+  onlyHere: 'Only on this device',
+  deletedElsewhere: 'Deleted elsewhere, but has new work here',
 };

@@ -2,11 +2,13 @@ import { account } from './account';
 import { categories } from './categories';
 import { common } from './common';
 import { create } from './create';
+import { drafts } from './drafts';
 import { editor } from './editor';
 import { errors } from './errors';
 import { forms } from './forms';
 import { merge } from './merge';
 import { podcast } from './podcast';
+import { recorder } from './recorder';
 import { reorder } from './reorder';
 import { settings } from './settings';
 import { shell } from './shell';
@@ -18,11 +20,13 @@ export const en = {
   categories,
   common,
   create,
+  drafts,
   editor,
   errors,
   forms,
   merge,
   podcast,
+  recorder,
   reorder,
   settings,
   shell,

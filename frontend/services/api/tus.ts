@@ -32,7 +32,10 @@ function attempt({ id, kind, file, start, end, begun, signal, onProgress }: Tran
   const { token } = useSession.getState();
   const source = {
     size: end - start,
-    slice: async (from: number, to: number) => ({ value: file.read(start + from, start + to), done: start + to >= end }),
+    slice: async (from: number, to: number) => ({
+      value: file.read(start + from, start + to),
+      done: start + to >= end,
+    }),
     close() {},
   };
   let watchdog: ReturnType<typeof setTimeout>;

@@ -83,7 +83,10 @@ export async function land(workspace: Workspace, arrival: Arrival, measurement: 
   const { id, episode, path, name } = arrival;
   await settle(workspace, episode.id);
   const draft = draftIn(workspace, episode.id) ?? emptyDraft(episode);
-  const withFile = (estimatedMs?: number) => ({ ...draft, files: { [id]: { path, name, estimatedMs }, ...draft.files } });
+  const withFile = (estimatedMs?: number) => ({
+    ...draft,
+    files: { [id]: { path, name, estimatedMs }, ...draft.files },
+  });
   // With a full disk it can have gone to the server, and come back from there, without the draft ever being stored.
   if (id in draft.files || keptMediaIds(draft).includes(id)) {
     putDraft(workspace, withFile());

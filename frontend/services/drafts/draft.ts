@@ -98,6 +98,10 @@ export function refit(segments: Arrangement, then: Draft['files'], now: Draft['f
 
 export function withFiles(draft: Draft, files: Draft['files'], sources: Sources): Draft {
   const fit = (segments: Arrangement) => reusing(segments, refit(segments, draft.files, files, sources));
-  const removed = draft.removed.map((take) => ({ ...take, segment: fit([take.segment])[0]!, layers: [...fit(take.layers)] }));
+  const removed = draft.removed.map((take) => ({
+    ...take,
+    segment: fit([take.segment])[0]!,
+    layers: [...fit(take.layers)],
+  }));
   return { ...draft, files, segments: fit(draft.segments), removed };
 }

@@ -19,7 +19,10 @@ export const measurementFrom = (readings: readonly Reading[]): Measurement =>
   );
 
 export const appendReadings = (takeId: string, readings: readonly Reading[]) =>
-  files.appendText(pathOf(takeId), readings.map(({ lufs, peak }) => `${lufs.toFixed(1)},${peak.toFixed(4)}\n`).join(''));
+  files.appendText(
+    pathOf(takeId),
+    readings.map(({ lufs, peak }) => `${lufs.toFixed(1)},${peak.toFixed(4)}\n`).join(''),
+  );
 
 /** Leaves out a last line that was cut short. */
 export async function storedReadings(takeId: string): Promise<Reading[]> {

@@ -33,7 +33,11 @@ function joinTabs(base: Draft, mine: Draft, theirs: Draft, sources: Sources): Dr
   if (mine === base) return { ...theirs, segments: reusing(mine.segments, theirs.segments) };
   const myFiles = Object.entries(mine.files).filter(([id, file]) => file !== base.files[id]);
   const files = { ...theirs.files, ...Object.fromEntries(myFiles) };
-  const [was, my, their] = [withFiles(base, files, sources), withFiles(mine, files, sources), withFiles(theirs, files, sources)];
+  const [was, my, their] = [
+    withFiles(base, files, sources),
+    withFiles(mine, files, sources),
+    withFiles(theirs, files, sources),
+  ];
   const segments = reusing(mine.segments, reconcile(was.segments, my.segments, their.segments).segments);
   const latest = <Field extends keyof Draft>(field: Field) => (mine[field] === base[field] ? theirs : mine)[field];
   return {

@@ -27,7 +27,11 @@ function workFor(workspace: Workspace, draft: Draft): Work[] {
   const push = { key: workKeys.push(id), subject: draft, run: () => pushDraft(workspace, id) };
   const uploads = unsentMediaIds(draft)
     .filter((sourceId) => !files[sourceId]?.refusal)
-    .map((sourceId) => ({ key: workKeys.upload(sourceId), subject: workspace, run: () => upload(workspace, id, sourceId) }));
+    .map((sourceId) => ({
+      key: workKeys.upload(sourceId),
+      subject: workspace,
+      run: () => upload(workspace, id, sourceId),
+    }));
   const cleanings = sendable(draft)
     .filter((segment) => segment.reduceNoise && !hasCleanedCopy(sources, mediaIdOf(segment)))
     .map(mediaIdOf)

@@ -77,6 +77,8 @@ export const useWorkspaceState = <Value>(select: (state: WorkspaceState) => Valu
 
 export const draftIn = (workspace: Workspace, episodeId: string) => workspace.getState().drafts[episodeId];
 
+export const draftOf = (episodeId: string) => draftIn(currentWorkspace(), episodeId);
+
 export const draftsOf = ({ drafts }: Pick<WorkspaceState, 'drafts'>) =>
   Object.values(drafts).filter((draft) => draft !== undefined);
 
