@@ -52,4 +52,8 @@ export class Clock {
       !isStarted && cuedMs < this.episodeMs(now) - LOST_MS && player.state !== 'ended';
     return channels.find(isMissed)?.cuedMs;
   }
+
+  private learnStartDelay(delayMs: number | undefined) {
+    if (delayMs !== undefined) this.startDelayMs = (this.startDelayMs + clamp(delayMs, 0, LONGEST_START_DELAY_MS)) / 2;
+  }
 }

@@ -1,0 +1,28 @@
+import { BUNDLED_SOUNDS } from '@mynah/bundled-sounds';
+import { sourceOfClip, type Clip as ServedClip } from '@mynah/core/api/library';
+import type { Sound } from '@mynah/core/arrangement/placing';
+import { queryOptions } from '@tanstack/react-query';
+import { i18n } from '@/locales';
+import { libraryApi } from '../api/library';
+import { queryClient } from '../query-client';
+
+/** A clip of the library, of the app's own bundle or of "Mine". Its audio is found by its `sourceId`. */
+export type Clip = Omit<ServedClip, 'url'>;
+
+export const BUNDLED_CLIPS: readonly Clip[] = BUNDLED_SOUNDS.map(({ clip }) => clip);
+
+export const libraryQuery = queryOptions({ queryKey: ['library'], queryFn: libraryApi.clips });
+
+/** The library as it was last seen, which may be in an earlier run of the app. */
+export const servedClips = () => queryClient.getQueryData(libraryQuery.queryKey) ?? [];
+
+/** A bed goes by its piece's name, and the shorter cuts say which they are. */
+export const labelOfClip = ({ name, cut }: Clip) =>
+  cut && cut !== 'bed' ? i18n.t('sounds.cutOf', { name, cut: i18n.t(`sounds.cuts.${cut}`) }) : name;
+
+export const soundOfClip = (clip: Clip): Sound => ({
+  source: sourceOfClip(clip),
+  kind: clip.kind,
+  clipId: clip.id,
+  label: labelOfClip(clip),
+});
