@@ -46,4 +46,7 @@ export const errors = {
   microphone_lost: 'The microphone stopped or was disconnected.',
   empty_recording: 'Nothing was recorded. Check your microphone and try again.',
   storage_full: 'Couldn’t save on this device. Free some space and try again.',
+  unplayable: 'Some of this audio can’t be played right now. Try again in a moment.',
+  unplayable_offline: 'Some of this audio isn’t on this device. Connect to hear it.',
+  too_many_sounds: 'You have no room for more sounds of your own. Delete one first.',
 };

@@ -13,6 +13,7 @@ import { reorder } from './reorder';
 import { settings } from './settings';
 import { shell } from './shell';
 import { studio } from './studio';
+import { sounds } from './sounds';
 import { units } from './units';
 
 export const en = {
@@ -31,5 +32,6 @@ export const en = {
   settings,
   shell,
   studio,
+  sounds,
   units,
 };

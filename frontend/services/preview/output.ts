@@ -19,7 +19,9 @@ class NativePlayer implements Player {
   }
 
   get state(): PlayerState {
-    return this.outcome ?? (isWaking || !this.hasLoaded || this.target || this.player?.isBuffering ? 'loading' : 'ready');
+    return (
+      this.outcome ?? (isWaking || !this.hasLoaded || this.target || this.player?.isBuffering ? 'loading' : 'ready')
+    );
   }
 
   get positionMs() {
