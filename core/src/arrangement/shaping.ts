@@ -11,7 +11,7 @@ import { cropOf, keptMs, timelineOf } from './timeline';
 
 const rounded = ({ startMs, endMs }: Stretch) => ({ startMs: Math.round(startMs), endMs: Math.round(endMs) });
 
-const ownCuts = (segment: Segment) => segment.cuts?.filter((cut) => !cut.pause) ?? [];
+export const ownCuts = (segment: Segment) => segment.cuts?.filter((cut) => !cut.pause) ?? [];
 
 export const pauseCuts = (segment: Segment) => segment.cuts?.filter((cut) => cut.pause) ?? [];
 
