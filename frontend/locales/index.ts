@@ -3,6 +3,7 @@ import { enUS } from 'date-fns/locale/en-US';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { Platform } from 'react-native';
 import { en } from './en';
 
 declare module 'i18next' {
@@ -40,4 +41,5 @@ export async function loadLanguage(chosen: string | null) {
   dates = pack.dates;
   i18n.addResourceBundle(language, 'translation', pack.strings);
   await i18n.changeLanguage(language);
+  if (Platform.OS === 'web') document.documentElement.lang = language;
 }

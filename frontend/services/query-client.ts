@@ -34,4 +34,5 @@ export const queryClient = new QueryClient({
 // Resetting, unlike clearing, also empties the screens that are showing the data.
 onAccountChange(() => {
   for (const query of queryClient.getQueryCache().getAll()) query.reset();
+  queryClient.getMutationCache().clear();
 });

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { persist, type PersistOptions } from 'zustand/middleware';
 import { onAccountChange, useSession } from './session';
-import { jsonStorage } from './storage';
+import { followOtherTabs, jsonStorage } from './storage';
 
 type Options<State> = { name: string; version: number } & Pick<
   PersistOptions<State, Partial<State>>,
@@ -17,6 +17,7 @@ export function createAccountStore<State extends object>(initial: State, options
   const useLoaded = create(() => false);
   const storage = jsonStorage<Partial<State>>(AsyncStorage, useLoaded.getState);
   const store = create<State>()(persist(() => initial, { ...options, storage, skipHydration: true }));
+  followOtherTabs(store.persist);
 
   async function load() {
     const name = `mynah.${options.name}.${useSession.getState().user?.id ?? 'guest'}`;

@@ -2,7 +2,7 @@ import type { User } from '@mynah/core/api/accounts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
-import { jsonStorage } from './storage';
+import { followOtherTabs, jsonStorage } from './storage';
 
 interface Preferences {
   theme: User['theme'];
@@ -21,3 +21,4 @@ export const usePreferences = create<Preferences>()(
     skipHydration: true,
   }),
 );
+followOtherTabs(usePreferences.persist);

@@ -2,7 +2,7 @@ import type { User } from '@mynah/core/api/accounts';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { vault } from '@/services/vault';
-import { jsonStorage } from './storage';
+import { followOtherTabs, jsonStorage } from './storage';
 
 interface SessionState {
   token: string | null;
@@ -15,6 +15,7 @@ const SIGNED_OUT: SessionState = { token: null, user: null };
 export const useSession = create<SessionState>()(
   persist(() => SIGNED_OUT, { name: 'mynah.session', version: 1, storage: jsonStorage(vault), skipHydration: true }),
 );
+followOtherTabs(useSession.persist);
 
 export const useUser = () => useSession((session) => session.user);
 

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { createJSONStorage, type StateStorage } from 'zustand/middleware';
 import { toastError } from './toast';
 
@@ -14,3 +15,11 @@ export const jsonStorage = <State>(storage: StateStorage, mayWrite = () => true)
       }
     },
   }));
+
+/** Reloads a persisted store when another browser tab writes it, so that neither tab overwrites the other's change. */
+export function followOtherTabs(persisted: { getOptions: () => { name?: string }; rehydrate: () => unknown }) {
+  if (Platform.OS !== 'web') return;
+  window.addEventListener('storage', ({ key }) => {
+    if (key === persisted.getOptions().name) persisted.rehydrate();
+  });
+}

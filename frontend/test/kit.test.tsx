@@ -15,10 +15,9 @@ import { usePodcast } from '@/hooks/usePodcasts';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { confirm } from '@/stores/confirm';
 import { answer, refusal } from './support/api';
+import { press } from './support/actions';
 import { renderPart, setOnline } from './support/render';
 import { anEpisode, aPage, aPodcast } from './support/samples';
-
-const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 function TitleForm({ onSubmit }) {
   const form = useSchemaForm(newPodcastSchema.pick({ title: true }), { defaultValues: { title: '' }, onSubmit });

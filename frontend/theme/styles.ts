@@ -11,12 +11,8 @@ export const useColors = () => palettes[useScheme()];
 /** Turns a style factory into a hook. The styles are built once for each theme. */
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(build: (colors: Colors) => Styles) {
   const built: Partial<Record<Scheme, Styles>> = {};
+  const stylesFor = (scheme: Scheme) => (built[scheme] ??= StyleSheet.create(build(palettes[scheme])));
   return function useStyles(): Styles {
-    const scheme = useScheme();
-    return stylesFor(scheme);
+    return stylesFor(useScheme());
   };
-
-  function stylesFor(scheme: Scheme) {
-    return (built[scheme] ??= StyleSheet.create(build(palettes[scheme])));
-  }
 }

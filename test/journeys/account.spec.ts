@@ -43,6 +43,19 @@ test('after a token is refused at start, another account sees nothing of the fir
   await expect.poll(stored).not.toContain('Night Tales');
 });
 
+test('signing out in one tab signs out the other', async ({ page, context, account }) => {
+  const other = await context.newPage();
+  await Promise.all([page.goto('/settings'), other.goto('/settings')]);
+  await expect(other.getByText(account.user.email)).toBeVisible();
+
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog').click({ position: { x: 20, y: 20 } });
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(other.getByRole('link', { name: /^Sign in/ })).toBeVisible();
+});
+
 test('a guest is asked to sign in, and then gets what they asked for', async ({ page, server }) => {
   await page.goto('/');
   await page.getByRole('button', { name: 'Not now' }).click();

@@ -5,10 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { makeStyles, radius, space } from '@/theme';
-import { PLACES, SETTINGS, usePlace, type Place } from './places';
-
-const MOST_TABS = 5;
-const TABS = [...PLACES, SETTINGS].slice(0, MOST_TABS);
+import { TABS, usePlace, type Place } from './places';
 
 function Tab({ place }: { place: Place }) {
   const styles = useStyles();

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -30,6 +30,7 @@ function MyPodcasts() {
   const styles = useStyles();
   const { t } = useTranslation();
   const { data: podcasts } = useMyPodcasts();
+  const pathname = usePathname();
   if (!podcasts?.length) return null;
   return (
     <>
@@ -37,7 +38,12 @@ function MyPodcasts() {
         {t('create.yourPodcasts')}
       </Text>
       {podcasts.map(({ id, title, coverUrl }) => (
-        <Touchable key={id} role="link" style={styles.row} onPress={() => router.navigate(`/podcasts/${id}`)}>
+        <Touchable
+          key={id}
+          role="link"
+          style={[styles.row, pathname.startsWith(`/podcasts/${id}`) && styles.open]}
+          onPress={() => router.navigate(`/podcasts/${id}`)}
+        >
           <Cover url={coverUrl} size={36} />
           <Text variant="label" align="left" numberOfLines={1} style={styles.name}>
             {title}
@@ -86,6 +92,7 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.md,
   },
   active: { backgroundColor: colors.accent },
+  open: { backgroundColor: colors.raised },
   name: { flex: 1 },
   section: { marginTop: space.lg, marginBottom: space.xs, marginLeft: space.md },
   foot: { padding: space.lg },

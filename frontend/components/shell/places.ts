@@ -19,6 +19,9 @@ export const PLACES: Place[] = [
   { href: '/create', label: 'shell.create', icon: Mic, owns: ['create', 'podcasts', 'studio'] },
 ];
 
+/** The bottom bar holds five. */
+export const TABS = [...PLACES, SETTINGS].slice(0, 5);
+
 /** Whether the user is in a place, and the props of a `Touchable` that leads there. */
 export function usePlace(place: Place) {
   const active = place.owns.includes(usePathname().split('/')[1] ?? '');

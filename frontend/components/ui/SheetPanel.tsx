@@ -1,14 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGlide } from '@/hooks/useGlide';
 import { useIsDesktop } from '@/hooks/useIsDesktop';
 import { layout, makeStyles, motion, radius, space } from '@/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 export interface SheetPanelProps {
   title: string;
@@ -20,6 +19,12 @@ export interface SheetPanelProps {
   children: ReactNode;
 }
 
+/** The backdrop is no `Touchable`, which would take the sheet's first focus. */
+const onBackdropPress = (press: () => void): object =>
+  Platform.OS === 'web'
+    ? { onClick: () => press() }
+    : { onStartShouldSetResponder: () => true, onResponderRelease: () => press() };
+
 export function SheetPanel({ title, onClose, tall, footer, children }: SheetPanelProps) {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -30,7 +35,7 @@ export function SheetPanel({ title, onClose, tall, footer, children }: SheetPane
   const shape = desktop ? styles.dialog : [styles.sheet, { paddingBottom: insets.bottom }];
   return (
     <Animated.View style={[styles.stage, desktop && styles.centred, { opacity, paddingTop: insets.top + space.xxl }]}>
-      <Touchable aria-hidden tabIndex={-1} style={styles.backdrop} onPress={onClose} />
+      <View style={StyleSheet.absoluteFill} {...onBackdropPress(onClose)} />
       <Animated.View style={[styles.panel, shape, tall && styles.tall, { transform: [{ translateY }] }]}>
         <View style={styles.top}>
           <Text variant="title" role="heading" aria-level={2} numberOfLines={2} style={styles.title}>
@@ -58,7 +63,6 @@ export function SheetPanel({ title, onClose, tall, footer, children }: SheetPane
 const useStyles = makeStyles((colors) => ({
   stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: colors.scrim },
   centred: { justifyContent: 'center', paddingBottom: space.xxl },
-  backdrop: { ...StyleSheet.absoluteFill, backgroundColor: 'transparent', cursor: 'auto' },
   panel: {
     flexShrink: 1,
     width: '100%',

@@ -20,6 +20,6 @@ export const common = {
   noMatches: 'Nothing matches “{{text}}”.',
   failed: 'That didn’t load',
   offline: 'You’re offline',
-  offlineBanner: 'You’re offline. Showing what is on this device.',
+  offlineBanner: 'You’re offline. Showing what’s saved.',
   offlineMessage: 'This will load by itself when you’re connected again.',
 };

@@ -1,3 +1,9 @@
 import { resetApi } from './api';
 
 beforeEach(resetApi);
+
+// A FlatList draws its next rows on a timer of its own, which no test can wrap in act().
+const report = console.error;
+console.error = (message, ...details) => {
+  if (!(/not wrapped in act/.test(message) && details[0] === 'VirtualizedList')) report(message, ...details);
+};

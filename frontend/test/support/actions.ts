@@ -1,0 +1,5 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+export const press = async (name, role = 'button') => fireEventAsync.press(await screen.findByRole(role, { name }));
+
+export const fill = async (label, text) => fireEventAsync.changeText(await screen.findByLabelText(label), text);
