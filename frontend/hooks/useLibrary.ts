@@ -1,12 +1,10 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
-import { BUNDLED_CLIPS, libraryQuery, type Clip } from '@/services/sounds/clips';
+import { BUNDLED_CLIPS, isBundled, libraryQuery, type Clip } from '@/services/sounds/clips';
 import { useOnline } from './useOnline';
 
 const SLOW_MS = 2500;
 const WATCH_EVERY_MS = 15_000;
-
-const isBundled = ({ id }: Clip) => BUNDLED_CLIPS.some((clip) => clip.id === id);
 
 /**
  * The library's clips. They are never missing: the bundled ones are there until the server answers, and come first

@@ -136,3 +136,5 @@ const BY_NAME: [RegExp, LucideIcon][] = [
 /** The icon of a sound pad: of the thing itself where there is one, and otherwise of its family. */
 export const iconOfClip = (clip: Clip) =>
   BY_NAME.find(([words]) => words.test(clip.id))?.[1] ?? artworkOf(clip.category, shelfOf(clip)).icon;
+
+export const colorOfClip = ({ kind }: Clip) => (kind === 'music' ? 'music' : 'effects');

@@ -56,8 +56,6 @@ export const sounds = {
   },
   length: 'Length',
   lengths: { any: 'Any length', instant: 'Under 2 s', short: '2 to 8 s', medium: '8 to 30 s', long: 'Over 30 s' },
-  earlier: 'Scroll back',
-  further: 'Scroll on',
   sections: {
     suggested: 'Good for {{category}}',
     rest: 'More to try',
@@ -106,10 +104,6 @@ export const sounds = {
     splitDetail: 'Your voice waits until it ends',
     start: 'At the start',
     after: 'After {{name}}',
-    volume: 'Volume',
-    fadeIn: 'Fade in',
-    fadeOut: 'Fade out',
-    percent: '{{value, number(style: percent)}}',
     confirm: 'Add to episode',
   },
   theme: {
@@ -127,14 +121,9 @@ export const sounds = {
     retrying: 'Trying…',
   },
   empty: {
-    searchTitle: 'No sounds for “{{text}}”',
-    searchMessage: 'Try a mood, an instrument or what makes the sound.',
-    clearSearch: 'Clear search',
-    filterTitle: 'Nothing fits all of that',
-    filterMessage: 'Try it with fewer filters.',
-    clearFilters: 'Clear filters',
-    shelfTitle: 'Nothing here yet',
-    shelfMessage: 'These sounds will appear as soon as they have loaded.',
+    search: { title: 'No sounds for “{{text}}”', message: 'Try a mood, an instrument or what makes the sound.', clear: 'Clear search' },
+    filters: { title: 'Nothing fits all of that', message: 'Try it with fewer filters.', clear: 'Clear filters' },
+    shelf: { title: 'Nothing here yet', message: 'These sounds will appear as soon as they have loaded.' },
   },
   mine: {
     emptyTitle: 'Keep your own sounds here',

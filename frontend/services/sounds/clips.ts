@@ -11,6 +11,8 @@ export type Clip = Omit<ServedClip, 'url'>;
 
 export const BUNDLED_CLIPS: readonly Clip[] = BUNDLED_SOUNDS.map(({ clip }) => clip);
 
+export const isBundled = ({ id }: Clip) => BUNDLED_CLIPS.some((clip) => clip.id === id);
+
 export const libraryQuery = queryOptions({ queryKey: ['library'], queryFn: libraryApi.clips });
 
 /** The library as it was last seen, which may be in an earlier run of the app. */

@@ -57,6 +57,24 @@ export function usualPlacement(clip: Clip, segments: Arrangement, playheadMs: nu
   return { where: 'between', index: nearestBreak(segments, playheadMs) };
 }
 
+interface Way {
+  way: 'under' | 'playhead' | 'between';
+  placement: Placement;
+}
+
+/** The ways in which a clip can be placed by hand, each at its likeliest spot, and the one that one tap would take. */
+export function waysToPlace(clip: Clip, segments: Arrangement, playheadMs: number) {
+  const { length } = sequenceOf(segments);
+  const { where } = usualPlacement(clip, segments, playheadMs);
+  const edges: Partial<Record<Placement['where'], number>> = { intro: 0, outro: length };
+  const index = edges[where] ?? nearestBreak(segments, playheadMs);
+  const under: Way = { way: 'under', placement: { where: 'under', segmentIds: 'all' } };
+  const playhead: Way = { way: 'playhead', placement: { where: 'over', atMs: playheadMs } };
+  const between: Way = { way: 'between', placement: { where: 'between', index } };
+  const ways = length > 0 ? [under, playhead, between] : [under, between];
+  return { ways, usual: ways.find(({ placement }) => placement.where === where) ?? between };
+}
+
 export function usualLevels(clip: Clip, { where }: Placement): Levels {
   const sound = soundOfClip(clip);
   const { volume, fadeInMs, fadeOutMs } = where === 'under' ? newBed('', sound, 'all') : newSegment('', sound);

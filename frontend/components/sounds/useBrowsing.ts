@@ -1,0 +1,48 @@
+import type { Category } from '@mynah/core/categories';
+import { useDeferredValue, useMemo, useState } from 'react';
+import type { Entry, Shelf } from '@/services/sounds/entries';
+import { choicesIn, filtered, type Filters } from '@/services/sounds/filters';
+import { bundledFirst, byShelf, suggestedFirst, type Line } from '@/services/sounds/listing';
+import { searchOver } from '@/services/sounds/search';
+import { useSoundChoices } from '@/stores/sound-choices';
+
+interface Options {
+  firstShelf: Shelf;
+  /** The podcast's, for suggestions. */
+  category?: Category;
+  isOutOfReach: boolean;
+}
+
+/** The search text, shelf and filters that the user has chosen, and the lines that they leave. */
+export function useBrowsing(entries: readonly Entry[], { firstShelf, category, isOutOfReach }: Options) {
+  const [text, setText] = useState('');
+  const [{ shelf, filters }, setView] = useState<{ shelf: Shelf; filters: Filters }>({ shelf: firstShelf, filters: {} });
+  const collections = useSoundChoices();
+  const query = useDeferredValue(text.trim());
+  const search = useMemo(() => searchOver(entries), [entries]);
+  const shelved = useMemo(() => entries.filter((entry) => entry.shelf === shelf), [entries, shelf]);
+  const choices = useMemo(() => choicesIn(shelved, collections), [shelved, collections]);
+  const isFiltered = Object.values(filters).some(Boolean);
+
+  const lines = useMemo((): Line[] => {
+    if (query) return byShelf(search(query));
+    const left = filtered(shelved, filters, collections);
+    if (isOutOfReach && shelf !== 'mine') return bundledFirst(left);
+    return isFiltered ? left : suggestedFirst(left, category);
+  }, [query, search, shelved, filters, collections, isOutOfReach, shelf, isFiltered, category]);
+
+  return {
+    text,
+    setText,
+    query,
+    shelf,
+    setShelf: (chosen: Shelf) => setView({ shelf: chosen, filters: {} }),
+    filters,
+    setFilters: (chosen: Filters) => setView({ shelf, filters: chosen }),
+    isFiltered,
+    choices,
+    lines,
+  };
+}
+
+export type Browsing = ReturnType<typeof useBrowsing>;

@@ -1,0 +1,44 @@
+import { sourceOfClip } from '@mynah/core/api/library';
+import { i18n } from '@/locales';
+import { noteRecent } from '@/stores/sound-choices';
+import { hideToast, toast, useToast } from '@/stores/toast';
+import { formatClock } from '@/utils/format';
+import { editDraft, newId, undo } from '../drafts/editing';
+import { currentWorkspace, draftOf } from '../drafts/workspace';
+import { labelOfClip, type Clip } from './clips';
+import { entryKeyOf } from './entries';
+import { place, type Levels, type Placement } from './placement';
+
+/** Offers to undo the edit just made. The offer ends with the next edit, which it would otherwise undo instead. */
+export function toastEdit(episodeId: string, message: string, alsoUndo?: () => void) {
+  toast(message, {
+    label: i18n.t('common.undo'),
+    onPress() {
+      undo(episodeId);
+      alsoUndo?.();
+    },
+  });
+  const { shown } = useToast.getState();
+  const stopWatching = currentWorkspace().subscribe((now, before) => {
+    if (now.histories[episodeId] === before.histories[episodeId]) return;
+    stopWatching();
+    if (useToast.getState().shown === shown) hideToast();
+  });
+}
+
+/** Puts a clip into an episode and says what happened. Gives false if the edit was refused. */
+export function addClip(episodeId: string, clip: Clip, placement: Placement, levels?: Levels): boolean {
+  const before = draftOf(episodeId)?.segments;
+  const sources = [sourceOfClip(clip)];
+  if (!editDraft(episodeId, (segments) => place(segments, clip, placement, newId, levels), { sources })) return false;
+  const after = draftOf(episodeId)?.segments;
+  if (after === before) return true;
+
+  const name = labelOfClip(clip);
+  const time = formatClock('atMs' in placement ? placement.atMs : 0);
+  const other = before?.find(({ id }) => !after?.some((segment) => segment.id === id))?.label;
+  const outcome = other && other !== name ? 'replacing' : placement.where;
+  toastEdit(episodeId, i18n.t(`sounds.placed.${outcome}`, { name, time, other }));
+  void noteRecent(entryKeyOf(clip));
+  return true;
+}

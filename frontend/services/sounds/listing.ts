@@ -1,0 +1,40 @@
+import type { Category } from '@mynah/core/categories';
+import { i18n } from '@/locales';
+import { isBundled } from './clips';
+import type { Entry } from './entries';
+import { varied } from './filters';
+import { suggestionsFor } from './suggestions';
+
+/** A line of the picker's list: an entry, or the heading of those below it. */
+export type Line = Entry | { key: string; heading: string };
+
+const section = (heading: string, entries: readonly Entry[]): Line[] =>
+  entries.length > 0 ? [{ key: heading, heading }, ...entries] : [];
+
+/** Search results, with the shelf of the best one first. */
+export const byShelf = (found: readonly Entry[]) =>
+  [...new Set(found.map(({ shelf }) => shelf))].flatMap((shelf) =>
+    section(
+      i18n.t(`sounds.shelves.${shelf}`),
+      found.filter((entry) => entry.shelf === shelf),
+    ),
+  );
+
+export function bundledFirst(entries: readonly Entry[]): Line[] {
+  const bundled = entries.filter(({ main }) => isBundled(main));
+  const others = entries.filter((entry) => !bundled.includes(entry));
+  return [
+    ...section(i18n.t('sounds.sections.onDevice'), bundled),
+    ...section(i18n.t('sounds.sections.onServer'), others),
+  ];
+}
+
+export function suggestedFirst(entries: readonly Entry[], category: Category | undefined): Line[] {
+  const suggested = category ? suggestionsFor(category, entries) : [];
+  const others = varied(entries).filter((entry) => !suggested.includes(entry));
+  if (!category || suggested.length === 0) return others;
+  return [
+    ...section(i18n.t('sounds.sections.suggested', { category: i18n.t(`categories.${category}`) }), suggested),
+    ...section(i18n.t('sounds.sections.rest'), others),
+  ];
+}
