@@ -12,5 +12,6 @@ export const LIMITS = {
   segmentName: 120,
   removedTakeDays: 30,
   savedSounds: 500,
+  soundName: 100,
   pageSize: 20,
 } as const;

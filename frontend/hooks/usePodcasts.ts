@@ -41,6 +41,11 @@ export function useSetPodcastTheme(id: string) {
     mutationFn: (piece: string | null) => podcastsApi.setTheme(id, piece),
     // A theme can be chosen offline, and is sent when the connection returns.
     networkMode: 'online',
-    onSuccess: () => client.invalidateQueries({ queryKey: podcastKeys.all }),
+    // In turn, so that a quick Undo is not overtaken by what it undoes.
+    scope: { id: `theme-${id}` },
+    onMutate(themePiece) {
+      client.setQueryData<Podcast>(podcastKeys.one(id), (podcast) => podcast && { ...podcast, themePiece });
+    },
+    onSettled: () => client.invalidateQueries({ queryKey: podcastKeys.all }),
   });
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { measurementSchema, type Source } from '../audio/source';
 import { clipDetailsSchema } from '../library/pack';
+import { LIMITS } from '../limits';
 import { idSchema, line } from './common';
 
 export const clipSchema = clipDetailsSchema.extend({
@@ -16,7 +17,7 @@ export type Clip = z.infer<typeof clipSchema>;
 
 export const libraryQuerySchema = z.object({ kind: clipSchema.shape.kind.optional() });
 
-const soundDetailsSchema = z.object({ name: line(100), kind: clipSchema.shape.kind });
+const soundDetailsSchema = z.object({ name: line(LIMITS.soundName), kind: clipSchema.shape.kind });
 
 /** Saves one's own recording or import to "Mine". Saving the same audio again changes its name and kind. */
 export const newSoundSchema = soundDetailsSchema.extend({ sourceId: idSchema });

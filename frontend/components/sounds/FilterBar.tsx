@@ -64,7 +64,10 @@ function LengthChip({ choices, filters, onChange }: Props) {
       />
       <OptionSheet
         label={t('sounds.length')}
-        options={(['any', ...choices.lengths] as const).map((value) => ({ value, label: t(`sounds.lengths.${value}`) }))}
+        options={(['any', ...choices.lengths] as const).map((value) => ({
+          value,
+          label: t(`sounds.lengths.${value}`),
+        }))}
         value={length ?? 'any'}
         open={open}
         onChange={(value) => onChange({ ...filters, length: value === 'any' ? undefined : value })}

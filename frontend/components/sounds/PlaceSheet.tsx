@@ -16,7 +16,15 @@ import { PlaceChoices } from './PlaceChoices';
 const LONGEST_FADE_MS = 10_000;
 const FADE_STEP_MS = 100;
 
-function LevelsCard({ levels, roomMs, onChange }: { levels: Levels; roomMs: number; onChange: (change: Partial<Levels>) => void }) {
+function LevelsCard({
+  levels,
+  roomMs,
+  onChange,
+}: {
+  levels: Levels;
+  roomMs: number;
+  onChange: (change: Partial<Levels>) => void;
+}) {
   const { t } = useTranslation();
   const fade = {
     max: Math.ceil(Math.min(roomMs, LONGEST_FADE_MS) / FADE_STEP_MS) * FADE_STEP_MS,
@@ -33,8 +41,18 @@ function LevelsCard({ levels, roomMs, onChange }: { levels: Levels; roomMs: numb
         format={(percent) => t('editor.percent', { share: percent / 100 })}
         onCommit={(percent) => onChange({ volume: percent / 100 })}
       />
-      <SliderRow {...fade} label={t('editor.fadeIn')} value={levels.fadeInMs} onCommit={(fadeInMs) => onChange({ fadeInMs })} />
-      <SliderRow {...fade} label={t('editor.fadeOut')} value={levels.fadeOutMs} onCommit={(fadeOutMs) => onChange({ fadeOutMs })} />
+      <SliderRow
+        {...fade}
+        label={t('editor.fadeIn')}
+        value={levels.fadeInMs}
+        onCommit={(fadeInMs) => onChange({ fadeInMs })}
+      />
+      <SliderRow
+        {...fade}
+        label={t('editor.fadeOut')}
+        value={levels.fadeOutMs}
+        onCommit={(fadeOutMs) => onChange({ fadeOutMs })}
+      />
     </Card>
   );
 }
@@ -59,7 +77,11 @@ export function PlaceSheet({ clip, segments, playheadMs, onDone }: Props) {
 
   const footer = (
     <>
-      <LevelsCard levels={levels} roomMs={isBed ? Infinity : clip.durationMs} onChange={(change) => setChanges({ ...changes, ...change })} />
+      <LevelsCard
+        levels={levels}
+        roomMs={isBed ? Infinity : clip.durationMs}
+        onChange={(change) => setChanges({ ...changes, ...change })}
+      />
       <Button
         icon={Plus}
         label={t('sounds.place.confirm')}
@@ -86,7 +108,11 @@ export function PlaceSheet({ clip, segments, playheadMs, onDone }: Props) {
         />
       </View>
       <ScrollView contentContainerStyle={styles.sides}>
-        <PlaceChoices sequence={sequenceOf(segments)} placement={placement} onChange={(changed) => setChosen({ way, placement: changed })} />
+        <PlaceChoices
+          sequence={sequenceOf(segments)}
+          placement={placement}
+          onChange={(changed) => setChosen({ way, placement: changed })}
+        />
       </ScrollView>
     </Sheet>
   );

@@ -18,7 +18,12 @@ export function SearchAndShelves({ browsing, shelves, placeholder }: Props) {
   const label = t('sounds.search.label');
   return (
     <View style={styles.top}>
-      <SearchInput label={label} placeholder={placeholder ?? label} value={browsing.text} onChangeText={browsing.setText} />
+      <SearchInput
+        label={label}
+        placeholder={placeholder ?? label}
+        value={browsing.text}
+        onChangeText={browsing.setText}
+      />
       <View style={styles.tabs}>
         {shelves && !browsing.query && (
           <Segmented

@@ -42,7 +42,11 @@ function NothingFound({ browsing, bareShelf }: Pick<Props, 'browsing' | 'bareShe
   }
   return (
     bareShelf ?? (
-      <EmptyState icon={SHELF_ICONS[shelf]} title={t('sounds.empty.shelf.title')} message={t('sounds.empty.shelf.message')} />
+      <EmptyState
+        icon={SHELF_ICONS[shelf]}
+        title={t('sounds.empty.shelf.title')}
+        message={t('sounds.empty.shelf.message')}
+      />
     )
   );
 }

@@ -17,7 +17,14 @@ interface Props {
 export function Tile({ label, artwork, selected, onPress }: Props) {
   const styles = useStyles();
   return (
-    <Touchable role="radio" aria-checked={selected} aria-label={label} feedback="fade" style={styles.target} onPress={onPress}>
+    <Touchable
+      role="radio"
+      aria-checked={selected}
+      aria-label={label}
+      feedback="fade"
+      style={styles.target}
+      onPress={onPress}
+    >
       <Gradient artwork={artwork} style={styles.tile}>
         <View style={styles.picture}>
           <Icon icon={artwork.icon} size={50} color="onRecord" />

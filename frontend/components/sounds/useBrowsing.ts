@@ -16,7 +16,10 @@ interface Options {
 /** The search text, shelf and filters that the user has chosen, and the lines that they leave. */
 export function useBrowsing(entries: readonly Entry[], { firstShelf, category, isOutOfReach }: Options) {
   const [text, setText] = useState('');
-  const [{ shelf, filters }, setView] = useState<{ shelf: Shelf; filters: Filters }>({ shelf: firstShelf, filters: {} });
+  const [{ shelf, filters }, setView] = useState<{ shelf: Shelf; filters: Filters }>({
+    shelf: firstShelf,
+    filters: {},
+  });
   const collections = useSoundChoices();
   const query = useDeferredValue(text.trim());
   const search = useMemo(() => searchOver(entries), [entries]);

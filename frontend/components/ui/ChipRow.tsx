@@ -1,6 +1,8 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from './Chip';
 import type { ChoiceProps } from './OptionSheet';
+import { Rail } from './Rail';
 
 interface Props<Value> extends ChoiceProps<Value> {
   /** Lets a second press on the chosen chip take the choice away. */
@@ -9,11 +11,13 @@ interface Props<Value> extends ChoiceProps<Value> {
   wrap?: boolean;
   /** The parent's side padding, so that the row can scroll to its very edges. */
   bleed?: number;
+  /** Scrolls along, ahead of the options. */
+  leading?: ReactNode;
 }
 
 /** A row of filters, of which one can be chosen. */
 export function ChipRow<Value extends string | number>(props: Props<Value>) {
-  const { label, options, value, onChange, onClear, wrap, bleed = 0 } = props;
+  const { label, options, value, onChange, onClear, wrap, bleed, leading } = props;
   const chips = (
     <View role="radiogroup" aria-label={label} style={[styles.row, wrap && styles.wrap]}>
       {options.map((option) => {
@@ -34,20 +38,16 @@ export function ChipRow<Value extends string | number>(props: Props<Value>) {
   );
   if (wrap) return chips;
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={[styles.scroller, { marginHorizontal: -bleed }]}
-      contentContainerStyle={{ paddingHorizontal: bleed }}
-    >
-      {chips}
-    </ScrollView>
+    <Rail bleed={bleed}>
+      <View style={styles.row}>
+        {leading}
+        {chips}
+      </View>
+    </Rail>
   );
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0 },
   row: { flexDirection: 'row', columnGap: 6 },
   wrap: { flexWrap: 'wrap' },
 });

@@ -37,10 +37,22 @@ export function Rail({ bleed = 0, children }: Props) {
         {children}
       </ScrollView>
       {desktop && x > 1 && (
-        <IconButton {...ARROW} icon={ChevronLeft} label={t('common.scrollBack')} style={styles.back} onPress={() => turn(-1)} />
+        <IconButton
+          {...ARROW}
+          icon={ChevronLeft}
+          label={t('common.scrollBack')}
+          style={styles.back}
+          onPress={() => turn(-1)}
+        />
       )}
       {desktop && x + width < contentWidth - 1 && (
-        <IconButton {...ARROW} icon={ChevronRight} label={t('common.scrollOn')} style={styles.on} onPress={() => turn(1)} />
+        <IconButton
+          {...ARROW}
+          icon={ChevronRight}
+          label={t('common.scrollOn')}
+          style={styles.on}
+          onPress={() => turn(1)}
+        />
       )}
     </View>
   );

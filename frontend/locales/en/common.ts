@@ -12,6 +12,8 @@ export const common = {
   retry: 'Try again',
   search: 'Search',
   clear: 'Clear',
+  scrollBack: 'Scroll back',
+  scrollOn: 'Scroll on',
   loading: 'Loading',
   copy: 'Copy {{name}}',
   share: 'Share {{name}}',

@@ -121,7 +121,11 @@ export const sounds = {
     retrying: 'Trying…',
   },
   empty: {
-    search: { title: 'No sounds for “{{text}}”', message: 'Try a mood, an instrument or what makes the sound.', clear: 'Clear search' },
+    search: {
+      title: 'No sounds for “{{text}}”',
+      message: 'Try a mood, an instrument or what makes the sound.',
+      clear: 'Clear search',
+    },
     filters: { title: 'Nothing fits all of that', message: 'Try it with fewer filters.', clear: 'Clear filters' },
     shelf: { title: 'Nothing here yet', message: 'These sounds will appear as soon as they have loaded.' },
   },

@@ -39,7 +39,12 @@ export function auditionOf(clip: Clip, setting = ALONE): Audition {
   const [first] = blocks;
   if (!first) return auditionOf(clip);
   if (!tried.some(({ id, bed }) => id === segmentId && bed)) {
-    return { plan, segmentId, startMs: Math.max(0, first.startMs - LEAD_IN_MS), endMs: Math.min(first.endMs + LEAD_OUT_MS, plan.durationMs) };
+    return {
+      plan,
+      segmentId,
+      startMs: Math.max(0, first.startMs - LEAD_IN_MS),
+      endMs: Math.min(first.endMs + LEAD_OUT_MS, plan.durationMs),
+    };
   }
   const ahead = blocks.find(({ endMs }) => endMs - playheadMs >= ENOUGH_MS);
   const startMs = ahead && holds(ahead, playheadMs) ? playheadMs : first.startMs;
