@@ -12,7 +12,7 @@ import { AudioRejection, LONGEST_SOURCE_HOURS } from './rejection';
 const TIME_LIMIT_MS = 30 * 60_000;
 const LONGEST_SECONDS = LONGEST_SOURCE_HOURS * 3600;
 /** A fourth-order Butterworth high-pass, well below the lowest voice. */
-const RUMBLE_FILTER = ['highpass=f=40:w=0.5412:precision=f64', 'highpass=f=40:w=1.3066:precision=f64'];
+const RUMBLE_FILTER = 'highpass=f=40:w=0.5412:precision=f64,highpass=f=40:w=1.3066:precision=f64';
 /** A channel with under this share of the other's energy (15 dB less) carries only hiss or crosstalk. */
 const DEAD_CHANNEL_SHARE = 0.03;
 
@@ -31,14 +31,9 @@ interface DecodeOptions {
 }
 
 function decodeArgs(path: string, pcmPath: string, channels: number, mastered: boolean): string[] {
-  const filters = [
-    // Filters cost far less on large blocks than on a decoder's small ones.
-    'asetnsamples=n=16384:p=0',
-    ...(mastered ? [] : RUMBLE_FILTER),
-  ];
   return [
     ...['-filter_threads', '1', ...guardedInput(path)],
-    ...['-map', '0:a:0', '-af', filters.join(), '-ar', `${SAMPLE_RATE}`, '-ac', `${channels}`],
+    ...['-map', '0:a:0', ...(mastered ? [] : ['-af', RUMBLE_FILTER]), '-ar', `${SAMPLE_RATE}`, '-ac', `${channels}`],
     ...['-fs', `${(LONGEST_SECONDS + 1) * SAMPLE_RATE * channels * SAMPLE_BYTES}`],
     ...['-f', 'f32le', '-y', `file:${pcmPath}`],
   ];

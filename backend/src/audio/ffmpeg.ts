@@ -55,7 +55,8 @@ export async function run(tool: Tool, args: readonly string[], { timeLimitMs, si
   if (failure) throw failure;
   // ffmpeg catches SIGINT and SIGTERM, and then exits with 255.
   if (child.signalCode || child.exitCode === 255) throw new Error(`${tool} was stopped from outside.`);
-  if (child.exitCode !== 0) throw new ToolFailure(tool, log);
+  // A disk that fills during the last write does not show in the exit code.
+  if (child.exitCode !== 0 || /Error (writing trailer|closing file)/.test(log)) throw new ToolFailure(tool, log);
   return { output: Buffer.concat(chunks), log };
 }
 

@@ -42,6 +42,14 @@ function truePeakAfter(stereo: Float32Array, at: number): number {
   return peak;
 }
 
+/** Most audio is far below the ceiling, and meets only this loop. */
+function nextLoudCell(stereo: Float32Array, cell: number, threshold = WORTH_A_LOOK): number {
+  const { length } = stereo;
+  let at = 2 * cell * CELL_SAMPLES;
+  while (at < length && Math.abs(stereo[at]!) < threshold) at++;
+  return Math.floor(at / (2 * CELL_SAMPLES));
+}
+
 /** How high a cell is expected to reach once it has been encoded and decoded. */
 function expectedPeak(stereo: Float32Array, cell: number): number {
   const from = Math.max(2 * cell * CELL_SAMPLES, TAPS);
@@ -52,7 +60,6 @@ function expectedPeak(stereo: Float32Array, cell: number): number {
     if (height < WORTH_A_LOOK || height < Math.abs(stereo[at - 2]!) || height < Math.abs(stereo[at + 2]!)) continue;
     peak = Math.max(peak, height, truePeakAfter(stereo, at - 2), truePeakAfter(stereo, at));
   }
-  if (peak === 0) return 0;
   let steepest = 0;
   for (let at = from; at < to; at++) steepest = Math.max(steepest, Math.abs(stereo[at]! - stereo[at - 2]!));
   return peak + ROUGHNESS_SHARE * steepest;
@@ -79,7 +86,7 @@ function scaleCell(stereo: Float32Array, cell: number, from: number, to: number)
 export function limit(stereo: Float32Array): Float32Array {
   const cells = Math.floor(stereo.length / (2 * CELL_SAMPLES));
   const gains = new Float64Array(cells + 1).fill(1);
-  for (let cell = 0; cell < cells; cell++) {
+  for (let cell = nextLoudCell(stereo, 0); cell < cells; cell = nextLoudCell(stereo, cell + 1)) {
     const peak = expectedPeak(stereo, cell);
     if (peak > CEILING) dip(gains, cell, CEILING / peak);
   }

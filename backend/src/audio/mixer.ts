@@ -9,11 +9,13 @@ const MS_PER_SAMPLE = samplesToMs(1);
 export const cuesBetween = (cues: readonly Cue[], from: number, to: number) =>
   cues.filter(({ startMs, endMs }) => msToSamples(startMs) < to && msToSamples(endMs) > from);
 
-/** Adds mono or stereo `source` to the stereo `mix` of the same duration, under a gain that moves by `step`. */
-function addRamped(mix: Float32Array, source: Float32Array, channels: number, gain: number, step: number) {
-  for (let at = 0, read = 0; at < mix.length; at += 2, read += channels, gain += step) {
-    mix[at]! += source[read]! * gain;
-    mix[at + 1]! += source[read + channels - 1]! * gain;
+/** Adds mono or stereo `source` to the stereo `mix` of the same duration, under a gain that moves from `first` by `step`. */
+function addRamped(mix: Float32Array, source: Float32Array, channels: number, first: number, step: number) {
+  const right = channels - 1;
+  for (let at = 0, count = mix.length >> 1; at < count; at++) {
+    const gain = first + at * step;
+    mix[at << 1]! += source[at << right]! * gain;
+    mix[(at << 1) | 1]! += source[(at << right) | right]! * gain;
   }
 }
 

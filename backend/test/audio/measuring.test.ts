@@ -91,6 +91,15 @@ describe('accepted audio', () => {
     });
   });
 
+  test('MP3s of different rates laid end to end lose nothing where they meet', async () => {
+    const bare = '-write_xing 0 -id3v2_version 0';
+    const second = await readFile(await file('mp3', `${bare} -ar 48000`));
+    const { measurement } = await measure(
+      edited(file('mp3', `${bare} -ac 2`), (first) => Buffer.concat([first, second])),
+    );
+    expect(Math.abs(measurement.durationMs - 6040)).toBeLessThan(40);
+  });
+
   test('the name of a file means nothing', async () => {
     let path = await file('m4a');
     for (const name of ['TAKE 1.MP3', 'कहानी.m4a', '-i take:2 %d']) {

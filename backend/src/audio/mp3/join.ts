@@ -39,7 +39,8 @@ function carryReservoir(earlier: FrameRun, later: FrameRun, at: number) {
  */
 export function joinRuns(earlier: FrameRun, later: FrameRun, after: number): number | undefined {
   const end = Math.min(...[earlier, later].map(({ first, frames }) => first + frames.length)) - WIND_DOWN_FRAMES;
-  for (let at = Math.max(later.first + WARM_UP_FRAMES, after + RESERVOIR_FRAMES); at < end; at++) {
+  // The longer two encoders have heard the same audio, the more alike they code it, so the last fit is the best.
+  for (let at = end; at >= Math.max(later.first + WARM_UP_FRAMES, after + RESERVOIR_FRAMES); at--) {
     if (borrowedAt(earlier, at) < borrowedAt(later, at)) continue;
     carryReservoir(earlier, later, at);
     return at;
