@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import type { Media } from '@mynah/core/api/media';
-import { waveformBars, type Measurement, type Source } from '@mynah/core/audio/source';
+import { smallWaveform, type Measurement, type Source } from '@mynah/core/audio/source';
 import type { MeasuredAudio } from '../audio/decode';
 import type { Original } from '../audio/pcm-cache';
 import { transaction, type Context } from '../context';
@@ -9,8 +9,6 @@ import { anyOf } from '../db/any-of';
 import type { MediaRow } from '../db/tables/media';
 import { enqueue } from '../jobs/queue';
 import { audioUrlOf, previewUrlOf } from './media-addresses';
-
-const WAVEFORM_PEAKS = 48;
 
 const ROW_COLUMNS = [
   ...(['id', 'kind', 'ownerId', 'status', 'reason', 'reasonCode', 'bytes', 'contentType', 'extension'] as const),
@@ -79,14 +77,13 @@ export async function describeMedia(ctx: Context, media: MediaRow): Promise<Medi
 }
 
 export function measuredColumns(kind: MediaRow['kind'], { measurement, playsEverywhere, ...format }: MeasuredAudio) {
-  const waveform = Buffer.from(waveformBars(measurement, WAVEFORM_PEAKS).map((bar) => Math.round(bar * 255)));
   // Nobody cuts a library clip to a word, so it only has to play.
   const plays = playsEverywhere || (kind === 'clip' && format.extension === 'mp3');
   return {
     ...measurement,
     ...format,
     status: 'ready' as const,
-    waveform: waveform.toString('base64'),
+    waveform: smallWaveform(measurement),
     needsPreview: !plays,
   };
 }

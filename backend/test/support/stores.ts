@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { S3 } from '@aws-sdk/client-s3';
 
 /** TEST_S3_URL is `http://key:secret@host:port` of a throw-away store. Each call makes a new bucket in it. */
-async function s3Environment() {
+export async function s3Environment() {
   const { origin, username, password } = new URL(process.env.TEST_S3_URL!);
   const bucket = `test-${randomUUID()}`;
   const credentials = { accessKeyId: username, secretAccessKey: password };
