@@ -9,6 +9,7 @@ import { BUNDLED_PACK } from '../src/built-in-sounds';
 import { findClipFiles, readManifest } from '../src/services/pack-folder';
 import { loadPack } from '../src/services/packs';
 import { arrange, segmentOf, toneWav } from './support/media';
+import { mergeEpisode } from './support/merges';
 import { clipEntry, writePack } from './support/packs';
 import { useServer } from './support/server';
 import { addEpisode } from './support/shows';
@@ -92,7 +93,7 @@ test.each([
   ['gets other audio', [{ ...theme, loopPoints: undefined }], { 'theme.wav': REMIX }],
   ['gets other loop points', [{ ...theme, loopPoints: { startMs: 0, endMs: 1000 } }], FILES],
   ['leaves the library', [], {}],
-])("a draft's audio is unchanged after its clip %s", async (_, clips, files) => {
+])('a draft merges with the audio that it had, after its clip %s', async (_, clips, files) => {
   await load([theme]);
   const [before] = await library();
   const user = await server.signIn();
@@ -107,6 +108,7 @@ test.each([
   expect(await sourceOf(before)).toMatchObject({ durationMs: 2600, loopPoints: LOOP, barMs: theme.barMs });
   expect(THEME.equals((await user.get(saved.segments[0].sourceUrl)).body)).toBe(true);
   expect(await arrange(user, episode.id, saved.segments)).toMatchObject({ status: 200 });
+  expect(await mergeEpisode(server, user, episode.id)).toMatchObject({ status: 'done', durationMs: 2600 });
 });
 
 describe("an operator's pack", () => {

@@ -8,6 +8,7 @@ import { addMedia, arrange, createUpload, segmentOf, sendChunk, toneWav, upload 
 import { clipEntry, writePack } from './support/packs';
 import { useServer, type SignedIn } from './support/server';
 import { addEpisode } from './support/shows';
+import { isStored } from './support/stores';
 
 const server = useServer();
 let user: SignedIn;
@@ -23,7 +24,7 @@ async function pass(days: number) {
 
 async function isKept(id: string) {
   const hasRow = (await findMedia(server.ctx, id)) !== undefined;
-  expect((await server.ctx.integrations.storage.size(mediaKey(id))) !== undefined).toBe(hasRow);
+  expect(await isStored(server.ctx.integrations.storage, mediaKey(id))).toBe(hasRow);
   return hasRow;
 }
 

@@ -8,6 +8,7 @@ import { afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
 import { DAY } from '../src/time';
 import { addMedia, chunkHeaders, createUpload, offsetOf, sendChunk, toneWav, TUS, upload } from './support/media';
 import { useServer, type SignedIn } from './support/server';
+import { isStored } from './support/stores';
 
 const server = useServer({ env: { LOG_LEVEL: 'silent' } });
 const TAKE = toneWav(2);
@@ -82,6 +83,7 @@ describe('an upload', () => {
   });
 
   test('is refused past 500 MB before any byte is sent', async () => {
+    expect((await server.guest.call('OPTIONS', '/media')).headers.get('tus-max-size')).toBe(`${LIMITS.uploadBytes}`);
     expect(await createUpload(user, LIMITS.uploadBytes)).toMatchObject({ status: 201 });
     expect(await createUpload(user, LIMITS.uploadBytes + 1)).toMatchObject(refusal(413, 'file_too_large'));
   });
@@ -112,7 +114,7 @@ describe('an upload', () => {
     const media = await addMedia(server, user, Buffer.from(content));
 
     expect(media).toMatchObject({ status: 'rejected', reasonCode, reason: expect.stringMatching(/^This file/) });
-    expect(await server.ctx.integrations.storage.size(`media/${media.id}`)).toBeUndefined();
+    expect(await isStored(server.ctx.integrations.storage, `media/${media.id}`)).toBe(false);
   });
 
   test('is measured after a fault of the store, and says so if the fault never ends', async () => {
@@ -158,7 +160,7 @@ describe('a take in parts', () => {
 
     expect(again.body).toMatchObject({ status: 'ready', durationMs: 2000 });
     expect(TAKE.equals((await server.guest.get(again.body.audioUrl)).body)).toBe(true);
-    expect(await server.ctx.integrations.storage.size(`media/${partIds[1]}`)).toBeUndefined();
+    expect(await isStored(server.ctx.integrations.storage, `media/${partIds[1]}`)).toBe(false);
   });
 
   test("takes only the caller's own finished parts, each once", async () => {

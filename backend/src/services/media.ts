@@ -88,10 +88,11 @@ export function measuredColumns(kind: MediaRow['kind'], { measurement, playsEver
   };
 }
 
-/** Behind merges in the queue, and one at a time for each owner. */
+/** Behind merges, and one at a time for an owner. Owners share 16 series, as each one slows the whole queue a little. */
 export async function queuePreview(ctx: Context, media: Pick<MediaRow, 'id' | 'ownerId' | 'needsPreview'>) {
   const { id, ownerId, needsPreview } = media;
-  if (needsPreview) await enqueue(ctx, 'makePreview', { id }, { key: id, priority: 10, series: `previews:${ownerId}` });
+  const series = `previews:${ownerId?.[0] ?? 'library'}`;
+  if (needsPreview) await enqueue(ctx, 'makePreview', { id }, { key: id, priority: 10, series });
 }
 
 /** Stores a local file, and returns its size. */

@@ -1,5 +1,6 @@
 import type { RemovedTake } from '@mynah/core/api/segments';
-import { layersOf, type Arrangement, type Segment } from '@mynah/core/arrangement/segment';
+import { goneFrom, isStillIn, lostTakes } from '@mynah/core/arrangement/removed';
+import type { Arrangement } from '@mynah/core/arrangement/segment';
 import { sourceUrlOf } from '@mynah/core/arrangement/source-url';
 import { LIMITS } from '@mynah/core/limits';
 import type { Context } from '../context';
@@ -9,18 +10,9 @@ import { mediaIdsOf, playableAddresses } from './episode-media';
 
 const oldestKept = (ctx: Context) => earlier(ctx.now(), LIMITS.removedTakeDays * DAY);
 
-/** Undoing a split or a duplicate removes a segment, and yet none of its audio. */
-const isStillIn = (segments: Arrangement, take: Segment) =>
-  segments.some(
-    ({ id, sourceUrl, trimStartMs, trimEndMs }) =>
-      sourceUrl === take.sourceUrl &&
-      (id === take.id || (trimStartMs <= take.trimStartMs && take.trimEndMs <= trimEndMs)),
-  );
-
 /** A take is any recording or import, also one marked as music. A library clip can simply be added again. */
 export async function keepRemovedTakes(ctx: Context, episodeId: string, before: Arrangement, after: Arrangement) {
-  const sourcesNow = new Map(after.map(({ id, sourceUrl }) => [id, sourceUrl]));
-  const gone = before.filter((segment) => sourcesNow.get(segment.id) !== segment.sourceUrl);
+  const gone = goneFrom(before, after);
   if (gone.length === 0) return;
 
   const uploads = await ctx.db
@@ -30,20 +22,18 @@ export async function keepRemovedTakes(ctx: Context, episodeId: string, before: 
     .where('kind', '=', 'audio')
     .execute();
   const uploaded = new Set(uploads.map(({ id }) => sourceUrlOf(id)));
-  const lost = gone.filter((segment) => uploaded.has(segment.sourceUrl) && !isStillIn(after, segment));
-  const lostIds = new Set(lost.map(({ id }) => id));
-  const takes = lost.filter(({ under }) => !under || !lostIds.has(under.segmentId));
+  const takes = lostTakes(gone, after, ({ sourceUrl }) => uploaded.has(sourceUrl));
   if (takes.length === 0) return;
 
-  const rows = takes.map((take) => ({
+  const rows = takes.map(({ segment, layers }) => ({
     episodeId,
-    segmentId: take.id,
-    segment: JSON.stringify(take),
-    layers: JSON.stringify(layersOf(gone, take.id)),
+    segmentId: segment.id,
+    segment: JSON.stringify(segment),
+    layers: JSON.stringify(layers),
     removedAt: ctx.now(),
   }));
   const earlierRemovals = ctx.db.deleteFrom('removedTakes').where('episodeId', '=', episodeId);
-  await earlierRemovals.where('segmentId', '=', anyOf(takes.map(({ id }) => id))).execute();
+  await earlierRemovals.where('segmentId', '=', anyOf(rows.map(({ segmentId }) => segmentId))).execute();
   await ctx.db.insertInto('removedTakes').values(rows).execute();
 }
 

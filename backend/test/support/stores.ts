@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { S3 } from '@aws-sdk/client-s3';
+import type { Storage } from '../../src/integrations/storage/storage';
 
 /** TEST_S3_URL is `http://key:secret@host:port` of a throw-away store. Each call makes a new bucket in it. */
 export async function s3Environment() {
@@ -16,3 +17,5 @@ export const STORES = [
   { name: 'a folder', environment: async () => ({}) },
   ...(process.env.TEST_S3_URL ? [{ name: 'S3', environment: s3Environment }] : []),
 ];
+
+export const isStored = (storage: Storage, key: string) => storage.withFile(key, async () => true).catch(() => false);

@@ -45,15 +45,6 @@ export function folderStorage(root: string): Storage {
       return file.createReadStream({ ...range, highWaterMark: READ_BYTES });
     },
 
-    async size(key) {
-      try {
-        return (await stat(pathOf(key))).size;
-      } catch (error) {
-        if ((error as NodeJS.ErrnoException).code === 'ENOENT') return undefined;
-        throw error;
-      }
-    },
-
     async withFile(key, use) {
       await stat(pathOf(key));
       return use(pathOf(key));

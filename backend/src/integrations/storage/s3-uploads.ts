@@ -1,20 +1,11 @@
 import type { Readable } from 'node:stream';
-import { NoSuchKey, NoSuchUpload, NotFound, type S3, type S3ClientConfig } from '@aws-sdk/client-s3';
+import { NoSuchKey, NoSuchUpload, NotFound, type S3ClientConfig } from '@aws-sdk/client-s3';
 import { sum } from '@mynah/core/numbers';
 import { S3Store, type MetadataValue } from '@tus/s3-store';
 import { ERRORS, Upload } from '@tus/server';
 
 const isMissing = (error: unknown) =>
   error instanceof NoSuchKey || error instanceof NoSuchUpload || error instanceof NotFound;
-
-export async function sizeOf(client: S3, Bucket: string, Key: string) {
-  try {
-    return (await client.headObject({ Bucket, Key })).ContentLength;
-  } catch (error) {
-    if (isMissing(error)) return undefined;
-    throw error;
-  }
-}
 
 /**
  * The tus store of one request. One for the whole server would remember uploads that another machine has since
@@ -42,6 +33,15 @@ export class S3Uploads extends S3Store {
     return this.inOrder(() => super.uploadIncompletePart(id, body));
   }
 
+  private async joinedSize(id: string) {
+    try {
+      return (await this.client.headObject({ Bucket: this.bucket, Key: id })).ContentLength;
+    } catch (error) {
+      if (isMissing(error)) return undefined;
+      throw error;
+    }
+  }
+
   /**
    * The library takes any fault for a lost upload, and a missing list of parts for a finished one. But a store can be
    * down, a bucket's rules can drop the parts, and some stores go on listing no parts after joining them.
@@ -49,7 +49,7 @@ export class S3Uploads extends S3Store {
   override async getUpload(id: string) {
     try {
       const { file } = await this.getMetadata(id);
-      const joined = await sizeOf(this.client, this.bucket, id);
+      const joined = await this.joinedSize(id);
       if (joined !== undefined) return new Upload({ ...file, offset: joined });
       const parts = await this.retrieveParts(id);
       const rest = (await this.getIncompletePartSize(id)) ?? 0;
@@ -61,7 +61,7 @@ export class S3Uploads extends S3Store {
 
   /** Joins the parts, if the server that stored the last one did not get to it. */
   async complete(id: string) {
-    if ((await sizeOf(this.client, this.bucket, id)) !== undefined) return;
+    if ((await this.joinedSize(id)) !== undefined) return;
     await this.finishMultipartUpload(await this.getMetadata(id), await this.retrieveParts(id));
   }
 

@@ -4,7 +4,7 @@ import { pipeline } from 'node:stream/promises';
 import { S3, type S3ClientConfig } from '@aws-sdk/client-s3';
 import { Upload } from '@aws-sdk/lib-storage';
 import { withScratchFile } from '../../scratch';
-import { S3Uploads, sizeOf } from './s3-uploads';
+import { S3Uploads } from './s3-uploads';
 import type { ByteRange, Storage } from './storage';
 
 export interface S3Settings {
@@ -48,7 +48,6 @@ export function s3Storage({ bucket: Bucket, region, endpoint, ...credentials }: 
 
   return {
     read,
-    size: (key) => sizeOf(client, Bucket, key),
     uploads,
 
     async put(Key, Body) {

@@ -13,8 +13,6 @@ export interface Storage {
   put(key: string, body: Readable | Uint8Array): Promise<void>;
   /** Rejects before any byte flows if the object cannot be read. */
   read(key: string, range?: ByteRange): Promise<Readable>;
-  /** Undefined if there is no such object. */
-  size(key: string): Promise<number | undefined>;
   /** Lends the object as a local file, for programs such as ffmpeg. The file must not be changed. */
   withFile<Result>(key: string, use: (path: string) => Promise<Result>): Promise<Result>;
   /** Removes an object, or an unfinished upload of it. Neither has to exist. */
