@@ -11,7 +11,7 @@ test('titles in Indian scripts are drawn with every vowel sign and joiner', () =
 
 test('what no font can draw is left out, and a title of nothing else leaves the picture alone', async () => {
   expect(drawable('🎙️ Night 👩‍🚀 Tales')).toBe('Night Tales');
-  expect((await cover('🎙️')).equals(await cover('🔥'))).toBe(true);
+  expect((await cover('🎙️')).equals(await cover('\u3164'))).toBe(true);
 });
 
 test.each(['कहानी', '<b>Tom & "Jerry\'s"', 'W'.repeat(120), '夜の物語'])('%s is drawn', async (title) => {

@@ -22,6 +22,7 @@ const JPEG = { quality: 88, chromaSubsampling: '4:4:4' };
 
 /** Kept whole, such a word would make the whole title too small to read. */
 const ENDLESS_WORD = /\S{28}/u;
+const VISIBLE_LETTER = /(?!\p{Default_Ignorable_Code_Point})[\p{L}\p{N}]/u;
 const RIGHT_TO_LEFT = /^\P{L}*[\p{sc=Arabic}\p{sc=Hebrew}]/u;
 
 function chanceFrom(seed: string): Chance {
@@ -51,7 +52,7 @@ async function paint({ id, title }: Show): Promise<Buffer> {
   </svg>`;
 
   const words = drawable(title);
-  const layers = /[\p{L}\p{N}]/u.test(words) ? [await lettering(words, palette.ink)] : [];
+  const layers = VISIBLE_LETTER.test(words) ? [await lettering(words, palette.ink)] : [];
   return sharp(Buffer.from(picture)).composite(layers).jpeg(JPEG).toBuffer();
 }
 

@@ -7,7 +7,6 @@ import { queueLogger } from './logger';
 import { JOBS } from './registry';
 
 const LIGHT_JOBS_AT_ONCE = 6;
-const QUEUE_CONNECTIONS = 4;
 const RESTART_MS = 3 * SECOND;
 
 export function taskList(ctx: Context, jobs = Object.entries(JOBS)): TaskList {
@@ -63,7 +62,7 @@ async function runLane(ctx: Context, options: RunnerOptions, alive: Set<string>,
 
 /** Takes jobs from the queue until stopped, through any outage of the database. Any number can run at once. */
 export function startWorker(ctx: Context): { stop: () => Promise<void> } {
-  const pgPool = openPool(ctx.settings, ctx.log, QUEUE_CONNECTIONS);
+  const pgPool = openPool(ctx.settings, ctx.log, LIGHT_JOBS_AT_ONCE + ctx.settings.heavyJobs);
   const alive = new Set<string>();
   const working = new AbortController();
   const beating = new AbortController();
