@@ -1,13 +1,12 @@
 export const studio = {
   title: 'Studio',
   redo: 'Redo',
-  state: '{{status}} · {{save}}',
   saveStates: {
-    saving: 'saving…',
-    saved: 'saved',
-    local: 'saved on this device',
-    refused: 'saved on this device',
-    failed: 'not saved',
+    saving: '{{status}} · saving…',
+    saved: '{{status}} · saved',
+    local: 'Saved on this device',
+    refused: 'Saved on this device',
+    failed: 'Not saved',
   },
   play: 'Play',
   pause: 'Pause',

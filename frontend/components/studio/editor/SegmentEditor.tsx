@@ -1,0 +1,72 @@
+import { isVoice } from '@mynah/core/arrangement/segment';
+import { adjust } from '@mynah/core/arrangement/settings';
+import { sourceOf } from '@mynah/core/arrangement/source-url';
+import { keptMs, longestOverlapMs, timelineOf } from '@mynah/core/arrangement/timeline';
+import { LIMITS } from '@mynah/core/limits';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { NameSheet } from '@/components/ui/NameSheet';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/theme';
+import { formatLength, titleOf } from '../segment-look';
+import { useStudio } from '../studio-context';
+import type { EditorProps } from './editor-props';
+import { EditorFrame, Group } from './EditorFrame';
+import { FadeSlider, LevelSliders } from './LevelSliders';
+import { FileKind, SegmentActions } from './SegmentActions';
+import { Shaping } from './Shaping';
+import { VoiceSwitches } from './VoiceSwitches';
+
+export function SegmentEditor({ segment, segments, sources, onClose }: EditorProps) {
+  const { t } = useTranslation();
+  const { edit } = useStudio();
+  const [renaming, setRenaming] = useState(false);
+  const { sequence } = timelineOf(segments);
+  const index = sequence.findIndex((slot) => slot.segment === segment);
+  const before = sequence[index - 1]?.segment;
+  const source = sourceOf(segment, sources);
+  const rename = () => setRenaming(true);
+  return (
+    <EditorFrame
+      segment={segment}
+      subtitle={
+        source && t('editor.keeps', { kept: formatLength(keptMs(segment)), whole: formatLength(source.durationMs) })
+      }
+      titleAction={{ label: t('editor.rename', { name: titleOf(segment) }), onPress: rename }}
+      onClose={onClose}
+    >
+      {source ? (
+        <Shaping segments={segments} slot={sequence[index]!} source={source} />
+      ) : (
+        <Notice color="effects" message={t('editor.noWaveform')} />
+      )}
+      <Group>
+        <LevelSliders segment={segment} roomMs={keptMs(segment)} />
+        {before && (
+          <>
+            <FadeSlider segment={segment} setting="overlapMs" roomMs={longestOverlapMs(before, segment)} />
+            <Text variant="caption" numberOfLines={2} style={styles.hint}>
+              {t('editor.crossfadeHint', { name: titleOf(before) })}
+            </Text>
+          </>
+        )}
+        {source && isVoice(segment) && <VoiceSwitches segments={segments} segment={segment} source={source} />}
+      </Group>
+      <FileKind segment={segment} />
+      <SegmentActions segment={segment} index={index} count={sequence.length} onRename={rename} />
+      <NameSheet
+        title={t('editor.nameIt')}
+        label={t('editor.name')}
+        name={segment.name}
+        longest={LIMITS.segmentName}
+        open={renaming}
+        onSave={(name) => edit((all) => adjust(all, segment.id, { name }))}
+        onClose={() => setRenaming(false)}
+      />
+    </EditorFrame>
+  );
+}
+
+const styles = StyleSheet.create({ hint: { marginTop: -6, marginBottom: space.md, pointerEvents: 'none' } });

@@ -1,0 +1,89 @@
+import type { Arrangement } from '@mynah/core/arrangement/segment';
+import { sourceIdOf } from '@mynah/core/arrangement/source-url';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { IconDisc } from '@/components/ui/IconDisc';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import type { Merging } from '@/hooks/useMerge';
+import { useOnline } from '@/hooks/useOnline';
+import { space } from '@/theme';
+import { errorMessage } from '@/utils/errors';
+import { UploadStatus } from '../UploadStatus';
+import { MergedAudio } from './MergedAudio';
+import { STAGE_LOOKS } from './stage-looks';
+
+const OFFLINE_LOOK = { icon: WifiOff, color: 'effects' } as const;
+
+function Summary({ merging: { stage, progress, error } }: { merging: Merging }) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  if (stage === 'none') return null;
+  const cutOff = !online && (stage === 'waiting' || stage === 'running');
+  const message = stage === 'failed' ? errorMessage(error) : t(`merge.${stage}Message`);
+  return (
+    <View style={styles.summary}>
+      <IconDisc {...(cutOff ? OFFLINE_LOOK : STAGE_LOOKS[stage])} size={56} />
+      <Text variant="heading" role="heading" aria-level={3} align="center" tabular style={styles.title}>
+        {cutOff ? t('common.offline') : t(`merge.${stage}`, { progress })}
+      </Text>
+      <Text color="secondary" align="center" role="status">
+        {cutOff ? t(`merge.offline.${stage}`) : message}
+      </Text>
+    </View>
+  );
+}
+
+function Uploads({ segments }: { segments: Arrangement }) {
+  const bySource = new Map(segments.map((segment) => [sourceIdOf(segment.sourceUrl)!, segment]));
+  return [...bySource].map(([sourceId, segment]) => (
+    <UploadStatus key={sourceId} segment={segment} sourceId={sourceId} titled />
+  ));
+}
+
+interface Props {
+  title: string;
+  segments: Arrangement;
+  merging: Merging;
+  open: boolean;
+  onClose: () => void;
+}
+
+/** A merge from start to finish. Closing the sheet leaves it running. */
+export function MergeSheet({ title, segments, merging, open, onClose }: Props) {
+  const { t } = useTranslation();
+  const { stage, progress, episode } = merging;
+
+  function close() {
+    merging.dismiss();
+    onClose();
+  }
+
+  function cancel() {
+    merging.cancel();
+    onClose();
+  }
+
+  return (
+    <Sheet title={title} open={open && stage !== 'none'} onClose={close}>
+      <Summary merging={merging} />
+      {stage === 'running' && <ProgressBar label={t('merge.progress')} value={progress} height={8} />}
+      {(stage === 'waiting' || stage === 'failed') && <Uploads segments={segments} />}
+      {(stage === 'waiting' || stage === 'running') && (
+        <Button variant="secondary" label={t('merge.cancel')} onPress={cancel} />
+      )}
+      {(stage === 'done' || stage === 'stale') && episode && (
+        <MergedAudio title={title} merge={episode.merge} isCurrent={stage === 'done'} />
+      )}
+      {(stage === 'stale' || stage === 'failed') && <Button label={t('merge.again')} onPress={merging.start} />}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { alignItems: 'center', gap: 6, paddingHorizontal: space.md, paddingBottom: space.xs },
+  title: { marginTop: 6 },
+});
