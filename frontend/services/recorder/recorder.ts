@@ -1,0 +1,128 @@
+import { dbToGain, SAMPLE_RATE } from '@mynah/core/audio/loudness';
+import {
+  AudioModule,
+  AudioQuality,
+  IOSOutputFormat,
+  requestNotificationPermissionsAsync,
+  requestRecordingPermissionsAsync,
+  setAudioModeAsync,
+  type AudioRecorder,
+  type RecordingOptions,
+} from 'expo-audio';
+import { Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+import { DeviceError } from '../device/device-error';
+import type { Reading } from '../drafts/readings';
+import { SILENCE, type Capture, type CaptureOptions, type Recorder } from './capture';
+
+/** An M4A is unreadable until it is finished. ADTS and PCM in CAF can be read up to wherever a killed app left them. */
+const FORMAT = {
+  directory: 'document',
+  isMeteringEnabled: true,
+  sampleRate: SAMPLE_RATE,
+  numberOfChannels: 1,
+  bitRate: 128_000,
+  ...Platform.select<RecordingOptions['ios' | 'android']>({
+    ios: {
+      extension: '.caf',
+      outputFormat: IOSOutputFormat.LINEARPCM,
+      audioQuality: AudioQuality.MAX,
+      linearPCMBitDepth: 16,
+      linearPCMIsBigEndian: false,
+      linearPCMIsFloat: false,
+    },
+    android: { extension: '.aac', outputFormat: 'aac_adts', audioEncoder: 'aac' },
+  }),
+} satisfies Partial<RecordingOptions>;
+
+const PLAYBACK = { playsInSilentMode: true, interruptionMode: 'doNotMix' } as const;
+
+/** Recording ends while there is still room to store the draft. */
+const SPARE_BYTES = 20 * 1024 * 1024;
+const DISK_CHECK_MS = 5000;
+
+/** How far the peaks of speech stand above its average power. */
+const SPEECH_CREST_DB = 10;
+/** One channel heard in both ears. */
+const POWER_TO_LUFS_DB = 2.3;
+
+/** iOS reports average power, and Android the peak. */
+function toReading(meteringDb = -Infinity): Reading {
+  if (meteringDb <= SILENCE.lufs) return SILENCE;
+  const powerDb = Platform.OS === 'ios' ? meteringDb : meteringDb - SPEECH_CREST_DB;
+  return { lufs: powerDb + POWER_TO_LUFS_DB, peak: Math.min(1, dbToGain(powerDb + SPEECH_CREST_DB)) };
+}
+
+const isDiskFull = () => Paths.availableDiskSpace < SPARE_BYTES;
+
+/** Before Android 10 there is no choice, and the system's microphone is used. */
+async function chooseInput(native: AudioRecorder, wanted?: string) {
+  try {
+    const microphones = native.getAvailableInputs().map(({ uid, name }) => ({ id: uid, name }));
+    const chosen = microphones.find(({ id }) => id === wanted);
+    if (chosen) native.setInput(chosen.id);
+    // Asked before recording, Android pins the built-in microphone, and would pass over one that is plugged in.
+    const current = Platform.OS === 'ios' ? (await native.getCurrentInput()).uid : undefined;
+    return { microphones, microphoneId: chosen?.id ?? current };
+  } catch {
+    return { microphones: [], microphoneId: undefined };
+  }
+}
+
+async function letGo(native: AudioRecorder | undefined) {
+  native?.release();
+  await setAudioModeAsync({ ...PLAYBACK, allowsRecording: false, allowsBackgroundRecording: false });
+}
+
+function control(native: AudioRecorder, onEnded: CaptureOptions['onEnded']) {
+  let isWanted = false;
+  let positionMs = 0;
+  const diskWatch = setInterval(() => isDiskFull() && onEnded(new DeviceError('storage_full')), DISK_CHECK_MS);
+  const endWatch = native.addListener('recordingStatusUpdate', ({ isFinished, hasError, mediaServicesDidReset }) => {
+    if (isFinished) onEnded(hasError || mediaServicesDidReset ? new DeviceError('microphone_lost') : undefined);
+  });
+  return {
+    record() {
+      native.record();
+      isWanted = true;
+    },
+    pause() {
+      isWanted = false;
+      // Android throws if it is paused already. After a call iOS has stopped, but resumes only what was paused.
+      if (native.getStatus().isRecording) native.pause();
+    },
+    status() {
+      // When a call ends, expo-audio starts every recorder on iOS, also one that the creator had paused.
+      if (!isWanted && native.isRecording) native.pause();
+      positionMs = Math.max(positionMs, native.currentTime * 1000 || 0);
+      const { isRecording } = native;
+      return { isRecording, positionMs, reading: isRecording ? toReading(native.getStatus().metering) : SILENCE };
+    },
+    async close() {
+      clearInterval(diskWatch);
+      endWatch.remove();
+      await native.stop().finally(() => letGo(native));
+    },
+  } satisfies Partial<Capture>;
+}
+
+export const recorder: Recorder = {
+  async open({ microphoneId, onEnded }) {
+    if (!(await requestRecordingPermissionsAsync()).granted) throw new DeviceError('microphone_denied');
+    if (isDiskFull()) throw new DeviceError('storage_full');
+    // From Android 13, recording in the background has to show a notification, and does not start if it may not.
+    const needsNotification = Platform.OS === 'android' && Platform.Version >= 33;
+    const goesOnUnseen = !needsNotification || (await requestNotificationPermissionsAsync()).granted;
+    let native: AudioRecorder | undefined;
+    try {
+      await setAudioModeAsync({ ...PLAYBACK, allowsRecording: true, allowsBackgroundRecording: goesOnUnseen });
+      native = new AudioModule.AudioRecorder(FORMAT);
+      await native.prepareToRecordAsync();
+      const path = native.uri!.split('/').slice(-2).join('/');
+      return { path, goesOnUnseen, ...(await chooseInput(native, microphoneId)), ...control(native, onEnded) };
+    } catch (error) {
+      await Promise.allSettled([letGo(native)]);
+      throw new DeviceError('microphone_busy', error);
+    }
+  },
+};
