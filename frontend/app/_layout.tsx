@@ -1,11 +1,13 @@
 import { Stack } from 'expo-router';
 import { Shell } from '@/components/shell/Shell';
 import { useSessionUpkeep } from '@/hooks/useAccount';
+import { useDraftUpkeep } from '@/hooks/useDraftUpkeep';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 
 export default function RootLayout() {
   useSessionUpkeep();
+  useDraftUpkeep();
   return (
     <Shell>
       <Stack screenOptions={{ headerShown: false }} />

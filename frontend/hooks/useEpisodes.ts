@@ -1,7 +1,8 @@
-import type { Episode, EpisodeChange, NewEpisode } from '@mynah/core/api/episodes';
+import type { Episode, EpisodeChange } from '@mynah/core/api/episodes';
 import { useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { episodesApi } from '@/services/api/episodes';
+import { setDiscarded } from '@/services/drafts/editing';
 import { toast, toastError } from '@/stores/toast';
 import { usePagedQuery } from './usePagedQuery';
 import { podcastKeys } from './usePodcasts';
@@ -28,14 +29,6 @@ export const useEpisodes = (podcastId: string) =>
 export const useEpisode = (id: string) =>
   useQuery({ queryKey: episodeKeys.one(id), queryFn: () => episodesApi.get(id) });
 
-export function useCreateEpisode(podcastId: string) {
-  const client = useQueryClient();
-  return useMutation({
-    mutationFn: (episode: NewEpisode) => episodesApi.create(podcastId, episode),
-    onSuccess: (episode) => storeEpisode(client, episode),
-  });
-}
-
 export function useChangeEpisode(id: string) {
   const client = useQueryClient();
   return useMutation({
@@ -45,14 +38,20 @@ export function useChangeEpisode(id: string) {
   });
 }
 
+/** Undoes a deletion, on the server and for the draft on this device. */
+export async function restoreEpisode(client: QueryClient, { id, podcastId }: Pick<Episode, 'id' | 'podcastId'>) {
+  storeEpisode(client, await episodesApi.restore(podcastId, id));
+  setDiscarded(id, false);
+}
+
 export function useDeleteEpisode({ id, podcastId }: Episode) {
   const { t } = useTranslation();
   const client = useQueryClient();
-  const restore = () =>
-    void episodesApi.restore(podcastId, id).then((episode) => storeEpisode(client, episode), toastError);
+  const restore = () => void restoreEpisode(client, { id, podcastId }).catch(toastError);
   return useMutation({
     mutationFn: () => episodesApi.delete(id),
     onSuccess() {
+      setDiscarded(id, true);
       client.removeQueries({ queryKey: episodeKeys.one(id) });
       refreshLists(client, podcastId);
       toast(t('podcast.episodeDeleted'), { label: t('common.undo'), onPress: restore });

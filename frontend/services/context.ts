@@ -1,4 +1,5 @@
 import { createContext, use } from 'react';
+import type { Recorder } from './recorder/capture';
 
 export interface Sharing {
   /** False in a browser that has no share sheet. */
@@ -8,6 +9,7 @@ export interface Sharing {
 
 /** What the app needs from the world around it. The entry point hands these to the root. */
 export interface Services {
+  recorder: Recorder;
   sharing: Sharing;
 }
 

@@ -1,4 +1,5 @@
 import type { Services } from './context';
+import { recorder } from './recorder/recorder';
 import { sharing } from './sharing';
 
-export const deviceServices: Services = { sharing };
+export const deviceServices: Services = { recorder, sharing };

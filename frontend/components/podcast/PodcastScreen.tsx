@@ -1,12 +1,16 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Divider } from '@/components/ui/Divider';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { QueryView } from '@/components/ui/QueryView';
 import { Column, Screen } from '@/components/ui/Screen';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useEpisodes } from '@/hooks/useEpisodes';
+import { useLocalEpisodes } from '@/hooks/useLocalEpisodes';
 import { usePodcast } from '@/hooks/usePodcasts';
+import { LocalEpisodeRow } from './LocalEpisodeRow';
 import { OwnEpisodeRow } from './OwnEpisodeRow';
 import { PodcastOverview } from './PodcastOverview';
 
@@ -14,6 +18,7 @@ export function PodcastScreen({ id }: { id: string }) {
   const { t } = useTranslation();
   const query = usePodcast(id);
   const episodes = useEpisodes(id);
+  const local = useLocalEpisodes(id);
   const skeleton = (
     <Column>
       <SkeletonRows count={1} picture={104} />
@@ -25,10 +30,26 @@ export function PodcastScreen({ id }: { id: string }) {
         {(podcast) => (
           <PagedList
             query={episodes}
-            header={<PodcastOverview podcast={podcast} />}
+            header={
+              <>
+                <PodcastOverview podcast={podcast} />
+                {local.map((draft) => (
+                  <Fragment key={draft.id}>
+                    <LocalEpisodeRow draft={draft} />
+                    <Divider />
+                  </Fragment>
+                ))}
+              </>
+            }
             renderItem={(episode) => <OwnEpisodeRow episode={episode} />}
             empty={
-              <EmptyState icon={AudioLines} title={t('podcast.noEpisodes')} message={t('podcast.noEpisodesMessage')} />
+              local.length === 0 && (
+                <EmptyState
+                  icon={AudioLines}
+                  title={t('podcast.noEpisodes')}
+                  message={t('podcast.noEpisodesMessage')}
+                />
+              )
             }
           />
         )}

@@ -6,4 +6,5 @@ export const drafts = {
   notImported: 'Couldn’t import “{{name}}”. {{reason}}',
   onlyHere: 'Only on this device',
   deletedElsewhere: 'Deleted elsewhere, but has new work here',
+  deleteMessage: 'Its newest takes are only on this device, and go with it.',
 };

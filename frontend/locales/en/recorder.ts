@@ -1,7 +1,7 @@
 export const recorder = {
   title: 'New take',
   take: 'Take {{number}}',
-  status: { recording: 'Recording', paused: 'Paused' },
+  status: { recording: 'Recording', paused: 'Paused', silent: 'No sound' },
   opening: 'Waiting for the microphone',
   ready: 'Tap Record when you’re ready',
   getReady: 'Get ready',
@@ -31,6 +31,8 @@ export const recorder = {
   choosePad: 'Choose a sound',
   placed: '{{name}} added at {{time}}',
   heldUp: 'Something else took the microphone, so recording is paused.',
+  silent: 'No sound is reaching Mynah. Check that the microphone isn’t muted or in a call.',
+  foregroundOnly: 'Recording pauses while the screen is locked. Allow notifications to keep it going.',
   cutShort: '{{reason}} Your take is kept up to that moment.',
   denied: 'Mynah needs your microphone',
   deniedOnPhone: 'To record, allow the microphone for Mynah in Settings. You can still import audio that you have.',

@@ -9,10 +9,11 @@ import { audioLengthOf } from '../device/audio-length';
 import { exclusively } from '../device/locks';
 import { records } from '../device/records';
 import { files } from '../files';
+import { stingOf } from '../sounds/theme';
 import { emptyDraft, keptMediaIds, type Draft, type LocalFile } from './draft';
 import { commit, newId } from './editing';
 import { measurementFrom, removeReadings, storedReadings } from './readings';
-import { addSource } from './sources';
+import { addSource, allSources } from './sources';
 import { keyOf, putDraft, settle } from './storage';
 import { draftIn, type Workspace } from './workspace';
 
@@ -57,9 +58,10 @@ export async function dropArrival(workspace: Workspace, { id, path }: Pick<Arriv
 }
 
 /** The parts of an arrival that say where it is going. */
-export function destinationOf(workspace: Workspace, { id, podcastId, title }: Draft, firstSting?: Sound) {
-  const source = firstSting && workspace.getState().sources[firstSting.source.id];
-  return { episode: { id, podcastId, title }, firstSting: source && firstSting, sources: source ? [source] : [] };
+export function destinationOf({ id, podcastId, title, segments }: Draft) {
+  const firstSting = stingOf(segments);
+  const source = firstSting && allSources()[firstSting.source.id];
+  return { episode: { id, podcastId, title }, firstSting, sources: source ? [source] : [] };
 }
 
 /** A plain bar of the length that the device's player finds. The server's measurement replaces it. */

@@ -91,7 +91,6 @@ async function pushSegments(workspace: Workspace, draft: Draft) {
   try {
     const reply = await asOwner(workspace, () => segmentsApi.put(id, { revision: server.revision, segments }));
     changeDraft(workspace, id, (now) => acceptReply(now, segments, reply));
-    void queryClient.invalidateQueries({ queryKey: episodeKeys.one(id) });
   } catch (error) {
     if (hasStatus(error, 409)) return pull(workspace, id);
     const lacksAudio = error instanceof ApiError && error.code === 'unknown_source';

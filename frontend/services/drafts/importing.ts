@@ -1,4 +1,3 @@
-import type { Sound } from '@mynah/core/arrangement/placing';
 import { LIMITS } from '@mynah/core/limits';
 import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
 import { i18n } from '@/locales';
@@ -6,6 +5,7 @@ import { toastError, useToast } from '@/stores/toast';
 import { errorMessage } from '@/utils/errors';
 import { DeviceError } from '../device/device-error';
 import { files } from '../files';
+import { extensionOf } from '../files/file-store';
 import { destinationOf, dropArrival, estimate, land, noteArrival, whileArriving, type Arrival } from './arrivals';
 import type { Draft } from './draft';
 import { newId } from './editing';
@@ -16,7 +16,6 @@ type Picked = Pick<DocumentPickerAsset, 'name' | 'size' | 'uri' | 'file'>;
 interface ImportOptions {
   /** Files dropped on the page. Without them the document picker opens. */
   dropped?: readonly File[];
-  firstSting?: Sound;
 }
 
 async function choose(dropped?: readonly File[]): Promise<Picked[]> {
@@ -29,16 +28,16 @@ async function choose(dropped?: readonly File[]): Promise<Picked[]> {
   }
 }
 
-async function importOne(workspace: Workspace, draft: Draft, picked: Picked, firstSting?: Sound) {
+async function importOne(workspace: Workspace, draft: Draft, picked: Picked) {
   const { name, size } = picked;
   if (size === 0) throw new DeviceError('empty_file');
   if (size && size > LIMITS.uploadBytes) throw new DeviceError('file_too_large');
   const id = newId();
   // iOS chooses its decoder by the extension.
-  const extension = /\.\w{1,5}$/.exec(name)?.[0] ?? '';
+  const extension = extensionOf(name);
   const label = name.slice(0, name.length - extension.length) || name;
   const path = `imports/${id}${extension.toLowerCase()}`;
-  const arrival: Arrival = { id, kind: 'upload', path, name, label, ...destinationOf(workspace, draft, firstSting) };
+  const arrival: Arrival = { id, kind: 'upload', path, name, label, ...destinationOf(draft) };
   await whileArriving(id, async () => {
     try {
       await noteArrival(workspace, arrival);
@@ -53,7 +52,7 @@ async function importOne(workspace: Workspace, draft: Draft, picked: Picked, fir
 }
 
 /** Adds audio files to the end of a draft, and returns their segments' ids. Each that is refused is named with the cause. */
-export async function importFiles(episodeId: string, { dropped, firstSting }: ImportOptions = {}): Promise<string[]> {
+export async function importFiles(episodeId: string, { dropped }: ImportOptions = {}): Promise<string[]> {
   const workspace = currentWorkspace();
   const draft = draftIn(workspace, episodeId);
   if (!draft) return [];
@@ -61,7 +60,7 @@ export async function importFiles(episodeId: string, { dropped, firstSting }: Im
   const refusals: string[] = [];
   for (const picked of await choose(dropped)) {
     try {
-      added.push(await importOne(workspace, draft, picked, firstSting));
+      added.push(await importOne(workspace, draft, picked));
     } catch (error) {
       refusals.push(i18n.t('drafts.notImported', { name: picked.name, reason: errorMessage(error) }));
       useToast.setState({ shown: { message: refusals.join('\n'), failed: true } });

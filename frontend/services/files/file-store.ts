@@ -25,9 +25,13 @@ export interface FileStore {
 /** File systems take 255 bytes, and a character can need four. */
 const LONGEST_STEM = 60;
 
+/** With its dot, or empty. */
+export const extensionOf = (name: string) => /\.\w{1,5}$/.exec(name)?.[0] ?? '';
+
 /** A title with an extension, as a name that every file system takes. */
 export function toFileName(name: string) {
-  const [, stem = '', extension = ''] = /^(.*?)(\.\w{1,5})?$/s.exec(name) ?? [];
+  const extension = extensionOf(name);
+  const stem = name.slice(0, name.length - extension.length);
   const plain = stem.replace(/[\p{Cc}\s/\\:*?"<>|%#]+/gu, ' ').replace(/^[. ]+/, '');
   return ([...plain].slice(0, LONGEST_STEM).join('').trim() || 'Mynah') + extension;
 }

@@ -23,7 +23,9 @@ function toDeviceError(error: unknown) {
 
 async function listMicrophones() {
   const devices = await navigator.mediaDevices.enumerateDevices();
-  return devices.filter(({ kind }) => kind === 'audioinput').map(({ deviceId, label }) => ({ id: deviceId, name: label }));
+  return devices
+    .filter(({ kind }) => kind === 'audioinput')
+    .map(({ deviceId, label }) => ({ id: deviceId, name: label }));
 }
 
 function meterOn(stream: MediaStream) {
@@ -102,7 +104,12 @@ export const recorder: Recorder = {
       // Asks the browser not to clear the takes when its disk runs low.
       void navigator.storage.persist();
       const microphoneId = stream.getAudioTracks()[0]?.getSettings().deviceId;
-      return { microphones: await listMicrophones(), microphoneId, goesOnUnseen: true, ...captureFrom(stream, onEnded) };
+      return {
+        microphones: await listMicrophones(),
+        microphoneId,
+        goesOnUnseen: true,
+        ...captureFrom(stream, onEnded),
+      };
     } catch (error) {
       for (const track of stream?.getTracks() ?? []) track.stop();
       throw toDeviceError(error);

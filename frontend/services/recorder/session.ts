@@ -29,9 +29,11 @@ export interface SessionState {
   lengthMs: number;
   keptMs: number;
   arrival?: Arrival;
+  /** Set when the visit is over. */
+  outcome?: Outcome;
 }
 
-export interface Outcome {
+interface Outcome {
   /** Of the take, if there was one. */
   segmentId?: string;
   /** Why it ended before the creator meant it to, or has no take. */
@@ -42,7 +44,6 @@ interface Setting {
   recorder: Recorder;
   workspace: Workspace;
   describeTake: (path: string) => Arrival;
-  onDone: (outcome: Outcome) => void;
 }
 
 /** A phone without a vibrator rejects. */
@@ -108,11 +109,13 @@ export class RecordingSession {
   begin() {
     clearTimeout(this.counter);
     if (!this.capture || this.take) return;
-    const { workspace, describeTake, onDone } = this.setting;
+    const { workspace, describeTake } = this.setting;
     const take = new LiveTake(workspace, describeTake(this.capture.path), (cause) => this.end(cause));
     this.take = take;
     const ended = new Promise<void>((resolve) => (this.endTake = resolve));
-    whileArriving(take.arrival.id, () => this.recordUntil(ended, take)).then(onDone, (cause: unknown) => onDone({ cause }));
+    void whileArriving(take.arrival.id, () => this.recordUntil(ended, take))
+      .catch((cause: unknown) => ({ cause }))
+      .then((outcome) => this.store.setState({ outcome }));
   }
 
   pause() {
@@ -140,7 +143,7 @@ export class RecordingSession {
   /** Ends the visit. A take is always kept. */
   stop() {
     if (this.take) this.end();
-    else this.setting.onDone({});
+    else this.store.setState({ outcome: {} });
   }
 
   /** For when the screen goes, for whatever reason. */

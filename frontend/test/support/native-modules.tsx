@@ -12,6 +12,8 @@ jest.mock('expo-constants', () => ({
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 
+jest.mock('expo-audio', () => require('./expo-audio').expoAudio);
+
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 jest.mock('expo-secure-store', () => {

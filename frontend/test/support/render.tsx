@@ -7,6 +7,7 @@ import path from 'node:path';
 import { Providers } from '@/components/shell/Providers';
 import { Overlays } from '@/components/ui/Overlays';
 import { queryClient } from '@/services/query-client';
+import { recorder } from '@/services/recorder/recorder';
 import { useConfirm } from '@/stores/confirm';
 import { usePreferences } from '@/stores/preferences';
 import { endSession, useSession } from '@/stores/session';
@@ -16,7 +17,7 @@ import { aUser } from './samples';
 
 const APP = path.join(__dirname, '../../app');
 
-const standIns = () => ({ sharing: { canShareLinks: true, shareLink: jest.fn(async () => {}) } });
+const standIns = () => ({ recorder, sharing: { canShareLinks: true, shareLink: jest.fn(async () => {}) } });
 
 configure({ asyncUtilTimeout: 20_000 });
 notifyManager.setNotifyFunction((notify) => void act(notify));

@@ -1,0 +1,90 @@
+import Info from 'lucide-react-native/icons/info';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Chip } from '@/components/ui/Chip';
+import { Notice } from '@/components/ui/Notice';
+import { isDeadSilent } from '@/services/recorder/level';
+import type { RecordingSession, SessionState } from '@/services/recorder/session';
+import type { Clip } from '@/services/sounds/clips';
+import { space } from '@/theme';
+import { formatClock } from '@/utils/format';
+import { LevelMeter } from './LevelMeter';
+import { LiveWaveform } from './LiveWaveform';
+import { MicrophoneChoice } from './MicrophoneChoice';
+import { RecorderControls } from './RecorderControls';
+import { SoundPads } from './SoundPads';
+import { TakeClock } from './TakeClock';
+
+const REMARK_MS = 2500;
+const ROOMY_HEIGHT = 740;
+
+function warningOf({ phase, isHeldUp, recent, capture }: SessionState) {
+  if (isHeldUp) return 'recorder.heldUp';
+  if (phase === 'recording' && isDeadSilent(recent)) return 'recorder.silent';
+  return capture?.goesOnUnseen === false ? 'recorder.foregroundOnly' : undefined;
+}
+
+/** A few words under the clock that confirm a tap. A toast would cover the clock. */
+function useRemark() {
+  const [remark, setRemark] = useState<{ text: string }>();
+  useEffect(() => {
+    const timer = remark && setTimeout(() => setRemark(undefined), REMARK_MS);
+    return () => clearTimeout(timer);
+  }, [remark]);
+  return [remark?.text, (text: string) => setRemark({ text })] as const;
+}
+
+/** The recorder with a microphone open. Only the clock, the waveform and the meter draw anew with each reading. */
+export function Booth({ session }: { session: RecordingSession }) {
+  const { t } = useTranslation();
+  const phase = useStore(session.store, (state) => state.phase);
+  const warning = useStore(session.store, warningOf);
+  const compact = useWindowDimensions().height < ROOMY_HEIGHT;
+  const [remark, say] = useRemark();
+  const isLive = phase === 'recording' || phase === 'paused';
+  const now = () => formatClock(session.store.getState().keptMs);
+
+  function mark() {
+    session.mark();
+    say(t('recorder.marked', { time: now() }));
+  }
+
+  function place(clip: Clip) {
+    session.place(clip);
+    say(t('recorder.placed', { name: clip.name, time: now() }));
+  }
+
+  const redo = () => say(t(session.redoLastSentence() ? 'recorder.redone' : 'recorder.nothingToRedo'));
+
+  return (
+    <View style={styles.booth}>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.content, compact && styles.compact]}>
+        <TakeClock session={session} remark={remark} compact={compact} />
+        <Notice message={warning && t(warning)} color="effects" icon={Info} />
+        <LiveWaveform session={session} />
+        <View>
+          <LevelMeter session={session} />
+          <SoundPads compact={compact} onPlace={isLive ? place : undefined} onChanging={() => session.wait()} />
+        </View>
+      </ScrollView>
+      <View style={styles.extra}>
+        {isLive || phase === 'finishing' ? (
+          <Chip label={t('recorder.redo')} icon={RotateCcw} disabled={!isLive} onPress={redo} />
+        ) : (
+          <MicrophoneChoice session={session} />
+        )}
+      </View>
+      <RecorderControls session={session} compact={compact} onMark={mark} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  booth: { flex: 1, width: '100%', maxWidth: 560, alignSelf: 'center' },
+  content: { flexGrow: 1, gap: space.xl, paddingHorizontal: space.lg, paddingTop: space.xl },
+  compact: { gap: space.sm, paddingTop: space.sm },
+  extra: { flexDirection: 'row', justifyContent: 'center', minHeight: 44, paddingHorizontal: space.lg },
+});

@@ -1,0 +1,70 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Header } from '@/components/ui/Header';
+import { useRecordingSession } from '@/hooks/useRecordingSession';
+import { importFiles } from '@/services/drafts/importing';
+import { useWorkspaceState } from '@/services/drafts/workspace';
+import { toastError, useToast } from '@/stores/toast';
+import { errorMessage } from '@/utils/errors';
+import { Booth } from './Booth';
+import { NoMicrophone } from './NoMicrophone';
+import { RecorderWindow } from './RecorderWindow';
+import { RecordingBadge } from './RecordingBadge';
+
+interface Props {
+  episodeId: string;
+  /** Where in the episode the take goes, if not at the end. */
+  atMs?: number;
+  onAdded?: (segmentId: string) => void;
+  onClose: () => void;
+}
+
+function OpenRecorder({ episodeId, atMs, onAdded, onClose }: Props) {
+  const { t } = useTranslation();
+  const session = useRecordingSession(episodeId, atMs);
+  const title = useWorkspaceState(({ drafts }) => drafts[episodeId]?.title);
+  const isBlocked = useStore(session.store, ({ phase }) => phase === 'blocked');
+  const outcome = useStore(session.store, (state) => state.outcome);
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  const leave = useEffectEvent(({ segmentId, cause }: NonNullable<typeof outcome>) => {
+    onClose();
+    if (segmentId) onAdded?.(segmentId);
+    if (!cause) return;
+    if (!segmentId) return toastError(cause);
+    useToast.setState({ shown: { message: t('recorder.cutShort', { reason: errorMessage(cause) }), failed: true } });
+  });
+  useEffect(() => {
+    if (outcome) leave(outcome);
+  }, [outcome]);
+
+  async function importInstead() {
+    const added = await importFiles(episodeId);
+    if (added.length > 0) onClose();
+  }
+
+  const stop = () => session.stop();
+  return (
+    <RecorderWindow title={t('recorder.title')} onClose={stop}>
+      <Header
+        title={t('recorder.title')}
+        subtitle={title}
+        exit="down"
+        onExit={stop}
+        actions={<RecordingBadge session={session} />}
+      />
+      {isBlocked ? (
+        <NoMicrophone session={session} onImport={() => void importInstead()} />
+      ) : (
+        <Booth session={session} />
+      )}
+    </RecorderWindow>
+  );
+}
+
+/** Records one take into an episode. However it is left, what was said is kept. */
+export function Recorder({ visible, ...props }: Props & { visible: boolean }) {
+  return visible ? <OpenRecorder {...props} /> : null;
+}

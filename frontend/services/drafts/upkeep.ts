@@ -1,0 +1,15 @@
+import { perObject } from '@mynah/core/memo';
+import { recoverArrival } from './arrivals';
+import { followRecords, settle } from './storage';
+import { keepInSync } from './sync';
+import { tidy } from './tidy';
+import { currentWorkspace, type Workspace } from './workspace';
+
+const lookAfter = perObject(async (workspace: Workspace) => {
+  keepInSync(workspace);
+  await followRecords(workspace, 'draft', (id) => settle(workspace, id));
+  await Promise.all([followRecords(workspace, 'arrival', (id) => recoverArrival(workspace, id)), tidy(workspace)]);
+});
+
+/** Loads all of the account's drafts, brings back interrupted takes, and sends whatever the server still lacks. */
+export const lookAfterDrafts = () => lookAfter(currentWorkspace());

@@ -1,0 +1,3 @@
+import { recording } from './audio-recorders';
+
+export const expoAudio = { ...recording };
