@@ -54,6 +54,26 @@ test('a job runs when it is due, and not at all if its transaction fails', async
   expect(await sessions()).toHaveLength(0);
 });
 
+test('an empty series is forgotten, but not one that a job is just joining', async () => {
+  const { ctx } = server;
+  for (const series of ['empty', 'joined']) await enqueue(ctx, 'purgeDeletedEpisodes', {}, { series });
+  await server.runJobs();
+
+  const { forgetting } = await transaction(ctx, async (tx) => {
+    await enqueue(tx, 'purgeDeletedEpisodes', {}, { series: 'joined' });
+    const forgetting = server.runJob('forgetExpired');
+    const waiters = sql`select from pg_stat_activity where datname = current_database() and wait_event = 'advisory'`;
+    await expect.poll(async () => (await waiters.execute(ctx.db)).rows).toHaveLength(1);
+    return { forgetting };
+  });
+  await forgetting;
+
+  const { rows } = await sql`select queue_name from graphile_worker._private_job_queues`.execute(ctx.db);
+  expect(rows).toEqual([{ queueName: 'joined' }]);
+  await server.runJobs();
+  expect(await queue()).toBe('The queue is empty.');
+});
+
 test('a worker’s jobs are freed once it has been silent for half a minute, and no sooner', async () => {
   const { ctx } = server;
   await enqueue(ctx, 'forgetExpired', {});

@@ -1,5 +1,7 @@
+import { makeWorkerUtils } from 'graphile-worker';
 import { sql } from 'kysely';
-import type { Context } from '../context';
+import { transaction, type Context } from '../context';
+import { queueLogger } from './logger';
 import type { JobName, JobPayloads } from './payloads';
 
 export interface JobRun {
@@ -29,6 +31,9 @@ interface JobOptions {
   priority?: number;
 }
 
+/** Keeps a series from being forgotten while a job is joining it, which would leave that job waiting for ever. */
+const SERIES_LOCK = sql`hashtext('mynah.series')`;
+
 /** Queues a job. Given a transaction's context, the job exists only if that commits. */
 export async function enqueue<Name extends JobName>(
   ctx: Context,
@@ -40,5 +45,18 @@ export async function enqueue<Name extends JobName>(
     select graphile_worker.add_job(
       ${name}, ${JSON.stringify(payload)}::json, queue_name => ${series ?? null}, run_at => ${runAt ?? null},
       job_key => ${key ? `${name}:${key}` : null}, max_attempts => ${attempts}, priority => ${priority}
-    )`.execute(ctx.db);
+    ) from pg_advisory_xact_lock_shared(${SERIES_LOCK})`.execute(ctx.db);
+}
+
+/** The queue keeps a row for every series there has been, and goes through them all for each job that it takes. */
+export function forgetEmptySeries(ctx: Context): Promise<void> {
+  return transaction(ctx, async ({ db, settings, log }) => {
+    const utils = await makeWorkerUtils({ connectionString: settings.databaseUrl, logger: queueLogger(log) });
+    try {
+      await sql`select pg_advisory_xact_lock(${SERIES_LOCK})`.execute(db);
+      await utils.cleanup({ tasks: ['GC_JOB_QUEUES'] });
+    } finally {
+      await utils.release();
+    }
+  });
 }
