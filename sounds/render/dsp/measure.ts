@@ -39,15 +39,19 @@ const BETWEEN_SAMPLES = [0.25, 0.5, 0.75].map((offset) =>
   }),
 );
 
+function peakAfter(channel: Float32Array, at: number): number {
+  const around = channel.subarray(at - REACH + 1, at + REACH + 1);
+  return Math.max(...BETWEEN_SAMPLES.map((kernel) => Math.abs(dot(kernel, around))));
+}
+
 /** The peak at four times the sample rate. Only the surroundings of high samples can hold it. */
 export function truePeakDb(audio: Stereo): number {
   let peak = peakOf(audio);
-  const high = peak / 2;
+  const high = peak * 0.6;
   for (const channel of audio) {
     for (let i = REACH; i < channel.length - REACH; i++) {
-      if (Math.abs(channel[i]!) <= high && Math.abs(channel[i + 1]!) <= high) continue;
-      const around = channel.subarray(i - REACH + 1, i + REACH + 1);
-      for (const kernel of BETWEEN_SAMPLES) peak = Math.max(peak, Math.abs(dot(kernel, around)));
+      if (Math.abs(channel[i]!) > high || Math.abs(channel[i + 1]!) > high)
+        peak = Math.max(peak, peakAfter(channel, i));
     }
   }
   return gainToDb(peak);

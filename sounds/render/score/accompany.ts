@@ -25,6 +25,9 @@ interface Hand {
   lowest: number;
 }
 
+/** Below this a bass note is a rumble, and a phone does not play it at all. */
+const LOWEST_CLEAR_BASS = keyOf('E1');
+
 const above = (key: number, tone: number) => key + pitchClass(tone - key);
 
 /** The first of these degrees that the chord has, above its bass. The root stands in for one that is in the bass. */
@@ -67,7 +70,8 @@ export function accompany(text: string, options: AccompanyOptions = {}): Phrase 
     bars: barsIn(text).length,
     notes(setting) {
       const { harmony, instrument } = setting;
-      const [lowest = 0, highest = 127] = instrument.range?.map(keyOf) ?? [];
+      const [deepest = 0, highest = 127] = instrument.range?.map(keyOf) ?? [];
+      const lowest = Math.max(deepest, Math.min(LOWEST_CLEAR_BASS, keyOf(options.bassFrom ?? 'E1')));
       const bassFrom = Math.max(lowest, keyOf(options.bassFrom ?? (highest <= keyOf('F4') ? 'E1' : 'E2')));
       const voicings = leadVoices(harmony, keyOf(around), voices, [lowest, highest]);
       const bassOf = (index: number) => above(bassFrom, harmony[index % harmony.length]!.bass);

@@ -3,7 +3,7 @@ import { Random } from '../dsp/random';
 import { INSTRUMENTS, type Instrument } from '../sources/palette';
 import type { Played } from '../sources/player';
 import { arrange, beatsPerBarOf } from './arrange';
-import { clockOf, loosened, restruck, stressAt, timed, withStruckGrace } from './perform';
+import { clockOf, loosened, restruck, stressAt, timed, withFermata, withStruckGrace } from './perform';
 import { ROLES, type Part, type Score } from './piece';
 
 /** Room before the first beat for notes that come early. */
@@ -38,7 +38,8 @@ export function conduct(score: Score, cut: MusicCut): Performance {
         return played.map((each) => loosened(each, human * ROLES[part.role].looseSeconds, touch, random));
       }),
     );
-    return { name, part, notes: range && source !== 'tanpura' ? restruck(notes) : notes };
+    if (!range || source === 'tanpura') return { name, part, notes };
+    return { name, part, notes: restruck(cut === 'bed' ? notes : notes.map((note) => withFermata(note, start))) };
   });
   return { seconds: start - LEAD_IN_SECONDS, parts: parts.filter(({ notes }) => notes.length > 0) };
 }

@@ -34,11 +34,15 @@ export function chordIndexAt(harmony: readonly Harmony[], beat: number): number 
 
 /** When there are fewer voices than tones, those that give the chord its colour are kept. */
 const DEGREES_BY_WEIGHT = [3, 4, 2, 7, 6, 13, 11, 9, 1, 5];
+/** These blur the bass if they lie at the bottom of a voicing. */
+const EXTENSIONS = [9, 11, 13];
 const REACH = 10;
 
 function essentialTones({ tones, root }: Harmony, voices: number): number[] {
   const hasAlteredFifth = tones.has(5) && tones.get(5) !== pitchClass(root + 7);
   const degrees = new Set(hasAlteredFifth ? [3, 5, ...DEGREES_BY_WEIGHT] : DEGREES_BY_WEIGHT);
+  // A chord of five or more tones is clearer with its root left to the bass.
+  if (tones.size >= 5) for (const degree of hasAlteredFifth ? [1] : [1, 5]) degrees.delete(degree);
   return [...degrees].flatMap((degree) => tones.get(degree) ?? []).slice(0, voices);
 }
 
@@ -71,6 +75,8 @@ export function leadVoices(harmony: readonly Harmony[], centre: number, voices: 
     const essential = essentialTones(chord, voices);
     const cost = (keys: number[]) =>
       roughness(keys) +
+      8 * (voices - new Set(keys.map(pitchClass)).size) +
+      (EXTENSIONS.some((degree) => chord.tones.get(degree) === pitchClass(keys[0]!)) ? 8 : 0) +
       1.5 * Math.abs(sum(keys) / voices - centre) +
       sum(keys.map((key, voice) => Math.abs(key - (previous?.[voice] ?? key)))) +
       100 * essential.filter((tone) => !keys.some((key) => pitchClass(key) === tone)).length;

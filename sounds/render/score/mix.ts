@@ -1,11 +1,12 @@
-import { dbToGain } from '@mynah/core/audio/loudness';
+import { dbToGain, integratedLufs } from '@mynah/core/audio/loudness';
+import { levelsOf } from '@mynah/core/audio/source';
 import { echoed, panned } from '../dsp/space';
 import { sine } from '../dsp/curve';
 import { filtered } from '../dsp/filter';
 import { measure } from '../dsp/measure';
 import { Random } from '../dsp/random';
 import { reverberation } from '../dsp/reverb';
-import { addInto, panGains, silence, type Stereo } from '../dsp/stereo';
+import { addInto, panGains, silence, toSamples, type Stereo } from '../dsp/stereo';
 import { INSTRUMENTS } from '../sources/palette';
 import { Player, type Played } from '../sources/player';
 import type { Performance } from './conduct';
@@ -16,6 +17,21 @@ const LEAD_LUFS = -23;
 const HIGHEST_CREST_DB = 21;
 const BASS_ROOM_HZ = 105;
 const OWN_THE_LOW_END: readonly Part['role'][] = ['bass', 'drums'];
+
+const LONG_REST_SECONDS = 4;
+
+/** Splits a part at its long rests, so that no time is spent on silence. Each entry's notes are timed from its start. */
+function entriesOf(notes: readonly Played[]) {
+  const entries: { start: number; notes: Played[] }[] = [];
+  let end = -Infinity;
+  for (const note of notes.toSorted((a, b) => a.at - b.at)) {
+    if (note.at > end + LONG_REST_SECONDS) entries.push({ start: note.at, notes: [] });
+    const entry = entries.at(-1)!;
+    entry.notes.push({ ...note, at: note.at - entry.start });
+    end = Math.max(end, note.at + note.seconds);
+  }
+  return entries;
+}
 
 /** Mixes a piece's cuts. A part's fader is set by its loudness in the first cut that it plays in, and then stays. */
 export class Desk {
@@ -28,18 +44,21 @@ export class Desk {
 
   mix({ parts }: Performance, leadDb: number): Stereo {
     const { space, reverbDb = -10 } = this.score;
-    const stems = parts.map(({ name, part, notes }) => ({ name, part, audio: this.stem(part, notes) }));
-    const length = Math.max(...stems.map(({ audio }) => audio[0].length));
-    const send = silence(length);
-    const placed = stems.map(({ name, part, audio }) => {
-      const gain = dbToGain(this.fader(name, part, audio) + (part.role === 'lead' ? leadDb : 0));
+    const placed = parts.flatMap(({ name, part, notes }) => {
+      const takes = entriesOf(notes).map(({ start, notes }) => ({
+        at: toSamples(start),
+        audio: this.stem(part, notes),
+      }));
+      const faderDb = this.fader(name, part, takes);
+      const gain = dbToGain(faderDb + (part.role === 'lead' ? leadDb : 0));
       const [left, right] = panGains(part.pan ?? 0);
-      const sent = gain * ROLES[part.role].send * (part.reverb ?? 1) * dbToGain(reverbDb);
-      addInto(send, audio, 0, left * sent, right * sent);
-      return { audio, left: left * gain, right: right * gain };
+      const sent = ROLES[part.role].send * (part.reverb ?? 1) * dbToGain(reverbDb);
+      return takes.map((take) => ({ ...take, left: left * gain, right: right * gain, sent }));
     });
+    const send = silence(Math.max(...placed.map(({ at, audio }) => at + audio[0].length)));
+    for (const { audio, at, left, right, sent } of placed) addInto(send, audio, at, left * sent, right * sent);
     const mix = reverberation(send, space);
-    for (const { audio, left, right } of placed) addInto(mix, audio, 0, left, right);
+    for (const { audio, at, left, right } of placed) addInto(mix, audio, at, left, right);
     return mix;
   }
 
@@ -55,9 +74,11 @@ export class Desk {
     return echoBeats ? echoed(audio, echoBeats * beatSeconds, -9, 3) : audio;
   }
 
-  private fader(name: string, { role, db = 0 }: Part, audio: Stereo): number {
+  private fader(name: string, { role, db = 0 }: Part, takes: readonly { audio: Stereo }[]): number {
     if (!this.faders.has(name)) {
-      const { lufs, peakDb } = measure(audio);
+      const measured = takes.map(({ audio }) => measure(audio));
+      const lufs = integratedLufs(measured.flatMap(levelsOf));
+      const peakDb = Math.max(...measured.map((take) => take.peakDb));
       if (peakDb < -90) throw new Error(`The part "${name}" makes no sound.`);
       const level = Math.max(lufs ?? -Infinity, peakDb - HIGHEST_CREST_DB);
       this.faders.set(name, LEAD_LUFS + ROLES[role].db + db - level);

@@ -12,6 +12,7 @@ const GLIDE_SECONDS = 0.2;
 const GRACE_SECONDS = 0.07;
 const VIBRATO = { hz: 5.3, semitones: 0.18, riseSeconds: 0.5 };
 const GAMAKA_HZ = 3.6;
+const FERMATA_SECONDS = 3.5;
 
 function swung(beat: number, swing: Settings['swing']): number {
   if (!swing) return beat;
@@ -91,6 +92,12 @@ export function loosened(note: Played, seconds: number, touch: number, random: R
   const velocity = clamp(note.velocity * (1 + touch), 10, 127);
   return { ...note, at: note.at + random.around(seconds), velocity };
 }
+
+/** A note that lasts to the final bar line rings on through the cut's tail. */
+export const withFermata = (note: Played, end: number): Played =>
+  note.at + note.seconds > end - GRACE_SECONDS / 2
+    ? { ...note, seconds: Math.max(note.seconds, FERMATA_SECONDS) }
+    : note;
 
 /** A string or key that is played again stops its earlier note. */
 export function restruck(notes: readonly Played[]): Played[] {

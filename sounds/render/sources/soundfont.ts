@@ -13,6 +13,8 @@ const BLOCK = 128;
 const BANK_SELECT = 0;
 const DRUM_CHANNEL = 9;
 const MONO_DB = -35;
+/** The synthesiser visits every voice in every block, sounding or not. */
+const MOST_VOICES_IN_A_NOTE = 16;
 
 let generalUser: BasicSoundBank | undefined;
 
@@ -20,6 +22,7 @@ function createSynth(): SpessaSynthProcessor {
   generalUser ??= SoundBankLoader.fromArrayBuffer(new Uint8Array(readFileSync(packageFile('generaluser'))).buffer);
   const synth = new SpessaSynthProcessor(SAMPLE_RATE, { effectsEnabled: false, eventsEnabled: false });
   synth.soundBankManager.addSoundBank(generalUser, 'GeneralUser');
+  synth.setSystemParameter('voiceCap', MOST_VOICES_IN_A_NOTE);
   return synth;
 }
 
