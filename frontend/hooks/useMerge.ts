@@ -27,7 +27,8 @@ export function useMerge(episodeId: string, segments: Arrangement, saveState: Sa
   // Only the server can tell whether saved edits changed the sound. This also renews the result's signed address.
   const [judged, setJudged] = useState(segments);
   useEffect(() => {
-    if (saveState === 'saved') void refetch().then(({ isSuccess }) => isSuccess && setJudged(segments));
+    if (saveState === 'saved')
+      void refetch({ cancelRefetch: false }).then(({ isSuccess }) => isSuccess && setJudged(segments));
   }, [saveState, segments, refetch]);
   const isAhead = judged !== segments || (saveState !== 'saved' && saveState !== 'saving');
 

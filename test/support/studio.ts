@@ -23,7 +23,8 @@ export async function importAudio(page: Page, ...paths: string[]) {
 export async function recordTake(page: Page, seconds: number, opener = 'Record') {
   const recorder = page.getByRole('dialog', { name: 'New take' });
   await button(page, opener).click();
-  const clock = recorder.getByText(/^\d:\d\d$/);
+  await button(recorder, 'Stop').waitFor();
+  const clock = recorder.getByRole('timer');
   await expect
     .poll(async () => Number((await clock.innerText()).replace(':', '')), { timeout: 90_000, intervals: [200] })
     .toBeGreaterThanOrEqual(seconds);
