@@ -1,0 +1,80 @@
+/** expo-audio's players, as its types and native source describe them, running on the test's clock. */
+const USUAL = { loadMs: 20, seekMs: 20, startMs: 20, speed: 1, durationMs: Infinity, fails: false };
+
+const habits = new Map();
+
+/** Every player made in this test, released ones too. */
+export const players = [];
+
+/** How players of an address behave, or with `'*'` all of them. */
+export const playersOf = (uri, changes) => habits.set(uri, changes);
+
+export const soundingPlayers = () => players.filter((player) => player.isSounding);
+
+export function resetPlayers() {
+  habits.clear();
+  players.length = 0;
+}
+
+class AudioPlayer {
+  volume = 1;
+  playbackRate = 1;
+  playing = false;
+  isLoaded = false;
+  isBuffering = true;
+  released = false;
+  seeks = [];
+  listeners = [];
+  atMs = 0;
+  movingFrom = Infinity;
+
+  constructor(uri, options) {
+    Object.assign(this, { uri, options, habits: { ...USUAL, ...habits.get('*'), ...habits.get(uri) } });
+    setTimeout(() => {
+      if (this.habits.fails) return this.emit({ error: 'Source error' });
+      Object.assign(this, { isLoaded: true, isBuffering: false });
+      this.emit({ isLoaded: true });
+    }, this.habits.loadMs);
+  }
+
+  get isSounding() {
+    return performance.now() >= this.movingFrom && this.currentTime * 1000 < this.habits.durationMs;
+  }
+
+  get currentTime() {
+    const { speed, durationMs } = this.habits;
+    const reachedMs = this.atMs + Math.max(0, performance.now() - this.movingFrom) * this.playbackRate * speed;
+    if (reachedMs >= durationMs) this.emit({ didJustFinish: true });
+    return Math.min(reachedMs, durationMs) / 1000;
+  }
+
+  change(fields, delayMs = 0) {
+    if (this.released) throw new Error('The player was used after its release.');
+    this.atMs = this.currentTime * 1000;
+    Object.assign(this, fields);
+    this.movingFrom = this.playing && !this.isBuffering ? performance.now() + delayMs : Infinity;
+  }
+
+  play = () => this.change({ playing: true }, this.habits.startMs);
+  pause = () => this.change({ playing: false });
+  setPlaybackRate = (playbackRate) => this.change({ playbackRate });
+  remove = () => {};
+  release = () => this.change({ playing: false, released: true });
+  emit = (status) => this.listeners.forEach((listener) => listener({ error: null, ...status }));
+
+  async seekTo(seconds, ...tolerances) {
+    this.seeks.push([seconds, ...tolerances]);
+    await new Promise((resolve) => setTimeout(resolve, this.habits.seekMs));
+    if (!this.released) this.change({ atMs: seconds * 1000 });
+  }
+
+  addListener(_event, listener) {
+    this.listeners.push(listener);
+    return { remove: () => this.listeners.splice(this.listeners.indexOf(listener), 1) };
+  }
+}
+
+export function createAudioPlayer({ uri }, options) {
+  players.push(new AudioPlayer(uri, options));
+  return players.at(-1);
+}
