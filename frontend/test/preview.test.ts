@@ -3,15 +3,29 @@ import { adjust } from '@mynah/core/arrangement/settings';
 import { split } from '@mynah/core/arrangement/shaping';
 import { gainToDb } from '@mynah/core/audio/loudness';
 import { planMix } from '@mynah/core/mix/plan';
-import { setAudioModeAsync } from 'expo-audio';
 import { holdSilence, takeAudioFocus } from '@/services/audio-focus';
 import { output } from '@/services/preview/output';
 import { POOL_SIZE } from '@/services/preview/player';
 import { Preview } from '@/services/preview/preview';
-import { dbAt, heardAt, inOrder, newId, ROOM, segmentOf, soundOf, sourcesOf, sourceWith } from '../../core/test/support';
+import {
+  dbAt,
+  heardAt,
+  inOrder,
+  newId,
+  ROOM,
+  segmentOf,
+  soundOf,
+  sourcesOf,
+  sourceWith,
+} from '../../core/test/support';
 import { players, playersOf, soundingPlayers } from './support/audio-players';
+import { phone } from './support/audio-recorders';
 
-const host = sourceWith([[4, -16], [4, ROOM], [12, -16]]);
+const host = sourceWith([
+  [4, -16],
+  [4, ROOM],
+  [12, -16],
+]);
 const guest = sourceWith([[10, -36]]);
 const music = sourceWith([[6.4, -18]], { loopPoints: { startMs: 200, endMs: 6200 } });
 const bell = sourceWith([[1, -18]]);
@@ -55,7 +69,10 @@ afterEach(() => {
 });
 
 test('plays voices, a cut, a layer and a bed within 50 ms of the plan, and stops at the end', async () => {
-  const cut = [{ ...takes[0], cuts: [{ startMs: 2000, endMs: 17_000 }] }, { ...takes[1], trimEndMs: 1000 }];
+  const cut = [
+    { ...takes[0], cuts: [{ startMs: 2000, endMs: 17_000 }] },
+    { ...takes[1], trimEndMs: 1000 },
+  ];
   const { preview, plan } = previewOf(withBed(withBell(cut, 18_000)));
   preview.play();
   await pass(100);
@@ -86,14 +103,20 @@ test('is ready where it rests, so that it starts at once, on silent too and at t
   expect(sourceMsOf(guest)).toBeCloseTo(3000, -2);
   expect(sourceMsOf(music)).toBeCloseTo(200 + 5000, -2);
   expect(playerOf(guest).seeks).toEqual([[3, 0, 0]]);
-  expect(setAudioModeAsync).toHaveBeenLastCalledWith(expect.objectContaining({ playsInSilentMode: true }));
+  expect(phone.mode.playsInSilentMode).toBe(true);
 });
 
 test('scales all levels down together, and follows ducking and muting', async () => {
   const { preview, plan } = previewOf(withBed(withBell(takes, 12_000, true)));
   const scaleDb = -dbAt(plan, guest, 25_000);
   expect(scaleDb).toBeCloseTo(-20, 0);
-  for (const [source, atMs] of [[guest, 25_000], [host, 3000], [music, 3000], [music, 7000], [bell, 12_500]]) {
+  for (const [source, atMs] of [
+    [guest, 25_000],
+    [host, 3000],
+    [music, 3000],
+    [music, 7000],
+    [bell, 12_500],
+  ]) {
     preview.play(atMs - 1000);
     await pass(1050);
     expect(gainToDb(playerOf(source).volume)).toBeCloseTo(dbAt(plan, source, atMs) + scaleDb, 1);
@@ -132,7 +155,10 @@ test('nudges music that drifts back into step, and leaves the voice alone', asyn
   const { preview } = previewOf(withBed(takes));
   preview.play();
   await pass(200);
-  const heard = await watch(5500, () => ({ aheadMs: sourceMsOf(music) - 200 - sourceMsOf(host), rate: playerOf(host).playbackRate }));
+  const heard = await watch(5500, () => ({
+    aheadMs: sourceMsOf(music) - 200 - sourceMsOf(host),
+    rate: playerOf(host).playbackRate,
+  }));
   expect(worst(heard.map(({ aheadMs }) => aheadMs))).toBeLessThan(50);
   expect(heard.every(({ rate }) => rate === 1)).toBe(true);
   expect(playerOf(music).seeks).toHaveLength(1);

@@ -16,7 +16,8 @@ const takes = inOrder(segmentOf(voice, { label: 'One' }), segmentOf(voice, { lab
 const sources = sourcesOf(voice, ...LIBRARY.map(sourceOfClip));
 const [porch, monsoon] = [bundled('porch-light-bed'), bundled('monsoon-letters-bed')];
 
-const tap = (segments, clip, playheadMs = 0) => place(segments, clip, usualPlacement(clip, segments, playheadMs), newId);
+const tap = (segments, clip, playheadMs = 0) =>
+  place(segments, clip, usualPlacement(clip, segments, playheadMs), newId);
 const tapAll = (segments, ...clips) => clips.reduce((all, clip) => tap(all, clip), segments);
 const cards = (segments) => sequenceOf(segments).map(({ label }) => label);
 const beds = (segments) => segments.filter(isBed).map(({ label, bed }) => [label, bed.segmentIds]);
@@ -55,7 +56,13 @@ describe('one tap', () => {
   test('puts an intro first, an outro last and a sting after the nearest take, and keeps one intro', () => {
     const cuts = ['porch-light-intro', 'porch-light-outro', 'porch-light-sting', 'monsoon-letters-intro'];
     const placed = tapAll(takes, ...cuts.map(bundled));
-    expect(cards(placed)).toEqual(['Monsoon Letters · Intro', 'One', 'Porch Light · Sting', 'Two', 'Porch Light · Outro']);
+    expect(cards(placed)).toEqual([
+      'Monsoon Letters · Intro',
+      'One',
+      'Porch Light · Sting',
+      'Two',
+      'Porch Light · Outro',
+    ]);
     expect(sequenceOf(placed)[1].overlapMs).toBeGreaterThan(0);
   });
 

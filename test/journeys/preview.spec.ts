@@ -57,7 +57,10 @@ test('the preview sounds as the merge does, in levels and in timing', async ({ p
     const clip = library.find((each) => each.id === clipId);
     return { source: sourceOfClip(clip), kind: clip.kind, label: clip.name, clipId };
   };
-  const { revision, segments: [host, guest] } = (await account.get(`/episodes/${id}/segments`)).body;
+  const {
+    revision,
+    segments: [host, guest],
+  } = (await account.get(`/episodes/${id}/segments`)).body;
   const segments = [
     { ...host, cuts: [{ startMs: 3500, endMs: 4500 }] },
     { ...guest, fadeOutMs: 2000 },

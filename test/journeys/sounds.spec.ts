@@ -164,7 +164,11 @@ test('an import saved as a sound is renamed, used in another episode and deleted
   await mergeEpisode(page);
 });
 
-test('bundled sounds work with no library and no connection, and merge later', async ({ page, account, allowErrors }) => {
+test('bundled sounds work with no library and no connection, and merge later', async ({
+  page,
+  account,
+  allowErrors,
+}) => {
   allowErrors(/ERR_FAILED|ERR_INTERNET_DISCONNECTED/);
   await page.route('**/api/v1/library', (route) => route.abort());
   const lastBundled = page.waitForEvent('requestfinished', (request) => request.url().includes('whoosh'));
@@ -182,7 +186,10 @@ test('bundled sounds work with no library and no connection, and merge later', a
   await page.context().setOffline(false);
   await mergeEpisode(page);
   await page.keyboard.press('Escape');
-  expect(await savedSegments(page, account, id)).toMatchObject([{ label: 'Welcome' }, { clipId: 'late-train-home-bed' }]);
+  expect(await savedSegments(page, account, id)).toMatchObject([
+    { label: 'Welcome' },
+    { clipId: 'late-train-home-bed' },
+  ]);
 });
 
 test("an operator's clip appears while the picker is open", async ({ page, account, server }, info) => {
@@ -192,7 +199,10 @@ test("an operator's clip appears while the picker is open", async ({ page, accou
   await choose(page, 'tab', 'Ambience');
   const clip = { id: 'engine-room', name: 'Engine Room', kind: 'sfx', loop: true, category: 'at-sea', licence: 'CC0' };
   await writeAudio(info.outputPath('hum.wav'), tone(8, 110));
-  await writeFile(info.outputPath('manifest.json'), JSON.stringify({ name: 'ships', clips: [{ ...clip, file: 'hum.wav' }] }));
+  await writeFile(
+    info.outputPath('manifest.json'),
+    JSON.stringify({ name: 'ships', clips: [{ ...clip, file: 'hum.wav' }] }),
+  );
   await loadPack(server.ctx, info.outputPath());
   await page.clock.fastForward(15_000);
   await choose(page, 'radio', 'At sea');

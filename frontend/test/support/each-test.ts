@@ -1,6 +1,8 @@
 import { resetApi } from './api';
+import { resetPlayers } from './audio-players';
 
 beforeEach(resetApi);
+beforeEach(resetPlayers);
 
 // A FlatList draws its next rows on a timer of its own, which no test can wrap in act().
 const report = console.error;

@@ -1,3 +1,4 @@
+import { createAudioPlayer } from './audio-players';
 import { recording } from './audio-recorders';
 
-export const expoAudio = { ...recording };
+export const expoAudio = { ...recording, createAudioPlayer };
