@@ -56,7 +56,7 @@ test('signing out in one tab signs out the other', async ({ page, context, accou
   await expect(other.getByRole('link', { name: /^Sign in/ })).toBeVisible();
 });
 
-test('a guest is asked to sign in, and then gets what they asked for', async ({ page, server }) => {
+test('a guest signs in to start a podcast, and is asked before losing what they typed', async ({ page, server }) => {
   await page.goto('/');
   await page.getByRole('button', { name: 'Not now' }).click();
   await page.getByRole('button', { name: 'Start a podcast' }).click();
@@ -70,4 +70,13 @@ test('a guest is asked to sign in, and then gets what they asked for', async ({ 
   await page.getByRole('link', { name: 'Create' }).click();
   await page.getByRole('button', { name: 'Discard' }).click();
   await expect(page).toHaveURL('/create');
+
+  await page.getByRole('button', { name: 'Start a podcast' }).click();
+  await page.getByRole('textbox', { name: 'Title' }).pressSequentially('Another');
+  // Playwright's goBack would wait for the navigation that the app holds up.
+  const browser = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await browser.send('Page.getNavigationHistory');
+  await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+  await page.getByRole('button', { name: 'Discard' }).click();
+  await expect(page).toHaveTitle('Create · Mynah');
 });
