@@ -1,6 +1,7 @@
 import type { Media } from '@mynah/core/api/media';
 import { DeviceError } from '../device/device-error';
 import { files } from '../files';
+import { seekable } from '../files/seekable';
 import { queryClient } from '../query-client';
 import { awaitMedia } from './sources';
 import { currentWorkspace, draftWithFile, type Workspace } from './workspace';
@@ -29,5 +30,6 @@ function serverAddress(workspace: Workspace, sourceId: string) {
 export async function playableUri(sourceId: string): Promise<string> {
   const workspace = currentWorkspace();
   const local = draftWithFile(workspace.getState(), sourceId)?.files[sourceId];
-  return (local && (await files.uriOf(local.path))) ?? serverAddress(workspace, sourceId);
+  const uri = local && (await files.uriOf(local.path));
+  return uri ? seekable(uri) : serverAddress(workspace, sourceId);
 }
