@@ -17,6 +17,8 @@ export default defineConfig({
     colorScheme: 'dark',
     contextOptions: { reducedMotion: 'reduce' },
     permissions: ['microphone', 'clipboard-read', 'clipboard-write'],
+    // Requests that pass through the worker cannot be routed, so only journeys that reload offline allow it.
+    serviceWorkers: 'block',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },

@@ -13,10 +13,19 @@ function sectionsIn(routes) {
   });
 }
 
+/** Runs in the worker. The server is asked first, so that a new release shows at the next load. */
+const pageOrItsCopy = ({ request }) =>
+  fetch(request, { signal: AbortSignal.timeout(4000) }).catch(() =>
+    globalThis.caches.match('/index.html', { ignoreSearch: true }),
+  );
+
 async function addServiceWorker(folder) {
   const page = path.join(folder, 'index.html');
   writeFileSync(path.join(folder, 'register-sw.js'), REGISTER);
-  writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', '<script src="/register-sw.js" defer></script></head>'));
+  writeFileSync(
+    page,
+    readFileSync(page, 'utf8').replace('</head>', '<script src="/register-sw.js" defer></script></head>'),
+  );
 
   const sections = sectionsIn(path.join(__dirname, '../app')).join('|');
   const { warnings } = await generateSW({
@@ -33,10 +42,8 @@ async function addServiceWorker(folder) {
     mode: 'production',
     runtimeCaching: [
       {
-        // The server is asked first, so that a new release shows at the next load.
         urlPattern: new RegExp(`^https?://[^/]+/((${sections})(/[^?#]*)?)?([?#]|$)`),
-        handler: 'NetworkOnly',
-        options: { networkTimeoutSeconds: 4, precacheFallback: { fallbackURL: '/index.html' } },
+        handler: pageOrItsCopy,
       },
       {
         // Bundled sounds and Indian scripts are kept once they have been used.

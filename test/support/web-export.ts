@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
@@ -34,5 +35,6 @@ export default async function exportWebApp() {
   rmSync(STAMP, { force: true });
   const [code] = await once(runExpo(['export', '--platform', 'web', '--output-dir', WEB_DIR]), 'exit');
   if (code !== 0) throw new Error('The web app could not be exported.');
+  execFileSync(process.execPath, [path.join(ROOT, 'frontend/scripts/add-service-worker.js'), WEB_DIR]);
   writeFileSync(STAMP, wanted);
 }
