@@ -1,4 +1,5 @@
-import { open } from 'node:fs/promises';
+import { open, type FileHandle } from 'node:fs/promises';
+import { setTimeout } from 'node:timers/promises';
 import { SAMPLE_RATE } from '@mynah/core/audio/loudness';
 import { ChannelMeter, measurementOf } from '@mynah/core/audio/meter';
 import type { Measurement } from '@mynah/core/audio/source';
@@ -10,6 +11,7 @@ import { blameFile, probe, seeksEverywhere } from './probe';
 import { AudioRejection, LONGEST_SOURCE_HOURS } from './rejection';
 
 const TIME_LIMIT_MS = 30 * 60_000;
+const CATCH_UP_EVERY_MS = 20;
 const LONGEST_SECONDS = LONGEST_SOURCE_HOURS * 3600;
 /** A fourth-order Butterworth high-pass, well below the lowest voice. */
 const RUMBLE_FILTER = 'highpass=f=40:w=0.5412:precision=f64,highpass=f=40:w=1.3066:precision=f64';
@@ -39,10 +41,16 @@ function decodeArgs(path: string, pcmPath: string, channels: number, mastered: b
   ];
 }
 
-async function meterChannels(pcm: Pcm, signal?: AbortSignal): Promise<ChannelMeter[]> {
-  const meters = Array.from({ length: pcm.channels }, () => new ChannelMeter());
-  for await (const block of pcm.blocks(signal)) {
-    meters.forEach((meter, channel) => meter.read(block, channel, pcm.channels));
+/** Follows the file as the decoder writes it, so that the two work side by side. */
+async function meterChannels(file: FileHandle, storedChannels: number, decoding: Promise<unknown>) {
+  const meters = Array.from({ length: storedChannels }, () => new ChannelMeter());
+  const decoded = decoding.then(() => true);
+  for (let isWhole = false; !isWhole;) {
+    isWhole = await Promise.race([decoded, setTimeout(CATCH_UP_EVERY_MS, false)]);
+    const length = Math.floor((await file.stat()).size / (storedChannels * SAMPLE_BYTES));
+    for await (const block of new Pcm(file, { length, storedChannels }).blocks(meters[0]!.samples)) {
+      meters.forEach((meter, channel) => meter.read(block, channel, storedChannels));
+    }
   }
   return meters;
 }
@@ -52,36 +60,31 @@ function onlyLiveChannel([left = 0, right = left]: number[]): number | undefined
   return left < right * DEAD_CHANNEL_SHARE ? 1 : undefined;
 }
 
-async function measurePcm(pcmPath: string, storedChannels: number, { mastered, signal }: DecodeOptions) {
-  const file = await open(pcmPath);
-  try {
-    const length = (await file.stat()).size / (storedChannels * SAMPLE_BYTES);
-    if (length < SAMPLE_RATE / 1000) throw new AudioRejection('empty_file');
-    if (length > LONGEST_SECONDS * SAMPLE_RATE) throw new AudioRejection('audio_too_long');
-    const meters = await meterChannels(new Pcm(file, { length, storedChannels }), signal);
-    const energies = meters.map((meter) => sum(meter.energies));
-    if (!Number.isFinite(sum(energies))) throw new AudioRejection('damaged_audio');
-    const onlyChannel = mastered ? undefined : onlyLiveChannel(energies);
-    const measurement = measurementOf(meters.at(onlyChannel ?? 0)!, meters.at(onlyChannel ?? -1)!);
-    return { measurement, layout: { length, storedChannels, onlyChannel } };
-  } finally {
-    await file.close();
-  }
+function judge(meters: ChannelMeter[], mastered: boolean) {
+  const length = meters[0]!.samples;
+  const energies = meters.map((meter) => sum(meter.energies));
+  if (length < SAMPLE_RATE / 1000) throw new AudioRejection('empty_file');
+  if (length > LONGEST_SECONDS * SAMPLE_RATE) throw new AudioRejection('audio_too_long');
+  if (!Number.isFinite(sum(energies))) throw new AudioRejection('damaged_audio');
+  const onlyChannel = mastered ? undefined : onlyLiveChannel(energies);
+  const measurement = measurementOf(meters.at(onlyChannel ?? 0)!, meters.at(onlyChannel ?? -1)!);
+  return { measurement, layout: { length, storedChannels: meters.length, onlyChannel } };
 }
 
 /** Decodes a file into `pcmPath` and measures the result. The same file always gives the same samples. */
 export async function decode(
   path: string,
   pcmPath: string,
-  options: DecodeOptions,
+  { mastered, signal }: DecodeOptions,
 ): Promise<{ measured: MeasuredAudio; layout: PcmLayout }> {
-  const { mastered, signal } = options;
   const probed = await probe(path, signal);
   const channels = Math.min(probed.audio.channels, 2);
-  await run('ffmpeg', decodeArgs(path, pcmPath, channels, mastered), { timeLimitMs: TIME_LIMIT_MS, signal }).catch(
-    (error: unknown) => blameFile(error, 'damaged_audio'),
-  );
-  const { measurement, layout } = await measurePcm(pcmPath, channels, options);
+  const file = await open(pcmPath, 'w+');
+  const decoding = run('ffmpeg', decodeArgs(path, pcmPath, channels, mastered), { timeLimitMs: TIME_LIMIT_MS, signal });
+  const meters = await meterChannels(file, channels, decoding)
+    .catch((error: unknown) => blameFile(error, 'damaged_audio'))
+    .finally(() => file.close());
+  const { measurement, layout } = judge(meters, mastered);
   const keepsChannels = layout.onlyChannel === undefined && channels === probed.audio.channels;
   const playsEverywhere = keepsChannels && seeksEverywhere(probed, measurement.durationMs);
   return { measured: { measurement, ...CONTAINERS[probed.container], playsEverywhere }, layout };

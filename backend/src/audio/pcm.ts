@@ -41,11 +41,10 @@ export class Pcm {
     return space.subarray(0, count * this.channels);
   }
 
-  /** All of it, in order. Each block is overwritten by the next. */
-  async *blocks(signal?: AbortSignal): AsyncGenerator<Float32Array> {
+  /** All from `start` on. Each block is overwritten by the next. */
+  async *blocks(start = 0): AsyncGenerator<Float32Array> {
     const space = new Float32Array(BLOCK_SAMPLES * 2);
-    for (let from = 0; from < this.length; from += BLOCK_SAMPLES) {
-      signal?.throwIfAborted();
+    for (let from = start; from < this.length; from += BLOCK_SAMPLES) {
       yield await this.read(from, Math.min(BLOCK_SAMPLES, this.length - from), space);
     }
   }
