@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import { resetApi } from './api';
 import { resetPlayers } from './audio-players';
 
@@ -9,3 +10,6 @@ const report = console.error;
 console.error = (message, ...details) => {
   if (!(/not wrapped in act/.test(message) && details[0] === 'VirtualizedList')) report(message, ...details);
 };
+
+// With less motion, sheets and toasts are in place at once and leave no animation running.
+AccessibilityInfo.isReduceMotionEnabled = async () => true;
