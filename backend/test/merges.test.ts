@@ -107,6 +107,17 @@ test('a merge is of the arrangement that was asked for, and leaves earlier merge
   expect((await server.guest.get(first.url)).body.equals(firstBytes)).toBe(true);
 });
 
+test('clean-up takes a replaced merge and leaves the last one', async () => {
+  const id = await draft();
+  const replaced = await merge(id);
+  await arrange(creator, id, [segmentOf(low, { volume: 0.5 })]);
+  const last = await merge(id);
+  server.clock.advance(8 * DAY);
+  await server.runJob('cleanUpMedia');
+  const kept = await storedMerges();
+  expect([replaced, last].map(({ url }) => kept.some((media) => url.includes(media.id)))).toEqual([false, true]);
+});
+
 test('an empty episode is refused, and so is anyone who may not edit', async () => {
   expect(await request(await draft([]))).toMatchObject({ status: 400, body: { error: { code: 'nothing_to_merge' } } });
   const path = `/episodes/${await draft()}/merge`;

@@ -30,11 +30,11 @@ const selectDue = ({ db, now }: Context) =>
     .where('unusedSince', '<=', earlier(now(), ABANDONED_AFTER_MS))
     .where((where) =>
       where('status', '=', 'uploading')
-        .or('kind', '=', 'part')
+        .or('kind', 'in', ['part', 'merge'])
         .or('unusedSince', '<=', earlier(now(), UNUSED_AFTER_MS)),
     );
 
-/** Deletes abandoned uploads, and media that nothing has used for 30 days. */
+/** Deletes abandoned uploads, replaced merges, and media that nothing has used for 30 days. */
 export async function cleanUpMedia(ctx: Context, _payload: object, { signal }: JobRun): Promise<void> {
   await forgetExpiredLocks(ctx);
   await forgetRemovedTakes(ctx);
