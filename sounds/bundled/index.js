@@ -1,17 +1,5 @@
 // Written by `npm run bundle -w sounds`.
 const ASSETS = {
-  'porch-light-bed': require('./porch-light-bed.mp3'),
-  'porch-light-intro': require('./porch-light-intro.mp3'),
-  'porch-light-outro': require('./porch-light-outro.mp3'),
-  'porch-light-sting': require('./porch-light-sting.mp3'),
-  'monsoon-letters-bed': require('./monsoon-letters-bed.mp3'),
-  'monsoon-letters-intro': require('./monsoon-letters-intro.mp3'),
-  'monsoon-letters-outro': require('./monsoon-letters-outro.mp3'),
-  'monsoon-letters-sting': require('./monsoon-letters-sting.mp3'),
-  'late-train-home-bed': require('./late-train-home-bed.mp3'),
-  'late-train-home-intro': require('./late-train-home-intro.mp3'),
-  'late-train-home-outro': require('./late-train-home-outro.mp3'),
-  'late-train-home-sting': require('./late-train-home-sting.mp3'),
   'censor-bleep': require('./censor-bleep.mp3'),
   notification: require('./notification.mp3'),
   applause: require('./applause.mp3'),
@@ -32,6 +20,18 @@ const ASSETS = {
   'record-scratch': require('./record-scratch.mp3'),
   riser: require('./riser.mp3'),
   whoosh: require('./whoosh.mp3'),
+  'late-train-home-bed': require('./late-train-home-bed.mp3'),
+  'late-train-home-intro': require('./late-train-home-intro.mp3'),
+  'late-train-home-outro': require('./late-train-home-outro.mp3'),
+  'late-train-home-sting': require('./late-train-home-sting.mp3'),
+  'porch-light-bed': require('./porch-light-bed.mp3'),
+  'porch-light-intro': require('./porch-light-intro.mp3'),
+  'porch-light-outro': require('./porch-light-outro.mp3'),
+  'porch-light-sting': require('./porch-light-sting.mp3'),
+  'monsoon-letters-bed': require('./monsoon-letters-bed.mp3'),
+  'monsoon-letters-intro': require('./monsoon-letters-intro.mp3'),
+  'monsoon-letters-outro': require('./monsoon-letters-outro.mp3'),
+  'monsoon-letters-sting': require('./monsoon-letters-sting.mp3'),
 };
 
 exports.BUNDLED_SOUNDS = require('./clips.json').map((clip) => ({ clip, asset: ASSETS[clip.id] }));
