@@ -10,7 +10,7 @@ const talk = joined(speech(3), silence(2), speech(3.01, { seed: 2 }));
 async function cleaned(...channels: Float32Array[]) {
   const noisy = await source(channels, { mastered: true });
   const path = newPath('mp3');
-  await cache.use(originals[noisy.id], (pcm) => writeCleaned(pcm, noisy, path));
+  await cache.use(originals[noisy.id], (pcm) => writeCleaned(pcm, noisy, path, {}));
   return decodeAudio(path, channels.length);
 }
 
