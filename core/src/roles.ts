@@ -1,5 +1,6 @@
 /** What someone is to a podcast. A listener is anyone at all for a public show, and an invited one for a private show. */
-export type Role = 'owner' | 'editor' | 'viewer' | 'listener';
+export const ROLES = ['owner', 'editor', 'viewer', 'listener'] as const;
+export type Role = (typeof ROLES)[number];
 
 /**
  * - `listen`: the show and its published episodes.

@@ -1,7 +1,8 @@
 import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { usePaywall } from '@/stores/paywall';
 import { onAccountChange } from '@/stores/session';
 import { toastError } from '@/stores/toast';
-import { isTemporary } from './api/api-error';
+import { hasStatus, isTemporary } from './api/api-error';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -26,7 +27,8 @@ export const queryClient = new QueryClient({
   },
   mutationCache: new MutationCache({
     onError(error, _variables, _result, mutation) {
-      if (!mutation.meta?.quiet) toastError(error);
+      const isOnPaywall = hasStatus(error, 402) && usePaywall.getState().open;
+      if (!mutation.meta?.quiet && !isOnPaywall) toastError(error);
     },
   }),
 });

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { startLocalServer } from '@mynah/dev/local-server';
 import { expect, type BrowserContext, type Page } from '@playwright/test';
+import { setPlan } from '../../backend/src/services/plans';
 import { createClient } from '../../backend/test/support/client';
+import { attachMerge } from '../../backend/test/support/silent-merge';
 
 export type LocalServer = Awaited<ReturnType<typeof startLocalServer>>;
 export type Account = Awaited<ReturnType<typeof createAccount>>;
@@ -21,14 +23,30 @@ export async function createAccount(server: LocalServer, email = newEmail()) {
     return reply.body;
   }
 
+  const addEpisode = (podcastId: string, details = {}) =>
+    create(`/podcasts/${podcastId}/episodes`, { title: 'The last lighthouse', ...details });
+
+  /** Its audio is `seconds` of silence. */
+  async function addMergedEpisode(podcastId: string, { seconds, chapters, ...details }: Record<string, any> = {}) {
+    const episode = await addEpisode(podcastId, details);
+    await attachMerge(server, episode.id, { seconds, chapters });
+    return episode;
+  }
+
   return {
     ...client,
     token,
     user,
     addPodcast: (details = {}) =>
       create('/podcasts', { title: 'Night Tales', category: 'Fiction', language: 'en', ...details }),
-    addEpisode: (podcastId: string, details = {}) =>
-      create(`/podcasts/${podcastId}/episodes`, { title: 'The last lighthouse', ...details }),
+    addEpisode,
+    addMergedEpisode,
+    async addPublishedEpisode(podcastId: string, details = {}) {
+      const reply = await client.post(`/episodes/${(await addMergedEpisode(podcastId, details)).id}/publish`);
+      expect(reply).toMatchObject({ status: 200 });
+      return reply.body;
+    },
+    becomePro: () => setPlan(server.ctx, user.id, 'pro'),
   };
 }
 

@@ -11,6 +11,8 @@ export interface JobPayloads {
   cleanLongTake: { id: string };
   mergeEpisode: { id: string };
   mergeLongEpisode: { id: string };
+  publishDueEpisodes: object;
+  mailPublishingFailure: { id: string };
 }
 
 export type JobName = keyof JobPayloads;

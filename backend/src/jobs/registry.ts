@@ -5,6 +5,7 @@ import { forgetExpired } from './forget-expired';
 import { makePreview } from './make-preview';
 import { mergeEpisode } from './merge-episode';
 import type { JobName } from './payloads';
+import { mailPublishingFailure, publishDueEpisodes } from './publish-due-episodes';
 import type { Job } from './queue';
 import { recoverUpload } from './recover-upload';
 import { takeInUpload } from './take-in-upload';
@@ -21,4 +22,6 @@ export const JOBS: { [Name in JobName]: Job<Name> } = {
   cleanLongTake: { run: cleanTake, heavy: true },
   mergeEpisode: { run: mergeEpisode },
   mergeLongEpisode: { run: mergeEpisode, heavy: true },
+  publishDueEpisodes: { run: publishDueEpisodes, cron: '* * * * *' },
+  mailPublishingFailure: { run: mailPublishingFailure },
 };

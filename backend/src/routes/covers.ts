@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import { coverVersion, drawCover } from '../covers/draw';
 import type { App } from '../http/app';
-import { requireFeed } from '../services/access';
+import { requireCover } from '../services/open-access';
 
 export function coverRoutes(app: App, ctx: Context): void {
   app.get(
@@ -21,7 +21,7 @@ export function coverRoutes(app: App, ctx: Context): void {
       },
     },
     async ({ params, query }, reply) => {
-      const podcast = await requireFeed(ctx, params.id, query.token);
+      const podcast = await requireCover(ctx, params.id, query.token);
       // An address from before a change still answers, with today's cover.
       const freshness = params.version === coverVersion(podcast) ? 'max-age=86400' : 'no-cache';
       return reply

@@ -64,8 +64,8 @@ export function episodeRoutes(app: App, ctx: Context): void {
       schema: { summary: 'An episode', params: idParamsSchema, response: { 200: episodeSchema } },
     },
     async ({ caller, params }) => {
-      const { episode, role } = await requireEpisode(ctx, caller, params.id, 'listen');
-      return presentEpisode(ctx, episode, role);
+      const access = await requireEpisode(ctx, caller, params.id, 'listen');
+      return presentEpisode(ctx, access, access.episode);
     },
   );
 

@@ -2,7 +2,7 @@ import { idParamsSchema } from '@mynah/core/api/common';
 import { z } from 'zod';
 import type { Context } from '../context';
 import type { App } from '../http/app';
-import { requireFeed } from '../services/access';
+import { requireFeed } from '../services/open-access';
 import { feedOf } from '../services/feeds';
 
 export function feedRoutes(app: App, ctx: Context): void {
@@ -17,11 +17,11 @@ export function feedRoutes(app: App, ctx: Context): void {
       },
     },
     async ({ params, query }, reply) => {
-      const podcast = await requireFeed(ctx, params.id, query.token);
+      const access = await requireFeed(ctx, params.id, query.token);
       return reply
         .type('application/rss+xml; charset=utf-8')
-        .header('cache-control', `${podcast.visibility}, no-cache`)
-        .send(await feedOf(ctx, podcast));
+        .header('cache-control', `${access.podcast.visibility}, no-cache`)
+        .send(feedOf(ctx, access));
     },
   );
 }

@@ -3,6 +3,7 @@ import { accountRoutes } from './accounts';
 import { audioRoutes } from './audio';
 import { cleaningRoutes } from './cleaning';
 import { coverRoutes } from './covers';
+import { enclosureRoutes } from './enclosures';
 import { episodeRoutes } from './episodes';
 import { feedRoutes } from './feeds';
 import { healthRoutes } from './health';
@@ -10,6 +11,7 @@ import { libraryRoutes } from './library';
 import { mediaRoutes } from './media';
 import { mergeRoutes } from './merges';
 import { podcastRoutes } from './podcasts';
+import { publishingRoutes } from './publishing';
 import { savedSoundRoutes } from './saved-sounds';
 import { segmentRoutes } from './segments';
 import { uploadRoutes } from './uploads';
@@ -19,6 +21,7 @@ export const API_ROUTES: Routes[] = [
   accountRoutes,
   podcastRoutes,
   episodeRoutes,
+  publishingRoutes,
   segmentRoutes,
   uploadRoutes,
   mediaRoutes,
@@ -30,4 +33,4 @@ export const API_ROUTES: Routes[] = [
 ];
 
 /** Served from the root: what podcast apps and browsers open, such as feeds, covers and audio. */
-export const PAGE_ROUTES: Routes[] = [feedRoutes, coverRoutes, audioRoutes];
+export const PAGE_ROUTES: Routes[] = [feedRoutes, coverRoutes, audioRoutes, enclosureRoutes];

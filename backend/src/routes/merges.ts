@@ -21,9 +21,9 @@ export function mergeRoutes(app: App, ctx: Context): void {
       schema: { summary: "Start merging an episode's arrangement", params, response: { 202: episodeSchema } },
     },
     async ({ user, params: { id } }, reply) => {
-      const { episode, role } = await requireEpisode(ctx, user, id, 'edit');
+      const access = await requireEpisode(ctx, user, id, 'edit');
       await requestMerge(ctx, user.id, id);
-      return reply.status(202).send(await presentEpisode(ctx, episode, role));
+      return reply.status(202).send(await presentEpisode(ctx, access, access.episode));
     },
   );
 

@@ -21,10 +21,7 @@ export function podcastRoutes(app: App, ctx: Context): void {
   app.get(
     '/podcasts/:id',
     { schema: { summary: 'One of my podcasts', params: idParamsSchema, response: { 200: podcastSchema } } },
-    async ({ user, params }) => {
-      const { podcast } = await requirePodcast(ctx, user, params.id, 'oversee');
-      return readPodcast(ctx, podcast.id);
-    },
+    async ({ user, params }) => readPodcast(ctx, await requirePodcast(ctx, user, params.id, 'oversee')),
   );
 
   app.put(
@@ -37,9 +34,6 @@ export function podcastRoutes(app: App, ctx: Context): void {
         response: { 200: podcastSchema },
       },
     },
-    async ({ user, params, body }) => {
-      const { podcast } = await requirePodcast(ctx, user, params.id, 'edit');
-      return setTheme(ctx, podcast, body.piece);
-    },
+    async ({ user, params, body }) => setTheme(ctx, await requirePodcast(ctx, user, params.id, 'edit'), body.piece),
   );
 }

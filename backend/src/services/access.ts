@@ -4,7 +4,6 @@ import type { Context } from '../context';
 import type { UserRow } from '../db/tables/accounts';
 import type { EpisodeRow, PodcastRow } from '../db/tables/podcasts';
 import { ApiError, notFound } from '../errors';
-import { isSameSecret } from './secrets';
 
 /** Null when nobody is signed in. */
 export type Caller = Pick<UserRow, 'id'> | null;
@@ -12,15 +11,32 @@ export type Caller = Pick<UserRow, 'id'> | null;
 export interface PodcastAccess {
   podcast: PodcastRow;
   role: Role;
+  /** The caller, for whom a private show's addresses are made. */
+  holderId: string | null;
 }
 
 export interface EpisodeAccess extends PodcastAccess {
   episode: EpisodeRow;
 }
 
-function roleIn(podcast: PodcastRow, caller: Caller): Role | null {
+/** The ids of the podcasts that a user is invited to hear. */
+export const selectInvitations = (ctx: Context, userId: string) =>
+  ctx.db
+    .selectFrom('invitedListeners')
+    .innerJoin('users', 'users.email', 'invitedListeners.email')
+    .select('invitedListeners.podcastId')
+    .where('users.id', '=', userId);
+
+export async function roleIn(
+  ctx: Context,
+  podcast: Pick<PodcastRow, 'id' | 'ownerId' | 'visibility'>,
+  caller: Caller,
+): Promise<Role | null> {
   if (podcast.ownerId === caller?.id) return 'owner';
-  return podcast.visibility === 'public' ? 'listener' : null;
+  if (podcast.visibility === 'public') return 'listener';
+  if (!caller) return null;
+  const invitation = await selectInvitations(ctx, caller.id).where('podcastId', '=', podcast.id).executeTakeFirst();
+  return invitation ? 'listener' : null;
 }
 
 /** Null if the podcast does not exist, is deleted, or is hidden from the caller. */
@@ -31,8 +47,8 @@ export async function findAccess(ctx: Context, caller: Caller, podcastId: string
     .where('id', '=', podcastId)
     .where('deletedAt', 'is', null)
     .executeTakeFirst();
-  const role = podcast && roleIn(podcast, caller);
-  return role ? { podcast, role } : null;
+  const role = podcast && (await roleIn(ctx, podcast, caller));
+  return role ? { podcast, role, holderId: caller?.id ?? null } : null;
 }
 
 function requireAbility(role: Role, ability: Ability): void {
@@ -68,14 +84,4 @@ export async function requireEpisode(
   if (!access || (episode.status !== 'published' && !can(access.role, 'edit'))) throw notFound('episode');
   requireAbility(access.role, ability);
   return { ...access, episode };
-}
-
-/** For podcast apps, which cannot sign in: a private show opens only with the token in its address. */
-export async function requireFeed(ctx: Context, id: string, token = ''): Promise<PodcastRow> {
-  const podcast = await ctx.db.selectFrom('podcasts').selectAll().where('id', '=', id).executeTakeFirst();
-  if (!podcast || (podcast.visibility === 'private' && !isSameSecret(token, podcast.feedToken))) {
-    throw notFound('podcast');
-  }
-  if (podcast.deletedAt) throw new ApiError(410, 'podcast_deleted', 'This podcast was deleted.');
-  return podcast;
 }

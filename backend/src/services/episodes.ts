@@ -2,102 +2,101 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@mynah/core/api/common';
 import type { Episode, EpisodeChange, NewEpisode } from '@mynah/core/api/episodes';
 import { LIMITS } from '@mynah/core/limits';
-import { can, type Role } from '@mynah/core/roles';
+import { can } from '@mynah/core/roles';
 import type { Context } from '../context';
 import { readPage } from '../db/paging';
-import type { EpisodeRow } from '../db/tables/podcasts';
+import type { EpisodeRow, EpisodeUpdate } from '../db/tables/podcasts';
 import { ApiError, notFound } from '../errors';
 import { DAY, earlier } from '../time';
 import type { EpisodeAccess, PodcastAccess } from './access';
 import { mergesOf, NO_MERGE } from './merge-status';
+import { enclosureUrl } from './podcast-addresses';
 
-/** Episodes as someone in this role sees them: a merge is work in progress, so listeners are shown none. */
-async function presentEpisodes(ctx: Context, episodes: EpisodeRow[], role: Role): Promise<Episode[]> {
-  const merges = can(role, 'edit') ? await mergesOf(ctx, episodes) : undefined;
-  return episodes.map((episode) => ({
-    ...episode,
-    audioUrl: merges?.get(episode.id)?.url ?? null,
-    scheduledAt: episode.scheduledAt?.toISOString() ?? null,
-    publishedAt: episode.publishedAt?.toISOString() ?? null,
-    updatedAt: episode.updatedAt.toISOString(),
-    merge: merges?.get(episode.id) ?? NO_MERGE,
-  }));
+/** One podcast's episodes as the caller sees them: a merge is work in progress, so listeners are shown none. */
+export async function presentEpisodes(ctx: Context, access: PodcastAccess, episodes: EpisodeRow[]): Promise<Episode[]> {
+  const merges = can(access.role, 'edit') ? await mergesOf(ctx, episodes) : undefined;
+  return episodes.map((episode) => {
+    const merge = merges?.get(episode.id);
+    const isPublished = episode.status === 'published';
+    return {
+      ...episode,
+      audioUrl: isPublished ? enclosureUrl(ctx, access, episode, 'app') : (merge?.url ?? null),
+      chapters: isPublished ? episode.chapters : [],
+      hasNewerMerge: isPublished && !!merge?.mediaId && merge.mediaId !== episode.audioId,
+      scheduledAt: episode.scheduledAt?.toISOString() ?? null,
+      publishedAt: (isPublished ? episode.publishedAt?.toISOString() : null) ?? null,
+      updatedAt: episode.updatedAt.toISOString(),
+      merge: merge ?? NO_MERGE,
+    };
+  });
 }
 
-export async function presentEpisode(ctx: Context, episode: EpisodeRow, role: Role): Promise<Episode> {
-  const [presented] = await presentEpisodes(ctx, [episode], role);
+export async function presentEpisode(ctx: Context, access: PodcastAccess, episode: EpisodeRow): Promise<Episode> {
+  const [presented] = await presentEpisodes(ctx, access, [episode]);
   return presented!;
 }
 
+/** Every change to an episode goes through here, which also keeps its feed fresh. */
+export const updateEpisode = (ctx: Context, id: string, change: EpisodeUpdate): Promise<EpisodeRow> =>
+  ctx.db
+    .updateTable('episodes')
+    .set({ ...change, updatedAt: ctx.now() })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow(() => notFound('episode'));
+
 export async function listEpisodes(
   ctx: Context,
-  { podcast, role }: PodcastAccess,
+  access: PodcastAccess,
   { page, deleted }: { page: number; deleted: boolean },
 ): Promise<Page<Episode>> {
   const newestFirst = ctx.db
     .selectFrom('episodes')
     .selectAll()
-    .where('podcastId', '=', podcast.id)
+    .where('podcastId', '=', access.podcast.id)
     .where('deletedAt', deleted ? 'is not' : 'is', null)
     .orderBy('createdAt', 'desc')
     .orderBy('id');
   const { items, nextPage } = await readPage(newestFirst, page);
-  return { items: await presentEpisodes(ctx, items, role), nextPage };
+  return { items: await presentEpisodes(ctx, access, items), nextPage };
 }
 
 /** Repeated with the same id, it changes nothing and gives the episode as it now is. */
-export async function createEpisode(
-  ctx: Context,
-  { podcast, role }: PodcastAccess,
-  details: NewEpisode,
-): Promise<Episode> {
+export async function createEpisode(ctx: Context, access: PodcastAccess, details: NewEpisode): Promise<Episode> {
   const id = details.id ?? randomUUID();
   const now = ctx.now();
   await ctx.db
     .insertInto('episodes')
-    .values({ ...details, id, podcastId: podcast.id, createdAt: now, updatedAt: now })
+    .values({ ...details, id, podcastId: access.podcast.id, createdAt: now, updatedAt: now })
     .onConflict((conflict) => conflict.column('id').doNothing())
     .execute();
 
   const episode = await ctx.db.selectFrom('episodes').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
-  if (episode.podcastId !== podcast.id) throw new ApiError(409, 'id_taken', 'Another episode has this id.');
+  if (episode.podcastId !== access.podcast.id) throw new ApiError(409, 'id_taken', 'Another episode has this id.');
   if (episode.deletedAt) throw new ApiError(410, 'episode_deleted', 'This episode was deleted.');
-  return presentEpisode(ctx, episode, role);
+  return presentEpisode(ctx, access, episode);
 }
 
-export async function changeEpisode(
-  ctx: Context,
-  { episode, role }: EpisodeAccess,
-  change: EpisodeChange,
-): Promise<Episode> {
-  const changed = await ctx.db
-    .updateTable('episodes')
-    .set({ ...change, updatedAt: ctx.now() })
-    .where('id', '=', episode.id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  return presentEpisode(ctx, changed, role);
+export async function changeEpisode(ctx: Context, access: EpisodeAccess, change: EpisodeChange): Promise<Episode> {
+  return presentEpisode(ctx, access, await updateEpisode(ctx, access.episode.id, change));
 }
+
+export const AS_DRAFT: EpisodeUpdate = { status: 'draft', scheduledAt: null, audioId: null };
 
 /** Its takes stay until the purge. It also becomes a draft, so no query for published or scheduled episodes finds it. */
 export async function deleteEpisode(ctx: Context, { episode }: EpisodeAccess): Promise<void> {
-  const now = ctx.now();
-  await ctx.db
-    .updateTable('episodes')
-    .set({ status: 'draft', scheduledAt: null, deletedAt: now, updatedAt: now })
-    .where('id', '=', episode.id)
-    .execute();
+  await updateEpisode(ctx, episode.id, { ...AS_DRAFT, deletedAt: ctx.now() });
 }
 
-export async function restoreEpisode(ctx: Context, { podcast, role }: PodcastAccess, id: string): Promise<Episode> {
+export async function restoreEpisode(ctx: Context, access: PodcastAccess, id: string): Promise<Episode> {
   const restored = await ctx.db
     .updateTable('episodes')
     .set({ deletedAt: null })
     .where('id', '=', id)
-    .where('podcastId', '=', podcast.id)
+    .where('podcastId', '=', access.podcast.id)
     .returningAll()
     .executeTakeFirstOrThrow(() => notFound('episode'));
-  return presentEpisode(ctx, restored, role);
+  return presentEpisode(ctx, access, restored);
 }
 
 export async function purgeDeletedEpisodes(ctx: Context): Promise<void> {

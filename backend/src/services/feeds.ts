@@ -1,19 +1,15 @@
 import type { Context } from '../context';
-import type { PodcastRow } from '../db/tables/podcasts';
 import { renderFeed } from '../pages/feed';
+import type { FeedAccess } from './open-access';
 import { coverUrl, feedUrl, showPageUrl } from './podcast-addresses';
 
-export async function feedOf(ctx: Context, podcast: PodcastRow): Promise<string> {
-  const owner = await ctx.db
-    .selectFrom('users')
-    .select('displayName')
-    .where('id', '=', podcast.ownerId)
-    .executeTakeFirstOrThrow();
+export function feedOf(ctx: Context, access: FeedAccess): string {
+  const { podcast, owner, token } = access;
   return renderFeed({
     podcast,
     author: owner.displayName || podcast.title,
-    feedUrl: feedUrl(ctx, podcast),
+    feedUrl: feedUrl(ctx, podcast.id, token),
     pageUrl: showPageUrl(ctx, podcast.id),
-    coverUrl: coverUrl(ctx, podcast),
+    coverUrl: coverUrl(ctx, access),
   });
 }

@@ -22,10 +22,13 @@ export const previewNameOf = ({ id }: Addressable) => `${id}.preview.mp3`;
 
 const signatureOf = (ctx: Context, id: string, expires: number) => keyedHash(ctx, 'audio', id, expires);
 
+/** When an address made now ends, in seconds since 1970. */
+export const nextExpiry = (ctx: Context) => ((Math.floor(ctx.now().getTime() / STABLE_MS) + 2) * STABLE_MS) / SECOND;
+
 function addressOf(ctx: Context, media: Addressable, name: string): string {
   const address = `${ctx.settings.publicUrl}/audio/${name}`;
   if (isPublic(media)) return address;
-  const expires = ((Math.floor(ctx.now().getTime() / STABLE_MS) + 2) * STABLE_MS) / SECOND;
+  const expires = nextExpiry(ctx);
   return `${address}?expires=${expires}&signature=${signatureOf(ctx, media.id, expires)}`;
 }
 

@@ -49,7 +49,12 @@ function audioOf(ctx: Context, { mediaId, title, durationMs }: Row): Partial<Mer
 }
 
 /** Each episode's merge, by the episode's id. */
-export async function mergesOf(ctx: Context, episodes: readonly EpisodeRow[]): Promise<Map<string, Merge>> {
+export async function mergesOf(
+  ctx: Context,
+  episodes: readonly EpisodeRow[],
+): Promise<Map<string, Merge & Pick<Row, 'mediaId'>>> {
   const rows = await readMerges(ctx, episodes);
-  return new Map(rows.map((row) => [row.id, { ...NO_MERGE, ...stateOf(row), ...audioOf(ctx, row) }]));
+  return new Map(
+    rows.map((row) => [row.id, { ...NO_MERGE, ...stateOf(row), ...audioOf(ctx, row), mediaId: row.mediaId }]),
+  );
 }

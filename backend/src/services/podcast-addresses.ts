@@ -1,17 +1,56 @@
+/** Addresses hold ids and never a title, so they are ASCII and a renamed show keeps them. */
 import type { Context } from '../context';
 import { coverVersion } from '../covers/draw';
-import type { PodcastRow } from '../db/tables/podcasts';
+import type { EpisodeRow, PodcastRow } from '../db/tables/podcasts';
+import { nextExpiry } from './media-addresses';
+import { makePass } from './passes';
 
-type Addressed = Pick<PodcastRow, 'id' | 'title' | 'visibility' | 'feedToken'>;
+/** Whom an address is for. Those of a private show work only for as long as the holder has access. */
+export interface Audience {
+  podcast: Pick<PodcastRow, 'id' | 'title' | 'visibility' | 'coverId'>;
+  /** A user, or an invited listener's invitation. Null when nobody is signed in. */
+  holderId: string | null;
+}
 
-const tokenQuery = ({ visibility, feedToken }: Addressed) => (visibility === 'private' ? `?token=${feedToken}` : '');
+/** Where a listener got an episode's address: a feed in an outside app, our own app, the microsite or the embed. */
+export const OUTLETS = ['feed', 'app', 'site', 'embed'] as const;
+export type Outlet = (typeof OUTLETS)[number];
 
-// Addresses hold the id and never the title, so a renamed show keeps them.
-export const publicFeedUrl = (ctx: Context, id: string) => `${ctx.settings.publicUrl}/feeds/${id}.xml`;
+export const feedSubject = (podcastId: string) => `feed ${podcastId}`;
 
-export const feedUrl = (ctx: Context, podcast: Addressed) => publicFeedUrl(ctx, podcast.id) + tokenQuery(podcast);
+const passFor = (ctx: Context, { podcast, holderId }: Audience, subject: string, expires?: number) =>
+  podcast.visibility === 'private' && holderId ? makePass(ctx, subject, holderId, expires) : undefined;
 
-export const coverUrl = (ctx: Context, podcast: Addressed) =>
-  `${ctx.settings.publicUrl}/covers/${podcast.id}/${coverVersion(podcast)}.jpg${tokenQuery(podcast)}`;
+const withToken = (address: string, token?: string) => (token ? `${address}?token=${token}` : address);
+
+export const feedUrl = (ctx: Context, podcastId: string, token?: string) =>
+  withToken(`${ctx.settings.publicUrl}/feeds/${podcastId}.xml`, token);
+
+/** The feed for someone who works on the show. Only the owner gets the token that cannot be taken back. */
+export function ownFeedUrl(ctx: Context, audience: Audience & { podcast: PodcastRow }): string {
+  const { id, ownerId, feedToken } = audience.podcast;
+  const pass = passFor(ctx, audience, feedSubject(id));
+  return feedUrl(ctx, id, pass && audience.holderId === ownerId ? feedToken : pass);
+}
+
+export function coverUrl(ctx: Context, audience: Audience, { watermarked = false } = {}): string {
+  const { podcast } = audience;
+  const name = `${coverVersion(podcast)}${watermarked ? '-mynah' : ''}.jpg`;
+  return withToken(`${ctx.settings.publicUrl}/covers/${podcast.id}/${name}`, passFor(ctx, audience, podcast.id));
+}
 
 export const showPageUrl = (ctx: Context, id: string) => `${ctx.settings.publicUrl}/shows/${id}`;
+
+/** A published episode's audio. The pass is in the path, because podcast apps want an address that ends in .mp3. */
+export function enclosureUrl(
+  ctx: Context,
+  audience: Audience,
+  { id, audioId }: Pick<EpisodeRow, 'id' | 'audioId'>,
+  outlet: Outlet,
+): string {
+  const pass = passFor(ctx, audience, id, outlet === 'feed' ? undefined : nextExpiry(ctx)) ?? 'public';
+  return `${ctx.settings.publicUrl}/enclosures/${id}/${outlet}/${pass}/${audioId}.mp3`;
+}
+
+export const chaptersUrl = (ctx: Context, audience: Audience, episodeId: string) =>
+  withToken(`${ctx.settings.publicUrl}/chapters/${episodeId}.json`, passFor(ctx, audience, episodeId));

@@ -1,17 +1,24 @@
 import { randomUUID } from 'node:crypto';
 import type { NewPodcast, Podcast } from '@mynah/core/api/podcasts';
+import type { InferResult } from 'kysely';
 import { v5 as uuidV5 } from 'uuid';
 import type { Context } from '../context';
 import type { PodcastRow } from '../db/tables/podcasts';
-import { coverUrl, feedUrl, publicFeedUrl } from './podcast-addresses';
+import type { PodcastAccess } from './access';
+import { coverUrl, feedUrl, ownFeedUrl } from './podcast-addresses';
+import { planOf } from './users';
 
 const PODCAST_GUID_NAMESPACE = 'ead4c236-bf58-58c6-a2c6-a6b28d128cb6';
 
 export const podcastGuid = (feed: string) => uuidV5(feed.replace(/^\w+:\/\/|\/+$/g, ''), PODCAST_GUID_NAMESPACE);
 
+export const isEmailInFeed = (ctx: Context, { emailInFeedUntil }: PodcastRow) =>
+  emailInFeedUntil !== null && emailInFeedUntil > ctx.now();
+
 const selectWithCounts = (ctx: Context) =>
   ctx.db
     .selectFrom('podcasts')
+    .innerJoin('users', 'users.id', 'podcasts.ownerId')
     .innerJoinLateral(
       (podcast) =>
         podcast
@@ -19,46 +26,58 @@ const selectWithCounts = (ctx: Context) =>
           .select(({ fn }) => [
             fn.countAll<number>().filterWhere('status', '=', 'published').as('publishedCount'),
             fn.countAll<number>().filterWhere('status', '=', 'draft').as('draftCount'),
+            fn.countAll<number>().filterWhere('status', '=', 'scheduled').as('scheduledCount'),
+            fn.countAll<number>().filterWhere('status', '=', 'failed').as('failedCount'),
           ])
           .whereRef('episodes.podcastId', '=', 'podcasts.id')
           .where('episodes.deletedAt', 'is', null)
           .as('counts'),
       (join) => join.onTrue(),
     )
-    .selectAll(['podcasts', 'counts']);
+    .selectAll(['podcasts', 'counts'])
+    .select(['users.plan', 'users.proExpiresAt']);
 
-const present = (ctx: Context, podcast: PodcastRow & Pick<Podcast, 'publishedCount' | 'draftCount'>): Podcast => ({
-  ...podcast,
-  coverUrl: coverUrl(ctx, podcast),
-  rssUrl: feedUrl(ctx, podcast),
-  status: podcast.deletedAt ? 'deleted' : 'active',
-  createdAt: podcast.createdAt.toISOString(),
-});
+type CountedPodcast = InferResult<ReturnType<typeof selectWithCounts>>[number];
 
-export async function readPodcast(ctx: Context, id: string): Promise<Podcast> {
-  return present(ctx, await selectWithCounts(ctx).where('podcasts.id', '=', id).executeTakeFirstOrThrow());
+function present(ctx: Context, podcast: CountedPodcast, { role, holderId }: Omit<PodcastAccess, 'podcast'>): Podcast {
+  return {
+    ...podcast,
+    role,
+    plan: planOf(ctx, podcast),
+    coverUrl: coverUrl(ctx, { podcast, holderId }),
+    rssUrl: ownFeedUrl(ctx, { podcast, holderId }),
+    status: podcast.deletedAt ? 'deleted' : 'active',
+    emailInFeedUntil: isEmailInFeed(ctx, podcast) ? podcast.emailInFeedUntil!.toISOString() : null,
+    createdAt: podcast.createdAt.toISOString(),
+  };
+}
+
+export async function readPodcast(ctx: Context, access: PodcastAccess): Promise<Podcast> {
+  const podcast = await selectWithCounts(ctx).where('podcasts.id', '=', access.podcast.id).executeTakeFirstOrThrow();
+  return present(ctx, podcast, access);
 }
 
 export async function listOwnPodcasts(ctx: Context, ownerId: string): Promise<Podcast[]> {
   const podcasts = await selectWithCounts(ctx)
     .where('ownerId', '=', ownerId)
-    .where('deletedAt', 'is', null)
-    .orderBy('createdAt', 'desc')
+    .where('podcasts.deletedAt', 'is', null)
+    .orderBy('podcasts.createdAt', 'desc')
     .execute();
-  return podcasts.map((podcast) => present(ctx, podcast));
+  return podcasts.map((podcast) => present(ctx, podcast, { role: 'owner', holderId: ownerId }));
 }
 
 export async function createPodcast(ctx: Context, ownerId: string, details: NewPodcast): Promise<Podcast> {
   const id = randomUUID();
   const now = ctx.now();
-  await ctx.db
+  const podcast = await ctx.db
     .insertInto('podcasts')
-    .values({ ...details, id, ownerId, feedGuid: podcastGuid(publicFeedUrl(ctx, id)), createdAt: now, updatedAt: now })
-    .execute();
-  return readPodcast(ctx, id);
+    .values({ ...details, id, ownerId, feedGuid: podcastGuid(feedUrl(ctx, id)), createdAt: now, updatedAt: now })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return readPodcast(ctx, { podcast, role: 'owner', holderId: ownerId });
 }
 
-export async function setTheme(ctx: Context, { id }: PodcastRow, themePiece: string | null): Promise<Podcast> {
-  await ctx.db.updateTable('podcasts').set({ themePiece }).where('id', '=', id).execute();
-  return readPodcast(ctx, id);
+export async function setTheme(ctx: Context, access: PodcastAccess, themePiece: string | null): Promise<Podcast> {
+  await ctx.db.updateTable('podcasts').set({ themePiece }).where('id', '=', access.podcast.id).execute();
+  return readPodcast(ctx, access);
 }

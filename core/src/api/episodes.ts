@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { chapterSchema } from '../arrangement/chapters';
 import { idSchema, instantSchema, line, paragraphs } from './common';
 
 export const mergeSchema = z.object({
@@ -25,14 +26,21 @@ export type EpisodeChange = z.infer<typeof episodeChangeSchema>;
 export const newEpisodeSchema = episodeChangeSchema.required({ title: true }).extend({ id: idSchema.optional() });
 export type NewEpisode = z.infer<typeof newEpisodeSchema>;
 
+export const scheduleSchema = z.object({ scheduledAt: instantSchema });
+
 export const episodeSchema = z.object({
   id: idSchema,
   podcastId: idSchema,
   title: z.string(),
   description: z.string(),
   showNotes: z.string(),
+  /** Once it is published, what listeners hear. Before that, the last merge. */
   audioUrl: z.string().nullable(),
   durationSec: z.int(),
+  /** Those of the published audio. */
+  chapters: z.array(chapterSchema),
+  /** It is published, and has been merged again since. Listeners get that merge only when the creator confirms. */
+  hasNewerMerge: z.boolean(),
   status: z.enum(['draft', 'scheduled', 'published', 'failed']),
   scheduledAt: instantSchema.nullable(),
   publishedAt: instantSchema.nullable(),

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { CATEGORIES } from '../categories';
+import { ROLES } from '../roles';
+import { userSchema } from './accounts';
 import { idSchema, instantSchema, line, paragraphs } from './common';
 
 const visibilitySchema = z.enum(['public', 'private']);
@@ -39,6 +41,16 @@ export const podcastSchema = z.object({
   themePiece: z.string().nullable(),
   publishedCount: z.int(),
   draftCount: z.int(),
+  scheduledCount: z.int(),
+  failedCount: z.int(),
+  /** Null while the cover is drawn from the title. */
+  coverId: idSchema.nullable(),
+  /** While the owner's email is in the feed, for a platform to verify. */
+  emailInFeedUntil: instantSchema.nullable(),
+  /** What the caller is to it. */
+  role: z.enum(ROLES),
+  /** Its owner's plan, which holds for everyone who works on it. */
+  plan: userSchema.shape.plan,
 });
 export type Podcast = z.infer<typeof podcastSchema>;
 

@@ -8,6 +8,7 @@ import { useIsDesktop } from '@/hooks/useIsDesktop';
 import { space } from '@/theme';
 import { NewEpisodeButton } from './NewEpisodeButton';
 import { PodcastSummary } from './PodcastSummary';
+import { PodcastTools } from './PodcastTools';
 
 /** What stands above a podcast's episodes. */
 export function PodcastOverview({ podcast }: { podcast: Podcast }) {
@@ -23,6 +24,7 @@ export function PodcastOverview({ podcast }: { podcast: Podcast }) {
           </Text>
         )}
         <NewEpisodeButton podcast={podcast} style={desktop && styles.snug} />
+        <PodcastTools podcast={podcast} />
       </View>
       <AddressField label={t('podcast.rss')} hint={t('podcast.rssHint')} url={podcast.rssUrl} />
       <SectionLabel title={t('podcast.episodes')} />

@@ -1,18 +1,21 @@
 import { useEffect, useId } from 'react';
 import { create } from 'zustand';
+import { Paywall } from '@/components/paywall/Paywall';
 import { useConfirm } from '@/stores/confirm';
+import { usePaywall } from '@/stores/paywall';
 import { useToast } from '@/stores/toast';
 import { ConfirmDialog } from './ConfirmDialog';
 import { ToastView } from './ToastView';
 
 const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
 
-/** Draws the toast and the confirm dialog. The app and each open sheet have one, and only the topmost draws. */
+/** Draws the toast, the confirm dialog and the Paywall. The app and each open sheet have one, and only the topmost draws. */
 export function Overlays() {
   const id = useId();
   const topmost = useHosts(({ ids }) => ids.at(-1) === id);
   const toast = useToast(({ shown }) => shown);
   const question = useConfirm((state) => state.question);
+  const paywall = usePaywall();
 
   useEffect(() => {
     useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
@@ -24,6 +27,7 @@ export function Overlays() {
     <>
       {toast && <ToastView toast={toast} />}
       {question && <ConfirmDialog key={question.title} question={question} />}
+      {paywall.open && <Paywall reason={paywall.reason} />}
     </>
   );
 }

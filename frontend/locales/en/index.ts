@@ -7,6 +7,7 @@ import { editor } from './editor';
 import { errors } from './errors';
 import { forms } from './forms';
 import { merge } from './merge';
+import { plans } from './plans';
 import { podcast } from './podcast';
 import { recorder } from './recorder';
 import { reorder } from './reorder';
@@ -26,6 +27,7 @@ export const en = {
   errors,
   forms,
   merge,
+  plans,
   podcast,
   recorder,
   reorder,

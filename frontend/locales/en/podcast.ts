@@ -11,6 +11,8 @@ export const podcast = {
   description: 'Description',
   descriptionPrompt: 'What will listeners hear?',
   create: 'Create podcast',
+  details: 'Details',
+  listeners: 'Listeners',
   rss: 'RSS address',
   rssHint: 'Podcast apps follow your show through this address.',
   published_one: '{{count, number}} published',

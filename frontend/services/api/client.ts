@@ -1,4 +1,6 @@
 import { errorSchema } from '@mynah/core/api/common';
+import { upgradeReasonOf } from '@mynah/core/plans';
+import { openPaywall } from '@/stores/paywall';
 import { refuseToken, useSession } from '@/stores/session';
 import { ApiError } from './api-error';
 import { apiUrl } from './server-url';
@@ -49,6 +51,8 @@ async function request<Reply>(method: string, path: string, body: unknown, optio
 
   if (response.status === 401 && token) refuseToken(token);
   const problem = errorSchema.safeParse(content).data?.error;
+  const upgradeReason = upgradeReasonOf(problem?.code);
+  if (upgradeReason) openPaywall(upgradeReason);
   throw new ApiError(response.status, problem?.code ?? 'unavailable', problem?.message);
 }
 

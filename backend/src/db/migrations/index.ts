@@ -5,6 +5,7 @@ import { media } from './010-media';
 import { arrangements } from './011-arrangements';
 import { library } from './012-library';
 import { merges } from './020-merges';
+import { hosting } from './030-hosting';
 
 /** SQL by name, run once each in the order of the names. A released migration is never edited. */
 export const MIGRATIONS: Record<string, string> = {
@@ -15,4 +16,5 @@ export const MIGRATIONS: Record<string, string> = {
   '011-arrangements': arrangements,
   '012-library': library,
   '020-merges': merges,
+  '030-hosting': hosting,
 };

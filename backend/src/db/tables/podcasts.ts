@@ -1,7 +1,8 @@
 import type { Episode } from '@mynah/core/api/episodes';
 import type { Podcast } from '@mynah/core/api/podcasts';
+import type { Chapter } from '@mynah/core/arrangement/chapters';
 import type { Category } from '@mynah/core/categories';
-import type { Generated, Selectable } from 'kysely';
+import type { Generated, JSONColumnType, Selectable, Updateable } from 'kysely';
 
 interface PodcastsTable {
   id: Generated<string>;
@@ -20,6 +21,11 @@ interface PodcastsTable {
   feedGuid: Generated<string>;
   /** Opens the owner's own feed while the show is private. */
   feedToken: Generated<string>;
+  /** A trigger raises it whenever a published episode's status, `updatedAt` or `transcriptId` is written. */
+  feedVersion: Generated<number>;
+  /** Null while the cover is drawn from the title. */
+  coverId: string | null;
+  emailInFeedUntil: Date | null;
   createdAt: Generated<Date>;
   updatedAt: Generated<Date>;
   deletedAt: Date | null;
@@ -33,8 +39,13 @@ interface EpisodesTable {
   description: Generated<string>;
   showNotes: Generated<string>;
   durationSec: Generated<number>;
+  /** The merge that listeners get, with its size and chapters. A later merge does not change them. */
+  audioId: string | null;
+  audioBytes: Generated<number>;
+  chapters: JSONColumnType<Chapter[], string | undefined>;
   status: Generated<Episode['status']>;
   scheduledAt: Date | null;
+  /** When it last went out. It stays if the episode goes back to draft. */
   publishedAt: Date | null;
   transcriptId: string | null;
   loveCount: Generated<number>;
@@ -44,8 +55,21 @@ interface EpisodesTable {
   deletedAt: Date | null;
 }
 export type EpisodeRow = Selectable<EpisodesTable>;
+export type EpisodeUpdate = Updateable<EpisodesTable>;
+
+/** Someone who may hear a private show, with or without an account. Revoking deletes the row. */
+interface InvitedListenersTable {
+  id: Generated<string>;
+  podcastId: string;
+  email: string;
+  /** Opens their own feed. */
+  token: string;
+  invitedAt: Date;
+}
+export type InvitedListenerRow = Selectable<InvitedListenersTable>;
 
 export interface PodcastTables {
+  invitedListeners: InvitedListenersTable;
   podcasts: PodcastsTable;
   episodes: EpisodesTable;
 }

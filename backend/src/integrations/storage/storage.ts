@@ -26,3 +26,9 @@ export interface Storage {
 /** Whether a tus store is saying that it has nothing of an upload. */
 export const isLostUpload = (error: unknown) =>
   [404, 410].includes((error as { status_code?: number }).status_code ?? 0);
+
+/** Whether `read` failed because the object does not exist, as opposed to the store being down. */
+export function isMissingObject(error: unknown): boolean {
+  const { code, name } = error as NodeJS.ErrnoException;
+  return code === 'ENOENT' || name === 'NoSuchKey';
+}

@@ -1,0 +1,49 @@
+import { sql } from 'kysely';
+import type { Context } from '../context';
+import type { EpisodeRow } from '../db/tables/podcasts';
+import { isMissingObject } from '../integrations/storage/storage';
+import { SECOND } from '../time';
+import { updateEpisode } from './episodes';
+import { mediaKey } from './media';
+
+async function isStored({ integrations: { storage } }: Context, mediaId: string): Promise<boolean> {
+  try {
+    await (await storage.read(mediaKey(mediaId), { start: 0, end: 0 })).toArray();
+    return true;
+  } catch (error) {
+    if (isMissingObject(error)) return false;
+    throw error;
+  }
+}
+
+/** The last finished merge, as the columns that pin it to an episode. An episode that was emptied since has none. */
+export async function findReleasableAudio(ctx: Context, episodeId: string) {
+  const merge = await ctx.db
+    .selectFrom('merges')
+    .innerJoin('media', 'media.id', 'merges.mediaId')
+    .innerJoin('arrangements', 'arrangements.episodeId', 'merges.episodeId')
+    .select(['media.id', 'media.bytes', 'media.durationMs', 'media.chapters'])
+    .where('merges.episodeId', '=', episodeId)
+    .where(sql`jsonb_array_length(arrangements.segments)`, '>', 0)
+    .executeTakeFirst();
+  if (!merge || !(await isStored(ctx, merge.id))) return undefined;
+  return {
+    audioId: merge.id,
+    audioBytes: merge.bytes,
+    durationSec: Math.round(merge.durationMs / SECOND),
+    chapters: JSON.stringify(merge.chapters ?? []),
+  };
+}
+
+type ReleasableAudio = NonNullable<Awaited<ReturnType<typeof findReleasableAudio>>>;
+
+/**
+ * The one way that an episode reaches listeners, at once or on schedule. `tx` holds the episode's lock, so what is
+ * queued here happens exactly once. `episode.publishedAt` is null unless it has been out before.
+ */
+export async function release(tx: Context, episode: EpisodeRow, audio: ReleasableAudio, at: Date): Promise<EpisodeRow> {
+  const change = { ...audio, status: 'published', publishedAt: at, scheduledAt: null } as const;
+  const published = await updateEpisode(tx, episode.id, change);
+  tx.log.info({ episodeId: episode.id, isFirst: episode.publishedAt === null }, 'published an episode');
+  return published;
+}

@@ -1,0 +1,64 @@
+import type { Podcast } from '@mynah/core/api/podcasts';
+import { can, type Ability } from '@mynah/core/roles';
+import { router } from 'expo-router';
+import type { ParseKeys } from 'i18next';
+import type { LucideIcon } from 'lucide-react-native';
+import Headphones from 'lucide-react-native/icons/headphones';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { makeStyles, radius, space } from '@/theme';
+
+interface Tool {
+  /** Its route in `app/podcasts/[id]`. */
+  route: string;
+  label: ParseKeys;
+  icon: LucideIcon;
+  needs: Ability;
+  onlyWhen?: Podcast['visibility'];
+}
+
+const TOOLS: Tool[] = [
+  { route: 'edit', label: 'podcast.details', icon: Pencil, needs: 'manage' },
+  { route: 'listeners', label: 'podcast.listeners', icon: Headphones, needs: 'manage', onlyWhen: 'private' },
+];
+
+/** The ways into a podcast's other screens, as far as the user's role reaches. */
+export function PodcastTools({ podcast: { id, role, visibility } }: { podcast: Podcast }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const tools = TOOLS.filter(({ needs, onlyWhen = visibility }) => can(role, needs) && onlyWhen === visibility);
+  if (tools.length === 0) return null;
+  return (
+    <View style={styles.tools}>
+      {tools.map(({ route, label, icon }) => (
+        <Touchable key={route} role="link" style={styles.tool} onPress={() => router.push(`/podcasts/${id}/${route}`)}>
+          <Icon icon={icon} size={18} color="accent" />
+          <Text variant="label" style={styles.label}>
+            {t(label)}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  tools: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  tool: {
+    flexGrow: 1,
+    flexBasis: 136,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.md,
+    backgroundColor: colors.card,
+  },
+  label: { flexShrink: 1 },
+}));
