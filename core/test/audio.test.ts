@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
+import { joinedBars } from '../src/audio/drawing';
 import { ChannelMeter, measurementOf } from '../src/audio/meter';
-import { joinedBars, waveformBars } from '../src/audio/source';
+import { waveformBars } from '../src/audio/source';
 import { lastSentence, pausesIn, snapToPause } from '../src/audio/speech';
 import { ROOM, sourceWith } from './support';
 
@@ -35,6 +36,11 @@ describe('the meter', () => {
       { startMs: 7000, endMs: 8000 },
     ];
     expect(joinedBars(measurement, 3, kept).map((bar) => bar.toFixed(1))).toEqual(['0.1', '0.1', '1.0']);
+  });
+
+  test('draws a bar that is half pause at half the height', () => {
+    const measurement = measure([...tone(3, -23), ...tone(1, -90)]);
+    expect(joinedBars(measurement, 2, [{ startMs: 0, endMs: 4000 }])).toEqual([1, 0.5]);
   });
 
   test('gives silence no loudness', () => {

@@ -1,7 +1,7 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import { z } from 'zod';
 import { perObject } from '../memo';
-import { clamp, sum } from '../numbers';
+import { clamp } from '../numbers';
 import { gainToDb, integratedLufs } from './loudness';
 import { lengthOf, stretchSchema, type Stretch } from './stretch';
 
@@ -54,7 +54,7 @@ export const levelsOf = perObject((measurement: Measurement): readonly number[] 
   Array.from(toByteArray(measurement.levels), (byte) => byte / STEPS_PER_DB + QUIETEST_DB),
 );
 
-type Outline = Pick<Measurement, 'durationMs' | 'peaks'>;
+export type Outline = Pick<Measurement, 'durationMs' | 'peaks'>;
 
 const peakBytesOf = perObject((outline: Outline) => toByteArray(outline.peaks));
 
@@ -68,17 +68,6 @@ export function waveformBars(outline: Outline, count: number, stretch?: Stretch)
     const first = indexOfBar(bar);
     const covered = bytes.subarray(first, Math.max(first + 1, indexOfBar(bar + 1)));
     return covered.reduce((most, byte) => Math.max(most, byte), 0) / 255;
-  });
-}
-
-/** Bar heights for stretches of a source that play back to back. */
-export function joinedBars(outline: Outline, count: number, stretches: readonly Stretch[]): number[] {
-  const barsPerMs = count / sum(stretches.map(lengthOf));
-  let passedMs = 0;
-  return stretches.flatMap((stretch) => {
-    const drawn = Math.round(passedMs * barsPerMs);
-    passedMs += lengthOf(stretch);
-    return waveformBars(outline, Math.round(passedMs * barsPerMs) - drawn, stretch);
   });
 }
 

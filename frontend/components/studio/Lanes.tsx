@@ -1,4 +1,5 @@
-import { waveformBars, type Sources } from '@mynah/core/audio/source';
+import { barHeights } from '@mynah/core/audio/drawing';
+import type { Sources } from '@mynah/core/audio/source';
 import { lengthOf } from '@mynah/core/audio/stretch';
 import { sourceMsAt, type Lane } from '@mynah/core/mix/cue';
 import type { Block, MixPlan } from '@mynah/core/mix/plan';
@@ -12,9 +13,10 @@ import { LANE_COLORS } from './segment-look';
 
 const LANES: Lane[] = ['voice', 'music', 'effects'];
 const PITCH = 3;
+const INSET = 3;
 const CORNER = 4;
 /** A one-second effect in an hour's episode still shows. */
-const NARROWEST = 6;
+const NARROWEST_SHARE = 0.02;
 
 interface Box {
   block: Block;
@@ -23,7 +25,7 @@ interface Box {
 }
 
 function boxOf(block: Block, pxPerMs: number, laneWidth: number): Box {
-  const width = Math.max(lengthOf(block) * pxPerMs - 1.5, NARROWEST);
+  const width = Math.max(lengthOf(block) * pxPerMs - 1.5, laneWidth * NARROWEST_SHARE);
   return { block, width, left: Math.min(block.startMs * pxPerMs, laneWidth - width) };
 }
 
@@ -34,22 +36,24 @@ function outline({ left, width }: Box, height: number) {
   return `M${left + r} 0h${across}${corner(1, 1)}v${down}${corner(-1, 1)}h${-across}${corner(-1, -1)}v${-down}${corner(1, -1)}z`;
 }
 
-function peakAt({ cues }: Block, episodeMs: number, spanMs: number, sources: Sources) {
-  const cue = cues[firstPassing(cues, ({ endMs }) => endMs > episodeMs)];
-  const source = cue && sources[cue.sourceId];
-  if (!cue || !source) return 0;
-  const startMs = sourceMsAt(cue, episodeMs);
-  return waveformBars(source, 1, { startMs, endMs: startMs + spanMs })[0]!;
+function blockBars({ cues, ...block }: Block, count: number, sources: Sources) {
+  const source = cues[0] && sources[cues[0].sourceId];
+  if (!source) return [];
+  const barMs = lengthOf(block) / count;
+  const heightAt = barHeights(source, barMs);
+  return Array.from({ length: count }, (_, bar) => {
+    const episodeMs = block.startMs + bar * barMs;
+    const cue = cues[firstPassing(cues, ({ endMs }) => endMs > episodeMs)];
+    return cue && heightAt(sourceMsAt(cue, episodeMs));
+  });
 }
 
 function laneBars(boxes: Box[], laneWidth: number, sources: Sources) {
   const bars = new Array<number | undefined>(Math.floor(laneWidth / PITCH)).fill(undefined);
   for (const { block, left, width } of boxes) {
-    const first = Math.round(left / PITCH);
-    const count = Math.round((left + width) / PITCH) - first;
-    const spanMs = lengthOf(block) / count;
-    for (let bar = 0; bar < count; bar++)
-      bars[first + bar] = peakAt(block, block.startMs + bar * spanMs, spanMs, sources);
+    const first = Math.ceil(left / PITCH);
+    const own = blockBars(block, Math.floor((left + width) / PITCH) - first, sources);
+    bars.splice(first, own.length, ...own);
   }
   return bars;
 }
@@ -78,8 +82,8 @@ export const Lanes = memo(function Lanes({ plan, sources, width, detailed }: Pro
               <Path d={boxes.map((box) => outline(box, height)).join('')} fill={detailed ? tint(ink, 0.22) : ink} />
             </Svg>
             {detailed && (
-              <View style={styles.layer}>
-                <Bars bars={laneBars(boxes, width, sources)} pitch={PITCH} height={height} stroke={ink} />
+              <View style={[styles.layer, { top: INSET }]}>
+                <Bars bars={laneBars(boxes, width, sources)} pitch={PITCH} height={height - 2 * INSET} stroke={ink} />
               </View>
             )}
           </View>

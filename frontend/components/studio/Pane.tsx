@@ -1,5 +1,6 @@
 import type { Arrangement } from '@mynah/core/arrangement/segment';
 import type { Sources } from '@mynah/core/audio/source';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -27,6 +28,9 @@ export function Pane({ pane: { shows, segment, close }, ...draft }: Props) {
   const playheadMs = useCallback(() => preview.positionMs, [preview]);
   const edited = shows === 'editor' ? segment : undefined;
   const title = edited ? titleOf(edited) : t('studio.sounds');
+
+  // A phone browser's Back closes what covers the screen, as Android's own does.
+  usePreventRemove(!desktop && !!shows, close);
 
   const content = edited ? (
     <Editor key={edited.id} segment={edited} {...draft} onClose={close} />

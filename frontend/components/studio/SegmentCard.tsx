@@ -53,7 +53,7 @@ function PlayedWaveform({ segment, source, currentFromMs }: Row) {
     <Waveform
       source={source ?? UNMEASURED}
       stretches={keptStretches(segment)}
-      height={isVoice(segment) ? 32 : 16}
+      height={isVoice(segment) && source?.peaks ? 32 : 16}
       color={colorOf(segment)}
       progress={progress}
     />

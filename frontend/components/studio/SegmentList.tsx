@@ -70,9 +70,11 @@ interface Props {
   sources: Sources;
   /** The segment whose editor is open. */
   openId: string | undefined;
+  /** The take or import that came in last. */
+  addedId: string | undefined;
 }
 
-export const SegmentList = memo(function SegmentList({ segments, sources, openId }: Props) {
+export const SegmentList = memo(function SegmentList({ segments, sources, openId, addedId }: Props) {
   const { edit, preview } = useStudio();
   const currentId = usePreviewState(preview, ({ positionMs }) =>
     positionMs > 0 ? wordAt(segments, positionMs)?.segmentId : undefined,
@@ -86,6 +88,7 @@ export const SegmentList = memo(function SegmentList({ segments, sources, openId
       keyOf={keyOf}
       renderItem={renderRow}
       onMove={onMove}
+      reveal={addedId}
       header={segments.some(isVoice) ? undefined : <FirstSteps compact={segments.length > 0} />}
       footer={
         <>

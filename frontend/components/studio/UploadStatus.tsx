@@ -47,12 +47,14 @@ export function UploadStatus({ segment, sourceId, titled, style }: Props) {
         </View>
       ) : (
         <>
-          <ProgressBar
-            label={t('studio.upload.progress', { name })}
-            value={progress}
-            color={colorOf(segment)}
-            height={3}
-          />
+          {state !== 'waiting' && (
+            <ProgressBar
+              label={t('studio.upload.progress', { name })}
+              value={progress}
+              color={colorOf(segment)}
+              height={3}
+            />
+          )}
           <Text variant="caption" tabular>
             {t(`studio.upload.${state}`, { progress })}
           </Text>

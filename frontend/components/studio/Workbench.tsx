@@ -37,6 +37,7 @@ export function Workbench({ episodeId, draft }: { episodeId: string; draft: Retu
   const merging = useMerge(episodeId, segments, draft.saveState);
   const [mergeOpen, setMergeOpen] = useState(false);
   const [recording, setRecording] = useState<{ atMs?: number }>();
+  const [addedId, setAddedId] = useState<string>();
   usePodcastTheme(episodeId);
 
   useStudioKeys({
@@ -46,7 +47,10 @@ export function Workbench({ episodeId, draft }: { episodeId: string; draft: Retu
     redo: () => redo(episodeId),
   });
 
-  const addFiles = useCallback((dropped?: File[]) => void importFiles(episodeId, { dropped }), [episodeId]);
+  const addFiles = useCallback(
+    (dropped?: File[]) => void importFiles(episodeId, { dropped }).then((ids) => setAddedId(ids.at(-1))),
+    [episodeId],
+  );
 
   function merge() {
     preview.pause();
@@ -65,7 +69,7 @@ export function Workbench({ episodeId, draft }: { episodeId: string; draft: Retu
             {hasAudio && <Overview plan={plan} sources={sources} onRecordAt={(atMs) => setRecording({ atMs })} />}
             <MergeNotice merging={merging} onOpen={() => setMergeOpen(true)} />
           </View>
-          <SegmentList segments={segments} sources={sources} openId={pane.segment?.id} />
+          <SegmentList segments={segments} sources={sources} openId={pane.segment?.id} addedId={addedId} />
           <AddBar
             onImport={addFiles}
             onRecord={() => setRecording({})}
@@ -79,6 +83,7 @@ export function Workbench({ episodeId, draft }: { episodeId: string; draft: Retu
         episodeId={episodeId}
         visible={!!recording}
         atMs={recording?.atMs}
+        onAdded={setAddedId}
         onClose={() => setRecording(undefined)}
       />
       <MergeSheet

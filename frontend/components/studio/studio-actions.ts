@@ -23,9 +23,9 @@ export function studioActions(episodeId: string, preview: Preview, open: (opened
     episodeId,
     preview,
     edit,
-    editOrThrow(change) {
+    editField(change, field) {
       const edited = change(segments());
-      editDraft(episodeId, () => edited);
+      editDraft(episodeId, () => edited, { coalesce: field });
     },
     remove: (segment) => edit((all) => remove(all, segment.id), i18n.t('studio.removed', { name: titleOf(segment) })),
     openEditor(id) {

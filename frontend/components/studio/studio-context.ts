@@ -10,8 +10,8 @@ export interface Studio {
   preview: Preview;
   /** False if the edit was refused, which the creator has then been told. `done` is shown with an Undo button. */
   edit: (change: Edit, done?: string) => boolean;
-  /** Throws a refusal instead, for a field that shows it in place. */
-  editOrThrow: (change: Edit) => void;
+  /** Throws a refusal instead, for a field that shows it in place. A run of nudges to one field is one undo. */
+  editField: (change: Edit, field: string) => void;
   remove: (segment: Segment) => void;
   openEditor: (segmentId: string) => void;
   openSwap: (segmentId: string) => void;

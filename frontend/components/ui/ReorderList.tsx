@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import { Icon } from './Icon';
-import { NEAR_ROWS, type ReorderListProps } from './reorder-props';
+import { NEAR_ROWS, useReveal, type ReorderListProps } from './reorder-shared';
 import { Touchable } from './Touchable';
 
 const RowContext = createContext({ lifted: false, lift: () => {}, step: (_by: number) => {} });
@@ -50,6 +50,7 @@ export function ReorderList<Item>(props: ReorderListProps<Item>) {
   return (
     <DraggableFlatList
       {...NEAR_ROWS}
+      {...useReveal(props)}
       data={items}
       keyExtractor={keyOf}
       renderItem={renderRow}

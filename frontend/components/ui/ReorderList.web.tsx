@@ -8,7 +8,7 @@ import { FlatList, View, type CellRendererProps } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { layout, radius } from '@/theme';
 import { Icon } from './Icon';
-import { NEAR_ROWS, type ReorderListProps } from './reorder-props';
+import { NEAR_ROWS, useReveal, type ReorderListProps } from './reorder-shared';
 
 const STEPS: Record<string, number | undefined> = { ArrowUp: -1, ArrowDown: 1 };
 const UPRIGHT: Modifier[] = [({ transform }) => ({ ...transform, x: 0 })];
@@ -102,6 +102,7 @@ export function ReorderList<Item>(props: ReorderListProps<Item>) {
         <MoveContext value={onMove}>
           <FlatList
             {...NEAR_ROWS}
+            {...useReveal(props)}
             data={items}
             keyExtractor={keyOf}
             renderItem={({ item }) => renderItem(item)}

@@ -51,7 +51,7 @@ export function Touchable({ role = 'button', feedback, style, onPress, ...props 
 }
 
 const useStyles = makeStyles((colors) => ({
-  target: { minWidth: layout.target, minHeight: layout.target },
+  target: { minWidth: layout.target, minHeight: layout.target, userSelect: 'none' },
   hoverFade: { opacity: 0.92 },
   pressFade: { opacity: 0.7 },
   hoverWash: { backgroundColor: tint(colors.text, 0.04) },

@@ -1,4 +1,5 @@
-import { joinedBars, waveformBars, type Measurement } from '@mynah/core/audio/source';
+import { joinedBars } from '@mynah/core/audio/drawing';
+import { waveformBars, type Measurement } from '@mynah/core/audio/source';
 import type { Stretch } from '@mynah/core/audio/stretch';
 import { clamp } from '@mynah/core/numbers';
 import { memo, useMemo } from 'react';

@@ -1,3 +1,5 @@
+import { useEffect, useReducer, useState } from 'react';
+
 /** expo-audio's players, as its types and native source describe them, running on the test's clock. */
 const USUAL = { loadMs: 20, seekMs: 20, startMs: 20, speed: 1, durationMs: Infinity, fails: false };
 
@@ -77,4 +79,19 @@ class AudioPlayer {
 export function createAudioPlayer({ uri }, options) {
   players.push(new AudioPlayer(uri, options));
   return players.at(-1);
+}
+
+export function useAudioPlayer(uri, options) {
+  const [player] = useState(() => createAudioPlayer({ uri }, options));
+  useEffect(() => player.release, [player]);
+  return player;
+}
+
+export function useAudioPlayerStatus(player) {
+  const [{ error }, hear] = useReducer((_before, status) => status, { error: null });
+  useEffect(() => {
+    const listening = player.addListener('playbackStatusUpdate', (status) => status.error && hear(status));
+    return () => void listening.remove();
+  }, [player]);
+  return { playing: player.playing, currentTime: player.currentTime, error };
 }

@@ -1,4 +1,4 @@
-import { createAudioPlayer } from './audio-players';
+import { createAudioPlayer, useAudioPlayer, useAudioPlayerStatus } from './audio-players';
 import { recording } from './audio-recorders';
 
-export const expoAudio = { ...recording, createAudioPlayer };
+export const expoAudio = { ...recording, createAudioPlayer, useAudioPlayer, useAudioPlayerStatus };

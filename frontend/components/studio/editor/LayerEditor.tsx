@@ -22,7 +22,7 @@ import { WaveView } from './WaveView';
 /** Times here count from the start of the host's card, as the layer's chip does. */
 export function LayerEditor({ segment: layer, segments, sources, onClose }: EditorProps<Layer>) {
   const { t } = useTranslation();
-  const { edit, editOrThrow, preview } = useStudio();
+  const { edit, editField, preview } = useStudio();
   const { id, under, trimStartMs } = layer;
   const { byId } = timelineOf(segments);
   const hostSlot = byId.get(under.segmentId)!;
@@ -56,7 +56,7 @@ export function LayerEditor({ segment: layer, segments, sources, onClose }: Edit
           valueMs={clockOf(under.atMs)}
           maxMs={keptMs(host)}
           onChange={(ms) =>
-            editOrThrow((all) => changeLayer(all, id, { atMs: toSourceMs(hostSlot, hostSlot.startMs + ms) }))
+            editField((all) => changeLayer(all, id, { atMs: toSourceMs(hostSlot, hostSlot.startMs + ms) }), `${id}.at`)
           }
         />
         {source && (
@@ -65,7 +65,10 @@ export function LayerEditor({ segment: layer, segments, sources, onClose }: Edit
             valueMs={layer.trimEndMs - trimStartMs}
             maxMs={source.durationMs - trimStartMs}
             onChange={(ms) =>
-              editOrThrow((all) => crop(all, id, { startMs: trimStartMs, endMs: trimStartMs + ms }, source))
+              editField(
+                (all) => crop(all, id, { startMs: trimStartMs, endMs: trimStartMs + ms }, source),
+                `${id}.length`,
+              )
             }
           />
         )}

@@ -6,6 +6,7 @@ import { LIMITS } from '@mynah/core/limits';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Divider } from '@/components/ui/Divider';
 import { NameSheet } from '@/components/ui/NameSheet';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
@@ -44,15 +45,16 @@ export function SegmentEditor({ segment, segments, sources, onClose }: EditorPro
       )}
       <Group>
         <LevelSliders segment={segment} roomMs={keptMs(segment)} />
+        {source && isVoice(segment) && <VoiceSwitches segments={segments} segment={segment} source={source} />}
         {before && (
           <>
+            <Divider />
             <FadeSlider segment={segment} setting="overlapMs" roomMs={longestOverlapMs(before, segment)} />
             <Text variant="caption" numberOfLines={2} style={styles.hint}>
               {t('editor.crossfadeHint', { name: titleOf(before) })}
             </Text>
           </>
         )}
-        {source && isVoice(segment) && <VoiceSwitches segments={segments} segment={segment} source={source} />}
       </Group>
       <FileKind segment={segment} />
       <SegmentActions segment={segment} index={index} count={sequence.length} onRename={rename} />

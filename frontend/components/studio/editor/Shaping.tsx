@@ -14,7 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { newId } from '@/services/drafts/editing';
 import { PlayButton } from '../PlayButton';
 import { colorOf } from '../segment-look';
-import { useStudio } from '../studio-context';
+import { useStudio, type Edit } from '../studio-context';
 import { ToolButton } from '../ToolButton';
 import { CutConfirmation } from './CutConfirmation';
 import { LayerLane } from './LayerLane';
@@ -50,7 +50,7 @@ interface Props {
 /** The waveform and its tools. Its handles crop, or while "Cut out" is on, choose the part to cut. */
 export function Shaping({ segments, slot, source }: Props) {
   const { t } = useTranslation();
-  const { edit, editOrThrow } = useStudio();
+  const { edit, editField } = useStudio();
   const { segment } = slot;
   const { id } = segment;
   const zoom = useZoom({ startMs: 0, endMs: source.durationMs });
@@ -66,7 +66,7 @@ export function Shaping({ segments, slot, source }: Props) {
     ? { startMs: t('editor.cutFrom'), endMs: t('editor.cutTo') }
     : { startMs: t('editor.start'), endMs: t('editor.end') };
 
-  function moveEdge(edge: Edge, ms: number, apply: typeof editOrThrow = edit) {
+  function moveEdge(edge: Edge, ms: number, apply: (change: Edit) => void = edit) {
     if (cut) setCut(withEdge(cut, edge, ms, cropped));
     else if (ms !== cropped[edge]) apply((all) => crop(all, id, { ...cropped, [edge]: ms }, source));
     cursor.moveTo(ms);
@@ -104,7 +104,7 @@ export function Shaping({ segments, slot, source }: Props) {
             label={names[edge]}
             valueMs={shown[edge]}
             maxMs={bounds.endMs}
-            onChange={(ms) => moveEdge(edge, ms, editOrThrow)}
+            onChange={(ms) => moveEdge(edge, ms, (change) => editField(change, `${id}.${edge}`))}
           />
         ))}
       </TimeFields>

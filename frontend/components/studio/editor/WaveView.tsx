@@ -1,4 +1,5 @@
-import { waveformBars, type Measurement } from '@mynah/core/audio/source';
+import { joinedBars } from '@mynah/core/audio/drawing';
+import type { Measurement } from '@mynah/core/audio/source';
 import { lengthOf, within, type Stretch } from '@mynah/core/audio/stretch';
 import { clamp } from '@mynah/core/numbers';
 import Flag from 'lucide-react-native/icons/flag';
@@ -46,7 +47,7 @@ function Picture({ source, kept, color, marks = [], scale }: Props & { scale: Sc
   const ink = useColors()[color];
   const { startMs, endMs } = scale.view;
   const count = Math.round(scale.width / PITCH);
-  const bars = useMemo(() => waveformBars(source, count, { startMs, endMs }), [source, count, startMs, endMs]);
+  const bars = useMemo(() => joinedBars(source, count, [{ startMs, endMs }]), [source, count, startMs, endMs]);
   const shape = { pitch: scale.width / (count || 1), height: WAVE_HEIGHT - 12 };
   const heard = bars.map((bar, index) => {
     const ms = scale.msAt((index + 0.5) * shape.pitch);

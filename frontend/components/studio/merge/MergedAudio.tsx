@@ -13,6 +13,7 @@ import { Slider } from '@/components/ui/Slider';
 import { Text } from '@/components/ui/Text';
 import { takeAudioFocus } from '@/services/audio-focus';
 import { files } from '@/services/files';
+import { output } from '@/services/preview/output';
 import { formatClock } from '@/utils/format';
 import { PlayButton } from '../PlayButton';
 import { formatLength } from '../segment-look';
@@ -41,6 +42,7 @@ function Player({ url, durationMs, onRetry }: { url: string; durationMs: number;
   }, [player]);
 
   async function play() {
+    output.wake();
     if (isOver) await player.seekTo(0);
     player.play();
   }
