@@ -132,3 +132,11 @@ describe('under my voice', () => {
     expect(clipMsAt(turned, 41_000)).toBeCloseTo(6000);
   });
 });
+
+test('a sound of my own is heard and placed as it was cropped and cut', () => {
+  const part = { trimStartMs: 50_000, trimEndMs: 56_000, cuts: [{ startMs: 52_000, endMs: 54_000 }] };
+  const jingle = aClip('Jingle', { kind: 'music', durationMs: 90_000, part });
+  expect(sequenceOf(tap(takes, jingle))[1]).toMatchObject(part);
+  const audition = auditionOf(jingle);
+  expect([audition.endMs, turnedTo(audition, 0, 3000).fromMs, clipMsAt(audition, 3000)]).toEqual([4000, 3000, 3000]);
+});

@@ -86,7 +86,6 @@ test('the preview sounds as the merge does, in levels and in timing', async ({ p
     );
     const offMs = merged.momentsMs.map((ms, index) => Math.round(previewed.momentsMs[index] - ms));
     const offDb = merged.levelsDb.map((db, index) => previewed.levelsDb[index] - db);
-    console.log(offMs.join(), offDb.map((db) => db.toFixed(2)).join(), previewed.cutOut);
     expect(previewed.cutOut).toEqual([]);
     expect(Math.max(...offMs.map(Math.abs)), `moments off by ${offMs} ms`).toBeLessThanOrEqual(60);
     Object.keys(LEVELS).forEach((name, index) => expect(Math.abs(offDb[index]), name).toBeLessThan(1));

@@ -65,8 +65,11 @@ test('a creator browses, searches, hears and keeps sounds', async ({ page, accou
   await expect(rows(page)).toHaveText([/Monsoon Letters/]);
   await button(page, 'Hear Monsoon Letters').click();
   await button(page, 'Choose where').click();
+  await choose(page, 'radio', 'At playhead');
   await capture(page, 'place', PHONES);
-  await expectAccessible(page);
+  await choose(page, 'radio', 'In a break, at 0:00');
+  await button(page, 'Add to episode').click();
+  await expectCards(page, ['Monsoon Letters', 'Welcome']);
 });
 
 test('sounds go under, between and on top of takes, and can be swapped', async ({ page, account }) => {
@@ -81,10 +84,12 @@ test('sounds go under, between and on top of takes, and can be swapped', async (
   await button(page, 'Hear Monsoon Letters').click();
   await capture(page, 'sounds', [DESKTOP]);
   await button(page, 'Choose where').click();
-  await choose(page, 'checkbox', 'Welcome');
+  await choose(page, 'switch', 'The whole episode');
+  await choose(page, 'switch', 'Welcome');
   await page.getByRole('slider', { name: 'Volume' }).press('ArrowLeft');
   await page.getByRole('slider', { name: 'Fade in' }).press('ArrowRight');
   await capture(page, 'place', [DESKTOP]);
+  await expectAccessible(page);
   await button(page, 'Add to episode').click();
   await choose(page, 'radio', /^Sting/);
   await button(page, 'Add to episode').click();

@@ -1,8 +1,7 @@
 import { newSoundSchema } from '@mynah/core/api/library';
 import type { Segment } from '@mynah/core/arrangement/segment';
-import { keptMs } from '@mynah/core/arrangement/timeline';
-import { useTranslation } from 'react-i18next';
 import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { titleOf } from '@/components/studio/segment-look';
 import { Button } from '@/components/ui/Button';
@@ -16,7 +15,7 @@ import { useSaveSound } from '@/hooks/useMySounds';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { isUnsent, mediaIdOf } from '@/services/drafts/draft';
 import { whenOnServer } from '@/services/drafts/sync';
-import { currentWorkspace, draftWithFile, useWorkspaceState } from '@/services/drafts/workspace';
+import { currentWorkspace, draftWithFile } from '@/services/drafts/workspace';
 import { toast } from '@/stores/toast';
 
 const KINDS = newSoundSchema.shape.kind.options;
@@ -30,12 +29,12 @@ function SoundForm({ segment, onClose }: { segment: Segment; onClose: () => void
   const { t } = useTranslation();
   const save = useSaveSound();
   const sourceId = mediaIdOf(segment);
-  const isCropped = useWorkspaceState(({ sources }) => keptMs(segment) < (sources[sourceId]?.durationMs ?? 0));
+  const { trimStartMs, trimEndMs, cuts } = segment;
   const form = useSchemaForm(newSoundSchema, {
     defaultValues: { sourceId, name: titleOf(segment), kind: segment.kind === 'music' ? 'music' : 'sfx' },
     async onSubmit(sound) {
       await whenUploaded(sourceId);
-      await save.mutateAsync(sound);
+      await save.mutateAsync({ ...sound, part: { trimStartMs, trimEndMs, cuts } });
       toast(t('sounds.mine.saved', { name: sound.name }));
       onClose();
     },
@@ -61,14 +60,13 @@ function SoundForm({ segment, onClose }: { segment: Segment; onClose: () => void
         />
         <Text variant="summary">{t(`sounds.mine.kindDetails.${kind}`)}</Text>
       </View>
-      {isCropped && <Notice color="effects" message={t('sounds.mine.whole')} />}
       <Notice message={form.error} />
       <Button label={t('common.save')} loading={form.submitting} onPress={form.submit} />
     </>
   );
 }
 
-/** Saves a segment's recording or import to "Mine". It is open while it has a segment. */
+/** Saves a segment's recording or import, as it is cropped and cut, to "Mine". It is open while it has a segment. */
 export function SaveSoundSheet({ segment, onClose }: { segment: Segment | undefined; onClose: () => void }) {
   const { t } = useTranslation();
   return (

@@ -1,6 +1,7 @@
 import { sourceOfClip } from '@mynah/core/api/library';
+import { keptStretches } from '@mynah/core/arrangement/timeline';
 import { clamp } from '@mynah/core/numbers';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -8,7 +9,9 @@ import { adjustable } from '@/components/studio/adjustable';
 import { Waveform } from '@/components/ui/Waveform';
 import { usePreviewState } from '@/hooks/usePreview';
 import { useWidth } from '@/hooks/useWidth';
+import { useWorkspaceState } from '@/services/drafts/workspace';
 import type { Preview } from '@/services/preview/preview';
+import { fetchWaveform } from '@/services/sounds/adding';
 import { clipMsAt, type Audition } from '@/services/sounds/audition';
 import type { Clip } from '@/services/sounds/clips';
 import { layout, space } from '@/theme';
@@ -29,8 +32,10 @@ export function SeekableWave({ clip, audition, preview, onSeek }: Props) {
   const { t } = useTranslation();
   const { width, onLayout } = useWidth();
   const [dragged, setDragged] = useState<number>();
-  const source = useMemo(() => sourceOfClip(clip), [clip]);
-  const { durationMs } = clip;
+  const known = useWorkspaceState(({ sources }) => sources[clip.sourceId]);
+  const source = useMemo(() => known ?? sourceOfClip(clip), [known, clip]);
+  const { segment, endMs: durationMs } = slotOfClip(clip);
+  useEffect(() => fetchWaveform(clip), [clip]);
   const played = usePreviewState(
     preview,
     ({ positionMs }) => Math.round((clipMsAt(audition, positionMs) / durationMs) * DRAWN_STEPS) / DRAWN_STEPS,
@@ -61,7 +66,7 @@ export function SeekableWave({ clip, audition, preview, onSeek }: Props) {
     <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
       <View {...slider} style={styles.target}>
         <View onLayout={onLayout}>
-          <Waveform source={source} height={34} color={colorOfClip(clip)} progress={dragged ?? played} />
+          <Waveform source={source} stretches={keptStretches(segment)} height={34} color={colorOfClip(clip)} progress={dragged ?? played} />
         </View>
       </View>
     </GestureDetector>

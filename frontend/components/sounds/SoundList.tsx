@@ -116,6 +116,6 @@ const styles = StyleSheet.create({
   frame: { flex: 1 },
   content: { flexGrow: 1, paddingHorizontal: space.md },
   notice: { marginVertical: space.xs },
-  heading: { paddingVertical: space.xs },
-  laterHeading: { marginTop: space.md },
+  heading: { paddingTop: space.sm, paddingBottom: space.xs },
+  laterHeading: { marginTop: space.sm },
 });

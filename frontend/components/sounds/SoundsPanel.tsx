@@ -62,7 +62,10 @@ export function SoundsPanel({ onClose, ...destination }: Destination & { onClose
       return <SoundRow {...row} clip={offeredClip(entry, browsing.filters.length, cut)} onPress={placing.hear} />;
     }
     const { clip } = auditioning.tried;
-    const ask = () => setAsking({ clip, playheadMs: playheadMs() });
+    const ask = () => {
+auditioning.preview.pause();
+setAsking({ clip, playheadMs: playheadMs() });
+};
     const chooseWhere = { icon: SlidersHorizontal, label: t('sounds.place.open'), onPress: ask };
     const theme = swapped ? undefined : theming.buttonFor(entry);
     const other = swapped ? undefined : (theme ?? chooseWhere);

@@ -16,9 +16,9 @@ function findClip(lines: readonly Line[], clipId: string) {
 export function useAudition(lines: readonly Line[]) {
   const preview = useBarePreview();
   const status = usePreviewState(preview, (state) => state.status);
-  const [latest, setLatest] = useState<{ clipId: string; audition: Audition }>();
-  const listed = latest && findClip(lines, latest.clipId);
-  const tried = listed && { ...listed, audition: latest.audition };
+  const [latest, setLatest] = useState<Audition>();
+  const listed = latest && findClip(lines, latest.clip.id);
+  const tried = listed && { ...listed, audition: latest };
   const isListed = listed !== undefined;
 
   useEffect(() => {
@@ -26,8 +26,8 @@ export function useAudition(lines: readonly Line[]) {
   }, [isListed, preview]);
 
   const start = useCallback(
-    (clip: Clip, audition: Audition, fromMs = audition.startMs) => {
-      setLatest({ clipId: clip.id, audition });
+    (audition: Audition, fromMs = audition.startMs) => {
+      setLatest(audition);
       preview.pause();
       preview.setPlan(audition.plan);
       preview.play(fromMs, audition.endMs);
@@ -35,7 +35,7 @@ export function useAudition(lines: readonly Line[]) {
     [preview],
   );
 
-  const hear = useCallback((clip: Clip, setting?: Setting) => start(clip, auditionOf(clip, setting)), [start]);
+  const hear = useCallback((clip: Clip, setting?: Setting) => start(auditionOf(clip, setting)), [start]);
 
   function toggle() {
     if (!tried || status !== 'paused') return preview.pause();
@@ -46,7 +46,7 @@ export function useAudition(lines: readonly Line[]) {
   function seek(clipMs: number) {
     if (!tried) return;
     const turned = turnedTo(tried.audition, preview.positionMs, clipMs);
-    start(tried.clip, turned, turned.fromMs);
+    start(turned, turned.fromMs);
   }
 
   return { preview, status, tried, hear, toggle, seek };

@@ -95,15 +95,13 @@ export const sounds = {
     open: 'Choose where',
     where: 'Where it plays',
     ways: { under: 'Under voice', playhead: 'At playhead', between: 'Between' },
-    whole: 'The whole episode',
-    wholeDetail: 'Also under takes that you add later',
-    members: 'Plays under',
     over: 'On top, at {{time}}',
     overDetail: 'Your voice carries on under it',
     split: 'In a break, at {{time}}',
     splitDetail: 'Your voice waits until it ends',
     start: 'At the start',
     after: 'After {{name}}',
+    listen: 'Listen',
     confirm: 'Add to episode',
   },
   theme: {
@@ -136,7 +134,6 @@ export const sounds = {
     name: 'Name',
     kind: 'Use it as',
     kindDetails: { music: 'Music gets quieter when you speak.', sfx: 'An effect keeps its volume while you speak.' },
-    whole: 'The whole recording is saved, without your crop and cuts.',
     saved: '{{name}} is in Sounds, under Mine',
     rename: 'Rename sound',
     deleteTitle: 'Delete {{name}}?',
@@ -145,7 +142,7 @@ export const sounds = {
   chooser: { title: 'Choose an effect', choose: 'Choose {{name}}' },
   search: {
     label: 'Search sounds',
-    placeholder: 'Try “calm”, “tabla” or “applause”',
+    placeholder: 'Try “calm”, “tabla” or “clap”',
     shelfWords: {
       music: 'music song tune track theme jingle background',
       effects: 'sound effect sfx',

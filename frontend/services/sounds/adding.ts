@@ -4,6 +4,7 @@ import { noteRecent } from '@/stores/sound-choices';
 import { hideToast, toast, useToast } from '@/stores/toast';
 import { formatClock } from '@/utils/format';
 import { editDraft, newId, undo } from '../drafts/editing';
+import { addSource, allSources, findMedia } from '../drafts/sources';
 import { currentWorkspace, draftOf } from '../drafts/workspace';
 import { labelOfClip, type Clip } from './clips';
 import { entryKeyOf } from './entries';
@@ -26,8 +27,17 @@ export function toastEdit(episodeId: string, message: string, alsoUndo?: () => v
   });
 }
 
+/** A clip's few peaks are too coarse to draw a part of its audio. They stay if the full ones cannot be had. */
+export function fetchWaveform({ part, sourceId }: Clip) {
+  const workspace = currentWorkspace();
+  if (!part || allSources()[sourceId]?.levels) return;
+  findMedia(workspace, sourceId)
+    .then((media) => media?.source && addSource(media.source, workspace))
+    .catch(() => {});
+}
+
 /** Puts a clip into an episode and says what happened. Gives false if the edit was refused. */
-export function addClip(episodeId: string, clip: Clip, placement: Placement, levels?: Levels): boolean {
+export function addClip(episodeId: string, clip: Clip, placement: Placement, levels?: Partial<Levels>): boolean {
   const before = draftOf(episodeId)?.segments;
   const sources = [sourceOfClip(clip)];
   if (!editDraft(episodeId, (segments) => place(segments, clip, placement, newId, levels), { sources })) return false;
@@ -39,6 +49,7 @@ export function addClip(episodeId: string, clip: Clip, placement: Placement, lev
   const other = before?.find(({ id }) => !after?.some((segment) => segment.id === id))?.label;
   const outcome = other && other !== name ? 'replacing' : placement.where;
   toastEdit(episodeId, i18n.t(`sounds.placed.${outcome}`, { name, time, other }));
+  fetchWaveform(clip);
   void noteRecent(entryKeyOf(clip));
   return true;
 }

@@ -28,12 +28,10 @@ export async function audioUriOf(sourceId: string): Promise<string> {
  * A copy that fails is not missed: its clip is streamed.
  */
 export function keepClipAudio(sourceIds: readonly string[]) {
-  keeping = keeping
-    .then(async () => {
-      for (const sourceId of [...sourceIds, ...ASSETS.keys()]) {
-        const audio = ASSETS.get(sourceId) ?? addressOf(sourceId);
-        if (audio !== undefined) await copy(sourceId, audio);
-      }
-    })
-    .catch(() => {});
+  keeping = keeping.then(async () => {
+    for (const sourceId of [...sourceIds, ...ASSETS.keys()]) {
+      const audio = ASSETS.get(sourceId) ?? addressOf(sourceId);
+      if (audio !== undefined) await copy(sourceId, audio).catch(() => {});
+    }
+  });
 }

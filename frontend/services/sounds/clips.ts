@@ -1,6 +1,8 @@
 import { BUNDLED_SOUNDS } from '@mynah/bundled-sounds';
 import { sourceOfClip, type Clip as ServedClip } from '@mynah/core/api/library';
-import type { Sound } from '@mynah/core/arrangement/placing';
+import { newSegment, type Sound } from '@mynah/core/arrangement/placing';
+import { timelineOf } from '@mynah/core/arrangement/timeline';
+import { perObject } from '@mynah/core/memo';
 import { queryOptions } from '@tanstack/react-query';
 import { i18n } from '@/locales';
 import { libraryApi } from '../api/library';
@@ -27,4 +29,8 @@ export const soundOfClip = (clip: Clip): Sound => ({
   kind: clip.kind,
   clipId: clip.id,
   label: labelOfClip(clip),
+  part: clip.part,
 });
+
+/** How a clip plays by itself. That of a creator's own may be a part of its audio. */
+export const slotOfClip = perObject((clip: Clip) => timelineOf([newSegment(clip.id, soundOfClip(clip))]).sequence[0]!);

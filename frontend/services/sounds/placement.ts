@@ -110,8 +110,8 @@ function swap(segments: Arrangement, id: string, clip: Clip) {
   return isLayer && clip.mutesVoice ? changeLayer(swapped, id, { mute: true }) : swapped;
 }
 
-export function place(segments: Arrangement, clip: Clip, at: Placement, newId: NewId, levels?: Levels): Segment[] {
-  const segment = { ...newSegment(newId(), soundOfClip(clip)), ...(levels ?? usualLevels(clip, at)) };
+export function place(segments: Arrangement, clip: Clip, at: Placement, newId: NewId, levels?: Partial<Levels>): Segment[] {
+  const segment = { ...newSegment(newId(), soundOfClip(clip)), ...usualLevels(clip, at), ...levels };
   switch (at.where) {
     case 'under': {
       const bed = { ...segment, bed: { segmentIds: at.segmentIds } };

@@ -1,35 +1,36 @@
 import type { Category } from '@mynah/core/categories';
-import type { AmbienceFamily, EffectFamily, Genre, Mood } from '@mynah/core/library/vocabulary';
+import type { Mood } from '@mynah/core/library/vocabulary';
 import type { Entry } from './entries';
 
-/** For each kind of podcast: the mood that suits it, then the genres and families to draw from. */
-const TASTES: Record<Category, [Mood, ...(Genre | EffectFamily | AmbienceFamily)[]]> = {
+/** For each kind of podcast: the mood that suits it, then genres, families and words of a clip's id. */
+const TASTES: Record<Category, [Mood, ...string[]]> = {
   Arts: ['warm', 'piano', 'jazz', 'indian-classical', 'transitions', 'audience', 'indoors'],
-  Business: ['hopeful', 'upbeat', 'news', 'lo-fi', 'transitions', 'alerts', 'indoors'],
-  Comedy: ['playful', 'playful', 'jazz', 'upbeat', 'comedy', 'audience', 'transitions'],
-  Education: ['bright', 'lo-fi', 'acoustic', 'piano', 'quiz', 'transitions'],
-  Fiction: ['mysterious', 'cinematic', 'piano', 'ambient', 'everyday', 'nature', 'impacts', 'weather', 'outdoors'],
+  Business: ['hopeful', 'upbeat', 'news', 'lo-fi', 'whoosh', 'cash', 'notification', 'indoors'],
+  Comedy: ['playful', 'playful', 'jazz', 'upbeat', 'rimshot', 'trombone', 'scratch', 'applause'],
+  Education: ['bright', 'lo-fi', 'acoustic', 'piano', 'correct', 'wrong', 'whoosh'],
+  Fiction: ['mysterious', 'cinematic', 'piano', 'ambient', 'door', 'thunder', 'impacts', 'weather', 'outdoors'],
   Government: ['serious', 'news', 'piano', 'cinematic', 'transitions', 'audience'],
   'Health & Fitness': ['calm', 'ambient', 'acoustic', 'upbeat', 'nature', 'transitions', 'water', 'outdoors'],
-  History: ['serious', 'cinematic', 'indian-classical', 'piano', 'impacts', 'everyday', 'weather', 'travel'],
+  History: ['serious', 'cinematic', 'indian-classical', 'piano', 'impacts', 'clock', 'rewind', 'weather', 'travel'],
   'Kids & Family': ['playful', 'playful', 'acoustic', 'indian-folk', 'comedy', 'quiz', 'nature', 'outdoors'],
   Leisure: ['warm', 'acoustic', 'lo-fi', 'jazz', 'quiz', 'everyday', 'outdoors', 'travel'],
   Music: ['energetic', 'jazz', 'indian-folk', 'lo-fi', 'transitions', 'audience'],
-  News: ['serious', 'news', 'upbeat', 'ambient', 'transitions', 'alerts', 'travel'],
+  News: ['serious', 'news', 'upbeat', 'ambient', 'whoosh', 'riser', 'camera', 'traffic'],
   'Religion & Spirituality': ['calm', 'devotional', 'indian-classical', 'ambient', 'indian', 'nature', 'water'],
   Science: ['hopeful', 'ambient', 'lo-fi', 'cinematic', 'sci-fi', 'quiz', 'outdoors'],
   'Society & Culture': ['warm', 'acoustic', 'lo-fi', 'indian-folk', 'everyday', 'transitions', 'travel', 'indoors'],
   Sports: ['energetic', 'upbeat', 'news', 'indian-folk', 'audience', 'impacts', 'transitions'],
-  Technology: ['bright', 'upbeat', 'lo-fi', 'ambient', 'sci-fi', 'alerts', 'transitions'],
-  'True Crime': ['tense', 'cinematic', 'ambient', 'piano', 'impacts', 'everyday', 'alerts', 'weather', 'indoors'],
+  Technology: ['bright', 'upbeat', 'lo-fi', 'ambient', 'sci-fi', 'notification', 'typing'],
+  'True Crime': ['tense', 'cinematic', 'ambient', 'piano', 'impacts', 'footsteps', 'siren', 'weather', 'indoors'],
   'TV & Film': ['energetic', 'cinematic', 'indian-folk', 'jazz', 'impacts', 'transitions', 'audience'],
 };
 
-/** One entry from each genre or family that suits a podcast, in its mood where there is one. */
+/** One entry for each word that suits a podcast, in its mood where there is one. */
 export function suggestionsFor(category: Category, entries: readonly Entry[]): Entry[] {
-  const [mood, ...families] = TASTES[category];
-  return families.flatMap((family) => {
-    const members = entries.filter(({ main }) => main.category === family);
-    return members.find(({ main }) => main.moods?.includes(mood)) ?? members[0] ?? [];
+  const [mood, ...words] = TASTES[category];
+  const picks = words.flatMap((word) => {
+    const fitting = entries.filter(({ main }) => main.category === word || main.id.split('-').includes(word));
+    return fitting.find(({ main }) => main.moods?.includes(mood)) ?? fitting[0] ?? [];
   });
+  return [...new Set(picks)];
 }
