@@ -35,6 +35,14 @@ test('saving the same take again makes no second sound', async () => {
   expect((await user.get('/sounds')).body).toMatchObject([{ id: sound.id, name: 'Opening' }]);
 });
 
+test('another part of the same take is a sound of its own, if it lies within the take', async () => {
+  const savePart = (part: object) => user.post('/sounds', { sourceId: take.id, name: 'Part', kind: 'sfx', part });
+  const part = { trimStartMs: 500, trimEndMs: 2000, cuts: [{ startMs: 900, endMs: 1000 }] };
+  expect(await savePart(part)).toMatchObject({ status: 201, body: { part } });
+  expect((await savePart({ trimStartMs: 0, trimEndMs: 9000 })).body.error.code).toBe('crop_outside');
+  expect((await user.get('/sounds')).body.map(({ name }) => name).sort()).toEqual(['My jingle', 'Part']);
+});
+
 test('sounds are private, and made only from finished uploads of their owner', async () => {
   const stranger = await server.signIn();
   const unknownSource = { status: 400, body: { error: { code: 'unknown_source' } } };

@@ -6,7 +6,7 @@ import type { Account } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { capture, DESKTOP, expectAccessible, PHONE, SMALL_PHONE } from '../support/screens';
 import { expectSilence, expectSound, tapSpeakers } from '../support/speakers';
-import { button, expectCards, expectSaved, importAudio, mergeEpisode, openStudio } from '../support/studio';
+import { button, expectCards, expectSaved, importAudio, mergeEpisode, openStudio, typeTime } from '../support/studio';
 
 const PHONES = [SMALL_PHONE, PHONE];
 
@@ -145,6 +145,7 @@ test('an import saved as a sound is renamed, used in another episode and deleted
   await openStudio(page, account);
   await importTakes(page, 'Catchphrase');
   await button(page, 'Edit Catchphrase').click();
+  await typeTime(page, 'Start', '7');
   await button(page, /^Save as my sound/).click();
   await capture(page, 'save-sound', PHONES);
   await button(page, 'Save').click();
@@ -153,6 +154,7 @@ test('an import saved as a sound is renamed, used in another episode and deleted
   await page.setViewportSize(DESKTOP);
   await openStudio(page, account);
   await choose(page, 'tab', 'Mine');
+  await expect(rows(page)).toHaveText([/Catchphrase.*0:05/]);
   await button(page, 'Hear Catchphrase').click();
   await expectSound(page);
   await button(page, 'More for Catchphrase').click();

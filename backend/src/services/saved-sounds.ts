@@ -1,15 +1,19 @@
 /** "Mine": recordings and imports that their owner keeps for use in any episode. */
 import type { Clip, NewSound, SoundChange } from '@mynah/core/api/library';
+import { newSegment } from '@mynah/core/arrangement/placing';
+import { problemWith, withExactEnds } from '@mynah/core/arrangement/problems';
+import type { Part } from '@mynah/core/arrangement/segment';
+import type { Source } from '@mynah/core/audio/source';
 import { LIMITS } from '@mynah/core/limits';
 import type { Context } from '../context';
 import type { SavedSoundRow } from '../db/tables/library';
 import { ApiError, notFound } from '../errors';
 import { presentClips } from './library';
-import { findMedia, isSource } from './media';
+import { findMedia, isSource, toSource } from './media';
 
-const entryOf = ({ id, name, kind, mediaId }: SavedSoundRow) => ({
+const entryOf = ({ id, name, kind, mediaId, trimStartMs, trimEndMs, cuts }: SavedSoundRow) => ({
   mediaId,
-  details: { id, name, kind, category: 'mine', tags: [], licence: 'Your own', loop: false },
+  details: { id, name, kind, category: 'mine', tags: [], licence: 'Your own', loop: false, part: { trimStartMs, trimEndMs, cuts } },
 });
 
 async function presentSound(ctx: Context, sound: SavedSoundRow | undefined): Promise<Clip> {
@@ -25,19 +29,31 @@ export async function listSounds(ctx: Context, ownerId: string): Promise<Clip[]>
   return presentClips(ctx, sounds.map(entryOf));
 }
 
-export async function saveSound(ctx: Context, ownerId: string, { sourceId, ...details }: NewSound): Promise<Clip> {
+/** A sound's part follows the rules of a segment's. */
+function checkedPart(source: Source, part: Part | undefined): Part {
+  const sources = { [source.id]: source };
+  const segments = withExactEnds([newSegment(source.id, { source, kind: 'sfx', label: '', part })], sources);
+  const problem = problemWith(segments, sources);
+  if (problem) throw new ApiError(400, problem.code, problem.message);
+  return segments[0]!;
+}
+
+export async function saveSound(ctx: Context, ownerId: string, { sourceId, part, name, kind }: NewSound): Promise<Clip> {
   const media = await findMedia(ctx, sourceId);
   if (media?.ownerId !== ownerId || !isSource(media)) {
     throw new ApiError(400, 'unknown_source', 'Only a finished upload of yours can be saved as a sound.');
   }
-  const others = await soundsOf(ctx, ownerId).select('id').where('mediaId', '<>', sourceId).execute();
+  const { trimStartMs, trimEndMs, cuts = [] } = checkedPart(toSource(media), part);
+  const crop = { mediaId: sourceId, trimStartMs, trimEndMs };
+  const details = { name, kind, cuts: JSON.stringify(cuts) };
+  const others = await soundsOf(ctx, ownerId).select('id').where((where) => where.not(where.and(crop))).execute();
   if (others.length >= LIMITS.savedSounds) {
     throw new ApiError(409, 'too_many_sounds', `You can keep ${LIMITS.savedSounds} sounds. Remove one first.`);
   }
   const sound = await ctx.db
     .insertInto('savedSounds')
-    .values({ ...details, ownerId, mediaId: sourceId, createdAt: ctx.now() })
-    .onConflict((conflict) => conflict.columns(['ownerId', 'mediaId']).doUpdateSet(details))
+    .values({ ...details, ...crop, ownerId, createdAt: ctx.now() })
+    .onConflict((conflict) => conflict.columns(['ownerId', 'mediaId', 'trimStartMs', 'trimEndMs']).doUpdateSet(details))
     .returningAll()
     .executeTakeFirst();
   return presentSound(ctx, sound);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { partSchema } from '../arrangement/segment';
 import { measurementSchema, type Source } from '../audio/source';
 import { clipDetailsSchema } from '../library/pack';
 import { LIMITS } from '../limits';
@@ -12,6 +13,8 @@ export const clipSchema = clipDetailsSchema.extend({
   sourceId: z.guid(),
   /** A few dozen peaks, packed as a measurement's are. */
   waveform: z.string(),
+  /** For a creator's own sound, the part of the audio that was saved. The fields above describe all of it. */
+  part: partSchema.optional(),
 });
 export type Clip = z.infer<typeof clipSchema>;
 
@@ -19,8 +22,8 @@ export const libraryQuerySchema = z.object({ kind: clipSchema.shape.kind.optiona
 
 const soundDetailsSchema = z.object({ name: line(LIMITS.soundName), kind: clipSchema.shape.kind });
 
-/** Saves one's own recording or import to "Mine". Saving the same audio again changes its name and kind. */
-export const newSoundSchema = soundDetailsSchema.extend({ sourceId: idSchema });
+/** Saves one's own recording or import to "Mine". Saving the same crop again changes that sound. */
+export const newSoundSchema = soundDetailsSchema.extend({ sourceId: idSchema, part: partSchema.optional() });
 export type NewSound = z.infer<typeof newSoundSchema>;
 
 export const soundChangeSchema = soundDetailsSchema.partial();

@@ -11,6 +11,7 @@ import {
   type Arrangement,
   type Bed,
   type Layer,
+  type Part,
   type Segment,
 } from './segment';
 import { split } from './shaping';
@@ -21,17 +22,20 @@ import { keptStretches, timelineOf, toSourceMs } from './timeline';
 export interface Sound extends Pick<Segment, 'kind' | 'clipId'> {
   source: Pick<Source, 'id' | 'durationMs'>;
   label: string;
+  /** All of the source, if left out. */
+  part?: Part;
 }
 
 const BED_LEVELS = { volume: DEFAULT_BED_VOLUME, fadeInMs: 1500, fadeOutMs: 3000 };
 
-const wholeOf = ({ source, kind, label, clipId }: Sound) => ({
+const wholeOf = ({ source, kind, label, clipId, part }: Sound) => ({
   sourceUrl: sourceUrlOf(source.id),
   kind,
   label: label.slice(0, LIMITS.segmentName).replace(/[\uD800-\uDBFF]$/, ''),
   clipId,
   trimStartMs: 0,
   trimEndMs: source.durationMs,
+  ...part,
 });
 
 /** A segment that plays all of a sound, ready for one of the `add…` edits. */
@@ -146,5 +150,5 @@ export function duplicate(segments: Arrangement, id: string, newId: NewId): Segm
 
 /** Plays another sound in a segment's place, at its volume and with its fades. */
 export function swapSound(segments: Arrangement, id: string, sound: Sound): Segment[] {
-  return patch(segments, id, { ...wholeOf(sound), cuts: undefined, marks: undefined });
+  return patch(segments, id, { cuts: undefined, marks: undefined, ...wholeOf(sound) });
 }

@@ -61,6 +61,10 @@ export type Layer = Segment & Required<Pick<Segment, 'under'>>;
 export type Bed = Segment & Required<Pick<Segment, 'bed'>>;
 export type Arrangement = readonly Segment[];
 
+/** The part of its source that a segment plays. */
+export const partSchema = segmentSchema.pick({ trimStartMs: true, trimEndMs: true, cuts: true });
+export type Part = z.infer<typeof partSchema>;
+
 /** A segment as a caller may send it: the usual volume, start and fades can be left out. */
 export const segmentInputSchema = segmentSchema
   .partial({ trimStartMs: true, volume: true, fadeInMs: true, fadeOutMs: true })
@@ -82,5 +86,5 @@ export const sequenceOf = (segments: Arrangement) => segments.filter(isInSequenc
 export const layersOf = (segments: Arrangement, hostId: string) =>
   segments.filter(isLayer).filter((layer) => layer.under.segmentId === hostId);
 
-export const playsUnder = ({ bed }: Bed, member: Segment) =>
+export const playsUnder = ({ bed }: Pick<Bed, 'bed'>, member: Segment) =>
   bed.segmentIds === 'all' ? isVoice(member) : bed.segmentIds.includes(member.id);

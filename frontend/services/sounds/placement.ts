@@ -21,7 +21,7 @@ import {
   type Segment,
 } from '@mynah/core/arrangement/segment';
 import { timelineOf, wordAt } from '@mynah/core/arrangement/timeline';
-import { soundOfClip, type Clip } from './clips';
+import { slotOfClip, soundOfClip, type Clip } from './clips';
 
 /** Where a clip goes. `over` plays on top of what is there, and `split` parts it to make room. */
 export type Placement =
@@ -36,8 +36,7 @@ export type Levels = Pick<Segment, 'volume' | 'fadeInMs' | 'fadeOutMs'>;
 /** Music with no named cut is taken for a bed from this length on, and for a jingle below it. */
 const SHORTEST_BED_MS = 30_000;
 
-const suitsBed = ({ loop, kind, cut, durationMs }: Clip) =>
-  cut ? cut === 'bed' : loop || (kind === 'music' && durationMs >= SHORTEST_BED_MS);
+const suitsBed = (clip: Clip) => clip.cut ? clip.cut === 'bed' : clip.loop || (clip.kind === 'music' && slotOfClip(clip).endMs >= SHORTEST_BED_MS);
 
 /** The place after the take whose end is nearest to the playhead. */
 function nearestBreak(segments: Arrangement, playheadMs: number): number {

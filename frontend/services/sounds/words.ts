@@ -1,7 +1,7 @@
+import { formatLength } from '@/components/studio/segment-look';
 import { i18n } from '@/locales';
 import { sounds } from '@/locales/en/sounds';
-import { formatClock } from '@/utils/format';
-import type { Clip } from './clips';
+import { slotOfClip, type Clip } from './clips';
 import type { Entry } from './entries';
 
 const isKeyOf = <Names extends object>(names: Names, key: string): key is keyof Names & string =>
@@ -18,7 +18,7 @@ export const categoryName = (category: string) =>
 export const moodName = (mood: string) =>
   isKeyOf(sounds.moods, mood) ? i18n.t(`sounds.moods.${mood}`) : asWritten(mood);
 
-export const clipLength = ({ durationSec }: Clip) => formatClock(durationSec * 1000);
+export const clipLength = (clip: Clip) => formatLength(slotOfClip(clip).endMs);
 
 /** The line under a row's name, for the cut that the row would add. */
 export function describeClip(clip: Clip, { shelf }: Entry): string {

@@ -21,8 +21,11 @@ export const library = `
     media_id uuid not null references media,
     name text not null,
     kind text not null check (kind in ('music', 'sfx')),
+    trim_start_ms integer not null,
+    trim_end_ms integer not null,
+    cuts jsonb not null,
     created_at timestamptz not null,
-    unique (owner_id, media_id)
+    unique (owner_id, media_id, trim_start_ms, trim_end_ms)
   );
   create index on saved_sounds (media_id);
 `;

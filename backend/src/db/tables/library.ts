@@ -1,3 +1,4 @@
+import type { Cut } from '@mynah/core/arrangement/segment';
 import type { PackClip } from '@mynah/core/library/pack';
 import type { Generated, JSONColumnType, Selectable } from 'kysely';
 
@@ -23,6 +24,9 @@ interface SavedSoundsTable {
   mediaId: string;
   name: string;
   kind: PackClip['kind'];
+  trimStartMs: number;
+  trimEndMs: number;
+  cuts: JSONColumnType<Cut[]>;
   createdAt: Date;
 }
 export type SavedSoundRow = Selectable<SavedSoundsTable>;
