@@ -10,12 +10,13 @@ import { queryClient } from '@/services/query-client';
 import { place } from '@/services/sounds/placement';
 import { stingOf } from '@/services/sounds/theme';
 import { inOrder, newId, segmentOf, sourceWith } from '../../core/test/support';
-import { fill, perform, press } from './support/actions';
+import { fill, press } from './support/actions';
 import { answer, refusal } from './support/api';
 import { playersOf, soundingPlayers } from './support/audio-players';
 import { aClip, bundled, LIBRARY, RAIN } from './support/clips';
 import { renderPart, setOnline, signIn } from './support/render';
 import { anEpisode, aPodcast } from './support/samples';
+import { perform } from './support/studio';
 
 // Jest gives every asset the same number, so the bundled files go by their clips' ids here.
 jest.mock('@mynah/bundled-sounds', () => ({
@@ -48,12 +49,24 @@ async function openSounds({ segments = takes, library = LIBRARY, mine = [], them
     answer(`GET /media/${source.id}`, { status: 'ready', source, previewUrl: 'https://mynah.test/take' });
   await renderPart(<ThemedPanel episodeId={episode.id} swapId={swapId} onPlaced={onPlaced} />);
   await waitFor(() => expect(queryClient.getQueryData(['podcasts', 'one', podcast.id])).toBeDefined());
-  return { id: episode.id, podcast, onPlaced, added: () => draftOf(episode.id).segments.filter(({ clipId }) => clipId) };
+  return {
+    id: episode.id,
+    podcast,
+    onPlaced,
+    added: () => draftOf(episode.id).segments.filter(({ clipId }) => clipId),
+  };
 }
 
 const listed = () => screen.queryAllByLabelText(/^Hear (?!it)/).map(({ props }) => props.accessibilityLabel.slice(5));
 
-const expectToHear = (...uris) => waitFor(() => expect(soundingPlayers().map(({ uri }) => uri).sort()).toEqual(uris));
+const expectToHear = (...uris) =>
+  waitFor(() =>
+    expect(
+      soundingPlayers()
+        .map(({ uri }) => uri)
+        .sort(),
+    ).toEqual(uris),
+  );
 
 test('suggests, filters by tile, mood and length, and searches every shelf', async () => {
   const { added } = await openSounds();

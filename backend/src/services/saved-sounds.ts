@@ -13,7 +13,16 @@ import { findMedia, isSource, toSource } from './media';
 
 const entryOf = ({ id, name, kind, mediaId, trimStartMs, trimEndMs, cuts }: SavedSoundRow) => ({
   mediaId,
-  details: { id, name, kind, category: 'mine', tags: [], licence: 'Your own', loop: false, part: { trimStartMs, trimEndMs, cuts } },
+  details: {
+    id,
+    name,
+    kind,
+    category: 'mine',
+    tags: [],
+    licence: 'Your own',
+    loop: false,
+    part: { trimStartMs, trimEndMs, cuts },
+  },
 });
 
 async function presentSound(ctx: Context, sound: SavedSoundRow | undefined): Promise<Clip> {
@@ -38,7 +47,11 @@ function checkedPart(source: Source, part: Part | undefined): Part {
   return segments[0]!;
 }
 
-export async function saveSound(ctx: Context, ownerId: string, { sourceId, part, name, kind }: NewSound): Promise<Clip> {
+export async function saveSound(
+  ctx: Context,
+  ownerId: string,
+  { sourceId, part, name, kind }: NewSound,
+): Promise<Clip> {
   const media = await findMedia(ctx, sourceId);
   if (media?.ownerId !== ownerId || !isSource(media)) {
     throw new ApiError(400, 'unknown_source', 'Only a finished upload of yours can be saved as a sound.');
@@ -46,7 +59,10 @@ export async function saveSound(ctx: Context, ownerId: string, { sourceId, part,
   const { trimStartMs, trimEndMs, cuts = [] } = checkedPart(toSource(media), part);
   const crop = { mediaId: sourceId, trimStartMs, trimEndMs };
   const details = { name, kind, cuts: JSON.stringify(cuts) };
-  const others = await soundsOf(ctx, ownerId).select('id').where((where) => where.not(where.and(crop))).execute();
+  const others = await soundsOf(ctx, ownerId)
+    .select('id')
+    .where((where) => where.not(where.and(crop)))
+    .execute();
   if (others.length >= LIMITS.savedSounds) {
     throw new ApiError(409, 'too_many_sounds', `You can keep ${LIMITS.savedSounds} sounds. Remove one first.`);
   }

@@ -24,8 +24,14 @@ interface Props {
 export function PlaceChoices({ sequence, placement, onChange }: Props) {
   const { t } = useTranslation();
   if (placement.where === 'under') {
- return <BedMembers sequence={sequence} segmentIds={placement.segmentIds} onChange={(segmentIds) => onChange({ ...placement, segmentIds })} />;
-}
+    return (
+      <BedMembers
+        sequence={sequence}
+        segmentIds={placement.segmentIds}
+        onChange={(segmentIds) => onChange({ ...placement, segmentIds })}
+      />
+    );
+  }
   if ('atMs' in placement) {
     return (['over', 'split'] as const).map((where, index) => (
       <Choice

@@ -63,12 +63,7 @@ export function PlaceSheet({ clip, segments, playheadMs, onDone }: Props) {
       </Card>
       <View style={styles.buttons}>
         <ListenButton audition={audition} />
-        <Button
-          icon={Plus}
-          label={t('sounds.place.confirm')}
-          style={styles.add}
-          onPress={() => setEnding('added')}
-        />
+        <Button icon={Plus} label={t('sounds.place.confirm')} style={styles.add} onPress={() => setEnding('added')} />
       </View>
     </>
   );

@@ -13,7 +13,7 @@ import { useWorkspaceState } from '@/services/drafts/workspace';
 import type { Preview } from '@/services/preview/preview';
 import { fetchWaveform } from '@/services/sounds/adding';
 import { clipMsAt, type Audition } from '@/services/sounds/audition';
-import type { Clip } from '@/services/sounds/clips';
+import { slotOfClip, type Clip } from '@/services/sounds/clips';
 import { layout, space } from '@/theme';
 import { formatClock } from '@/utils/format';
 import { colorOfClip } from './artwork';
@@ -66,7 +66,13 @@ export function SeekableWave({ clip, audition, preview, onSeek }: Props) {
     <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
       <View {...slider} style={styles.target}>
         <View onLayout={onLayout}>
-          <Waveform source={source} stretches={keptStretches(segment)} height={34} color={colorOfClip(clip)} progress={dragged ?? played} />
+          <Waveform
+            source={source}
+            stretches={keptStretches(segment)}
+            height={34}
+            color={colorOfClip(clip)}
+            progress={dragged ?? played}
+          />
         </View>
       </View>
     </GestureDetector>

@@ -8,9 +8,9 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { PreviewState } from '@/services/preview/preview';
 import type { Clip } from '@/services/sounds/clips';
 import type { Entry } from '@/services/sounds/entries';
-import { describeClip } from '@/services/sounds/words';
 import { radius, space, useColors } from '@/theme';
 import { artworkOf } from './artwork';
+import { describeClip } from './describe';
 import { Gradient } from './Gradient';
 
 interface Props {

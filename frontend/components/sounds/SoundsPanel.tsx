@@ -63,9 +63,9 @@ export function SoundsPanel({ onClose, ...destination }: Destination & { onClose
     }
     const { clip } = auditioning.tried;
     const ask = () => {
-auditioning.preview.pause();
-setAsking({ clip, playheadMs: playheadMs() });
-};
+      auditioning.preview.pause();
+      setAsking({ clip, playheadMs: playheadMs() });
+    };
     const chooseWhere = { icon: SlidersHorizontal, label: t('sounds.place.open'), onPress: ask };
     const theme = swapped ? undefined : theming.buttonFor(entry);
     const other = swapped ? undefined : (theme ?? chooseWhere);

@@ -46,7 +46,7 @@ export function usePlacing(destination: Destination, segments: Arrangement, audi
   }, [preview, onPlaced]);
 
   const add = useCallback(
-    (clip: Clip, placement?: Placement, levels?: Levels) => {
+    (clip: Clip, placement?: Placement, levels?: Partial<Levels>) => {
       if (addClip(episodeId, clip, placement ?? placementOf(clip), levels)) finish();
     },
     [episodeId, placementOf, finish],

@@ -44,7 +44,8 @@ export function auditionOf(clip: Clip, setting = ALONE): Audition {
   if (!first) return auditionOf(clip);
   if (!tried.some(({ id, bed }) => id === segmentId && bed)) {
     return {
-      clip, plan,
+      clip,
+      plan,
       segmentId,
       startMs: Math.max(0, first.startMs - LEAD_IN_MS),
       endMs: Math.min(first.endMs + LEAD_OUT_MS, plan.durationMs),

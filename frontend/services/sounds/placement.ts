@@ -36,7 +36,8 @@ export type Levels = Pick<Segment, 'volume' | 'fadeInMs' | 'fadeOutMs'>;
 /** Music with no named cut is taken for a bed from this length on, and for a jingle below it. */
 const SHORTEST_BED_MS = 30_000;
 
-const suitsBed = (clip: Clip) => clip.cut ? clip.cut === 'bed' : clip.loop || (clip.kind === 'music' && slotOfClip(clip).endMs >= SHORTEST_BED_MS);
+const suitsBed = (clip: Clip) =>
+  clip.cut ? clip.cut === 'bed' : clip.loop || (clip.kind === 'music' && slotOfClip(clip).endMs >= SHORTEST_BED_MS);
 
 /** The place after the take whose end is nearest to the playhead. */
 function nearestBreak(segments: Arrangement, playheadMs: number): number {
@@ -109,7 +110,13 @@ function swap(segments: Arrangement, id: string, clip: Clip) {
   return isLayer && clip.mutesVoice ? changeLayer(swapped, id, { mute: true }) : swapped;
 }
 
-export function place(segments: Arrangement, clip: Clip, at: Placement, newId: NewId, levels?: Partial<Levels>): Segment[] {
+export function place(
+  segments: Arrangement,
+  clip: Clip,
+  at: Placement,
+  newId: NewId,
+  levels?: Partial<Levels>,
+): Segment[] {
   const segment = { ...newSegment(newId(), soundOfClip(clip)), ...usualLevels(clip, at), ...levels };
   switch (at.where) {
     case 'under': {

@@ -1,7 +1,7 @@
 import { changeBed } from '@mynah/core/arrangement/placing';
-import { playsUnder, type Bed, type Segment } from '@mynah/core/arrangement/segment';
+import type { Bed } from '@mynah/core/arrangement/segment';
 import { sourceOf } from '@mynah/core/arrangement/source-url';
-import { keptMs, keptStretches, timelineOf } from '@mynah/core/arrangement/timeline';
+import { keptStretches, timelineOf } from '@mynah/core/arrangement/timeline';
 import { lengthOf } from '@mynah/core/audio/stretch';
 import { LIMITS } from '@mynah/core/limits';
 import { bedRuns } from '@mynah/core/mix/bed-cues';
@@ -16,9 +16,10 @@ import { Waveform } from '@/components/ui/Waveform';
 import { usePreviewState } from '@/hooks/usePreview';
 import { space } from '@/theme';
 import { PlayButton } from '../PlayButton';
-import { colorOf, formatLength, iconOf, titleOf } from '../segment-look';
+import { colorOf } from '../segment-look';
 import { useStudio } from '../studio-context';
 import { ToolButton } from '../ToolButton';
+import { BedMembers } from './BedMembers';
 import type { EditorProps } from './editor-props';
 import { EditorFrame, Group } from './EditorFrame';
 import { LevelSliders } from './LevelSliders';
@@ -27,44 +28,6 @@ import { CONTEXT_MS, SwapTool, Tools } from './Tools';
 
 /** Where "End early" starts out: long enough for a welcome. */
 const EARLY_END_MS = 30_000;
-
-type Change = (change: Partial<Bed['bed']>) => void;
-
-function Members({ bed, sequence, onChange }: { bed: Bed; sequence: Segment[]; onChange: Change }) {
-  const { t } = useTranslation();
-  const memberIds = sequence.filter((segment) => playsUnder(bed, segment)).map(({ id }) => id);
-  const isUnderAll = bed.bed.segmentIds === 'all';
-
-  const row = (segment: Segment) => {
-    const others = memberIds.filter((id) => id !== segment.id);
-    return (
-      <SwitchRow
-        key={segment.id}
-        divided
-        icon={iconOf(segment)}
-        label={titleOf(segment)}
-        subtitle={formatLength(keptMs(segment))}
-        value={playsUnder(bed, segment)}
-        // A bed under nothing would vanish, which is for Remove to do.
-        disabled={others.length === 0}
-        onChange={(on) => onChange({ segmentIds: on ? [...others, segment.id] : others })}
-      />
-    );
-  };
-
-  return (
-    <Group>
-      <SwitchRow
-        label={t('editor.bed.whole')}
-        subtitle={t('editor.bed.wholeHint')}
-        value={isUnderAll}
-        disabled={memberIds.length === 0}
-        onChange={(on) => onChange({ segmentIds: on ? 'all' : memberIds })}
-      />
-      {!isUnderAll && sequence.map(row)}
-    </Group>
-  );
-}
 
 export function BedEditor({ segment: bed, segments, sources, onClose }: EditorProps<Bed>) {
   const { t } = useTranslation();
@@ -75,7 +38,7 @@ export function BedEditor({ segment: bed, segments, sources, onClose }: EditorPr
   const runs = bedRuns(bed, sequence, source?.barMs);
   const last = runs.at(-1);
   const { maxMs } = bed.bed;
-  const change: Change = (fields) => edit((all) => changeBed(all, bed.id, fields));
+  const change = (fields: Partial<Bed['bed']>) => edit((all) => changeBed(all, bed.id, fields));
   const endAfter = (ms: number) => change({ maxMs: Math.max(Math.round(ms), LIMITS.shortestCropMs) });
 
   return (
@@ -133,7 +96,13 @@ export function BedEditor({ segment: bed, segments, sources, onClose }: EditorPr
         )}
       </Group>
       <SectionLabel title={t('editor.bed.under')} />
-      <Members bed={bed} sequence={sequence.map(({ segment }) => segment)} onChange={change} />
+      <Group>
+        <BedMembers
+          sequence={sequence.map(({ segment }) => segment)}
+          segmentIds={bed.bed.segmentIds}
+          onChange={(segmentIds) => change({ segmentIds })}
+        />
+      </Group>
     </EditorFrame>
   );
 }

@@ -45,8 +45,18 @@ export function LevelRows({ levels, roomMs, onChange }: Props) {
         format={(percent) => t('editor.percent', { share: percent / 100 })}
         onCommit={(percent) => onChange({ volume: percent / 100 })}
       />
-      <FadeRow label={t('editor.fadeIn')} valueMs={levels.fadeInMs} roomMs={roomMs} onChange={(fadeInMs) => onChange({ fadeInMs })} />
-      <FadeRow label={t('editor.fadeOut')} valueMs={levels.fadeOutMs} roomMs={roomMs} onChange={(fadeOutMs) => onChange({ fadeOutMs })} />
+      <FadeRow
+        label={t('editor.fadeIn')}
+        valueMs={levels.fadeInMs}
+        roomMs={roomMs}
+        onChange={(fadeInMs) => onChange({ fadeInMs })}
+      />
+      <FadeRow
+        label={t('editor.fadeOut')}
+        valueMs={levels.fadeOutMs}
+        roomMs={roomMs}
+        onChange={(fadeOutMs) => onChange({ fadeOutMs })}
+      />
     </>
   );
 }

@@ -15,7 +15,8 @@ import { formatLength, titleOf } from '../segment-look';
 import { useStudio } from '../studio-context';
 import type { EditorProps } from './editor-props';
 import { EditorFrame, Group } from './EditorFrame';
-import { FadeSlider, LevelSliders } from './LevelSliders';
+import { FadeRow } from './LevelRows';
+import { LevelSliders } from './LevelSliders';
 import { FileKind, SegmentActions } from './SegmentActions';
 import { Shaping } from './Shaping';
 import { VoiceSwitches } from './VoiceSwitches';
@@ -49,7 +50,12 @@ export function SegmentEditor({ segment, segments, sources, onClose }: EditorPro
         {before && (
           <>
             <Divider />
-            <FadeSlider segment={segment} setting="overlapMs" roomMs={longestOverlapMs(before, segment)} />
+            <FadeRow
+              label={t('editor.crossfade')}
+              valueMs={segment.overlapMs ?? 0}
+              roomMs={longestOverlapMs(before, segment)}
+              onChange={(overlapMs) => edit((all) => adjust(all, segment.id, { overlapMs }))}
+            />
             <Text variant="caption" numberOfLines={2} style={styles.hint}>
               {t('editor.crossfadeHint', { name: titleOf(before) })}
             </Text>
