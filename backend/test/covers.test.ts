@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { drawCover } from '../src/covers/draw';
 import { drawable } from '../src/covers/fonts';
 
-const cover = (title: string, id = 'one') => drawCover({ id, title }, 1400);
+const cover = (title: string, id = 'one') => drawCover({ id, title });
 
 test('titles in Indian scripts are drawn with every vowel sign and joiner', () => {
   const titles = ['रात की कहानियाँ।', 'இரவுக் கதைகள்', 'র‍্যাব', 'ਪੰਜਾਬੀ ਗੱਲਾਂ', 'رات کی کہانیاں', 'Chai & ₹10 “Café”'];

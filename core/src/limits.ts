@@ -13,5 +13,10 @@ export const LIMITS = {
   removedTakeDays: 30,
   savedSounds: 500,
   soundName: 100,
+  coverBytes: 40 * 1024 * 1024,
+  smallestCoverSide: 300,
+  invitedListeners: 1000,
+  emailInFeedDays: 7,
+  deletedPodcastDays: 30,
   pageSize: 20,
 } as const;

@@ -1,7 +1,6 @@
 import { hash } from 'node:crypto';
-import { FULL_COVER_SIZE, type CoverSize } from '@mynah/core/covers';
+import { FULL_COVER_SIZE } from '@mynah/core/covers';
 import markup from 'escape-html-template-tag';
-import { LRUCache } from 'lru-cache';
 import sharp, { type OverlayOptions } from 'sharp';
 import { drawable, loadFonts, typeFor } from './fonts';
 import { MOTIFS, pick, PICTURE, type Chance } from './motifs';
@@ -18,7 +17,7 @@ const TITLE_BOX = {
   width: FULL_COVER_SIZE - 2 * MARGIN,
   height: FULL_COVER_SIZE - (PICTURE.height + 4) * UNIT - MARGIN,
 };
-const JPEG = { quality: 88, chromaSubsampling: '4:4:4' };
+export const JPEG = { quality: 88, chromaSubsampling: '4:4:4' };
 
 /** Kept whole, such a word would make the whole title too small to read. */
 const ENDLESS_WORD = /\S{28}/u;
@@ -43,7 +42,8 @@ async function lettering(title: string, ink: string): Promise<OverlayOptions> {
   return { input: data, raw: info, left, top: FULL_COVER_SIZE - MARGIN - info.height };
 }
 
-async function paint({ id, title }: Show): Promise<Buffer> {
+/** A JPEG of the title under a picture. The id chooses picture and colours, so a renamed show keeps its look. */
+export async function drawCover({ id, title }: Show): Promise<Buffer> {
   const chance = chanceFrom(id);
   const palette = pick(PALETTES, chance);
   const picture = `<svg xmlns="http://www.w3.org/2000/svg" width="${FULL_COVER_SIZE}" height="${FULL_COVER_SIZE}">
@@ -54,25 +54,4 @@ async function paint({ id, title }: Show): Promise<Buffer> {
   const words = drawable(title);
   const layers = VISIBLE_LETTER.test(words) ? [await lettering(words, palette.ink)] : [];
   return sharp(Buffer.from(picture)).composite(layers).jpeg(JPEG).toBuffer();
-}
-
-const drawn = new LRUCache<string, Buffer, { show: Show; size: CoverSize }>({
-  maxSize: 64 * 1024 * 1024,
-  sizeCalculation: (picture) => picture.length,
-  ignoreFetchAbort: true,
-  async fetchMethod(_key, _stale, { context: { show, size } }) {
-    if (size === FULL_COVER_SIZE) return paint(show);
-    return sharp(await drawCover(show, FULL_COVER_SIZE))
-      .resize(size)
-      .jpeg(JPEG)
-      .toBuffer();
-  },
-});
-
-/** Changes when the cover does. It goes in the address, since directories fetch a cover again only from a new one. */
-export const coverVersion = ({ title }: Show) => hash('sha256', title).slice(0, 8);
-
-/** A JPEG of the title under a picture. The id chooses picture and colours, so a renamed show keeps its look. */
-export function drawCover(show: Show, size: CoverSize): Promise<Buffer> {
-  return drawn.forceFetch(`${show.id}/${coverVersion(show)}/${size}`, { context: { show, size } });
 }

@@ -34,6 +34,19 @@ const selectDue = ({ db, now }: Context) =>
         .or('unusedSince', '<=', earlier(now(), UNUSED_AFTER_MS)),
     );
 
+/** Deletes, in this order, those of these media that have been unused for long enough. */
+export async function deleteUnusedMedia(ctx: Context, ids: readonly string[], signal: AbortSignal): Promise<void> {
+  const isUnused = await unusedCondition(ctx);
+  for (const id of ids) {
+    signal.throwIfAborted();
+    await transaction(ctx, async (tx) => {
+      // Locked first and checked after, so that the check sees a use which was being saved at this moment.
+      await tx.db.selectFrom('media').select('id').where('id', '=', id).forUpdate().execute();
+      if (await selectDue(tx).where('id', '=', id).where(isUnused).executeTakeFirst()) await deleteMedia(tx, id);
+    });
+  }
+}
+
 /** Deletes abandoned uploads, replaced merges, and media that nothing has used for 30 days. */
 export async function cleanUpMedia(ctx: Context, _payload: object, { signal }: JobRun): Promise<void> {
   await forgetExpiredLocks(ctx);
@@ -45,12 +58,10 @@ export async function cleanUpMedia(ctx: Context, _payload: object, { signal }: J
   await media.set({ unusedSince: null }).where('unusedSince', 'is not', null).where(isUsed).execute();
   await media.set({ unusedSince: ctx.now() }).where('unusedSince', 'is', null).where(isUnused).execute();
 
-  for (const { id } of await selectDue(ctx).execute()) {
-    signal.throwIfAborted();
-    await transaction(ctx, async (tx) => {
-      // Locked first and checked after, so that the check sees a use which was being saved at this moment.
-      await tx.db.selectFrom('media').select('id').where('id', '=', id).forUpdate().execute();
-      if (await selectDue(tx).where('id', '=', id).where(isUnused).executeTakeFirst()) await deleteMedia(tx, id);
-    });
-  }
+  const due = await selectDue(ctx).execute();
+  await deleteUnusedMedia(
+    ctx,
+    due.map(({ id }) => id),
+    signal,
+  );
 }

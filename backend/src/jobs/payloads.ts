@@ -12,6 +12,8 @@ export interface JobPayloads {
   mergeEpisode: { id: string };
   mergeLongEpisode: { id: string };
   publishDueEpisodes: object;
+  purgeDeletedPodcasts: object;
+  mailListenerInvitation: { id: string };
   mailPublishingFailure: { id: string };
 }
 

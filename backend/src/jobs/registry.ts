@@ -1,4 +1,5 @@
 import { purgeDeletedEpisodes } from '../services/episodes';
+import { mailListenerInvitation } from '../services/listeners';
 import { cleanTake } from './clean-take';
 import { cleanUpMedia } from './clean-up-media';
 import { forgetExpired } from './forget-expired';
@@ -6,6 +7,7 @@ import { makePreview } from './make-preview';
 import { mergeEpisode } from './merge-episode';
 import type { JobName } from './payloads';
 import { mailPublishingFailure, publishDueEpisodes } from './publish-due-episodes';
+import { purgeDeletedPodcasts } from './purge-deleted-podcasts';
 import type { Job } from './queue';
 import { recoverUpload } from './recover-upload';
 import { takeInUpload } from './take-in-upload';
@@ -23,5 +25,7 @@ export const JOBS: { [Name in JobName]: Job<Name> } = {
   mergeEpisode: { run: mergeEpisode },
   mergeLongEpisode: { run: mergeEpisode, heavy: true },
   publishDueEpisodes: { run: publishDueEpisodes, cron: '* * * * *' },
+  purgeDeletedPodcasts: { run: purgeDeletedPodcasts, cron: '29 * * * *' },
+  mailListenerInvitation: { run: mailListenerInvitation },
   mailPublishingFailure: { run: mailPublishingFailure },
 };

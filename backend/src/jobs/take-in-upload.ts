@@ -1,6 +1,8 @@
 import { AudioRejection } from '../audio/rejection';
 import { transaction, type Context } from '../context';
+import { CoverRejection } from '../covers/photo';
 import type { MediaRow } from '../db/tables/media';
+import { takeInCover } from '../services/covers';
 import { joinParts } from '../services/joined-takes';
 import { findMedia, measuredColumns, mediaKey, originalOf, queuePreview } from '../services/media';
 import type { JobRun } from './queue';
@@ -20,7 +22,7 @@ async function takeInAudio(ctx: Context, media: MediaRow, signal: AbortSignal) {
 }
 
 /** For each kind of content, what checks it and makes it `ready`. */
-const INTAKES: Partial<Record<MediaRow['kind'], typeof takeInAudio>> = { audio: takeInAudio };
+const INTAKES: Partial<Record<MediaRow['kind'], typeof takeInAudio>> = { audio: takeInAudio, cover: takeInCover };
 
 const reject = (ctx: Context, id: string, { code, message }: typeof OUR_FAULT) =>
   updateWhileProcessing(ctx, id).set({ status: 'rejected', reason: message, reasonCode: code }).executeTakeFirst();
@@ -32,7 +34,7 @@ export async function takeInUpload(ctx: Context, { id }: { id: string }, { signa
   try {
     await INTAKES[media.kind]?.(ctx, media, signal);
   } catch (error) {
-    if (!(error instanceof AudioRejection)) {
+    if (!(error instanceof AudioRejection || error instanceof CoverRejection)) {
       if (isLastAttempt) await reject(ctx, id, OUR_FAULT);
       throw error;
     }

@@ -8,6 +8,8 @@ interface MailContent {
   lead: string;
   /** The one thing that the mail is for: a code to type or a link to follow. */
   focus: { code: string } | { label: string; url: string };
+  /** An address to copy, shown in full. */
+  address?: { label: string; url: string };
   footnote: string;
 }
 
@@ -29,11 +31,19 @@ function focusHtml(focus: MailContent['focus']): HtmlSafeString {
       >`;
 }
 
+const addressHtml = ({ label, url }: NonNullable<MailContent['address']>) =>
+  html`<p style="margin:24px 0 6px;color:#52525b;font-size:13px">${label}</p>
+    <p style="margin:0;padding:12px;border-radius:10px;background:#f8f8f9;font-size:13px;word-break:break-all">
+      ${url}
+    </p>`;
+
+const asText = (part: MailContent['focus']) => ('code' in part ? part.code : `${part.label}: ${part.url}`);
+
 /** Every mail has this one shape, as text and as HTML. Styles are inline because mail apps drop style sheets. */
-export const composeMail = ({ to, subject, heading, lead, focus, footnote }: MailContent): MailMessage => ({
+export const composeMail = ({ to, subject, heading, lead, focus, address, footnote }: MailContent): MailMessage => ({
   to,
   subject,
-  text: [heading, lead, 'code' in focus ? focus.code : `${focus.label}: ${focus.url}`, footnote].join('\n\n'),
+  text: [heading, lead, asText(focus), ...(address ? [asText(address)] : []), footnote].join('\n\n'),
   html: html`<!doctype html>
     <html lang="en">
       <head>
@@ -47,7 +57,7 @@ export const composeMail = ({ to, subject, heading, lead, focus, footnote }: Mai
           <div style="padding:28px 24px;border:1px solid #e4e4e7;border-radius:20px;background:#ffffff">
             <h1 style="margin:0 0 8px;font-size:22px;font-weight:800">${heading}</h1>
             <p style="margin:0 0 24px;color:#52525b;font-size:15px;line-height:22px">${lead}</p>
-            ${focusHtml(focus)}
+            ${focusHtml(focus)} ${address ? addressHtml(address) : ''}
           </div>
           <p style="margin:16px 4px 0;color:#67676f;font-size:13px;line-height:19px">${footnote}</p>
         </div>

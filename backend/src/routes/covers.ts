@@ -2,9 +2,11 @@ import { idParamsSchema } from '@mynah/core/api/common';
 import { COVER_SIZES, FULL_COVER_SIZE } from '@mynah/core/covers';
 import { z } from 'zod';
 import type { Context } from '../context';
-import { coverVersion, drawCover } from '../covers/draw';
 import type { App } from '../http/app';
+import { callerHas } from '../http/etags';
+import { coverOf } from '../services/covers';
 import { requireCover } from '../services/open-access';
+import { coverVersion, WATERMARK_SUFFIX } from '../services/podcast-addresses';
 
 export function coverRoutes(app: App, ctx: Context): void {
   app.get(
@@ -22,12 +24,15 @@ export function coverRoutes(app: App, ctx: Context): void {
     },
     async ({ params, query }, reply) => {
       const podcast = await requireCover(ctx, params.id, query.token);
-      // An address from before a change still answers, with today's cover.
-      const freshness = params.version === coverVersion(podcast) ? 'max-age=86400' : 'no-cache';
-      return reply
-        .type('image/jpeg')
-        .header('cache-control', `${podcast.visibility}, ${freshness}`)
-        .send(await drawCover(podcast, query.size));
+      const watermarked = params.version.endsWith(WATERMARK_SUFFIX);
+      const version = coverVersion(podcast, watermarked);
+      // An address from before a change still answers, with today's cover. Shared caches must always ask, since the
+      // show may have gone private.
+      const freshness = params.version === version ? 'max-age=86400, s-maxage=0' : 'no-cache';
+      const etag = `W/"${version}"`;
+      reply.headers({ etag, 'cache-control': `${podcast.visibility}, ${freshness}` });
+      if (callerHas(reply.request, etag)) return reply.status(304).send();
+      return reply.type('image/jpeg').send(await coverOf(ctx, { podcast, size: query.size, watermarked }));
     },
   );
 }

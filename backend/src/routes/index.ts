@@ -8,6 +8,7 @@ import { episodeRoutes } from './episodes';
 import { feedRoutes } from './feeds';
 import { healthRoutes } from './health';
 import { libraryRoutes } from './library';
+import { listenerRoutes } from './listeners';
 import { mediaRoutes } from './media';
 import { mergeRoutes } from './merges';
 import { podcastRoutes } from './podcasts';
@@ -22,6 +23,7 @@ export const API_ROUTES: Routes[] = [
   podcastRoutes,
   episodeRoutes,
   publishingRoutes,
+  listenerRoutes,
   segmentRoutes,
   uploadRoutes,
   mediaRoutes,

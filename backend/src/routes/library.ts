@@ -3,12 +3,12 @@ import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import type { Context } from '../context';
 import type { App } from '../http/app';
-import { prepareJson, sendPrepared, type PreparedJson } from '../http/prepared-json';
+import { prepareJson, sendPrepared, type Prepared } from '../http/prepared';
 import { libraryVersion, listClips } from '../services/library';
 import { MINUTE } from '../time';
 
 export function libraryRoutes(app: App, ctx: Context): void {
-  const lists = new LRUCache<string, PreparedJson, { kind?: Clip['kind'] }>({
+  const lists = new LRUCache<string, Prepared, { kind?: Clip['kind'] }>({
     max: 6,
     // A clip's preview copy can arrive after its pack.
     ttl: MINUTE,

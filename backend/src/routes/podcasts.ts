@@ -1,9 +1,17 @@
 import { idParamsSchema } from '@mynah/core/api/common';
-import { newPodcastSchema, podcastSchema, podcastThemeSchema } from '@mynah/core/api/podcasts';
+import {
+  newPodcastSchema,
+  podcastChangeSchema,
+  podcastDeletionSchema,
+  podcastSchema,
+  podcastThemeSchema,
+} from '@mynah/core/api/podcasts';
 import type { Context } from '../context';
 import type { App } from '../http/app';
+import { NO_CONTENT } from '../http/schemas';
 import { requirePodcast } from '../services/access';
-import { createPodcast, listOwnPodcasts, readPodcast, setTheme } from '../services/podcasts';
+import { changePodcast, createPodcast, deletePodcast } from '../services/podcast-changes';
+import { listOwnPodcasts, readPodcast, setTheme } from '../services/podcasts';
 
 export function podcastRoutes(app: App, ctx: Context): void {
   app.get(
@@ -22,6 +30,35 @@ export function podcastRoutes(app: App, ctx: Context): void {
     '/podcasts/:id',
     { schema: { summary: 'One of my podcasts', params: idParamsSchema, response: { 200: podcastSchema } } },
     async ({ user, params }) => readPodcast(ctx, await requirePodcast(ctx, user, params.id, 'oversee')),
+  );
+
+  app.patch(
+    '/podcasts/:id',
+    {
+      schema: {
+        summary: 'Change its details',
+        params: idParamsSchema,
+        body: podcastChangeSchema,
+        response: { 200: podcastSchema },
+      },
+    },
+    async ({ user, params, body }) => changePodcast(ctx, await requirePodcast(ctx, user, params.id, 'manage'), body),
+  );
+
+  app.delete(
+    '/podcasts/:id',
+    {
+      schema: {
+        summary: 'Delete it, confirmed by its title',
+        params: idParamsSchema,
+        body: podcastDeletionSchema,
+        response: NO_CONTENT,
+      },
+    },
+    async ({ user, params, body }, reply) => {
+      await deletePodcast(ctx, await requirePodcast(ctx, user, params.id, 'manage'), body.title);
+      return reply.status(204).send();
+    },
   );
 
   app.put(

@@ -36,6 +36,14 @@ function readMetadata(header?: string): UploadMetadata {
   }
 }
 
+function requireSize(kind: UploadMetadata['kind'], bytes: number): void {
+  const [name, most] = kind === 'cover' ? ['cover', LIMITS.coverBytes] : ['file', LIMITS.uploadBytes];
+  if (bytes <= most) return;
+  throw new ApiError(413, `${name}_too_large`, `A ${name} can be at most ${most / 1024 ** 2} MB.`, {
+    headers: { connection: 'close' },
+  });
+}
+
 const creationHeadersSchema = z.looseObject({
   'upload-length': z.string('Give the size in bytes.').regex(/^\d+$/),
   'upload-metadata': z.string().optional(),
@@ -59,12 +67,8 @@ export function uploadRoutes(app: App, ctx: Context): void {
     { config: { limit: UPLOADS }, schema: { summary: 'Begin an upload (tus 1.0)', headers: creationHeadersSchema } },
     async ({ user, headers }, reply) => {
       const bytes = Number(headers['upload-length']);
-      if (bytes > LIMITS.uploadBytes) {
-        throw new ApiError(413, 'file_too_large', 'A file can be at most 500 MB.', {
-          headers: { connection: 'close' },
-        });
-      }
       const { id = randomUUID(), kind } = readMetadata(headers['upload-metadata']);
+      requireSize(kind, bytes);
       const upload = { id, kind, bytes, ownerId: user.id };
       await requireFreeOrOwnId(ctx, user, id);
       await withUploadLock(ctx, id, async (signal) => {

@@ -1,15 +1,61 @@
+import { hasFeature } from '@mynah/core/plans';
 import type { Context } from '../context';
-import { renderFeed } from '../pages/feed';
+import { renderFeed, type Channel, type Item } from '../pages/feed';
+import { SECOND } from '../time';
 import type { FeedAccess } from './open-access';
-import { coverUrl, feedUrl, showPageUrl } from './podcast-addresses';
+import { chaptersUrl, coverUrl, enclosureUrl, feedUrl, showPageUrl } from './podcast-addresses';
+import { isEmailInFeed } from './podcasts';
+import { planOf } from './users';
 
-export function feedOf(ctx: Context, access: FeedAccess): string {
+function channelFor(ctx: Context, access: FeedAccess): Channel {
   const { podcast, owner, token } = access;
-  return renderFeed({
+  const plan = planOf(ctx, owner);
+  const website = hasFeature(plan, 'website_link') && podcast.websiteUrl;
+  return {
     podcast,
     author: owner.displayName || podcast.title,
+    ownerEmail: isEmailInFeed(ctx, podcast) ? owner.email : undefined,
     feedUrl: feedUrl(ctx, podcast.id, token),
-    pageUrl: showPageUrl(ctx, podcast.id),
-    coverUrl: coverUrl(ctx, access),
-  });
+    pageUrl: website ? new URL(website).href : showPageUrl(ctx, podcast.id),
+    coverUrl: coverUrl(ctx, access, { watermarked: !hasFeature(plan, 'plain_cover') }),
+  };
+}
+
+async function itemsFor(ctx: Context, access: FeedAccess): Promise<Item[]> {
+  const episodes = await ctx.db
+    .selectFrom('episodes')
+    .selectAll()
+    .where('podcastId', '=', access.podcast.id)
+    .where('status', '=', 'published')
+    .orderBy('publishedAt', 'desc')
+    .orderBy('id')
+    .execute();
+  return episodes.map((episode) => ({
+    episode,
+    audioUrl: enclosureUrl(ctx, access, episode, 'feed'),
+    chaptersUrl: episode.chapters.length > 0 ? chaptersUrl(ctx, access, episode.id) : undefined,
+  }));
+}
+
+/** Differs whenever the feed would: it holds the whole channel, whose `feedVersion` stands for the episodes. */
+export const feedState = (ctx: Context, access: FeedAccess) => JSON.stringify(channelFor(ctx, access));
+
+export const feedOf = async (ctx: Context, access: FeedAccess) =>
+  renderFeed(channelFor(ctx, access), await itemsFor(ctx, access));
+
+/** A published episode's chapters, in the JSON format of Podcasting 2.0. */
+export async function chaptersDocument(ctx: Context, episodeId: string) {
+  const { chapters } = await ctx.db
+    .selectFrom('episodes')
+    .select('chapters')
+    .where('id', '=', episodeId)
+    .executeTakeFirstOrThrow();
+  return {
+    version: '1.2.0',
+    chapters: chapters.map(({ title, startMs, endMs }) => ({
+      title,
+      startTime: startMs / SECOND,
+      endTime: endMs / SECOND,
+    })),
+  };
 }

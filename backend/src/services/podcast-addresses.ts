@@ -1,6 +1,6 @@
 /** Addresses hold ids and never a title, so they are ASCII and a renamed show keeps them. */
+import { hash } from 'node:crypto';
 import type { Context } from '../context';
-import { coverVersion } from '../covers/draw';
 import type { EpisodeRow, PodcastRow } from '../db/tables/podcasts';
 import { nextExpiry } from './media-addresses';
 import { makePass } from './passes';
@@ -33,9 +33,15 @@ export function ownFeedUrl(ctx: Context, audience: Audience & { podcast: Podcast
   return feedUrl(ctx, id, pass && audience.holderId === ownerId ? feedToken : pass);
 }
 
+export const WATERMARK_SUFFIX = '-mynah';
+
+/** Changes when the cover does. It goes in the address, since directories fetch a cover again only from a new one. */
+export const coverVersion = ({ coverId, title }: Audience['podcast'], watermarked: boolean) =>
+  hash('sha256', coverId ?? title).slice(0, 8) + (watermarked ? WATERMARK_SUFFIX : '');
+
 export function coverUrl(ctx: Context, audience: Audience, { watermarked = false } = {}): string {
   const { podcast } = audience;
-  const name = `${coverVersion(podcast)}${watermarked ? '-mynah' : ''}.jpg`;
+  const name = `${coverVersion(podcast, watermarked)}.jpg`;
   return withToken(`${ctx.settings.publicUrl}/covers/${podcast.id}/${name}`, passFor(ctx, audience, podcast.id));
 }
 

@@ -1,16 +1,10 @@
-import { randomUUID } from 'node:crypto';
-import type { NewPodcast, Podcast } from '@mynah/core/api/podcasts';
+import type { Podcast } from '@mynah/core/api/podcasts';
 import type { InferResult } from 'kysely';
-import { v5 as uuidV5 } from 'uuid';
 import type { Context } from '../context';
 import type { PodcastRow } from '../db/tables/podcasts';
 import type { PodcastAccess } from './access';
-import { coverUrl, feedUrl, ownFeedUrl } from './podcast-addresses';
+import { coverUrl, ownFeedUrl } from './podcast-addresses';
 import { planOf } from './users';
-
-const PODCAST_GUID_NAMESPACE = 'ead4c236-bf58-58c6-a2c6-a6b28d128cb6';
-
-export const podcastGuid = (feed: string) => uuidV5(feed.replace(/^\w+:\/\/|\/+$/g, ''), PODCAST_GUID_NAMESPACE);
 
 export const isEmailInFeed = (ctx: Context, { emailInFeedUntil }: PodcastRow) =>
   emailInFeedUntil !== null && emailInFeedUntil > ctx.now();
@@ -64,17 +58,6 @@ export async function listOwnPodcasts(ctx: Context, ownerId: string): Promise<Po
     .orderBy('podcasts.createdAt', 'desc')
     .execute();
   return podcasts.map((podcast) => present(ctx, podcast, { role: 'owner', holderId: ownerId }));
-}
-
-export async function createPodcast(ctx: Context, ownerId: string, details: NewPodcast): Promise<Podcast> {
-  const id = randomUUID();
-  const now = ctx.now();
-  const podcast = await ctx.db
-    .insertInto('podcasts')
-    .values({ ...details, id, ownerId, feedGuid: podcastGuid(feedUrl(ctx, id)), createdAt: now, updatedAt: now })
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  return readPodcast(ctx, { podcast, role: 'owner', holderId: ownerId });
 }
 
 export async function setTheme(ctx: Context, access: PodcastAccess, themePiece: string | null): Promise<Podcast> {

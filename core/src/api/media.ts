@@ -24,7 +24,7 @@ const chosenIdSchema = idSchema.refine((id) => id[14] !== '5', 'Use a random UUI
 export const uploadMetadataSchema = z.object({
   id: chosenIdSchema.optional(),
   /** A `part` is a run of bytes from a take that is too large for one upload. */
-  kind: z.enum(['audio', 'part']).default('audio'),
+  kind: z.enum(['audio', 'part', 'cover']).default('audio'),
 });
 export type UploadMetadata = z.infer<typeof uploadMetadataSchema>;
 

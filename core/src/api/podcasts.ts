@@ -12,13 +12,47 @@ export const languageSchema = z
   .toLowerCase()
   .regex(/^[a-z]{2}$/, 'Use a two-letter ISO 639-1 code, such as "en" or "hi".');
 
-export const newPodcastSchema = z.object({
+const isAddress = (text: string) =>
+  !/\s/.test(text) && z.url({ protocol: /^https?$/, hostname: /\./ }).safeParse(text).success;
+
+/** An address that can be left out. An emptied field clears it. */
+const optionalAddress = (tidy: (text: string) => string, isRight: (text: string) => boolean, rule: string) =>
+  z
+    .string()
+    .trim()
+    .max(500)
+    .overwrite((text) => text && tidy(text))
+    .refine((text) => text === '' || isRight(text), rule)
+    .transform((text) => text || null)
+    .nullable();
+
+const detailsSchema = z.object({
   title: line(120),
-  description: paragraphs(4000).default(''),
+  description: paragraphs(4000),
   category: z.enum(CATEGORIES),
   language: languageSchema,
-  visibility: visibilitySchema.default('public'),
+  explicit: z.boolean(),
+  visibility: visibilitySchema,
+  websiteUrl: optionalAddress(
+    (text) => (/^[a-z]+:/i.test(text) ? text : `https://${text}`),
+    isAddress,
+    'Give a web address, such as https://example.com.',
+  ),
+  trackingPrefix: optionalAddress(
+    (text) => text.replace(/^https:/i, 'https:'),
+    (text) => /^https:\/\/[^#]+$/.test(text) && isAddress(text),
+    'Give a web address that starts with https://.',
+  ),
+  /** A ready upload of kind `cover`. With null, the cover is drawn from the title. */
+  coverId: idSchema.nullable(),
+  micrositeEnabled: z.boolean(),
 });
+
+/** `emailInFeed` shows the owner's email in the feed for seven days, or takes it out. */
+export const podcastChangeSchema = detailsSchema.extend({ emailInFeed: z.boolean() }).partial();
+export type PodcastChange = z.infer<typeof podcastChangeSchema>;
+
+export const newPodcastSchema = detailsSchema.partial().required({ title: true, category: true, language: true });
 export type NewPodcast = z.input<typeof newPodcastSchema>;
 
 export const podcastSchema = z.object({
@@ -55,3 +89,18 @@ export const podcastSchema = z.object({
 export type Podcast = z.infer<typeof podcastSchema>;
 
 export const podcastThemeSchema = z.object({ piece: line(100).nullable() });
+
+export const podcastDeletionSchema = detailsSchema.pick({ title: true });
+
+/** Keyboards choose capitals, quotation marks and dashes by themselves, so those do not tell titles apart. */
+export function isSameTitle(typed: string, title: string): boolean {
+  const plain = (text: string) =>
+    text
+      .normalize('NFKC')
+      .toLowerCase()
+      .replace(/[‘’“”"]/g, "'")
+      .replace(/[–—]/g, '-')
+      .replace(/\s+/g, ' ')
+      .trim();
+  return plain(typed) === plain(title);
+}

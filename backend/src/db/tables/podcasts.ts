@@ -31,6 +31,7 @@ interface PodcastsTable {
   deletedAt: Date | null;
 }
 export type PodcastRow = Selectable<PodcastsTable>;
+export type PodcastUpdate = Updateable<PodcastsTable>;
 
 interface EpisodesTable {
   id: Generated<string>;
