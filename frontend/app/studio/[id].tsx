@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { RequireAccount } from '@/components/account/RequireAccount';
-import { StudioScreen } from '@/components/studio/StudioScreen';
+import { StudioScreen } from '@/components/studio/on-demand';
 
 export default function StudioRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();

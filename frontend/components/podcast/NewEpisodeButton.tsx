@@ -2,6 +2,7 @@ import type { Podcast } from '@mynah/core/api/podcasts';
 import { router } from 'expo-router';
 import Mic from 'lucide-react-native/icons/mic';
 import { useTranslation } from 'react-i18next';
+import { useStudioCode } from '@/components/studio/on-demand';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { useLocalEpisodes } from '@/hooks/useLocalEpisodes';
 import { useStartEpisode } from '@/hooks/useStartEpisode';
@@ -11,6 +12,7 @@ export function NewEpisodeButton({ podcast, ...look }: { podcast: Podcast } & Pi
   const { t } = useTranslation();
   const create = useStartEpisode(podcast.id);
   const number = podcast.publishedCount + podcast.draftCount + useLocalEpisodes(podcast.id).length + 1;
+  useStudioCode();
 
   function start() {
     create.mutate(t('podcast.workingTitle', { number }), { onSuccess: (id) => router.push(`/studio/${id}`) });
