@@ -1,7 +1,7 @@
 import { describe, expect, test, vi } from 'vitest';
 import { mediaKey } from '../src/services/media';
 import { DAY, HOUR, later, MINUTE } from '../src/time';
-import type { Client } from './support/client';
+import { refusal, type Client } from './support/client';
 import { addMedia, arrange, segmentOf, toneWav } from './support/media';
 import { mergeEpisode } from './support/merges';
 import { addMergedEpisode, addPublishedEpisode } from './support/publishing';
@@ -11,7 +11,6 @@ import { attachMerge, silentMp3 } from './support/silent-merge';
 
 const server = useServer();
 
-const refusal = (status: number, code: string) => ({ status, body: { error: { code } } });
 const read = async (user: Client, id: string) => (await user.get(`/episodes/${id}`)).body;
 const scheduleIn = (user: Client, id: string, ms: number) =>
   user.post(`/episodes/${id}/schedule`, { scheduledAt: later(server.clock.now(), ms).toISOString() });

@@ -23,8 +23,27 @@ export function storeEpisode(client: QueryClient, episode: Episode) {
   refreshLists(client, episode.podcastId);
 }
 
+/** How soon the server will change one of these by itself, by finishing a merge or publishing on schedule. */
+function nextChangeMs(episodes: Episode[] = []): number | false {
+  if (episodes.some(({ merge }) => merge.status === 'running')) return 2000;
+  return episodes.some(({ status }) => status === 'scheduled') && 30_000;
+}
+
 export const useEpisodes = (podcastId: string) =>
-  usePagedQuery({ queryKey: episodeKeys.list(podcastId), fetchPage: (page) => episodesApi.list(podcastId, page) });
+  usePagedQuery({
+    queryKey: episodeKeys.list(podcastId),
+    fetchPage: (page) => episodesApi.list(podcastId, page),
+    refetchInterval: ({ state }) => nextChangeMs(state.data?.pages.flatMap(({ items }) => items)),
+  });
+
+/** An episode that the user works on, always as it is now. */
+export const useOwnEpisode = (id: string) =>
+  useQuery({
+    queryKey: episodeKeys.one(id),
+    queryFn: () => episodesApi.get(id),
+    staleTime: 0,
+    refetchInterval: ({ state }) => nextChangeMs(state.data && [state.data]),
+  });
 
 export const useEpisode = (id: string) =>
   useQuery({ queryKey: episodeKeys.one(id), queryFn: () => episodesApi.get(id) });

@@ -1,5 +1,5 @@
-import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import type { Podcast } from '@mynah/core/api/podcasts';
+import { skipToken, useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import type { Podcast, PodcastChange } from '@mynah/core/api/podcasts';
 import { podcastsApi } from '@/services/api/podcasts';
 import { useUser } from '@/stores/session';
 
@@ -8,6 +8,12 @@ export const podcastKeys = {
   mine: ['podcasts', 'mine'] as const,
   one: (id?: string) => ['podcasts', 'one', id] as const,
 };
+
+/** Shows a podcast that the server has just returned on every screen that has it. */
+export function storePodcast(client: QueryClient, podcast: Podcast) {
+  client.setQueryData(podcastKeys.one(podcast.id), podcast);
+  return client.invalidateQueries({ queryKey: podcastKeys.mine });
+}
 
 export function useMyPodcasts() {
   const enabled = useUser() !== null;
@@ -28,9 +34,28 @@ export function useCreatePodcast() {
   return useMutation({
     mutationFn: podcastsApi.create,
     meta: { quiet: true },
-    onSuccess(podcast) {
-      client.setQueryData(podcastKeys.one(podcast.id), podcast);
-      return client.invalidateQueries({ queryKey: podcastKeys.mine });
+    onSuccess: (podcast) => storePodcast(client, podcast),
+  });
+}
+
+export function useChangePodcast(id: string) {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: (change: PodcastChange) => podcastsApi.change(id, change),
+    meta: { quiet: true },
+    onSuccess: (podcast) => storePodcast(client, podcast),
+  });
+}
+
+export function useDeletePodcast(id: string) {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: (title: string) => podcastsApi.delete(id, title),
+    meta: { quiet: true },
+    onSuccess() {
+      client.setQueryData<Podcast[]>(podcastKeys.mine, (podcasts) => podcasts?.filter((other) => other.id !== id));
+      // Any list may hold it. Its own screens are about to close, so nothing is fetched now.
+      return client.invalidateQueries({ refetchType: 'none' });
     },
   });
 }

@@ -41,3 +41,6 @@ export function createClient(origin: string, token?: string) {
 }
 
 export type Client = ReturnType<typeof createClient>;
+
+/** What a refused call's reply matches. */
+export const refusal = (status: number, code: string) => ({ status, body: { error: { code } } });

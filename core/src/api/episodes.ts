@@ -17,7 +17,11 @@ export const mergeSchema = z.object({
 });
 export type Merge = z.infer<typeof mergeSchema>;
 
-const episodeTextSchema = z.object({ title: line(200), description: paragraphs(4000), showNotes: paragraphs(20_000) });
+export const episodeTextSchema = z.object({
+  title: line(200),
+  description: paragraphs(4000),
+  showNotes: paragraphs(20_000),
+});
 
 export const episodeChangeSchema = episodeTextSchema.partial();
 export type EpisodeChange = z.infer<typeof episodeChangeSchema>;

@@ -8,17 +8,25 @@ import { PodcastSummary } from '@/components/podcast/PodcastSummary';
 import { AddressField } from '@/components/ui/AddressField';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, space } from '@/theme';
 
 export function PodcastCard({ podcast }: { podcast: Podcast }) {
   const { t } = useTranslation();
+  const open = () => router.push(`/podcasts/${podcast.id}`);
   return (
     <Card style={styles.card}>
-      <Touchable role="link" feedback="fade" style={styles.link} onPress={() => router.push(`/podcasts/${podcast.id}`)}>
+      <Touchable role="link" feedback="fade" style={styles.link} onPress={open}>
         <PodcastSummary podcast={podcast} coverSize={82} />
         <Icon icon={ChevronRight} color="faint" />
       </Touchable>
+      {podcast.failedCount > 0 && (
+        <Notice
+          message={t('publish.failures', { count: podcast.failedCount })}
+          action={{ label: t('publish.review'), onPress: open }}
+        />
+      )}
       <View style={styles.tools}>
         <View style={styles.address}>
           <AddressField label={t('podcast.rss')} url={podcast.rssUrl} />

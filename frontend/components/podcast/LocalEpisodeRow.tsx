@@ -10,7 +10,7 @@ import { setDiscarded } from '@/services/drafts/editing';
 import { queryClient } from '@/services/query-client';
 import { confirm } from '@/stores/confirm';
 import { toast, toastError } from '@/stores/toast';
-import { StudioLinkRow } from './StudioLinkRow';
+import { EpisodeLinkRow } from './EpisodeLinkRow';
 
 /** An episode that only this device has. */
 export function LocalEpisodeRow({ draft }: { draft: Draft }) {
@@ -37,8 +37,8 @@ export function LocalEpisodeRow({ draft }: { draft: Draft }) {
   const remove = { label: t('common.delete'), icon: Trash, destructive: true, onPress: () => void askToDelete() };
   const menu = <ActionMenu title={title} actions={server ? [restore, remove] : [remove]} />;
   return (
-    <StudioLinkRow episodeId={id} title={title} editedAt={touchedAt} menu={menu}>
+    <EpisodeLinkRow href={`/studio/${id}`} title={title} editedAt={touchedAt} menu={menu}>
       <Badge label={t(server ? 'drafts.deletedElsewhere' : 'drafts.onlyHere')} icon={CloudOff} color="effects" />
-    </StudioLinkRow>
+    </EpisodeLinkRow>
   );
 }

@@ -11,8 +11,9 @@ import { useStartEpisode } from '@/hooks/useStartEpisode';
 export function NewEpisodeButton({ podcast, ...look }: { podcast: Podcast } & Pick<ButtonProps, 'variant' | 'style'>) {
   const { t } = useTranslation();
   const create = useStartEpisode(podcast.id);
-  const number = podcast.publishedCount + podcast.draftCount + useLocalEpisodes(podcast.id).length + 1;
   useStudioCode();
+  const { publishedCount, scheduledCount, failedCount, draftCount } = podcast;
+  const number = publishedCount + scheduledCount + failedCount + draftCount + useLocalEpisodes(podcast.id).length + 1;
 
   function start() {
     create.mutate(t('podcast.workingTitle', { number }), { onSuccess: (id) => router.push(`/studio/${id}`) });

@@ -1,11 +1,16 @@
 import { episodeChangeSchema, type Episode } from '@mynah/core/api/episodes';
+import { router } from 'expo-router';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Send from 'lucide-react-native/icons/send';
 import Trash from 'lucide-react-native/icons/trash';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu } from '@/components/ui/ActionMenu';
 import { NameSheet } from '@/components/ui/NameSheet';
 import { useChangeEpisode, useDeleteEpisode } from '@/hooks/useEpisodes';
+import { usePublishing } from '@/hooks/usePublishing';
 import { confirm } from '@/stores/confirm';
 
 const LONGEST_TITLE = episodeChangeSchema.shape.title.unwrap().maxLength!;
@@ -15,11 +20,12 @@ export function OwnEpisodeMenu({ episode }: { episode: Episode }) {
   const [renaming, setRenaming] = useState(false);
   const change = useChangeEpisode(episode.id);
   const deletion = useDeleteEpisode(episode);
+  const { toDraft } = usePublishing(episode);
 
   async function askToDelete() {
     const sure = await confirm({
       title: t('podcast.deleteEpisode', { title: episode.title }),
-      message: t('podcast.deleteEpisodeMessage'),
+      message: t(episode.status === 'published' ? 'podcast.deletePublishedMessage' : 'podcast.deleteEpisodeMessage'),
       confirmLabel: t('common.delete'),
       destructive: true,
     });
@@ -31,7 +37,10 @@ export function OwnEpisodeMenu({ episode }: { episode: Episode }) {
       <ActionMenu
         title={episode.title}
         actions={[
+          { label: t('publish.details'), icon: Send, onPress: () => router.push(`/publish/${episode.id}`) },
+          { label: t('publish.openStudio'), icon: AudioLines, onPress: () => router.push(`/studio/${episode.id}`) },
           { label: t('common.rename'), icon: Pencil, onPress: () => setRenaming(true) },
+          ...(episode.status === 'draft' ? [] : [{ ...toDraft, icon: Undo2 }]),
           { label: t('common.delete'), icon: Trash, destructive: true, onPress: () => void askToDelete() },
         ]}
       />

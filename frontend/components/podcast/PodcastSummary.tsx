@@ -1,6 +1,8 @@
 import type { Podcast } from '@mynah/core/api/podcasts';
+import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Badge } from '@/components/ui/Badge';
 import { Cover } from '@/components/ui/Cover';
 import { Text, type TextProps } from '@/components/ui/Text';
 import { space } from '@/theme';
@@ -17,6 +19,7 @@ export function PodcastSummary({ podcast, coverSize, titleVariant = 'title' }: P
   const { t } = useTranslation();
   const counts = [
     podcast.publishedCount > 0 && t('podcast.published', { count: podcast.publishedCount }),
+    podcast.scheduledCount > 0 && t('podcast.scheduled', { count: podcast.scheduledCount }),
     podcast.draftCount > 0 && t('podcast.drafts', { count: podcast.draftCount }),
   ].filter(Boolean);
   return (
@@ -30,6 +33,9 @@ export function PodcastSummary({ podcast, coverSize, titleVariant = 'title' }: P
           {podcast.title}
         </Text>
         <Text variant="summary">{counts.join(' · ') || t('podcast.nothingPublished')}</Text>
+        {podcast.visibility === 'private' && (
+          <Badge label={t('podcastEditor.private.label')} icon={Lock} style={styles.badge} />
+        )}
       </View>
     </View>
   );
@@ -38,4 +44,5 @@ export function PodcastSummary({ podcast, coverSize, titleVariant = 'title' }: P
 const styles = StyleSheet.create({
   summary: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.lg },
   words: { flex: 1, gap: space.xs },
+  badge: { alignSelf: 'flex-start' },
 });

@@ -10,7 +10,7 @@ import { BottomBar } from './BottomBar';
 import { Sidebar } from './Sidebar';
 
 const WITHOUT_SIDEBAR = ['sign-in'];
-const WITHOUT_BAR = ['sign-in', 'studio'];
+const WITHOUT_BAR = ['sign-in', 'studio', 'publish'];
 
 /** What surrounds every screen: the sidebar on a desktop, and the bottom bar on a phone. */
 export function Shell({ children }: { children: ReactNode }) {

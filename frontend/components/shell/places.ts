@@ -16,7 +16,7 @@ export const SETTINGS: Place = { href: '/settings', label: 'shell.settings', ico
 
 /** In the order shown. Each has its route in `app/(places)`. */
 export const PLACES: Place[] = [
-  { href: '/create', label: 'shell.create', icon: Mic, owns: ['create', 'podcasts', 'studio'] },
+  { href: '/create', label: 'shell.create', icon: Mic, owns: ['create', 'podcasts', 'studio', 'publish'] },
 ];
 
 /** The bottom bar holds five. */

@@ -6,34 +6,49 @@ import { Icon } from './Icon';
 import { fieldBox } from './Input';
 import { OptionSheet, type ChoiceProps } from './OptionSheet';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
 interface Props<Value> extends ChoiceProps<Value> {
   placeholder?: string;
   invalid?: boolean;
 }
 
-export function Select<Value extends string | number>({ placeholder = '', invalid, ...choice }: Props<Value>) {
+interface ButtonProps extends Pick<TouchableProps, 'onPress' | 'aria-expanded'> {
+  label: string;
+  text: string;
+  isPlaceholder?: boolean;
+  invalid?: boolean;
+}
+
+/** A field that shows a value, and opens something to choose it in. */
+export function SelectButton({ label, text, isPlaceholder, invalid, ...press }: ButtonProps) {
   const styles = useStyles();
+  return (
+    <Touchable aria-label={`${label}: ${text}`} style={[styles.box, invalid && styles.invalid]} {...press}>
+      <Text size={16} color={isPlaceholder ? 'faint' : 'text'} align="left" numberOfLines={1} style={styles.value}>
+        {text}
+      </Text>
+      <Icon icon={ChevronDown} size={18} />
+    </Touchable>
+  );
+}
+
+export function Select<Value extends string | number>({ placeholder = '', invalid, ...choice }: Props<Value>) {
   const [open, setOpen] = useState(false);
   const chosen = choice.options.find((option) => option.value === choice.value);
-  const shown = chosen?.label ?? placeholder;
   return (
     <>
-      <Touchable
-        aria-label={`${choice.label}: ${shown}`}
+      <SelectButton
+        label={choice.label}
+        text={chosen?.label ?? placeholder}
+        isPlaceholder={!chosen}
+        invalid={invalid}
         aria-expanded={open}
-        style={[styles.box, invalid && styles.invalid]}
         onPress={() => {
           Keyboard.dismiss();
           setOpen(true);
         }}
-      >
-        <Text size={16} color={chosen ? 'text' : 'faint'} align="left" numberOfLines={1} style={styles.value}>
-          {shown}
-        </Text>
-        <Icon icon={ChevronDown} size={18} />
-      </Touchable>
+      />
       <OptionSheet open={open} onClose={() => setOpen(false)} {...choice} />
     </>
   );

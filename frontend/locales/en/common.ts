@@ -6,6 +6,8 @@ export const common = {
   cancel: 'Cancel',
   done: 'Done',
   save: 'Save',
+  saveChanges: 'Save changes',
+  saved: 'Saved',
   rename: 'Rename',
   delete: 'Delete',
   undo: 'Undo',

@@ -6,9 +6,12 @@ import { drafts } from './drafts';
 import { editor } from './editor';
 import { errors } from './errors';
 import { forms } from './forms';
+import { listeners } from './listeners';
 import { merge } from './merge';
 import { plans } from './plans';
 import { podcast } from './podcast';
+import { podcastEditor } from './podcast-editor';
+import { publish } from './publish';
 import { recorder } from './recorder';
 import { reorder } from './reorder';
 import { settings } from './settings';
@@ -26,9 +29,12 @@ export const en = {
   editor,
   errors,
   forms,
+  listeners,
   merge,
   plans,
   podcast,
+  podcastEditor,
+  publish,
   recorder,
   reorder,
   settings,

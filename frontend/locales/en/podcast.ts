@@ -17,6 +17,8 @@ export const podcast = {
   rssHint: 'Podcast apps follow your show through this address.',
   published_one: '{{count, number}} published',
   published_other: '{{count, number}} published',
+  scheduled_one: '{{count, number}} scheduled',
+  scheduled_other: '{{count, number}} scheduled',
   drafts_one: '{{count, number}} draft',
   drafts_other: '{{count, number}} drafts',
   nothingPublished: 'Nothing published yet',
@@ -30,5 +32,6 @@ export const podcast = {
   renameEpisode: 'Rename episode',
   deleteEpisode: 'Delete “{{title}}”?',
   deleteEpisodeMessage: 'Its recordings and edits go with it.',
+  deletePublishedMessage: 'Listeners can no longer hear it, and its recordings and edits go with it.',
   episodeDeleted: 'Episode deleted',
 };

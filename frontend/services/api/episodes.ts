@@ -11,5 +11,9 @@ export const episodesApi = {
   restore: (podcastId: string, id: string) => http.post<Episode>(`/podcasts/${podcastId}/episodes/${id}/restore`),
   merge: (id: string) => http.post<Episode>(`/episodes/${id}/merge`),
   cancelMerge: (id: string) => http.delete(`/episodes/${id}/merge`),
+  publish: (id: string) => http.post<Episode>(`/episodes/${id}/publish`),
+  schedule: (id: string, scheduledAt: Date) => http.post<Episode>(`/episodes/${id}/schedule`, { scheduledAt }),
+  toDraft: (id: string) => http.post<Episode>(`/episodes/${id}/draft`),
+  updateAudio: (id: string) => http.post<Episode>(`/episodes/${id}/update-audio`),
   delete: (id: string) => http.delete(`/episodes/${id}`),
 };

@@ -9,6 +9,7 @@ import { Overlays } from '@/components/ui/Overlays';
 import { queryClient } from '@/services/query-client';
 import { recorder } from '@/services/recorder/recorder';
 import { useConfirm } from '@/stores/confirm';
+import { closePaywall } from '@/stores/paywall';
 import { usePreferences } from '@/stores/preferences';
 import { endSession, useSession } from '@/stores/session';
 import { hideToast } from '@/stores/toast';
@@ -31,6 +32,7 @@ afterEach(async () => {
   await cleanupAsync();
   endSession();
   hideToast();
+  closePaywall();
   queryClient.clear();
   onlineManager.setOnline(true);
   useConfirm.setState({ question: undefined });

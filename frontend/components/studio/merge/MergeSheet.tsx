@@ -1,5 +1,6 @@
 import type { Arrangement } from '@mynah/core/arrangement/segment';
 import { sourceIdOf } from '@mynah/core/arrangement/source-url';
+import { router } from 'expo-router';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -67,6 +68,12 @@ export function MergeSheet({ title, segments, merging, open, onClose }: Props) {
     onClose();
   }
 
+  function goOn(episodeId: string) {
+    close();
+    router.dismissTo(`/publish/${episodeId}`);
+  }
+
+  const again = <Button label={t('merge.again')} onPress={merging.start} />;
   return (
     <Sheet title={title} open={open && stage !== 'none'} onClose={close}>
       <Summary merging={merging} />
@@ -76,9 +83,11 @@ export function MergeSheet({ title, segments, merging, open, onClose }: Props) {
         <Button variant="secondary" label={t('merge.cancel')} onPress={cancel} />
       )}
       {(stage === 'done' || stage === 'stale') && episode && (
-        <MergedAudio title={title} merge={episode.merge} isCurrent={stage === 'done'} />
+        <MergedAudio title={title} merge={episode.merge}>
+          {stage === 'done' ? <Button label={t('publish.next')} onPress={() => goOn(episode.id)} /> : again}
+        </MergedAudio>
       )}
-      {(stage === 'stale' || stage === 'failed') && <Button label={t('merge.again')} onPress={merging.start} />}
+      {stage === 'failed' && again}
     </Sheet>
   );
 }

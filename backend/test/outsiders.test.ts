@@ -1,0 +1,167 @@
+/**
+ * Aims every route that the server has at one creator's things, as people who have no part in them. A new route is
+ * tried with no change here, and is expected to refuse.
+ */
+import { API_BASE } from '@mynah/core/api/common';
+import { sql } from 'kysely';
+import { beforeAll, expect, test } from 'vitest';
+import { setPlan } from '../src/services/plans';
+import { DAY, later } from '../src/time';
+import { addMedia, arrange, segmentOf, TUS } from './support/media';
+import { addMergedEpisode, addPublishedEpisode, signInPro } from './support/publishing';
+import { collectRoutes, requestFor, type Route } from './support/route-walk';
+import { useServer } from './support/server';
+import { addEpisode, addPodcast } from './support/shows';
+
+/** What any listener may do to a public show and its published episodes. It is still tried on all the rest. */
+const LISTENER_ACTIONS: RegExp[] = [];
+
+/** Values for fields whose rules a schema does not spell out. A route that answers `invalid_input` needs one. */
+const FIELDS: Record<string, unknown> = {
+  email: 'someone@example.com',
+  code: '123456',
+  language: 'en',
+  q: 'Hushed',
+  scheduledAt: later(new Date(), 2 * DAY).toISOString(),
+};
+
+/** Someone with a role in the podcasts joins with `may`: the routes that their role opens. */
+const OUTSIDERS: { who: string; email?: string; may?: RegExp[] }[] = [
+  { who: 'a stranger' },
+  { who: 'another creator', email: 'rival@example.com' },
+  { who: 'a revoked listener', email: 'revoked@example.com' },
+];
+
+interface Target {
+  what: string;
+  isOpen: boolean;
+  fields: { id: string } & Record<string, unknown>;
+}
+
+const routes = collectRoutes();
+const server = useServer();
+const targets: Target[] = [];
+/** Everything private or unpublished has this word in its text. */
+const secrets = ['hushed'];
+/** The rival's own podcast, with the owner's things named inside it. */
+let crossed: Target['fields'];
+
+beforeAll(async () => {
+  const owner = await signInPro(server);
+  const hushed = { title: 'Hushed title', description: 'Hushed words' };
+  const open = await addPodcast(owner);
+  const closed = await addPodcast(owner, { ...hushed, visibility: 'private' });
+  const published = await addPublishedEpisode(server, owner, { podcastId: open.id });
+  const members = await addPublishedEpisode(server, owner, { ...hushed, podcastId: closed.id });
+  const draft = await addEpisode(owner, { ...hushed, podcastId: open.id });
+  const scheduled = await addMergedEpisode(server, owner, { ...hushed, podcastId: open.id });
+  const removed = await addPublishedEpisode(server, owner, { ...hushed, podcastId: open.id });
+  const take = await addMedia(server, owner);
+  await arrange(owner, draft.id, [segmentOf(take, { name: 'Hushed take' })]);
+  await owner.post(`/episodes/${scheduled.id}/schedule`, { scheduledAt: later(new Date(), DAY) });
+  await owner.delete(`/episodes/${removed.id}`);
+  const { body: sound } = await owner.post('/sounds', { sourceId: take.id, name: 'Hushed sound', kind: 'sfx' });
+
+  const listeners = `/podcasts/${closed.id}/listeners`;
+  const { body: invited } = await owner.post(listeners, { email: 'hushed@example.com' });
+  const { body: revoked } = await owner.post(listeners, { email: 'revoked@example.com' });
+  const { audioUrl } = (await (await server.signIn(revoked.email)).get(`/episodes/${members.id}`)).body;
+  await owner.delete(`${listeners}/${revoked.id}`);
+
+  const rival = await server.signIn('rival@example.com');
+  await setPlan(server.ctx, rival.user.id, 'pro');
+  const rivals = await addPodcast(rival, { visibility: 'private' });
+  await server.runJobs();
+
+  const tokenOf = ({ rssUrl }: any) => new URL(rssUrl).searchParams.get('token')!;
+  const lapsed = { token: tokenOf(revoked), pass: audioUrl.split('/').at(-2), listenerId: invited.id };
+  function aim(what: string, thing: any, episode = thing, isOpen = false) {
+    const { podcastId, id: episodeId, audioUrl } = episode;
+    const audioId = audioUrl?.match(/([\w-]{36})\.mp3/)?.[1];
+    const ids = { id: thing.id, podcastId, podcast: podcastId, episodeId, audioId };
+    targets.push({ what, isOpen, fields: { ...lapsed, ...ids, name: `${thing.id}.wav`, title: open.title } });
+    if (!isOpen) secrets.push(thing.id);
+  }
+  aim('a public show', open, published, true);
+  aim('a published episode', published, published, true);
+  aim('a private show', closed, members);
+  aim('a private episode', members);
+  aim('a draft', draft);
+  aim('a scheduled episode', scheduled);
+  aim('a removed episode', removed);
+  aim('a take', take, draft);
+  aim('a saved sound', sound, draft);
+  secrets.push(owner.user.email, tokenOf(closed), tokenOf(invited));
+  crossed = { id: rivals.id, episodeId: removed.id, listenerId: invited.id };
+});
+
+/** The owner's rows in every table. Counts are left out, since listeners may move them. */
+async function ownersRows(): Promise<string[]> {
+  const { db } = server.ctx;
+  const ids = targets.map(({ fields }) => fields.id).join('|');
+  const tables = (await db.introspection.getTables()).filter(({ schema }) => schema === 'public');
+  const selects = tables.map(
+    ({ name }) => sql`
+      select ${name} || (to_jsonb(t) - 'love_count' - 'comment_count')::text as line
+      from ${sql.table(name)} t where t::text ~ ${ids}`,
+  );
+  const { rows } = await sql<{ line: string }>`${sql.join(selects, sql` union all `)}`.execute(db);
+  return rows.map(({ line }) => line);
+}
+
+const nameOf = ({ method, url }: Route) => `${method} ${url.replace(API_BASE, '')}`;
+
+async function faultOf(route: Route, { fields, isOpen }: Omit<Target, 'what'>, headers: object) {
+  await server.ctx.db.deleteFrom('rateLimits').execute();
+  const request = requestFor(route, { ...FIELDS, ...fields });
+  const sent = JSON.stringify(request).toLowerCase();
+  const reply = await server.app.inject({ ...request, headers: { ...headers, ...TUS, 'upload-length': '1' } });
+  const said = (reply.body + JSON.stringify(reply.headers)).toLowerCase();
+
+  const leak = secrets.find((secret) => said.includes(secret.toLowerCase()) && !sent.includes(secret.toLowerCase()));
+  if (leak || /hushed[ @]/.test(said)) return `reveals ${leak ?? 'private text'}`;
+  if (reply.statusCode === 500 || /"(invalid_input|rate_limited)"/.test(said)) return `was not judged: ${reply.body}`;
+
+  const isRead = ['GET', 'HEAD'].includes(route.method);
+  const isAllowed = isOpen && (isRead || LISTENER_ACTIONS.some((action) => action.test(nameOf(route))));
+  const isAimed = request.url.split('?')[0].includes(fields.id) && fields !== crossed;
+  return isAimed && !isAllowed && reply.statusCode < 300 ? `answers ${reply.statusCode}` : undefined;
+}
+
+test.each(OUTSIDERS)(
+  'no route shows $who anything private, or lets them change it',
+  async ({ email, may = [] }) => {
+    const before = await ownersRows();
+    const faults: string[] = [];
+    for (const route of routes.filter((each) => !may.some((allowed) => allowed.test(nameOf(each))))) {
+      const { headers } = email ? await server.signIn(email) : server.guest;
+      const hasTwoIds = /:id\b.*:\w+Id\b/.test(route.url);
+      for (const target of [
+        ...targets,
+        ...(hasTwoIds ? [{ what: 'mixed ids', isOpen: false, fields: crossed }] : []),
+      ]) {
+        const fault = await faultOf(route, target, headers);
+        if (fault) faults.push(`${nameOf(route)}, for ${target.what}, ${fault}`);
+      }
+    }
+    expect(faults).toEqual([]);
+    const after = new Set(await ownersRows());
+    expect(before.filter((row) => !after.has(row))).toEqual([]);
+  },
+  180_000,
+);
+
+test('the walk sees every route, and would notice what the owner is shown', async () => {
+  const documented = Object.keys(server.app.swagger().paths!).map((path) => path.replace(/{(\w+)}/g, ':$1'));
+  expect(routes.map(({ url }) => url)).toEqual(expect.arrayContaining(documented));
+
+  const { headers } = await server.signIn(secrets.find((secret) => secret.includes('@')));
+  const route = routes.find((each) => nameOf(each) === 'GET /episodes/:id')!;
+  expect(
+    await faultOf(
+      route,
+      targets.find(({ what }) => what === 'a draft')!,
+      headers,
+    ),
+  ).toBe('reveals hushed');
+});

@@ -1,0 +1,53 @@
+import { invitationSchema } from '@mynah/core/api/listeners';
+import Send from 'lucide-react-native/icons/send';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { TextField } from '@/components/ui/TextField';
+import { useIsDesktop } from '@/hooks/useIsDesktop';
+import { useListenerActions } from '@/hooks/useListeners';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { toast } from '@/stores/toast';
+import { space } from '@/theme';
+
+export function InviteForm({ podcastId }: { podcastId: string }) {
+  const { t } = useTranslation();
+  const desktop = useIsDesktop();
+  const { invite } = useListenerActions(podcastId);
+  const form = useSchemaForm(invitationSchema, {
+    defaultValues: { email: '' },
+    async onSubmit({ email }) {
+      await invite(email);
+      form.setValue('email', '');
+      toast(t('listeners.sent', { email }));
+    },
+  });
+  return (
+    <View style={styles.form}>
+      <TextField
+        control={form.control}
+        name="email"
+        label={t('listeners.email')}
+        placeholder={t('listeners.emailExample')}
+        hint={t('listeners.hint')}
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        submitBehavior="submit"
+        onSubmitEditing={form.submit}
+      />
+      <Notice message={form.error} />
+      <Button
+        icon={Send}
+        label={t('listeners.invite')}
+        loading={form.submitting}
+        style={desktop && styles.snug}
+        onPress={form.submit}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ form: { gap: space.md }, snug: { alignSelf: 'flex-start' } });

@@ -1,0 +1,57 @@
+import { isSameTitle, type Podcast } from '@mynah/core/api/podcasts';
+import { LIMITS } from '@mynah/core/limits';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Input } from '@/components/ui/Input';
+import { Notice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useDeletePodcast } from '@/hooks/usePodcasts';
+import { toast } from '@/stores/toast';
+import { errorMessage } from '@/utils/errors';
+
+interface Props {
+  podcast: Podcast;
+  open: boolean;
+  onClose: () => void;
+}
+
+function Confirmation({ podcast: { id, title } }: Pick<Props, 'podcast'>) {
+  const { t } = useTranslation();
+  const deletion = useDeletePodcast(id);
+  const [typed, setTyped] = useState('');
+
+  function onSuccess() {
+    router.dismissTo('/create');
+    toast(t('podcastEditor.deleted'));
+  }
+
+  return (
+    <>
+      <Text color="secondary">{t('podcastEditor.deleteMessage', { days: LIMITS.deletedPodcastDays })}</Text>
+      <Text variant="label" selectable>
+        {t('podcastEditor.typeTitle', { title })}
+      </Text>
+      <Input label={t('podcastEditor.titleToConfirm')} value={typed} autoCorrect={false} onChangeText={setTyped} />
+      {deletion.error && <Notice message={errorMessage(deletion.error)} />}
+      <Button
+        variant="danger"
+        label={t('podcastEditor.deleteForGood')}
+        disabled={!isSameTitle(typed, title)}
+        loading={deletion.isPending}
+        onPress={() => deletion.mutate(typed, { onSuccess })}
+      />
+    </>
+  );
+}
+
+export function DeletePodcastSheet({ podcast, ...sheet }: Props) {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('podcastEditor.deleteTitle')} {...sheet}>
+      <Confirmation podcast={podcast} />
+    </Sheet>
+  );
+}

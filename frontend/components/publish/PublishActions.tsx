@@ -1,0 +1,40 @@
+import type { Episode } from '@mynah/core/api/episodes';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { space } from '@/theme';
+
+export type PublishAction = 'save' | 'schedule' | 'publish';
+
+interface Props {
+  status: Episode['status'];
+  /** The action that is under way. */
+  busy?: PublishAction;
+  onPress: (action: PublishAction) => void;
+}
+
+export function PublishActions({ status, busy, onPress }: Props) {
+  const { t } = useTranslation();
+  const doing = (action: PublishAction) => ({
+    loading: busy === action,
+    disabled: busy !== undefined,
+    onPress: () => onPress(action),
+  });
+  if (status === 'published') return <Button label={t('common.saveChanges')} {...doing('save')} />;
+
+  const isScheduled = status === 'scheduled';
+  const minor = { variant: 'secondary', style: styles.minor } as const;
+  return (
+    <View style={styles.actions}>
+      <Button label={t(isScheduled ? 'common.saveChanges' : 'publish.saveDraft')} {...minor} {...doing('save')} />
+      <Button label={t(isScheduled ? 'publish.reschedule' : 'publish.schedule')} {...minor} {...doing('schedule')} />
+      <Button label={t('publish.now')} style={styles.major} {...doing('publish')} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  minor: { flexGrow: 1, flexBasis: 132 },
+  major: { flexGrow: 1, flexBasis: 220 },
+});

@@ -1,0 +1,102 @@
+import { episodeTextSchema, type Episode } from '@mynah/core/api/episodes';
+import { router } from 'expo-router';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { TextField } from '@/components/ui/TextField';
+import { useEditForm } from '@/hooks/useEditForm';
+import { useChangeEpisode } from '@/hooks/useEpisodes';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { usePodcast } from '@/hooks/usePodcasts';
+import { usePublishing } from '@/hooks/usePublishing';
+import { toast } from '@/stores/toast';
+import { EpisodeAudio } from './EpisodeAudio';
+import { EpisodeStanding } from './EpisodeStanding';
+import { PublishActions, type PublishAction } from './PublishActions';
+import { ScheduleSheet } from './ScheduleSheet';
+
+const roomyNotes = { minHeight: 168 };
+
+export function PublishForm({ episode }: { episode: Episode }) {
+  const { t } = useTranslation();
+  const { id, podcastId, status, title, description, showNotes } = episode;
+  const change = useChangeEpisode(id);
+  const publishing = usePublishing(episode);
+  const [action, setAction] = useState<PublishAction>();
+  const afterSaving = useRef<() => unknown>(undefined);
+
+  // The text is saved first, so it is kept even if the rest is refused.
+  const form = useEditForm(episodeTextSchema, { title, description, showNotes }, async (changes) => {
+    if (Object.keys(changes).length > 0) await change.mutateAsync(changes);
+    await afterSaving.current?.();
+    setAction(undefined);
+    router.dismissTo(`/podcasts/${podcastId}`);
+  });
+  useLeaveGuard(form.unsaved);
+
+  function saveThen(step: () => unknown) {
+    afterSaving.current = step;
+    form.submit();
+  }
+
+  function choose(chosen?: PublishAction) {
+    form.clearErrors('root');
+    setAction(chosen);
+  }
+
+  async function begin(chosen: PublishAction) {
+    if (!(await form.trigger(undefined, { shouldFocus: true }))) return form.submit();
+    Keyboard.dismiss();
+    choose(chosen);
+    if (chosen === 'publish') saveThen(publishing.publish);
+    if (chosen === 'save') saveThen(() => toast(t('common.saved')));
+  }
+
+  const isScheduling = action === 'schedule';
+  const footer = (
+    <>
+      {!isScheduling && <Notice message={form.error} />}
+      <PublishActions status={status} busy={form.submitting ? action : undefined} onPress={(to) => void begin(to)} />
+    </>
+  );
+  return (
+    <Screen
+      title={t(status === 'published' ? 'publish.editTitle' : 'publish.title')}
+      subtitle={usePodcast(podcastId).data?.title}
+      back={`/podcasts/${podcastId}`}
+      footer={footer}
+    >
+      <EpisodeStanding episode={episode} />
+      <EpisodeAudio episode={episode} />
+      <TextField control={form.control} name="title" label={t('podcast.title')} />
+      <TextField
+        control={form.control}
+        name="description"
+        label={t('podcast.description')}
+        placeholder={t('publish.descriptionPrompt')}
+        optional
+        multiline
+      />
+      <TextField
+        control={form.control}
+        name="showNotes"
+        label={t('publish.showNotes')}
+        placeholder={t('publish.showNotesPrompt')}
+        style={roomyNotes}
+        optional
+        multiline
+      />
+      <ScheduleSheet
+        episode={episode}
+        open={isScheduling}
+        busy={form.submitting}
+        error={form.error}
+        onEdit={() => form.clearErrors('root')}
+        onSchedule={(at) => saveThen(() => publishing.schedule(at))}
+        onClose={() => choose(undefined)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { startOfToday } from 'date-fns/startOfToday';
+import { layout, useColors, useScheme } from '@/theme';
+import { fromWallClock, toWallClock, type ClockPickerProps } from './wall-clock';
+
+const place = { alignSelf: 'flex-start', minHeight: layout.target } as const;
+
+/** The system's own picker for a day from today on, or for a time. */
+export function ClockPicker({ label, part, value, onChange }: ClockPickerProps) {
+  return (
+    <DateTimePicker
+      accessibilityLabel={label}
+      mode={part}
+      display="compact"
+      value={fromWallClock(value)}
+      minimumDate={part === 'date' ? startOfToday() : undefined}
+      accentColor={useColors().accent}
+      themeVariant={useScheme()}
+      style={place}
+      onValueChange={(_, moment) => onChange(toWallClock(moment)[part])}
+    />
+  );
+}

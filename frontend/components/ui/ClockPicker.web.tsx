@@ -1,0 +1,31 @@
+import { startOfToday } from 'date-fns/startOfToday';
+import { space, useColors } from '@/theme';
+import { fontFor } from '@/theme/fonts';
+import { fieldBox } from './Input';
+import { toWallClock, type ClockPickerProps } from './wall-clock';
+
+export function ClockPicker({ label, part, value, invalid, onChange }: ClockPickerProps) {
+  const colors = useColors();
+  return (
+    <input
+      type={part}
+      aria-label={label}
+      aria-invalid={invalid}
+      required
+      value={value[part]}
+      {...(part === 'date' && { min: toWallClock(startOfToday()).date, max: '9999-12-31' })}
+      onChange={({ target }) => onChange(target.value)}
+      style={{
+        ...fieldBox(colors),
+        ...(invalid && { borderColor: colors.danger }),
+        boxSizing: 'border-box',
+        width: '100%',
+        paddingInline: space.md,
+        borderStyle: 'solid',
+        fontFamily: fontFor(400).fontFamily,
+        fontSize: 16,
+        color: colors.text,
+      }}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import { useEffect } from 'react';
+import { toastError } from '@/stores/toast';
+import { useWaitingCovers } from '@/stores/waiting-covers';
+import { useOnline } from './useOnline';
+
+/** Sends waiting covers, one at a time, whichever screen is open. */
+export function useCoverUpkeep() {
+  const next = useWaitingCovers(({ covers }) => covers[0]);
+  const online = useOnline();
+  useEffect(() => {
+    if (!next || !online) return;
+    const leaving = new AbortController();
+    import('@/services/covers/sending').then(({ sendCover }) => sendCover(next, leaving.signal)).catch(toastError);
+    return () => leaving.abort();
+  }, [next, online]);
+}
