@@ -35,3 +35,8 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
   }
   return { __esModule: true, default: DismissedModal };
 });
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
+// The build that Metro chooses.
+jest.mock('tus-js-client', () => require('tus-js-client/lib.es5/browser'));

@@ -1,0 +1,154 @@
+import { addAtEnd, remove } from '@mynah/core/arrangement/placing';
+import { isSameArrangement } from '@mynah/core/arrangement/reconcile';
+import { restoreTake } from '@mynah/core/arrangement/removed';
+import { adjust } from '@mynah/core/arrangement/settings';
+import { crop } from '@mynah/core/arrangement/shaping';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { waitFor } from '@testing-library/react-native';
+import fc from 'fast-check';
+import { editDraft, newId, redo, renameDraft, startDraft, undo } from '@/services/drafts/editing';
+import { pullDraft } from '@/services/drafts/exchange';
+import { allSources } from '@/services/drafts/sources';
+import { settle } from '@/services/drafts/storage';
+import { whenOnServer } from '@/services/drafts/sync';
+import { lookAfterDrafts } from '@/services/drafts/upkeep';
+import { currentWorkspace, draftOf } from '@/services/drafts/workspace';
+import { files } from '@/services/files';
+import { useSession } from '@/stores/session';
+import { useToast } from '@/stores/toast';
+import { anyEdits, applyEdit, SOURCES } from '../../core/test/random-edits';
+import '../../core/test/seed';
+import { segmentOf, sourceWith } from '../../core/test/support';
+import { answer } from './support/api';
+import { openDraft, restart } from './support/drafts';
+import { signIn } from './support/render';
+
+const labelsOf = ({ segments }) => segments.map(({ label }) => label);
+
+function addTake(server, label, seconds = 10) {
+  const source = server.addSource(sourceWith([[seconds, -20]]));
+  const take = segmentOf(source, { label });
+  editDraft(server.episode.id, (segments) => addAtEnd(segments, take, newId), { sources: [source] });
+  return { ...take, source };
+}
+
+function editedAtRandom(edits) {
+  const id = newId();
+  startDraft({ id, podcastId: newId(), title: 'Anything' });
+  const states = [draftOf(id).segments];
+  for (const edit of [{ name: 'record', shares: [0, 0, 0] }, ...edits]) {
+    editDraft(id, (segments) => applyEdit(segments, edit), { sources: Object.values(SOURCES) });
+    if (draftOf(id).segments !== states.at(-1)) states.push(draftOf(id).segments);
+  }
+  return { id, states };
+}
+
+test('undo and redo pass through every state that any edits made', () => {
+  const property = fc.property(anyEdits, (edits) => {
+    const { id, states } = editedAtRandom(edits);
+    for (const [travel, expected] of [
+      [undo, states.slice(0, -1).reverse()],
+      [redo, states.slice(1)],
+    ]) {
+      for (const state of expected) {
+        travel(id);
+        expect(new Set(draftOf(id).segments)).toEqual(new Set(state));
+      }
+    }
+  });
+  fc.assert(property, { numRuns: 60 });
+});
+
+test('whatever any edits removed can be brought back', () => {
+  const property = fc.property(anyEdits, (edits) => {
+    const { id } = editedAtRandom([...edits, { name: 'remove', shares: [0, 0, 0] }]);
+    for (const take of draftOf(id).removed) {
+      expect(editDraft(id, (segments) => restoreTake(segments, take, newId))).toBe(true);
+    }
+    expect(draftOf(id).removed).toEqual([]);
+  });
+  fc.assert(property, { numRuns: 60 });
+});
+
+test('a drag is one step, and a refused edit gives its reason and changes nothing', async () => {
+  const { server, id } = await openDraft();
+  const take = addTake(server, 'One');
+  const before = draftOf(id).segments;
+  expect(editDraft(id, (segments) => crop(segments, take.id, { startMs: 0, endMs: 400 }, take.source))).toBe(false);
+  expect(useToast.getState().shown.message).toBe('Keep at least 1 second.');
+  expect(draftOf(id).segments).toBe(before);
+
+  for (const volume of [0.9, 0.6, 0.3]) editDraft(id, (all) => adjust(all, take.id, { volume }), { coalesce: 'volume' });
+  undo(id);
+  expect(isSameArrangement(before, draftOf(id).segments)).toBe(true);
+});
+
+test('an hour’s waveform is written once, apart from the draft, and both outlast a restart', async () => {
+  const { server, id } = await openDraft();
+  const writes = jest.spyOn(files, 'writeText');
+  const take = addTake(server, 'Long', 3600);
+  await settle(currentWorkspace(), id);
+  editDraft(id, (segments) => adjust(segments, take.id, { volume: 0.5 }));
+  await restart(id);
+
+  expect(draftOf(id).segments).toMatchObject([{ label: 'Long', volume: 0.5 }]);
+  expect(allSources()[take.source.id]).toEqual(take.source);
+  expect(writes).toHaveBeenCalledTimes(1);
+  const key = (await AsyncStorage.getAllKeys()).find((each) => each.endsWith(id));
+  expect((await AsyncStorage.getItem(key)).length).toBeLessThan(2000);
+});
+
+test('work waits through a refused token and another account, which never sees it', async () => {
+  const { server, id } = await openDraft();
+  const session = useSession.getState();
+  useSession.setState({ token: null });
+  addTake(server, 'One');
+  renameDraft(id, 'A new title');
+  await expect(whenOnServer(id)).rejects.toMatchObject({ code: 'unauthorized' });
+
+  signIn();
+  await lookAfterDrafts();
+  expect(allSources()).toEqual({});
+  expect(draftOf(id)).toBeUndefined();
+
+  useSession.setState(session);
+  await lookAfterDrafts();
+  await waitFor(() => expect(labelsOf(server)).toEqual(['One']));
+  expect(server.episode.title).toBe('A new title');
+});
+
+test('a join keeps both sides and the untouched cards, and undo leaves the other side alone', async () => {
+  const { server, id } = await openDraft();
+  addTake(server, 'Shared');
+  await whenOnServer(id);
+  const [shared] = draftOf(id).segments;
+  const theirs = segmentOf(server.addSource(sourceWith([[5, -20]])), { label: 'Theirs' });
+  server.edit((segments) => addAtEnd(segments, theirs, newId));
+  addTake(server, 'Mine');
+  await whenOnServer(id);
+
+  expect(labelsOf(server).sort()).toEqual(['Mine', 'Shared', 'Theirs']);
+  expect(draftOf(id).segments[0]).toBe(shared);
+  undo(id);
+  expect(labelsOf(draftOf(id))).toEqual(['Shared', 'Theirs']);
+  await whenOnServer(id);
+
+  server.edit((segments) => remove(segments, shared.id));
+  await pullDraft(currentWorkspace(), id);
+  expect(useToast.getState().shown.message).toBe('A take was removed from “The last lighthouse” on another device.');
+  useToast.getState().shown.action.onPress();
+  expect(labelsOf(draftOf(id))).toEqual(['Shared', 'Theirs']);
+});
+
+test('"Reduce noise" fetches the cleaned copy, which is then on the device too', async () => {
+  const { server, id } = await openDraft();
+  const take = addTake(server, 'Noisy');
+  const cleaned = server.addSource(sourceWith([[10, -21]]));
+  answer(`POST /media/${take.source.id}/cleaned`, { id: cleaned.id, status: 'processing' });
+  editDraft(id, (segments) => adjust(segments, take.id, { reduceNoise: true }));
+  await whenOnServer(id);
+  await waitFor(() => expect(allSources()[take.source.id].cleanedId).toBe(cleaned.id));
+
+  await restart(id);
+  expect(allSources()[allSources()[take.source.id].cleanedId]).toEqual(cleaned);
+});

@@ -1,0 +1,147 @@
+import { rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { SAMPLE_RATE } from '@mynah/core/audio/loudness';
+import type { Page } from '@playwright/test';
+import { decodeAddress, rmsDb } from '../../backend/test/support/listening';
+import { joined, noise, speech, writeAudio } from '../../backend/test/support/signals';
+import { chromiumOptions } from '../support/chromium';
+import { importTone, storedSegments } from '../support/drafts';
+import { expect, test } from '../support/fixtures';
+import { capture, expectAccessible } from '../support/screens';
+import { tapSpeakers } from '../support/speakers';
+import { button, expectCards, expectSaved, openStudio } from '../support/studio';
+
+const VOICE = path.join(tmpdir(), `mynah-voice-${process.pid}.wav`);
+
+test.use({
+  launchOptions: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads the fixtures that are needed from this pattern.
+    async ({}, use) => {
+      await use(chromiumOptions(await writeAudio(VOICE, joined(speech(1.4), noise(0.9, 0.001)), ['-c:a', 'pcm_s16le'])));
+      await rm(VOICE);
+    },
+    { scope: 'worker' },
+  ],
+});
+
+const secondsShown = async (page: Page) => {
+  const [minutes, seconds] = (await page.getByRole('timer').innerText()).split(':').map(Number);
+  return minutes * 60 + seconds;
+};
+
+async function speakFor(page: Page, seconds: number) {
+  await button(page, 'Stop').waitFor();
+  const until = (await secondsShown(page)) + seconds;
+  await expect.poll(() => secondsShown(page), { intervals: [100] }).toBeGreaterThanOrEqual(until);
+}
+
+const secondsOf = (samples: Float32Array) => samples.length / SAMPLE_RATE;
+
+test('a take survives a killed tab, with its mark, its cut and its pad', async ({ page, context, account }) => {
+  await tapSpeakers(page);
+  const id = await openStudio(page, account);
+  await button(page, 'Record').click();
+  await button(page, /^Microphone/).click();
+  await page.getByRole('radio').last().click();
+  await expect(button(page, /^Microphone: .*2$/)).toBeVisible();
+  await button(page, 'Change').click();
+  await capture(page, 'recorder-ready');
+  await button(page, 'Change Whoosh').click();
+  await page.getByRole('searchbox').or(page.getByRole('textbox')).fill('rimshot');
+  await button(page, /^(Choose|Use) Rimshot/).click();
+
+  await button(page.getByRole('dialog'), 'Record').click();
+  await speakFor(page, 2);
+  await button(page, 'Mark').click();
+  await button(page, 'Rimshot').click();
+  await speakFor(page, 3);
+  await button(page, 'Redo last sentence').click();
+  await expect(page.getByText('Last sentence cut')).toBeVisible();
+  await speakFor(page, 1);
+  await expect(page.getByRole('meter')).toHaveAttribute('aria-valuetext', 'Good level');
+  await capture(page, 'recorder');
+  await button(page, 'Pause').click();
+  await expect(page.getByText('Paused', { exact: true })).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Resume').click();
+  await speakFor(page, 2);
+  expect(await page.evaluate(() => window.speakers), 'a pad makes no sound').toBeUndefined();
+
+  const tools = await context.newCDPSession(page);
+  const shown = await secondsShown(page);
+  await Promise.race([page.waitForEvent('crash'), tools.send('Page.crash').catch(() => {})]);
+  const next = await context.newPage();
+  await next.goto('/create');
+  await expect(next.getByText('“Take 1” was interrupted. It is safe in “The last lighthouse”.')).toBeVisible();
+
+  await expect.poll(() => storedSegments(account, id), { timeout: 90_000 }).toHaveLength(2);
+  const [take, layer] = await storedSegments(account, id);
+  const [samples] = await decodeAddress(take.sourceUrl);
+  const [cut] = take.cuts;
+  expect(secondsOf(samples) - (cut.endMs - cut.startMs) / 1000).toBeGreaterThan(shown - 2);
+  expect(rmsDb(samples)).toBeGreaterThan(-45);
+  expect(Math.abs(take.trimEndMs / 1000 - secondsOf(samples))).toBeLessThan(0.1);
+  expect(take.marks).toHaveLength(1);
+  expect(take.marks[0]).toBeGreaterThanOrEqual(2000);
+  expect(layer).toMatchObject({ clipId: 'rimshot', under: { segmentId: take.id } });
+  expect(layer.under.atMs).toBeGreaterThanOrEqual(take.marks[0]);
+  console.log('LOSS', shown, secondsOf(samples), cut);
+});
+
+test('an unplugged microphone or a full disk ends the take, keeps it, and says so', async ({ page, account }) => {
+  await page.addInitScript(() => {
+    const { start } = MediaRecorder.prototype;
+    MediaRecorder.prototype.start = function (slice) {
+      [window.microphone] = this.stream.getAudioTracks();
+      start.call(this, slice);
+    };
+    for (const method of ['add', 'put']) {
+      const write = IDBObjectStore.prototype[method];
+      IDBObjectStore.prototype[method] = function (...content) {
+        if (window.isDiskFull) throw new DOMException('Full', 'QuotaExceededError');
+        return write.apply(this, content);
+      };
+    }
+  });
+  const id = await openStudio(page, account);
+  await button(page, 'Record').click();
+  await speakFor(page, 2);
+  const settings = await page.evaluate(() => window.microphone.getSettings());
+  expect(settings).toMatchObject({ echoCancellation: false, autoGainControl: false, noiseSuppression: false });
+  await page.evaluate(() => {
+    window.microphone.stop();
+    window.microphone.dispatchEvent(new Event('ended'));
+  });
+  await expect(page.getByText('The microphone stopped or was disconnected. Your take is kept')).toBeVisible();
+  await expectCards(page, ['Take 1']);
+  await expectSaved(page);
+
+  await button(page, 'Record').click();
+  await speakFor(page, 3);
+  await page.evaluate(() => (window.isDiskFull = true));
+  await expect(page.getByText(/Free some space.* Your take is kept/)).toBeVisible();
+  await expect(page.getByText('Not saved')).toBeVisible();
+  await expect.poll(() => storedSegments(account, id), { timeout: 90_000 }).toHaveLength(2);
+
+  await page.reload();
+  await expect(page.getByText('“Take 2” was interrupted')).toBeVisible();
+  await expectSaved(page);
+  await expectCards(page, ['Take 1', 'Take 2']);
+  expect(await storedSegments(account, id)).toHaveLength(2);
+});
+
+test('without the microphone the recorder explains, and importing still works', async ({ page, context, account }) => {
+  await context.clearPermissions();
+  await context.grantPermissions([]);
+  await openStudio(page, account);
+  await button(page, 'Record').click();
+  await expect(page.getByText('allow the microphone for this site')).toBeVisible();
+  await expect(button(page, 'Import a file')).toBeVisible();
+  await expectAccessible(page);
+  await capture(page, 'recorder-denied');
+  await button(page, 'Close').click();
+
+  await importTone(page, 'Interview');
+  await expectSaved(page);
+});
