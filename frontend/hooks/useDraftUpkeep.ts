@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
+import { lookAfterDrafts } from '@/services/drafts/upkeep';
 import { useUser } from '@/stores/session';
 import { toastError } from '@/stores/toast';
 
-/** Runs whichever screen is open. Its code loads after the first screen is drawn. */
+/** Keeps the account's drafts safe and in step, whichever screen is open. */
 export function useDraftUpkeep() {
   const accountId = useUser()?.id;
   useEffect(() => {
-    if (accountId)
-      import('@/services/drafts/upkeep').then(({ lookAfterDrafts }) => lookAfterDrafts()).catch(toastError);
+    if (accountId) lookAfterDrafts().catch(toastError);
   }, [accountId]);
 }

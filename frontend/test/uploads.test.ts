@@ -129,6 +129,16 @@ test('a local copy stays however long it is unsent, and while its draft is in pr
   expect(draftOf(id)).toBeUndefined();
 });
 
+test('an import that plays poorly is heard from the server’s copy whenever that can be reached', async () => {
+  const { server, id } = await openDraft();
+  server.previewUrl = 'https://mynah.test/audio/preview.mp3';
+  const sourceId = await importFile(id, 'Dictaphone.wav');
+  await whenOnServer(id);
+  expect(await playableUri(sourceId)).toBe(server.previewUrl);
+  onlineManager.setOnline(false);
+  expect(await playableUri(sourceId)).toMatch(/^file:.*\.wav$/);
+});
+
 test('a title becomes a file name that stays in its folder', () => {
   expect(toFileName('../What? A "tale".mp3')).toBe('What A tale.mp3');
   expect(Buffer.byteLength(toFileName(`${'कहानी'.repeat(40)}.mp3`))).toBeLessThan(255);

@@ -77,7 +77,9 @@ test('a take survives a killed tab, with its mark, its cut and its pad', async (
 
   await expect.poll(() => storedSegments(account, id), { timeout: 90_000 }).toHaveLength(2);
   const [take, layer] = await storedSegments(account, id);
-  const [samples] = await decodeAddress(take.sourceUrl);
+  const previewUrl = async () => (await account.get(`/media/${take.id}`)).body.previewUrl;
+  await expect.poll(previewUrl).not.toBeNull();
+  const [samples] = await decodeAddress(await previewUrl());
   const [cut] = take.cuts;
   expect(secondsOf(samples) - (cut.endMs - cut.startMs) / 1000).toBeGreaterThan(shown - 2);
   expect(rmsDb(samples)).toBeGreaterThan(-45);
@@ -86,10 +88,11 @@ test('a take survives a killed tab, with its mark, its cut and its pad', async (
   expect(take.marks[0]).toBeGreaterThanOrEqual(2000);
   expect(layer).toMatchObject({ clipId: 'rimshot', under: { segmentId: take.id } });
   expect(layer.under.atMs).toBeGreaterThanOrEqual(take.marks[0]);
-  console.log('LOSS', shown, secondsOf(samples), cut);
 });
 
-test('an unplugged microphone or a full disk ends the take, keeps it, and says so', async ({ page, account }) => {
+test('an unplugged microphone or a full disk ends the take, keeps it, and says so', async ({ page, account, allowErrors }) => {
+  // After the reload the device does not know that it has sent the second take.
+  allowErrors(/409/);
   await page.addInitScript(() => {
     const { start } = MediaRecorder.prototype;
     MediaRecorder.prototype.start = function (slice) {
@@ -140,7 +143,7 @@ test('without the microphone the recorder explains, and importing still works', 
   await expect(button(page, 'Import a file')).toBeVisible();
   await expectAccessible(page);
   await capture(page, 'recorder-denied');
-  await button(page, 'Close').click();
+  await button(page.getByRole('dialog'), 'Close').click();
 
   await importTone(page, 'Interview');
   await expectSaved(page);

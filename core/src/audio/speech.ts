@@ -7,6 +7,8 @@ import { gapsIn, lengthOf, unite, type Stretch } from './stretch';
 /** A quiet moment up to this long lies inside a word or between two, and is no pause. */
 const WORD_GAP_MS = 200;
 const SENTENCE_GAP_MS = 500;
+/** A lone sound up to this long is a cough, or the tap on the button, and no sentence. */
+const NOISE_MS = 300;
 /** Room left beside speech by a cut, so that soft consonants survive. */
 const BREATH_MS = 150;
 const LONG_PAUSE_MS = 1200;
@@ -61,6 +63,6 @@ export function spareSilence(measurement: Measurement): Stretch[] {
 export function lastSentence(measurement: Measurement, cuts: readonly Stretch[]): Stretch | null {
   const gone = unite(cuts);
   const kept = speechIn(measurement).flatMap((stretch) => gapsIn(gone, stretch));
-  const sentence = unite(kept, SENTENCE_GAP_MS).at(-1);
+  const sentence = unite(kept, SENTENCE_GAP_MS).findLast((sound) => lengthOf(sound) > NOISE_MS);
   return sentence ? { startMs: Math.max(0, sentence.startMs - BREATH_MS), endMs: measurement.durationMs } : null;
 }

@@ -3,6 +3,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Chip } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
@@ -19,7 +20,7 @@ import { SoundPads } from './SoundPads';
 import { TakeClock } from './TakeClock';
 
 const REMARK_MS = 2500;
-const ROOMY_HEIGHT = 740;
+const ROOMY_HEIGHT = 730;
 
 function warningOf({ phase, isHeldUp, recent, capture }: SessionState) {
   if (isHeldUp) return 'recorder.heldUp';
@@ -42,7 +43,8 @@ export function Booth({ session }: { session: RecordingSession }) {
   const { t } = useTranslation();
   const phase = useStore(session.store, (state) => state.phase);
   const warning = useStore(session.store, warningOf);
-  const compact = useWindowDimensions().height < ROOMY_HEIGHT;
+  const insets = useSafeAreaInsets();
+  const compact = useWindowDimensions().height - insets.top - insets.bottom < ROOMY_HEIGHT;
   const [remark, say] = useRemark();
   const isLive = phase === 'recording' || phase === 'paused';
   const now = () => formatClock(session.store.getState().keptMs);

@@ -37,7 +37,7 @@ export const recorder = {
   denied: 'Mynah needs your microphone',
   deniedOnPhone: 'To record, allow the microphone for Mynah in Settings. You can still import audio that you have.',
   deniedInBrowser:
-    'To record, click the icon beside the address bar and allow the microphone for this site. You can still import audio that you have.',
+    'To record, press the icon beside the address bar and allow the microphone for this site. You can still import audio that you have.',
   unavailable: 'Can’t record yet',
   openSettings: 'Open settings',
   import: 'Import a file',

@@ -18,6 +18,8 @@ export interface LocalFile {
   estimatedMs?: number;
   /** Set when its upload begins: its own id, or those of its parts. */
   uploadIds?: string[];
+  /** An import that not every player can open or seek in exactly. The server has a copy that all can. */
+  playsPoorly?: boolean;
   refusal?: { code: string | null; message: string | null };
 }
 

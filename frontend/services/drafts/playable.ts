@@ -3,6 +3,7 @@ import { DeviceError } from '../device/device-error';
 import { files } from '../files';
 import { seekable } from '../files/seekable';
 import { queryClient } from '../query-client';
+import { canCallServer } from './faults';
 import { awaitMedia } from './sources';
 import { currentWorkspace, draftWithFile, type Workspace } from './workspace';
 
@@ -31,5 +32,7 @@ export async function playableUri(sourceId: string): Promise<string> {
   const workspace = currentWorkspace();
   const local = draftWithFile(workspace.getState(), sourceId)?.files[sourceId];
   const uri = local && (await files.uriOf(local.path));
-  return uri ? seekable(uri) : serverAddress(workspace, sourceId);
+  if (!uri) return serverAddress(workspace, sourceId);
+  if (local.playsPoorly && canCallServer()) return serverAddress(workspace, sourceId).catch(() => uri);
+  return seekable(uri);
 }

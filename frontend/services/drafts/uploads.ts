@@ -66,11 +66,13 @@ export async function upload(workspace: Workspace, episodeId: string, id: string
   try {
     if (!(await exclusively(`uploads.${workspace.accountId}`, () => send(workspace, episodeId, id)))) return;
     setEntry(workspace, 'progress', id, 'measuring');
-    const { status, source, reasonCode, reason } = await awaitMedia(workspace, id);
+    const { status, source, reasonCode, reason, audioUrl, previewUrl } = await awaitMedia(workspace, id);
     if (status === 'uploading') throw new ApiError(409, 'wrong_offset');
     if (!source) return changeFile(workspace, episodeId, id, { refusal: { code: reasonCode, message: reason } });
+    const wasMetered = Boolean(workspace.getState().sources[id]?.levels);
+    const playsPoorly = !wasMetered && previewUrl !== audioUrl;
     setEntry(workspace, 'sources', id, source);
-    changeFile(workspace, episodeId, id, { estimatedMs: undefined, uploadIds: undefined });
+    changeFile(workspace, episodeId, id, { estimatedMs: undefined, uploadIds: undefined, playsPoorly });
   } finally {
     setEntry(workspace, 'progress', id, undefined);
   }

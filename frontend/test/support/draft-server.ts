@@ -22,10 +22,12 @@ export function serveDraft() {
     /** Set to end the next chunk after so many bytes. */
     cutAfter: undefined,
     verdict: undefined,
+    previewUrl: undefined,
     addSource(source) {
       const { id } = source;
+      const audioUrl = `https://mynah.test/audio/${id}.mp3`;
       server.sources[id] = source;
-      answer(`GET /media/${id}`, { id, status: 'ready', source, previewUrl: `https://mynah.test/audio/${id}.mp3` });
+      answer(`GET /media/${id}`, { id, status: 'ready', source, audioUrl, previewUrl: server.previewUrl ?? audioUrl });
       return source;
     },
     /** An edit on another device. */
