@@ -78,7 +78,8 @@ test('a drag is one step, and a refused edit gives its reason and changes nothin
   expect(useToast.getState().shown.message).toBe('Keep at least 1 second.');
   expect(draftOf(id).segments).toBe(before);
 
-  for (const volume of [0.9, 0.6, 0.3]) editDraft(id, (all) => adjust(all, take.id, { volume }), { coalesce: 'volume' });
+  for (const volume of [0.9, 0.6, 0.3])
+    editDraft(id, (all) => adjust(all, take.id, { volume }), { coalesce: 'volume' });
   undo(id);
   expect(isSameArrangement(before, draftOf(id).segments)).toBe(true);
 });

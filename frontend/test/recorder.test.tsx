@@ -178,7 +178,13 @@ test('after a killed app the take is back with its marks, and with what was said
   jest.useRealTimers();
   const { server, id } = await openDraft();
   const capture = await recorder.open({ onEnded() {} });
-  const arrival = { id: newId(), kind: 'recording', label: 'Take 1', path: capture.path, ...destinationOf(draftOf(id)) };
+  const arrival = {
+    id: newId(),
+    kind: 'recording',
+    label: 'Take 1',
+    path: capture.path,
+    ...destinationOf(draftOf(id)),
+  };
   const take = new LiveTake(currentWorkspace(), arrival, () => {});
   capture.record();
   take.advanceTo(1000, { lufs: -20, peak: 0.3 });

@@ -43,7 +43,12 @@ test.beforeEach(({ allowErrors }) => allowErrors(/ERR_INTERNET_DISCONNECTED/));
 test.describe('with the service worker', () => {
   test.use({ serviceWorkers: 'allow' });
 
-  test('an episode is made offline, survives a reload, and merges once connected', async ({ page, context, account, allowErrors }) => {
+  test('an episode is made offline, survives a reload, and merges once connected', async ({
+    page,
+    context,
+    account,
+    allowErrors,
+  }) => {
     // The Studio asks after the episode's merge while the episode is still on its way.
     allowErrors(/404.*\/episodes\//);
     const podcast = await account.addPodcast();
@@ -79,7 +84,8 @@ test.describe('with the service worker', () => {
     await capture(page, 'offline-studio', [PHONE]);
     await button(page, 'Play the episode').click();
     await expectSound(page);
-    const firstBytes = async (url: string) => (await (await fetch(url, { headers: { range: 'bytes=0-99' } })).blob()).size;
+    const firstBytes = async (url: string) =>
+      (await (await fetch(url, { headers: { range: 'bytes=0-99' } })).blob()).size;
     expect(await page.evaluate(firstBytes, (await keptSounds(page))[0])).toBe(100);
 
     await context.setOffline(false);
@@ -98,7 +104,12 @@ test.describe('with the service worker', () => {
   });
 });
 
-test('a cut upload goes on from the server’s offset, and a refused file keeps its reason and copy', async ({ page, context, allowErrors, account }, info) => {
+test('a cut upload goes on from the server’s offset, and a refused file keeps its reason and copy', async ({
+  page,
+  context,
+  allowErrors,
+  account,
+}, info) => {
   const id = await openStudio(page, account);
   const file = await writeAudio(info.outputPath('Interview.wav'), noise(40));
   allowErrors(/ERR_CONNECTION|ERR_EMPTY_RESPONSE|409/);
@@ -136,7 +147,14 @@ test('a cut upload goes on from the server’s offset, and a refused file keeps 
   expect(await storedLabels(account, id)).toEqual(['Interview']);
 });
 
-test('two devices edit one draft, and neither loses a take unasked', async ({ page, context, browser, server, account, allowErrors }) => {
+test('two devices edit one draft, and neither loses a take unasked', async ({
+  page,
+  context,
+  browser,
+  server,
+  account,
+  allowErrors,
+}) => {
   allowErrors(/409/);
   const id = await openStudio(page, account);
   await importTone(page, 'Shared');
@@ -163,7 +181,13 @@ test('two devices edit one draft, and neither loses a take unasked', async ({ pa
   await expect.poll(async () => (await storedLabels(account, id)).sort()).toEqual(['Mine', 'Shared', 'Theirs']);
 });
 
-test('two tabs share unsent work, and another account in the browser sees none of it', async ({ page, context, server, account, allowErrors }) => {
+test('two tabs share unsent work, and another account in the browser sees none of it', async ({
+  page,
+  context,
+  server,
+  account,
+  allowErrors,
+}) => {
   allowErrors(/404|ERR_FAILED/);
   const id = await openStudio(page, account);
   const tab = await context.newPage();

@@ -18,7 +18,9 @@ test.use({
   launchOptions: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads the fixtures that are needed from this pattern.
     async ({}, use) => {
-      await use(chromiumOptions(await writeAudio(VOICE, joined(speech(1.4), noise(0.9, 0.001)), ['-c:a', 'pcm_s16le'])));
+      await use(
+        chromiumOptions(await writeAudio(VOICE, joined(speech(1.4), noise(0.9, 0.001)), ['-c:a', 'pcm_s16le'])),
+      );
       await rm(VOICE);
     },
     { scope: 'worker' },
@@ -90,7 +92,11 @@ test('a take survives a killed tab, with its mark, its cut and its pad', async (
   expect(layer.under.atMs).toBeGreaterThanOrEqual(take.marks[0]);
 });
 
-test('an unplugged microphone or a full disk ends the take, keeps it, and says so', async ({ page, account, allowErrors }) => {
+test('an unplugged microphone or a full disk ends the take, keeps it, and says so', async ({
+  page,
+  account,
+  allowErrors,
+}) => {
   // After the reload the device does not know that it has sent the second take.
   allowErrors(/409/);
   await page.addInitScript(() => {

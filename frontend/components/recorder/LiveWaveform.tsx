@@ -13,7 +13,10 @@ import { tint, useColors } from '@/theme';
 const PITCH = 5;
 /** How far across the present moment stands. */
 const NOW_AT = 0.85;
-const PINS = { mark: { icon: Flag, color: 'text', end: 'flex-start' }, layer: { icon: Zap, color: 'effects', end: 'flex-end' } } as const;
+const PINS = {
+  mark: { icon: Flag, color: 'text', end: 'flex-start' },
+  layer: { icon: Zap, color: 'effects', end: 'flex-end' },
+} as const;
 
 /** The last seconds of the take, moving left from a line. What was cut is dimmed, and marks and pads are pinned on. */
 export function LiveWaveform({ session }: { session: RecordingSession }) {
@@ -42,7 +45,10 @@ export function LiveWaveform({ session }: { session: RecordingSession }) {
       {pins.map(({ key, atMs, icon, color, end }) => (
         <View
           key={key}
-          style={[styles.pin, { left: ((atMs - firstMs) / LEVEL_STEP_MS) * PITCH, borderColor: colors[color], justifyContent: end }]}
+          style={[
+            styles.pin,
+            { left: ((atMs - firstMs) / LEVEL_STEP_MS) * PITCH, borderColor: colors[color], justifyContent: end },
+          ]}
         >
           <Icon icon={icon} size={14} color={color} filled />
         </View>

@@ -17,7 +17,9 @@ export function RecorderWindow({ children, ...layer }: Omit<LayerProps, 'open'>)
   const opacity = useGlide(1, { from: 0 });
   return (
     <Layer open {...layer}>
-      <Animated.View style={[styles.stage, desktop && styles.dimmed, { opacity, paddingTop: top, paddingBottom: bottom }]}>
+      <Animated.View
+        style={[styles.stage, desktop && styles.dimmed, { opacity, paddingTop: top, paddingBottom: bottom }]}
+      >
         <View style={[styles.page, desktop && styles.dialog]}>{children}</View>
       </Animated.View>
       <Overlays />

@@ -6,7 +6,13 @@ import { anEpisode } from './samples';
 /** As the recorder in these tests writes them. */
 const MS_PER_BYTE = 10;
 
-const metadataOf = (header) => Object.fromEntries(header.split(',').map((pair) => pair.split(' ')).map(([key, value]) => [key, atob(value)]));
+const metadataOf = (header) =>
+  Object.fromEntries(
+    header
+      .split(',')
+      .map((pair) => pair.split(' '))
+      .map(([key, value]) => [key, atob(value)]),
+  );
 
 /** Answers the calls for one episode's draft and its uploads. The browser journeys make them of the real server. */
 export function serveDraft() {
