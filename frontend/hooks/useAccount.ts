@@ -3,8 +3,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { accountsApi } from '@/services/api/accounts';
 import { openSignIn } from '@/services/sign-in';
-import { usePreferences } from '@/stores/preferences';
-import { isRefused, useSession, useUser } from '@/stores/session';
+import { isRefused, useSession } from '@/stores/session';
 
 export const accountKeys = { me: ['account', 'me'] as const };
 
@@ -32,11 +31,6 @@ export function useSessionUpkeep() {
     if (refused) openSignIn();
     else void client.invalidateQueries(undefined, { cancelRefetch: false });
   }, [client, refused, token]);
-}
-
-export function useIsFirstVisit() {
-  const welcomed = usePreferences((preferences) => preferences.welcomed);
-  return useUser() === null && !welcomed;
 }
 
 export const useChangeAccount = () =>

@@ -9,10 +9,7 @@ let waiting: (() => void) | undefined;
 
 export const openSignIn = () => router.navigate('/sign-in');
 
-export function leaveSignIn() {
-  usePreferences.setState({ welcomed: true });
-  goBack('/');
-}
+export const leaveSignIn = () => goBack('/');
 
 /** Runs an action now or, for someone who is not signed in, as soon as they are. */
 export function withAccount(action: () => void) {

@@ -8,13 +8,13 @@ interface Preferences {
   theme: User['theme'];
   /** Null follows the device. */
   language: string | null;
-  /** Whether Sign in has been offered, which happens unasked only on the first start. */
-  welcomed: boolean;
+  /** The language that Home's shows are filtered by. */
+  showLanguage?: string;
 }
 
 /** Choices that belong to the device, whoever is signed in. */
 export const usePreferences = create<Preferences>()(
-  persist((): Preferences => ({ theme: 'system', language: null, welcomed: false }), {
+  persist((): Preferences => ({ theme: 'system', language: null }), {
     name: 'mynah.preferences',
     version: 1,
     storage: jsonStorage(AsyncStorage),

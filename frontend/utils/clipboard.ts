@@ -3,7 +3,7 @@ import { i18n } from '@/locales';
 import { toast, toastError } from '@/stores/toast';
 
 /** Copies text, and says whether that worked. */
-export async function copyText(text: string) {
-  if (await setStringAsync(text)) toast(i18n.t('common.copied'));
+export async function copyText(text: string, confirmation: string = i18n.t('common.copied')) {
+  if (await setStringAsync(text)) toast(confirmation);
   else toastError({ code: 'unknown' });
 }

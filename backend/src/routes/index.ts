@@ -1,6 +1,7 @@
 import type { Routes } from '../http/app';
 import { accountRoutes } from './accounts';
 import { audioRoutes } from './audio';
+import { catalogRoutes } from './catalog';
 import { cleaningRoutes } from './cleaning';
 import { coverRoutes } from './covers';
 import { enclosureRoutes } from './enclosures';
@@ -15,6 +16,7 @@ import { podcastRoutes } from './podcasts';
 import { publishingRoutes } from './publishing';
 import { savedSoundRoutes } from './saved-sounds';
 import { segmentRoutes } from './segments';
+import { subscriptionRoutes } from './subscriptions';
 import { uploadRoutes } from './uploads';
 
 /** Served under /api/v1. */
@@ -31,6 +33,8 @@ export const API_ROUTES: Routes[] = [
   savedSoundRoutes,
   cleaningRoutes,
   mergeRoutes,
+  catalogRoutes,
+  subscriptionRoutes,
   healthRoutes,
 ];
 

@@ -1,6 +1,8 @@
 /** Every decision about who may reach a podcast or an episode. Routes ask here first, and hand the rows to a service. */
 import { can, type Ability, type Role } from '@mynah/core/roles';
+import { expressionBuilder } from 'kysely';
 import type { Context } from '../context';
+import type { Tables } from '../db/tables';
 import type { UserRow } from '../db/tables/accounts';
 import type { EpisodeRow, PodcastRow } from '../db/tables/podcasts';
 import { ApiError, notFound } from '../errors';
@@ -37,6 +39,16 @@ export async function roleIn(
   if (!caller) return null;
   const invitation = await selectInvitations(ctx, caller.id).where('podcastId', '=', podcast.id).executeTakeFirst();
   return invitation ? 'listener' : null;
+}
+
+/** For a query that has `podcasts`: true of those in which `findAccess` would give the caller a role. */
+export function mayHear(ctx: Context, caller: Caller) {
+  const is = expressionBuilder<Tables, 'podcasts'>();
+  const ways = [is('podcasts.visibility', '=', 'public')];
+  if (caller) {
+    ways.push(is('podcasts.ownerId', '=', caller.id), is('podcasts.id', 'in', selectInvitations(ctx, caller.id)));
+  }
+  return is('podcasts.deletedAt', 'is', null).and(is.or(ways));
 }
 
 /** Null if the podcast does not exist, is deleted, or is hidden from the caller. */

@@ -1,6 +1,7 @@
 import { router, usePathname, useSegments } from 'expo-router';
 import type { ParseKeys } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
+import House from 'lucide-react-native/icons/house';
 import Mic from 'lucide-react-native/icons/mic';
 import Settings from 'lucide-react-native/icons/settings';
 
@@ -16,6 +17,7 @@ export const SETTINGS: Place = { href: '/settings', label: 'shell.settings', ico
 
 /** In the order shown. Each has its route in `app/(places)`. */
 export const PLACES: Place[] = [
+  { href: '/', label: 'catalog.home', icon: House, owns: ['', 'show', 'episode'] },
   { href: '/create', label: 'shell.create', icon: Mic, owns: ['create', 'podcasts', 'studio', 'publish'] },
 ];
 

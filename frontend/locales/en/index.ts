@@ -1,4 +1,5 @@
 import { account } from './account';
+import { catalog } from './catalog';
 import { categories } from './categories';
 import { common } from './common';
 import { create } from './create';
@@ -22,6 +23,7 @@ import { units } from './units';
 
 export const en = {
   account,
+  catalog,
   categories,
   common,
   create,

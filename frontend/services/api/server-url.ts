@@ -13,3 +13,6 @@ function serverUrl() {
 
 /** The full address of an API path such as `/media`. */
 export const apiUrl = (path: string) => serverUrl() + API_BASE + path;
+
+/** The link to a screen such as `/show/…`, which opens in any browser. */
+export const screenUrl = (path: string) => (Platform.OS === 'web' ? window.location.origin : serverUrl()) + path;

@@ -6,6 +6,7 @@ import { arrangements } from './011-arrangements';
 import { library } from './012-library';
 import { merges } from './020-merges';
 import { hosting } from './030-hosting';
+import { catalog } from './040-catalog';
 
 /** SQL by name, run once each in the order of the names. A released migration is never edited. */
 export const MIGRATIONS: Record<string, string> = {
@@ -17,4 +18,5 @@ export const MIGRATIONS: Record<string, string> = {
   '012-library': library,
   '020-merges': merges,
   '030-hosting': hosting,
+  '040-catalog': catalog,
 };

@@ -1,5 +1,6 @@
 import type { AccountTables } from './accounts';
 import type { ArrangementTables } from './arrangements';
+import type { CatalogTables } from './catalog';
 import type { LibraryTables } from './library';
 import type { MediaTables } from './media';
 import type { MergeTables } from './merges';
@@ -9,6 +10,7 @@ import type { PodcastTables } from './podcasts';
 /** Every table. Names are camelCase here and snake_case in SQL. */
 export type Tables = AccountTables &
   ArrangementTables &
+  CatalogTables &
   LibraryTables &
   MediaTables &
   MergeTables &

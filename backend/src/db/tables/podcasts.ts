@@ -26,6 +26,12 @@ interface PodcastsTable {
   /** Null while the cover is drawn from the title. */
   coverId: string | null;
   emailInFeedUntil: Date | null;
+  /** Its listens in the last seven days, by which shows trend. */
+  weeklyListens: Generated<number>;
+  /** A trigger keeps these three true of its published episodes. */
+  episodeCount: Generated<number>;
+  lastEpisodeId: string | null;
+  lastPublishedAt: Date | null;
   createdAt: Generated<Date>;
   updatedAt: Generated<Date>;
   deletedAt: Date | null;

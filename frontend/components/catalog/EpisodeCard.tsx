@@ -1,0 +1,22 @@
+import type { PlayableEpisode } from '@mynah/core/api/catalog';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CoverCard } from './CoverCard';
+import { EpisodeTime } from './EpisodeTime';
+
+/** An episode on a shelf. Children take the place of its time. */
+export function EpisodeCard({ episode, children }: { episode: PlayableEpisode; children?: ReactNode }) {
+  const { t } = useTranslation();
+  return (
+    <CoverCard
+      href={`/episode/${episode.id}`}
+      coverUrl={episode.coverUrl}
+      title={episode.title}
+      caption={episode.showTitle}
+      label={t('catalog.episodeOf', { title: episode.title, show: episode.showTitle })}
+      width={184}
+    >
+      {children ?? <EpisodeTime episode={episode} />}
+    </CoverCard>
+  );
+}

@@ -1,0 +1,45 @@
+import type { Category } from '@mynah/core/categories';
+import { useQuery } from '@tanstack/react-query';
+import { catalogApi } from '@/services/api/catalog';
+import { useUser } from '@/stores/session';
+import { usePagedQuery } from './usePagedQuery';
+
+interface Filters {
+  category?: Category;
+  language?: string;
+}
+
+export const catalogKeys = {
+  all: ['catalog'] as const,
+  shows: (filters: Filters) => ['catalog', 'shows', filters] as const,
+  invited: ['catalog', 'invited'] as const,
+  show: (id: string) => ['catalog', 'show', id] as const,
+  showEpisodes: (id: string) => ['catalog', 'show-episodes', id] as const,
+  newEpisodes: (language?: string) => ['catalog', 'new-episodes', { language }] as const,
+  episode: (id: string) => ['catalog', 'episode', id] as const,
+};
+
+export const useShows = ({ category, language }: Filters) =>
+  usePagedQuery({
+    queryKey: catalogKeys.shows({ category, language }),
+    fetchPage: (page) => catalogApi.shows({ category, language, page }),
+  });
+
+export function useInvitedShows() {
+  const enabled = useUser() !== null;
+  return useQuery({ queryKey: catalogKeys.invited, queryFn: catalogApi.invitedShows, enabled });
+}
+
+export const useShow = (id: string) => useQuery({ queryKey: catalogKeys.show(id), queryFn: () => catalogApi.show(id) });
+
+export const useShowEpisodes = (id: string) =>
+  usePagedQuery({ queryKey: catalogKeys.showEpisodes(id), fetchPage: (page) => catalogApi.showEpisodes(id, page) });
+
+export const useNewEpisodes = (language?: string) =>
+  usePagedQuery({
+    queryKey: catalogKeys.newEpisodes(language),
+    fetchPage: (page) => catalogApi.newEpisodes({ language, page }),
+  });
+
+export const useEpisodeDetails = (id: string) =>
+  useQuery({ queryKey: catalogKeys.episode(id), queryFn: () => catalogApi.episode(id) });
