@@ -1,11 +1,43 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { createContext, use, useCallback } from 'react';
+import { createContext, use, useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type FlatList } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import { Icon } from './Icon';
-import { NEAR_ROWS, useReveal, type ReorderListProps } from './reorder-shared';
+import type { ReorderListProps } from './reorder-props';
 import { Touchable } from './Touchable';
+
+/** Only rows near the screen exist, so a long list costs no more to edit or drag than a short one. */
+const NEAR_ROWS = { initialNumToRender: 10, windowSize: 3 };
+
+const REVEAL = { tries: 40, everyMs: 80 };
+
+/** Scrolls to a row once. A far row has not been laid out yet, so the list is walked towards it. */
+function useReveal<Item>({ items, keyOf, reveal }: ReorderListProps<Item>) {
+  const list = useRef<FlatList<Item>>(null);
+  const missed = useRef(false);
+  const scroll = useEffectEvent(() => {
+    const index = items.findIndex((item) => keyOf(item) === reveal);
+    missed.current = false;
+    if (index >= 0) list.current?.scrollToIndex({ index, viewPosition: 0.5 });
+    return !missed.current;
+  });
+
+  useEffect(() => {
+    if (!reveal) return;
+    let tries = 0;
+    const timer = setInterval(() => (scroll() || ++tries === REVEAL.tries) && clearInterval(timer), REVEAL.everyMs);
+    return () => clearInterval(timer);
+  }, [reveal]);
+
+  return {
+    ref: (mounted: FlatList<Item> | null) => void (list.current = mounted),
+    onScrollToIndexFailed: ({ index, averageItemLength }: { index: number; averageItemLength: number }) => {
+      missed.current = true;
+      list.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
+    },
+  };
+}
 
 const RowContext = createContext({ lifted: false, lift: () => {}, step: (_by: number) => {} });
 

@@ -1,15 +1,19 @@
 // The phones' library measures rows wrongly in a browser once the list has scrolled, so browsers use their own.
 import { closestCenter, DndContext, PointerSensor, useSensor, useSensors, type Modifier } from '@dnd-kit/core';
 import { SortableContext, useSortable, verticalListSortingStrategy } from '@dnd-kit/sortable';
+import { defaultRangeExtractor, useVirtualizer, type Range } from '@tanstack/react-virtual';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { createContext, use, useMemo, type CSSProperties } from 'react';
+import { createContext, use, useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import type { CSSProperties, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View, type CellRendererProps } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { layout, radius } from '@/theme';
 import { Icon } from './Icon';
-import { NEAR_ROWS, useReveal, type ReorderListProps } from './reorder-shared';
+import type { ReorderListProps } from './reorder-props';
 
+const USUAL_ROW_HEIGHT = 86;
+const SPARE_ROWS = 3;
 const STEPS: Record<string, number | undefined> = { ArrowUp: -1, ArrowDown: 1 };
 const UPRIGHT: Modifier[] = [({ transform }) => ({ ...transform, x: 0 })];
 const AUTO_SCROLL = { threshold: { x: 0, y: 0.1 } };
@@ -70,23 +74,72 @@ export function ReorderHandle({ name }: { name: string }) {
   );
 }
 
-function Cell({ cellKey: id, onLayout, children }: CellRendererProps<unknown>) {
+function Cell({ id, children }: { id: string; children: ReactNode }) {
   const { setNodeRef, transform, transition, listeners, index, isDragging, items } = useSortable({ id });
   const count = items.length;
   const row = useMemo(() => ({ id, index, count, listeners, isDragging }), [id, index, count, listeners, isDragging]);
   const shift = transform ? `translate3d(0, ${transform.y}px, 0)` : undefined;
   return (
-    <View onLayout={onLayout} style={{ zIndex: isDragging ? 1 : 0 }}>
-      <div ref={setNodeRef} style={{ transform: shift, transition }}>
-        <RowContext value={row}>{children}</RowContext>
-      </div>
-    </View>
+    <div ref={setNodeRef} style={{ position: 'relative', zIndex: isDragging ? 1 : 0, transform: shift, transition }}>
+      <RowContext value={row}>{children}</RowContext>
+    </div>
+  );
+}
+
+interface RowsProps<Item> extends ReorderListProps<Item> {
+  keys: string[];
+  draggedKey: string | undefined;
+}
+
+/** Only rows near the screen exist, and the one last dragged, so a long list costs no more than a short one. */
+function Rows<Item>({ items, keys, renderItem, reveal, draggedKey, ...props }: RowsProps<Item>) {
+  const scroller = useRef<ScrollView>(null);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const dragged = keys.indexOf(draggedKey ?? '');
+  // eslint-disable-next-line react-hooks/incompatible-library -- its results are read afresh in each render
+  const virtualizer = useVirtualizer({
+    count: keys.length,
+    getScrollElement: () => (scroller.current?.getScrollableNode() as Element | undefined) ?? null,
+    getItemKey: useCallback((index: number) => keys[index]!, [keys]),
+    estimateSize: () => USUAL_ROW_HEIGHT,
+    overscan: SPARE_ROWS,
+    scrollMargin: headerHeight,
+    rangeExtractor: useCallback(
+      (range: Range) => {
+        const near = defaultRangeExtractor(range);
+        return dragged < 0 || near.includes(dragged) ? near : [...near, dragged].sort((a, b) => a - b);
+      },
+      [dragged],
+    ),
+  });
+
+  const scrollTo = useEffectEvent((key = '') => keys.includes(key) && virtualizer.scrollToIndex(keys.indexOf(key)));
+  useEffect(() => void scrollTo(reveal), [reveal]);
+
+  return (
+    <ScrollView ref={scroller} contentContainerStyle={props.contentStyle}>
+      <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>{props.header}</View>
+      <View style={{ height: virtualizer.getTotalSize() }}>
+        {virtualizer.getVirtualItems().map(({ key, index, start }) => (
+          <div
+            key={key}
+            ref={virtualizer.measureElement}
+            data-index={index}
+            style={{ position: 'absolute', top: start - headerHeight, width: '100%' }}
+          >
+            <Cell id={keys[index]!}>{renderItem(items[index]!)}</Cell>
+          </div>
+        ))}
+      </View>
+      {props.footer}
+    </ScrollView>
   );
 }
 
 export function ReorderList<Item>(props: ReorderListProps<Item>) {
-  const { items, keyOf, renderItem, onMove } = props;
+  const { items, keyOf, onMove } = props;
   const keys = useShallow((all: Item[]) => all.map(keyOf))(items);
+  const [draggedKey, setDraggedKey] = useState<string>();
   return (
     <DndContext
       sensors={useSensors(useSensor(PointerSensor))}
@@ -94,23 +147,14 @@ export function ReorderList<Item>(props: ReorderListProps<Item>) {
       modifiers={UPRIGHT}
       autoScroll={AUTO_SCROLL}
       accessibility={UNSPOKEN}
+      onDragStart={({ active }) => setDraggedKey(String(active.id))}
       onDragEnd={({ active, over }) => {
         if (over && over.id !== active.id) onMove(String(active.id), keys.indexOf(String(over.id)));
       }}
     >
       <SortableContext items={keys} strategy={verticalListSortingStrategy}>
         <MoveContext value={onMove}>
-          <FlatList
-            {...NEAR_ROWS}
-            {...useReveal(props)}
-            data={items}
-            keyExtractor={keyOf}
-            renderItem={({ item }) => renderItem(item)}
-            CellRendererComponent={Cell}
-            ListHeaderComponent={props.header}
-            ListFooterComponent={props.footer}
-            contentContainerStyle={props.contentStyle}
-          />
+          <Rows {...props} keys={keys} draggedKey={draggedKey} />
         </MoveContext>
       </SortableContext>
     </DndContext>
