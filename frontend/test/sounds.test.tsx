@@ -116,6 +116,7 @@ test('adds under chosen takes at a chosen volume, and offers Undo until the next
   await press('Hear Porch Light');
   await press('Choose where');
   await press('The whole episode', 'switch');
+  await press('Story', 'switch');
   await press('Welcome', 'switch');
   await perform('Volume', 'decrement');
   await press('Listen');

@@ -85,6 +85,7 @@ test('sounds go under, between and on top of takes, and can be swapped', async (
   await capture(page, 'sounds', [DESKTOP]);
   await button(page, 'Choose where').click();
   await choose(page, 'switch', 'The whole episode');
+  await choose(page, 'switch', 'Story');
   await choose(page, 'switch', 'Welcome');
   await page.getByRole('slider', { name: 'Volume' }).press('ArrowLeft');
   await page.getByRole('slider', { name: 'Fade in' }).press('ArrowRight');
@@ -206,14 +207,15 @@ test("an operator's clip appears while the picker is open", async ({ page, accou
   await choose(page, 'tab', 'Ambience');
   const clip = { id: 'engine-room', name: 'Engine Room', kind: 'sfx', loop: true, category: 'at-sea', licence: 'CC0' };
   await writeAudio(info.outputPath('hum.wav'), tone(8, 110));
-  await writeFile(
-    info.outputPath('manifest.json'),
-    JSON.stringify({ name: 'ships', clips: [{ ...clip, file: 'hum.wav' }] }),
-  );
-  await loadPack(server.ctx, info.outputPath());
+  async function loadShips(...clips: object[]) {
+    await writeFile(info.outputPath('manifest.json'), JSON.stringify({ name: 'ships', clips }));
+    await loadPack(server.ctx, info.outputPath());
+  }
+  await loadShips({ ...clip, file: 'hum.wav' });
   await page.clock.fastForward(15_000);
   await choose(page, 'radio', 'At sea');
   await button(page, 'Hear Engine Room').click();
   await expectSound(page);
   await capture(page, 'ambience', [PHONE]);
+  await loadShips();
 });

@@ -16,21 +16,23 @@ function Choice({ checked, ...row }: ListRowProps & { checked: boolean }) {
 
 interface Props {
   sequence: readonly Segment[];
+  /** The segment at the playhead. */
+  currentId: string | undefined;
   placement: Placement;
   onChange: (placement: Placement) => void;
 }
 
 /** The choices within one way of placing a clip. */
-export function PlaceChoices({ sequence, placement, onChange }: Props) {
+export function PlaceChoices({ sequence, currentId, placement, onChange }: Props) {
   const { t } = useTranslation();
   if (placement.where === 'under') {
-    return (
-      <BedMembers
-        sequence={sequence}
-        segmentIds={placement.segmentIds}
-        onChange={(segmentIds) => onChange({ ...placement, segmentIds })}
-      />
-    );
+    const { segmentIds } = placement;
+    // Leaving the whole episode starts from one take, since adding a few is quicker than taking away many.
+    const choose = (ids: typeof segmentIds) => {
+      const isNarrowing = segmentIds === 'all' && ids !== 'all';
+      onChange({ ...placement, segmentIds: isNarrowing ? [ids.find((id) => id === currentId) ?? ids[0]!] : ids });
+    };
+    return <BedMembers sequence={sequence} segmentIds={segmentIds} onChange={choose} />;
   }
   if ('atMs' in placement) {
     return (['over', 'split'] as const).map((where, index) => (

@@ -1,4 +1,5 @@
 import { sequenceOf, type Arrangement } from '@mynah/core/arrangement/segment';
+import { wordAt } from '@mynah/core/arrangement/timeline';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
@@ -84,6 +85,7 @@ export function PlaceSheet({ clip, segments, playheadMs, onDone }: Props) {
         />
         <PlaceChoices
           sequence={sequenceOf(segments)}
+          currentId={wordAt(segments, playheadMs)?.segmentId}
           placement={placement}
           onChange={(changed) => setChosen({ way, placement: changed })}
         />

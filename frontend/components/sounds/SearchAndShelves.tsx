@@ -22,6 +22,7 @@ export function SearchAndShelves({ browsing, shelves, placeholder }: Props) {
         label={label}
         placeholder={placeholder ?? label}
         value={browsing.text}
+        onFocus={browsing.prepareSearch}
         onChangeText={browsing.setText}
       />
       <View style={styles.tabs}>

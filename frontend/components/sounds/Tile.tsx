@@ -7,6 +7,9 @@ import { makeStyles, radius, space } from '@/theme';
 import type { Artwork } from './artwork';
 import { Gradient } from './Gradient';
 
+/** A longer name takes a second line, and the picture makes room. */
+const LONGEST_LINE = 12;
+
 interface Props {
   label: string;
   artwork: Artwork;
@@ -27,7 +30,7 @@ export function Tile({ label, artwork, selected, onPress }: Props) {
     >
       <Gradient artwork={artwork} style={styles.tile}>
         <View style={styles.picture}>
-          <Icon icon={artwork.icon} size={50} color="onRecord" />
+          <Icon icon={artwork.icon} size={label.length > LONGEST_LINE ? 38 : 50} color="onRecord" />
         </View>
         <Text variant="strong" color="onRecord" maxFontSizeMultiplier={1.1} numberOfLines={3}>
           {label}

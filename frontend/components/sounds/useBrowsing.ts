@@ -38,6 +38,8 @@ export function useBrowsing(entries: readonly Entry[], { firstShelf, category, i
     text,
     setText,
     query,
+    /** Builds the index ahead of the first letter. */
+    prepareSearch: () => void search(''),
     shelf,
     setShelf: (chosen: Shelf) => setView({ shelf: chosen, filters: {} }),
     filters,

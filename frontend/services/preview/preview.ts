@@ -21,7 +21,7 @@ interface Surroundings {
   onUnplayable: (sourceId: string) => void;
 }
 
-export const SILENCE: MixPlan = { durationMs: 0, blocks: [], cues: [] };
+const SILENCE: MixPlan = { durationMs: 0, blocks: [], cues: [] };
 
 /** A paused preview loads what comes next once edits and scrubbing have rested this long. */
 const REST_MS = 200;

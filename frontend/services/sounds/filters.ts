@@ -11,7 +11,9 @@ const LENGTHS = {
 } satisfies Record<string, Stretch>;
 export type Length = keyof typeof LENGTHS;
 
-export const COLLECTIONS = ['favourites', 'recents'] as const;
+const SEEN_AT_A_GLANCE = 8;
+
+const COLLECTIONS = ['favourites', 'recents'] as const;
 export type Collection = (typeof COLLECTIONS)[number];
 
 /** Entry keys, newest first. */
@@ -54,8 +56,9 @@ export function choicesIn(entries: readonly Entry[], collections: Collections) {
   const moods = entries.flatMap(({ main }) => main.moods ?? []);
   const clips = entries.flatMap((entry) => entry.clips);
   const lengths = (Object.keys(LENGTHS) as Length[]).filter((length) => clips.some(lasts(length)));
+  const needsTiles = categories.length > 0 || entries.length > SEEN_AT_A_GLANCE;
   return {
-    collections: COLLECTIONS.filter((name) => collected(entries, collections[name]).length > 0),
+    collections: COLLECTIONS.filter((name) => needsTiles && collected(entries, collections[name]).length > 0),
     categories: inOrder([...GENRES, ...EFFECT_FAMILIES, ...AMBIENCE_FAMILIES], categories),
     moods: inOrder(MOODS, moods),
     lengths: lengths.length > 1 ? lengths : [],
