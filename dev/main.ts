@@ -36,7 +36,11 @@ await runProcess(async () => {
   const env = { DATA_DIR, ...process.env, DATABASE_URL: DEV_DATABASE_URL, PORT: String(apiPort) };
   const server = await startLocalServer({ env, onMail: announce });
   const inboxPage = await serveInboxPage(server.inbox, inboxPort);
-  await loadSamples(server.ctx);
+  const samples = inBackground((signal) =>
+    loadSamples(server.ctx, signal).catch((err: unknown) => {
+      if (!signal.aborted) server.ctx.log.error({ err }, 'could not load the sample data');
+    }),
+  );
 
   const stopping = askedToStop();
   const expo = startExpo(appPort, server.url);
@@ -55,6 +59,6 @@ await runProcess(async () => {
   // Expo reads the keyboard, so Ctrl+C may reach it alone.
   await Promise.race([stopping, expo.exited]);
   inboxPage.close().closeAllConnections();
-  await sounds?.stop();
+  await Promise.all([samples.stop(), sounds?.stop()]);
   await Promise.all([expo.stop(), server.stop()]);
 });

@@ -57,7 +57,8 @@ test('signing out in one tab signs out the other', async ({ page, context, accou
 });
 
 test('a guest signs in to start a podcast, and is asked before losing what they typed', async ({ page, server }) => {
-  await page.goto('/');
+  await page.goto('/create');
+  await page.getByRole('button', { name: 'Start a podcast' }).click();
   await page.getByRole('button', { name: 'Not now' }).click();
   await page.getByRole('button', { name: 'Start a podcast' }).click();
   await signInByCode(page, server);

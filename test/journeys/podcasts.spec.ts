@@ -6,11 +6,13 @@ test('check 1: a new account creates Night Tales, which is on the dashboard with
   page,
   server,
 }) => {
-  await page.goto('/');
+  await page.goto('/sign-in');
   await expect(page).toHaveTitle('Sign in · Mynah');
   await capture(page, 'sign-in');
   await expectAccessible(page);
   await signInByCode(page, server);
+  await expect(page).toHaveTitle('Home · Mynah');
+  await page.getByRole('link', { name: 'Create', exact: true }).click();
 
   const start = page.getByRole('button', { name: 'Start a podcast' });
   await start.waitFor();

@@ -34,8 +34,12 @@ async function requireAllowed(
   if (change.coverId) await requireOwnCover(tx, ownerId, change.coverId);
 }
 
-export function createPodcast(ctx: Context, ownerId: string, details: NewPodcast): Promise<Podcast> {
-  const id = randomUUID();
+export function createPodcast(
+  ctx: Context,
+  ownerId: string,
+  details: NewPodcast,
+  id: string = randomUUID(),
+): Promise<Podcast> {
   return withPlan(ctx, ownerId, async (tx, plan) => {
     await requireAllowed(tx, plan, { id, ownerId }, details);
     const now = tx.now();
