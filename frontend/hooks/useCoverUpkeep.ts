@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { sendCover } from '@/services/covers/sending';
 import { toastError } from '@/stores/toast';
 import { useWaitingCovers } from '@/stores/waiting-covers';
 import { useOnline } from './useOnline';
@@ -10,7 +11,7 @@ export function useCoverUpkeep() {
   useEffect(() => {
     if (!next || !online) return;
     const leaving = new AbortController();
-    import('@/services/covers/sending').then(({ sendCover }) => sendCover(next, leaving.signal)).catch(toastError);
+    sendCover(next, leaving.signal).catch(toastError);
     return () => leaving.abort();
   }, [next, online]);
 }

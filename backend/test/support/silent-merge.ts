@@ -40,5 +40,11 @@ export async function attachMerge(
     .values({ episodeId, mediaId: id, revision: 1, fingerprint: id })
     .onConflict((conflict) => conflict.column('episodeId').doUpdateSet({ mediaId: id }))
     .execute();
+  await ctx.db
+    .updateTable('episodes')
+    .set({ durationSec: seconds })
+    .where('id', '=', episodeId)
+    .where('status', '<>', 'published')
+    .execute();
   return { id, audio };
 }

@@ -1,5 +1,7 @@
 import { invitationSchema } from '@mynah/core/api/listeners';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Send from 'lucide-react-native/icons/send';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -8,19 +10,20 @@ import { TextField } from '@/components/ui/TextField';
 import { useIsDesktop } from '@/hooks/useIsDesktop';
 import { useListenerActions } from '@/hooks/useListeners';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { toast } from '@/stores/toast';
 import { space } from '@/theme';
 
 export function InviteForm({ podcastId }: { podcastId: string }) {
   const { t } = useTranslation();
   const desktop = useIsDesktop();
   const { invite } = useListenerActions(podcastId);
+  const [invited, setInvited] = useState<string>();
   const form = useSchemaForm(invitationSchema, {
     defaultValues: { email: '' },
     async onSubmit({ email }) {
+      setInvited(undefined);
       await invite(email);
       form.setValue('email', '');
-      toast(t('listeners.sent', { email }));
+      setInvited(email);
     },
   });
   return (
@@ -38,7 +41,6 @@ export function InviteForm({ podcastId }: { podcastId: string }) {
         submitBehavior="submit"
         onSubmitEditing={form.submit}
       />
-      <Notice message={form.error} />
       <Button
         icon={Send}
         label={t('listeners.invite')}
@@ -46,6 +48,8 @@ export function InviteForm({ podcastId }: { podcastId: string }) {
         style={desktop && styles.snug}
         onPress={form.submit}
       />
+      <Notice message={form.error} />
+      <Notice color="accent" icon={CircleCheck} message={invited && t('listeners.sent', { email: invited })} />
     </View>
   );
 }

@@ -18,6 +18,7 @@ type PodcastControl = Control<z.input<typeof newPodcastSchema>, unknown, z.outpu
 export function PodcastFields({ control, stored }: { control: PodcastControl; stored?: Podcast }) {
   const { t } = useTranslation();
   const { value: visibility = 'public', onChange } = useController({ control, name: 'visibility' }).field;
+  const isSwitching = stored !== undefined && stored.visibility !== visibility;
   return (
     <>
       <TextField
@@ -45,7 +46,10 @@ export function PodcastFields({ control, stored }: { control: PodcastControl; st
         optional
         multiline
       />
-      <Field label={t('podcastEditor.visibility')} hint={t(`podcastEditor.${visibility}.hint`)}>
+      <Field
+        label={t('podcastEditor.visibility')}
+        hint={isSwitching ? undefined : t(`podcastEditor.${visibility}.hint`)}
+      >
         <Segmented
           label={t('podcastEditor.visibility')}
           options={[
@@ -55,9 +59,7 @@ export function PodcastFields({ control, stored }: { control: PodcastControl; st
           value={visibility}
           onChange={onChange}
         />
-        {stored && stored.visibility !== visibility && (
-          <Notice color="effects" message={t(`podcastEditor.${visibility}.warning`)} />
-        )}
+        {isSwitching && <Notice color="effects" message={t(`podcastEditor.${visibility}.warning`)} />}
       </Field>
     </>
   );

@@ -26,7 +26,7 @@ export function PodcastOverview({ podcast }: { podcast: Podcast }) {
         <NewEpisodeButton podcast={podcast} style={desktop && styles.snug} />
         <PodcastTools podcast={podcast} />
       </View>
-      <AddressField label={t('podcast.rss')} hint={t('podcast.rssHint')} url={podcast.rssUrl} />
+      <AddressField label={t('podcast.rss')} hint={t(`podcast.rssHint.${podcast.visibility}`)} url={podcast.rssUrl} />
       <SectionLabel title={t('podcast.episodes')} />
     </View>
   );

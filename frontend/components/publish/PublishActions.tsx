@@ -23,18 +23,18 @@ export function PublishActions({ status, busy, onPress }: Props) {
   if (status === 'published') return <Button label={t('common.saveChanges')} {...doing('save')} />;
 
   const isScheduled = status === 'scheduled';
-  const minor = { variant: 'secondary', style: styles.minor } as const;
+  const minor = { variant: 'secondary', style: styles.action } as const;
   return (
     <View style={styles.actions}>
       <Button label={t(isScheduled ? 'common.saveChanges' : 'publish.saveDraft')} {...minor} {...doing('save')} />
       <Button label={t(isScheduled ? 'publish.reschedule' : 'publish.schedule')} {...minor} {...doing('schedule')} />
-      <Button label={t('publish.now')} style={styles.major} {...doing('publish')} />
+      <Button label={t('publish.now')} style={styles.action} {...doing('publish')} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  minor: { flexGrow: 1, flexBasis: 132 },
-  major: { flexGrow: 1, flexBasis: 220 },
+  // One row wherever they fit, since the keyboard leaves a small phone little height.
+  action: { flexGrow: 1, paddingHorizontal: 6 },
 });

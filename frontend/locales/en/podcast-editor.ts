@@ -2,7 +2,7 @@ export const podcastEditor = {
   title: 'Podcast details',
   chooseCover: 'Change cover',
   removeCover: 'Remove',
-  coverHint: 'Any picture will do. A square of 1,400 pixels looks sharpest.',
+  coverHint: 'A square of 1,400 pixels looks best.',
   coverSending: 'Saving your new cover…',
   coverWaiting: 'Your new cover is safe on this device, and is sent once you’re connected.',
   coverSaved: 'Cover saved',

@@ -31,7 +31,7 @@ export const publish = {
   standing: {
     scheduled: 'Goes out {{when}}',
     published: 'Published {{when}}',
-    failed: 'It was due {{when}}, but had no audio. Merge it, then publish or schedule it again.',
+    failed: 'It was due {{when}}, but had no audio.',
   },
   stale: {
     draft: 'You’ve edited since this merge. Merge again in the Studio to include your changes.',
@@ -51,7 +51,7 @@ export const publish = {
     message: 'It leaves your feed and becomes a draft. You can publish it again later.',
     done: 'Episode unpublished',
   },
-  failures_one: 'A scheduled episode didn’t go out, because it had no audio.',
-  failures_other: '{{count, number}} scheduled episodes didn’t go out, because they had no audio.',
+  failures_one: 'A scheduled episode didn’t go out.',
+  failures_other: '{{count, number}} scheduled episodes didn’t go out.',
   review: 'Review',
 };

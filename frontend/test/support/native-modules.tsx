@@ -14,6 +14,12 @@ jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').rando
 
 jest.mock('expo-audio', () => require('./expo-audio').expoAudio);
 
+jest.mock('@react-native-community/datetimepicker', () =>
+  process.env.EXPO_OS === 'android'
+    ? { DateTimePickerAndroid: { open: jest.fn() } }
+    : jest.requireActual('@react-native-community/datetimepicker'),
+);
+
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 jest.mock('expo-secure-store', () => {

@@ -1,0 +1,155 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { addMinutes } from 'date-fns/addMinutes';
+import { startOfMinute } from 'date-fns/startOfMinute';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
+import { transfer } from '@/services/api/tus';
+import { files } from '@/services/files';
+import { fill, press } from './support/actions';
+import { answer, refusal } from './support/api';
+import { renderApp, setOnline, signIn } from './support/render';
+import { anEpisode, aPage, aPodcast } from './support/samples';
+
+jest.mock('@/services/api/tus', () => ({ transfer: jest.fn(async () => {}) }));
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  launchImageLibraryAsync: jest.fn(),
+}));
+
+const MERGE = { status: 'done', progress: 1, url: 'https://mynah.test/audio/merge.mp3?expires=1', durationMs: 90_000 };
+
+function serve(episodeFields = {}, podcastFields = {}) {
+  signIn();
+  const podcast = aPodcast(podcastFields);
+  const episode = anEpisode({ podcastId: podcast.id, merge: MERGE, ...episodeFields });
+  answer('GET /podcasts', () => [podcast]);
+  answer(`GET /podcasts/${podcast.id}`, () => podcast);
+  answer(`GET /podcasts/${podcast.id}/episodes`, () => aPage([episode]));
+  answer(`GET /episodes/${episode.id}`, () => episode);
+  const saved = answer(`PATCH /episodes/${episode.id}`, ({ body }) => Object.assign(episode, body));
+  const edited = answer(`PATCH /podcasts/${podcast.id}`, ({ body }) => Object.assign(podcast, body));
+  return { podcast, episode, saved, edited };
+}
+
+const bodiesOf = (call) => call.mock.calls.map(([{ body }]) => body);
+
+/** Chooses a moment in the system's own pickers. */
+async function pickMoment(moment) {
+  for (const label of ['Date', 'Time']) {
+    if (Platform.OS === 'ios') {
+      await fireEventAsync(await screen.findByLabelText(label), 'change', { nativeEvent: { timestamp: +moment } });
+      continue;
+    }
+    await press(new RegExp(`^${label}: `));
+    await act(async () => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, moment));
+  }
+}
+
+test('an episode is scheduled past a time that is too soon and past the Paywall, losing nothing', async () => {
+  const { episode, saved } = serve();
+  const path = `POST /episodes/${episode.id}/schedule`;
+  answer(path, refusal(402, 'plan_scheduled_episodes'));
+  await renderApp(`/publish/${episode.id}`);
+
+  await fill('Show notes', 'With thanks to Mina.');
+  await press('Schedule');
+  await pickMoment(addMinutes(new Date(), 5));
+  await press('Schedule episode');
+  expect(await screen.findByText(/at least 10 minutes/)).toBeVisible();
+
+  const due = startOfMinute(addMinutes(new Date(), 60));
+  await pickMoment(due);
+  await press('Schedule episode');
+  expect(await screen.findByText('Unlimited scheduling')).toBeOnTheScreen();
+  await fireEventAsync.press(screen.getAllByRole('button', { name: 'Close' }).at(-1));
+
+  answer(path, ({ body }) => Object.assign(episode, body, { status: 'scheduled' }));
+  await press('Schedule episode');
+  expect(await screen.findByText('Scheduled')).toBeVisible();
+  expect(episode.scheduledAt).toBe(due.toISOString());
+  expect(bodiesOf(saved)).toEqual([{ showNotes: 'With thanks to Mina.' }]);
+});
+
+test('publishing needs a title, and a lost connection keeps the text', async () => {
+  const { episode } = serve();
+  await renderApp(`/publish/${episode.id}`);
+  await fill('Title', ' ');
+  await press('Publish now');
+  expect(await screen.findByText('Fill this in.')).toBeVisible();
+
+  await fill('Title', 'The keeper’s log');
+  await press('Publish now');
+  expect(await screen.findByText(/Can’t reach Mynah/)).toBeVisible();
+  answer(`POST /episodes/${episode.id}/publish`, () => Object.assign(episode, { status: 'published' }));
+  await press('Publish now');
+  expect(await screen.findByRole('link', { name: /The keeper’s log/ })).toHaveTextContent(/Published/);
+});
+
+test('listeners get a newer merge only once the creator confirms', async () => {
+  const { episode } = serve({ status: 'published', hasNewerMerge: true });
+  const updated = answer(`POST /episodes/${episode.id}/update-audio`, { ...episode, hasNewerMerge: false });
+  await renderApp(`/publish/${episode.id}`);
+  await press('Update audio');
+  await screen.findByText('Give listeners the new audio?');
+  expect(updated).not.toHaveBeenCalled();
+  await fireEventAsync.press(screen.getAllByRole('button', { name: 'Update audio' }).at(-1));
+  await waitFor(() => expect(screen.queryByText(/still hear the earlier version/)).toBeNull());
+});
+
+test('a cover chosen offline is sent later, and the editor saves only what was changed', async () => {
+  const { podcast, edited } = serve();
+  launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'file:///photo.jpg' }] });
+  const kept = jest.spyOn(files, 'keep').mockResolvedValue();
+  const removed = jest.spyOn(files, 'remove').mockResolvedValue();
+  jest.spyOn(files, 'sizeOf').mockResolvedValue(1234);
+  jest.spyOn(files, 'open').mockResolvedValue({ close() {} });
+  await renderApp(`/podcasts/${podcast.id}/edit`);
+
+  await fill('Description', 'Stories for the night');
+  await setOnline(false);
+  await press('Change cover');
+  await screen.findByText(/safe on this device/);
+  const [path] = kept.mock.lastCall;
+  const coverId = path.replace('covers/', '');
+  answer(`GET /media/${coverId}`, { status: 'ready' });
+  await setOnline(true);
+  await waitFor(() => expect(removed).toHaveBeenCalledWith(path));
+  expect(transfer).toHaveBeenCalledWith(expect.objectContaining({ id: coverId, kind: 'cover', end: 1234 }));
+
+  await press('Private', 'radio');
+  expect(screen.getByText(/the public feed and links stop working/)).toBeVisible();
+  await press('Save changes');
+  await screen.findByRole('link', { name: 'Listeners' });
+  expect(bodiesOf(edited)).toEqual([{ coverId }, { description: 'Stories for the night', visibility: 'private' }]);
+});
+
+test('a podcast is deleted only once its title is typed', async () => {
+  const { podcast } = serve();
+  const deleted = answer(`DELETE /podcasts/${podcast.id}`, () => void answer('GET /podcasts', []));
+  await renderApp(`/podcasts/${podcast.id}/edit`);
+  await press('Delete podcast');
+  expect(await screen.findByRole('button', { name: 'Delete for good' })).toBeDisabled();
+  await fill('Title of the podcast', 'Night tales ');
+  await press('Delete for good');
+  expect(await screen.findByRole('button', { name: 'Start a podcast' })).toBeVisible();
+  expect(deleted).toHaveBeenCalledTimes(1);
+});
+
+test('a listener is invited and removed', async () => {
+  const { podcast } = serve({}, { visibility: 'private' });
+  const path = `/podcasts/${podcast.id}/listeners`;
+  const listeners = [];
+  answer(`GET ${path}`, () => aPage(listeners));
+  answer(`POST ${path}`, ({ body }) => listeners.push({ ...body, id: 'mina', invitedAt: podcast.createdAt }));
+  answer(`DELETE ${path}/mina`, () => listeners.pop());
+  await renderApp(path);
+
+  await fill('Invite by email', 'Mina@Example.com');
+  await press('Send invitation');
+  await press('More for mina@example.com');
+  await press('Remove access');
+  await screen.findByText('Remove this listener?');
+  await press('Remove access');
+  expect(await screen.findByText('No listeners yet')).toBeVisible();
+});
