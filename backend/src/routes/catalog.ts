@@ -6,10 +6,12 @@ import {
   showsQuerySchema,
 } from '@mynah/core/api/catalog';
 import { idParamsSchema, pageOf, pageQuerySchema } from '@mynah/core/api/common';
+import { searchHitSchema, searchQuerySchema } from '@mynah/core/api/search';
 import type { Context } from '../context';
 import type { App } from '../http/app';
 import { requireEpisode, requirePodcast } from '../services/access';
 import { listNewEpisodes, listShowEpisodes, presentDetails } from '../services/playable-episodes';
+import { search } from '../services/search';
 import { listShows, readShow } from '../services/shows';
 
 export function catalogRoutes(app: App, ctx: Context): void {
@@ -24,6 +26,19 @@ export function catalogRoutes(app: App, ctx: Context): void {
       },
     },
     ({ query }) => listShows(ctx, query),
+  );
+
+  app.get(
+    '/search',
+    {
+      config: { auth: 'public' },
+      schema: {
+        summary: 'Public shows and their published episodes, the closest match first',
+        querystring: searchQuerySchema,
+        response: { 200: pageOf(searchHitSchema) },
+      },
+    },
+    ({ query }) => search(ctx, query),
   );
 
   app.get(

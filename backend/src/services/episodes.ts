@@ -3,7 +3,7 @@ import type { Page } from '@mynah/core/api/common';
 import type { Episode, EpisodeChange, NewEpisode } from '@mynah/core/api/episodes';
 import { LIMITS } from '@mynah/core/limits';
 import { can } from '@mynah/core/roles';
-import type { Context } from '../context';
+import { transaction, type Context } from '../context';
 import { readPage } from '../db/paging';
 import type { EpisodeRow, EpisodeUpdate } from '../db/tables/podcasts';
 import { ApiError, notFound } from '../errors';
@@ -11,6 +11,7 @@ import { DAY, earlier } from '../time';
 import type { EpisodeAccess, PodcastAccess } from './access';
 import { mergesOf, NO_MERGE } from './merge-status';
 import { enclosureUrl } from './podcast-addresses';
+import { indexEpisode } from './search-entries';
 
 /** One podcast's episodes as the caller sees them: a merge is work in progress, so listeners are shown none. */
 export async function presentEpisodes(ctx: Context, access: PodcastAccess, episodes: EpisodeRow[]): Promise<Episode[]> {
@@ -36,14 +37,18 @@ export async function presentEpisode(ctx: Context, access: PodcastAccess, episod
   return presented!;
 }
 
-/** Every change to an episode goes through here, which also keeps its feed fresh. */
+/** Every change to an episode goes through here, which also keeps its feed and its search entry fresh. */
 export const updateEpisode = (ctx: Context, id: string, change: EpisodeUpdate): Promise<EpisodeRow> =>
-  ctx.db
-    .updateTable('episodes')
-    .set({ ...change, updatedAt: ctx.now() })
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirstOrThrow(() => notFound('episode'));
+  transaction(ctx, async (tx) => {
+    const episode = await tx.db
+      .updateTable('episodes')
+      .set({ ...change, updatedAt: tx.now() })
+      .where('id', '=', id)
+      .returningAll()
+      .executeTakeFirstOrThrow(() => notFound('episode'));
+    await indexEpisode(tx, episode);
+    return episode;
+  });
 
 export async function listEpisodes(
   ctx: Context,

@@ -12,6 +12,7 @@ import { requireOwnCover } from './covers';
 import { requireFeature, requireWithin, withPlan } from './plans';
 import { feedUrl } from './podcast-addresses';
 import { readPodcast } from './podcasts';
+import { indexNewTitle, indexShow } from './search-entries';
 
 const PODCAST_GUID_NAMESPACE = 'ead4c236-bf58-58c6-a2c6-a6b28d128cb6';
 
@@ -48,6 +49,7 @@ export function createPodcast(
       .values({ ...details, id, ownerId, feedGuid: podcastGuid(feedUrl(tx, id)), createdAt: now, updatedAt: now })
       .returningAll()
       .executeTakeFirstOrThrow();
+    await indexShow(tx, id);
     return readPodcast(tx, { podcast, role: 'owner', holderId: ownerId });
   });
 }
@@ -65,6 +67,8 @@ export function changePodcast(ctx: Context, access: PodcastAccess, change: Podca
   return withPlan(ctx, access.podcast.ownerId, async (tx, plan) => {
     await requireAllowed(tx, plan, access.podcast, details);
     await updatePodcast(tx, access.podcast.id, { ...details, ...(emailInFeed !== undefined && { emailInFeedUntil }) });
+    await indexShow(tx, access.podcast.id);
+    if (details.title) await indexNewTitle(tx, access.podcast.id, details.title);
     return readPodcast(tx, access);
   });
 }

@@ -2,6 +2,7 @@ import type { Show, ShowDetails, ShowsQuery } from '@mynah/core/api/catalog';
 import type { Page } from '@mynah/core/api/common';
 import { sql, type InferResult } from 'kysely';
 import type { Context } from '../context';
+import { anyOf } from '../db/any-of';
 import { readPage } from '../db/paging';
 import { mayHear, type Caller, type PodcastAccess } from './access';
 import { coverUrl } from './podcast-addresses';
@@ -36,6 +37,12 @@ export const presentShow = (ctx: Context, caller: Caller, podcast: ShowRow): Sho
   coverUrl: coverUrl(ctx, { podcast, holderId: caller?.id ?? null }),
   lastPublishedAt: podcast.lastPublishedAt?.toISOString() ?? null,
 });
+
+export async function findShows(ctx: Context, caller: Caller, ids: string[]): Promise<Show[]> {
+  if (ids.length === 0) return [];
+  const shows = await selectShows(ctx, caller).where('podcasts.id', '=', anyOf(ids)).execute();
+  return shows.map((show) => presentShow(ctx, caller, show));
+}
 
 /** Public shows, the most heard in the last week first. Those with no episode yet come last. */
 export async function listShows(ctx: Context, { category, language, page }: ShowsQuery): Promise<Page<Show>> {

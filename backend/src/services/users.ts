@@ -1,6 +1,7 @@
 import type { User, UserChange } from '@mynah/core/api/accounts';
 import type { Context } from '../context';
 import type { UserRow } from '../db/tables/accounts';
+import { indexShowsOf } from './search-entries';
 
 /** The plan in force now. Pro with no end date lasts until it is ended. */
 export function planOf(ctx: Context, { plan, proExpiresAt }: Pick<UserRow, 'plan' | 'proExpiresAt'>): User['plan'] {
@@ -26,5 +27,12 @@ export function userWithEmail(ctx: Context, email: string): Promise<UserRow> {
 
 export async function changeUser(ctx: Context, user: UserRow, change: UserChange): Promise<UserRow> {
   if (Object.keys(change).length === 0) return user;
-  return ctx.db.updateTable('users').set(change).where('id', '=', user.id).returningAll().executeTakeFirstOrThrow();
+  const changed = await ctx.db
+    .updateTable('users')
+    .set(change)
+    .where('id', '=', user.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  if (change.displayName) await indexShowsOf(ctx, user.id);
+  return changed;
 }

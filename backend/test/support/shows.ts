@@ -1,5 +1,6 @@
 import { expect } from 'vitest';
 import type { Client } from './client';
+import type { TestServer } from './server';
 
 export async function addPodcast(creator: Client, details: object = {}) {
   const reply = await creator.post('/podcasts', {
@@ -19,3 +20,6 @@ export async function addEpisode(creator: Client, { podcastId, ...details }: Rec
   expect(reply).toMatchObject({ status: 201 });
   return reply.body;
 }
+
+export const setWeeklyListens = ({ ctx }: TestServer, id: string, weeklyListens: number) =>
+  ctx.db.updateTable('podcasts').set({ weeklyListens }).where('id', '=', id).execute();

@@ -1,13 +1,13 @@
 import type { Category } from '@mynah/core/categories';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { TopBar } from '@/components/catalog/TopBar';
 import { SettingsButton } from '@/components/shell/SettingsButton';
 import { ChipRow } from '@/components/ui/ChipRow';
 import type { Option } from '@/components/ui/OptionSheet';
 import { Screen } from '@/components/ui/Screen';
 import { usePreferences } from '@/stores/preferences';
-import { layout, space } from '@/theme';
+import { space } from '@/theme';
 import { categoryOptions } from '@/utils/categories';
 import { Discover } from './Discover';
 import { LanguageFilter } from './LanguageFilter';
@@ -32,7 +32,7 @@ export function HomeScreen() {
   );
   return (
     <Screen title={t('catalog.home')} actions={actions} scroll={false}>
-      <View style={styles.chips}>
+      <TopBar>
         <ChipRow
           label={t('catalog.categories')}
           options={options}
@@ -41,7 +41,7 @@ export function HomeScreen() {
           onClear={() => setChoice('discover')}
           bleed={space.lg}
         />
-      </View>
+      </TopBar>
       {choice === 'discover' ? (
         <Discover language={language} onSeeAll={() => setChoice('all')} />
       ) : (
@@ -50,13 +50,3 @@ export function HomeScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: {
-    width: '100%',
-    maxWidth: layout.column,
-    alignSelf: 'center',
-    paddingHorizontal: space.lg,
-    paddingVertical: space.xs,
-  },
-});

@@ -2,6 +2,7 @@ import { router, usePathname } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SearchField } from '@/components/search/SearchField';
 import { Cover } from '@/components/ui/Cover';
 import { Icon } from '@/components/ui/Icon';
 import { Mark } from '@/components/ui/Mark';
@@ -9,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useMyPodcasts } from '@/hooks/usePodcasts';
 import { layout, makeStyles, radius, space } from '@/theme';
-import { PLACES, SETTINGS, usePlace, type Place } from './places';
+import { PLACES, SEARCH, SETTINGS, usePlace, type Place } from './places';
 
 function PlaceRow({ place }: { place: Place }) {
   const styles = useStyles();
@@ -23,6 +24,17 @@ function PlaceRow({ place }: { place: Place }) {
         {t(place.label)}
       </Text>
     </Touchable>
+  );
+}
+
+function SidebarSearch() {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { active, link } = usePlace(SEARCH);
+  return (
+    <View style={styles.search}>
+      <SearchField placeholder={t(SEARCH.label)} onSearch={active ? undefined : link.onPress} />
+    </View>
   );
 }
 
@@ -66,8 +78,9 @@ export function Sidebar() {
           {t('common.appName')}
         </Text>
       </View>
+      <SidebarSearch />
       <ScrollView contentContainerStyle={styles.rows}>
-        {PLACES.map((place) => (
+        {PLACES.filter((place) => place !== SEARCH).map((place) => (
           <PlaceRow key={place.href} place={place} />
         ))}
         <MyPodcasts />
@@ -82,6 +95,7 @@ export function Sidebar() {
 const useStyles = makeStyles((colors) => ({
   sidebar: { width: layout.sidebar, borderRightWidth: 1, borderRightColor: colors.border },
   brand: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: space.lg },
+  search: { paddingHorizontal: space.lg, paddingBottom: space.md },
   rows: { gap: 2, paddingHorizontal: space.lg, paddingVertical: space.xs },
   row: {
     flexDirection: 'row',

@@ -3,6 +3,7 @@ import type { ParseKeys } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import House from 'lucide-react-native/icons/house';
 import Mic from 'lucide-react-native/icons/mic';
+import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 
 export interface Place {
@@ -15,9 +16,12 @@ export interface Place {
 
 export const SETTINGS: Place = { href: '/settings', label: 'shell.settings', icon: Settings, owns: ['settings'] };
 
+export const SEARCH: Place = { href: '/search', label: 'common.search', icon: Search, owns: ['search'] };
+
 /** In the order shown. Each has its route in `app/(places)`. */
 export const PLACES: Place[] = [
   { href: '/', label: 'catalog.home', icon: House, owns: ['', 'show', 'episode'] },
+  SEARCH,
   { href: '/create', label: 'shell.create', icon: Mic, owns: ['create', 'podcasts', 'studio', 'publish'] },
 ];
 

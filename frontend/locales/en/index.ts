@@ -15,6 +15,7 @@ import { podcastEditor } from './podcast-editor';
 import { publish } from './publish';
 import { recorder } from './recorder';
 import { reorder } from './reorder';
+import { search } from './search';
 import { settings } from './settings';
 import { shell } from './shell';
 import { studio } from './studio';
@@ -39,6 +40,7 @@ export const en = {
   publish,
   recorder,
   reorder,
+  search,
   settings,
   shell,
   studio,

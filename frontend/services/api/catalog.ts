@@ -9,12 +9,14 @@ import type {
 } from '@mynah/core/api/catalog';
 import type { Page } from '@mynah/core/api/common';
 import type { InvitedShow } from '@mynah/core/api/listeners';
+import type { SearchHit, SearchQuery } from '@mynah/core/api/search';
 import { http } from './client';
 
 type Episodes = Page<PlayableEpisode>;
 
 export const catalogApi = {
   shows: (query: ShowsQuery) => http.get<Page<Show>>('/shows', { query }),
+  search: (query: SearchQuery) => http.get<Page<SearchHit>>('/search', { query }),
   invitedShows: () => http.get<InvitedShow[]>('/invited-shows'),
   show: (id: string) => http.get<ShowDetails>(`/shows/${id}`),
   showEpisodes: (id: string, page: number) => http.get<Episodes>(`/shows/${id}/episodes`, { query: { page } }),

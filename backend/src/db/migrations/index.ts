@@ -7,6 +7,7 @@ import { library } from './012-library';
 import { merges } from './020-merges';
 import { hosting } from './030-hosting';
 import { catalog } from './040-catalog';
+import { search } from './041-search';
 
 /** SQL by name, run once each in the order of the names. A released migration is never edited. */
 export const MIGRATIONS: Record<string, string> = {
@@ -19,4 +20,5 @@ export const MIGRATIONS: Record<string, string> = {
   '020-merges': merges,
   '030-hosting': hosting,
   '040-catalog': catalog,
+  '041-search': search,
 };
