@@ -182,6 +182,7 @@ test('bundled sounds work with no library and no connection, and merge later', a
   const lastBundled = page.waitForEvent('requestfinished', (request) => request.url().includes('whoosh'));
   const id = await openStudio(page, account);
   await importTakes(page, 'Welcome');
+  await expectSaved(page);
   await button(page, 'Sounds').click();
   await expect(button(page, 'Try again')).toBeVisible();
   await capture(page, 'sounds-failed', PHONES);
