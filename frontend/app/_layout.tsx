@@ -1,8 +1,10 @@
 import { Stack } from 'expo-router';
+import { useEffect } from 'react';
 import { Shell } from '@/components/shell/Shell';
 import { useSessionUpkeep } from '@/hooks/useAccount';
 import { useCoverUpkeep } from '@/hooks/useCoverUpkeep';
 import { useDraftUpkeep } from '@/hooks/useDraftUpkeep';
+import { keepSending } from '@/services/outbox/sending';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 
@@ -10,6 +12,7 @@ export default function RootLayout() {
   useSessionUpkeep();
   useDraftUpkeep();
   useCoverUpkeep();
+  useEffect(() => keepSending(), []);
   return (
     <Shell>
       <Stack screenOptions={{ headerShown: false }} />

@@ -1,0 +1,18 @@
+import { playsApi } from '../api/plays';
+
+export interface Delivery<Payload> {
+  /** It runs again when a reply is lost, so the payload carries an id of its own, or states a result and not a step. */
+  send: (payload: Payload) => Promise<unknown>;
+  /** Takes the place of the toast that reports a lasting refusal. */
+  onRefused?: (payload: Payload, error: unknown) => void;
+}
+
+/** All that can wait in the outbox. Names and payloads are stored on devices, so later releases must still send them. */
+export const DELIVERIES = {
+  // The listener did not ask for a play to be counted, and can do nothing about one that is not.
+  play: { send: playsApi.record, onRefused() {} },
+} satisfies Record<string, Delivery<never>>;
+
+export type Kind = keyof typeof DELIVERIES;
+
+export type PayloadOf<K extends Kind> = Parameters<(typeof DELIVERIES)[K]['send']>[0];

@@ -1,0 +1,63 @@
+import { onlineManager } from '@tanstack/react-query';
+import { useOutbox, type Action } from '@/stores/outbox';
+import { isRefused, useSession } from '@/stores/session';
+import { toastError } from '@/stores/toast';
+import { hasStatus, isTemporary } from '../api/api-error';
+import { DELIVERIES, type Delivery } from './kinds';
+
+const FIRST_WAIT_MS = 2000;
+const LONGEST_WAIT_MS = 5 * 60_000;
+
+/** Resolves to whether the action is settled, by arriving or by being refused for good. */
+async function deliver({ kind, payload }: Action) {
+  const { send, onRefused } = DELIVERIES[kind] as Delivery<unknown>;
+  try {
+    await send(payload);
+  } catch (error) {
+    if (isTemporary(error) || hasStatus(error, 401)) return false;
+    if (onRefused) onRefused(payload, error);
+    else toastError(error);
+  }
+  return true;
+}
+
+/** Sends the outbox in order whenever the server can be called, until the returned function is called. */
+export function keepSending() {
+  let busy = false;
+  let stopped = false;
+  let waitMs = FIRST_WAIT_MS;
+  let pause: ReturnType<typeof setTimeout> | undefined;
+
+  async function sendNext() {
+    const [next] = useOutbox.getState().actions;
+    if (!next || busy || pause || stopped || !onlineManager.isOnline() || isRefused(useSession.getState())) return;
+    busy = true;
+    const settled = await deliver(next).finally(() => (busy = false));
+    if (settled) {
+      waitMs = FIRST_WAIT_MS;
+      useOutbox.setState(({ actions }) => ({ actions: actions.filter(({ id }) => id !== next.id) }));
+    } else if (!stopped) {
+      pause = setTimeout(sendNow, waitMs);
+      waitMs = Math.min(waitMs * 2, LONGEST_WAIT_MS);
+    }
+  }
+
+  function sendNow() {
+    clearTimeout(pause);
+    pause = undefined;
+    void sendNext();
+  }
+
+  const subscriptions = [
+    useOutbox.subscribe(() => void sendNext()),
+    onlineManager.subscribe(sendNow),
+    useSession.subscribe(sendNow),
+  ];
+  sendNow();
+
+  return () => {
+    stopped = true;
+    clearTimeout(pause);
+    for (const unsubscribe of subscriptions) unsubscribe();
+  };
+}
