@@ -1,20 +1,17 @@
+import { wingStroke } from '../../parts/creatures';
 import { effect, layer, several } from '../../render/design';
 
 export default effect({
   name: 'Awkward Crickets',
   tags: ['silence', 'bad joke', 'chirp', 'insects', 'nobody laughed'],
   bundled: true,
-  design({ tone, wideNoise, random }) {
-    const stroke = (hz: number) =>
-      layer(
-        tone(0.022, (at) => hz * (1 - 2.5 * at)),
-        tone(0.022, 2 * hz).gain(-26),
-      ).fade(0.005, 0.012);
+  design(kit) {
+    const { wideNoise, random } = kit;
     const cricket = (hz: number, pulses: number, gap: number, chirps: number) =>
       layer(
         ...several(chirps, (chirp) =>
           several(pulses, (pulse) =>
-            stroke(hz + random.around(30))
+            wingStroke(kit, hz + random.around(30))
               .gain(pulse ? 0 : -4)
               .at(chirp * gap + pulse * 0.034),
           ),
