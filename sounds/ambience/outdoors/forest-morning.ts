@@ -1,7 +1,7 @@
 import { hoot, trill, warble } from '../../parts/creatures';
 import { leaves, wind } from '../../parts/elements';
 import { inTurn, loosely, series } from '../../parts/timing';
-import { ambience, layer, several } from '../../render/design';
+import { ambience, layer, several, type Sound } from '../../render/design';
 
 export default ambience({
   name: 'Forest Morning',

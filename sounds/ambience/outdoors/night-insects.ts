@@ -21,13 +21,13 @@ export default ambience({
     };
     return layer(
       layer(
-        chirping(kit, seconds, 4650, 4, 0.56).shape(resting()).pan(-0.55).level(-2),
+        chirping(kit, seconds, 5150, 4, 0.56).shape(resting()).pan(-0.55).level(-2),
         chirping(kit, seconds, 4150, 3, 0.43).shape(resting()).pan(0.6).level(-6),
         chirping(kit, seconds, 2850, 6, 0.71).pan(0.1).level(-13),
       ).reverb('outdoors', -9),
-      choir(4900, 37).level(-8),
+      choir(5700, 37).level(-8),
       choir(7600, 13).level(-13),
-      wind(kit, seconds, wander(0.15, 0.3, 0.13)).level(-13),
+      wind(kit, seconds, wander(0.15, 0.3, 0.13)).level(-11),
       series([26, 26.9], () => hoot(kit, 0.5, 360))
         .pan(-0.7)
         .reverb('outdoors', 0)
