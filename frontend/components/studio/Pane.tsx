@@ -1,11 +1,11 @@
 import type { Arrangement } from '@mynah/core/arrangement/segment';
 import type { Sources } from '@mynah/core/audio/source';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SoundsPanel } from '@/components/sounds/SoundsPanel';
 import { FullSheet } from '@/components/ui/FullSheet';
+import { useBackCloses } from '@/hooks/useBackCloses';
 import { useIsDesktop } from '@/hooks/useIsDesktop';
 import { makeStyles } from '@/theme';
 import { Editor } from './editor/Editor';
@@ -29,8 +29,7 @@ export function Pane({ pane: { shows, segment, close }, ...draft }: Props) {
   const edited = shows === 'editor' ? segment : undefined;
   const title = edited ? titleOf(edited) : t('studio.sounds');
 
-  // A phone browser's Back closes what covers the screen, as Android's own does.
-  usePreventRemove(!desktop && !!shows, close);
+  useBackCloses(!desktop && !!shows, close);
 
   const content = edited ? (
     <Editor key={edited.id} segment={edited} {...draft} onClose={close} />

@@ -11,7 +11,6 @@ import { useStudio } from '../studio-context';
 import { Grip } from './Grip';
 import { NUDGE_MS } from './TimeField';
 import type { Scale } from './useZoom';
-import { WAVE_HEIGHT } from './WaveView';
 
 const FLAG = 24;
 const REACH = (layout.target - FLAG) / 2;
@@ -32,7 +31,12 @@ function Pin({ layer, host, scale }: Props & { layer: Layer }) {
   const length = Math.min(keptMs(layer) / scale.msPerPx, scale.width - left);
   return (
     <>
-      <View style={[styles.span, { left, width: length, borderColor: ink, backgroundColor: tint(ink, 0.1) }]} />
+      <View
+        style={[
+          styles.span,
+          { left, top: -scale.height, width: length, borderColor: ink, backgroundColor: tint(ink, 0.1) },
+        ]}
+      />
       <Grip
         label={titleOf(layer)}
         valueMs={atMs}
@@ -69,7 +73,6 @@ const styles = StyleSheet.create({
   lane: { height: FLAG + 6 },
   span: {
     position: 'absolute',
-    top: -WAVE_HEIGHT,
     bottom: FLAG,
     minWidth: 1,
     borderLeftWidth: 1,

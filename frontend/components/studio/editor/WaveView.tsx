@@ -16,7 +16,7 @@ import { Text } from '@/components/ui/Text';
 import { Bars } from '@/components/ui/Waveform';
 import { usePreviewState } from '@/hooks/usePreview';
 import { useWidth } from '@/hooks/useWidth';
-import { makeStyles, space, tint, useColors, type ColorName } from '@/theme';
+import { layout, makeStyles, space, tint, useColors, type ColorName } from '@/theme';
 import { formatClock } from '@/utils/format';
 import { adjustable } from '../adjustable';
 import { formatExact } from '../segment-look';
@@ -24,7 +24,9 @@ import { useStudio } from '../studio-context';
 import type { Cursor } from './useCursor';
 import { scaleOf, useKeptInView, ZOOM_STEP, type Scale, type Zoom } from './useZoom';
 
-export const WAVE_HEIGHT = 150;
+const WAVE_HEIGHT = 156;
+/** Taken from the waveform, so that the Zoom button stays under the finger. */
+const PAN_BAR_HEIGHT = 36;
 const PITCH = 4;
 const KEY_STEPS_ACROSS = 40;
 
@@ -48,7 +50,7 @@ function Picture({ source, kept, color, marks = [], scale }: Props & { scale: Sc
   const { startMs, endMs } = scale.view;
   const count = Math.round(scale.width / PITCH);
   const bars = useMemo(() => joinedBars(source, count, [{ startMs, endMs }]), [source, count, startMs, endMs]);
-  const shape = { pitch: scale.width / (count || 1), height: WAVE_HEIGHT - 12 };
+  const shape = { pitch: scale.width / (count || 1), height: scale.height - 12 };
   const heard = bars.map((bar, index) => {
     const ms = scale.msAt((index + 0.5) * shape.pitch);
     return within(kept, { startMs: ms, endMs: ms + 1 }).length > 0 ? bar : undefined;
@@ -161,10 +163,11 @@ function PanBar({ zoom, clockOf = (ms) => ms }: Props) {
 export function WaveView(props: Props) {
   const styles = useStyles();
   const { width, onLayout } = useWidth();
-  const scale = scaleOf(props.zoom.view, width);
+  const height = WAVE_HEIGHT - (props.zoom.isZoomed ? PAN_BAR_HEIGHT : 0);
+  const scale = scaleOf(props.zoom.view, width, height);
   return (
     <Card style={styles.card}>
-      <View style={styles.wave} onLayout={onLayout}>
+      <View style={{ height }} onLayout={onLayout}>
         <Picture {...props} scale={scale} />
         <Surface {...props} scale={scale} />
         {props.over?.(scale)}
@@ -178,7 +181,6 @@ export function WaveView(props: Props) {
 
 const useStyles = makeStyles((colors) => ({
   card: { paddingTop: 15, paddingHorizontal: space.xl },
-  wave: { height: WAVE_HEIGHT },
   bars: { position: 'absolute', top: 6, pointerEvents: 'none' },
   mark: {
     position: 'absolute',
@@ -203,6 +205,11 @@ const useStyles = makeStyles((colors) => ({
   tick: { flex: 2, textAlign: 'center' },
   firstTick: { flex: 1, textAlign: 'left' },
   lastTick: { flex: 1, textAlign: 'right' },
-  panBar: { flexDirection: 'row', alignItems: 'center', marginLeft: -space.md, marginBottom: -space.sm },
+  panBar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginLeft: -space.md,
+    marginBottom: PAN_BAR_HEIGHT - layout.target,
+  },
   panSlider: { flex: 1 },
 }));

@@ -47,12 +47,13 @@ export function useKeptInView(zoom: Zoom, atMs: number, share?: number) {
   useEffect(() => reveal(atMs), [atMs]);
 }
 
-/** Between time and the screen, for a view drawn `width` wide. */
-export function scaleOf(view: Stretch, width: number) {
+/** Between time and the screen, for a view drawn at this size. */
+export function scaleOf(view: Stretch, width: number, height: number) {
   const msPerPx = lengthOf(view) / Math.max(width, 1);
   return {
     view,
     width,
+    height,
     msPerPx,
     xOf: (ms: number) => (ms - view.startMs) / msPerPx,
     msAt: (x: number) => view.startMs + x * msPerPx,

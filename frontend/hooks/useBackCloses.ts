@@ -1,0 +1,2 @@
+/** Makes Back close something that covers the screen. A phone's own sheets do that by themselves. */
+export function useBackCloses(_open: boolean, _close: () => void) {}

@@ -1,0 +1,92 @@
+import { sequenceOf } from '@mynah/core/arrangement/segment';
+import { screen, waitFor } from '@testing-library/react-native';
+import { files } from '@/services/files';
+import { inOrder } from '../../core/test/support';
+import { fill, press } from './support/actions';
+import { answer, refusal } from './support/api';
+import { players } from './support/audio-players';
+import { setOnline } from './support/render';
+import { aSound, aTake, openStudio, perform } from './support/studio';
+
+const MERGED = {
+  status: 'done',
+  url: 'https://mynah.test/merged.mp3',
+  downloadUrl: 'https://mynah.test/saved.mp3',
+  durationMs: 60_000,
+};
+const twoTakes = () => inOrder(aTake('Welcome'), aTake('Letters'));
+const labelsOf = (segments) => sequenceOf(segments).map(({ label }) => label);
+
+test('a Studio that holds only a theme still teaches the three steps, and shows a bed that waits for a voice', async () => {
+  await openStudio([
+    aSound('Intro', { kind: 'music', theme: 'intro' }),
+    aSound('Rain', { bed: { segmentIds: 'all' } }),
+  ]);
+  expect(screen.getByText('Your episode, in three steps')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Edit Intro')).toBeOnTheScreen();
+  expect(screen.getByText('Rain will play under your voice')).toBeOnTheScreen();
+});
+
+test('cards are reordered without a drag, the edit is undone and redone, and the episode is renamed', async () => {
+  const { episode, segments, stored } = await openStudio(twoTakes());
+  await perform('Move Welcome', 'later');
+  await press('Undo');
+  expect(labelsOf(segments())).toEqual(['Welcome', 'Letters']);
+  await press('Redo');
+  await press('Rename episode');
+  await fill('Title', 'आख़िरी दीपस्तंभ');
+  await press('Save');
+  await screen.findByText('Draft · saved');
+  expect(labelsOf(stored())).toEqual(['Letters', 'Welcome']);
+  expect(episode.title).toBe('आख़िरी दीपस्तंभ'.normalize());
+});
+
+test('a removed take comes back from Recently removed', async () => {
+  const { segments } = await openStudio([aTake('Welcome')]);
+  await press('Edit Welcome');
+  await press('Remove from episode');
+  expect(screen.getByLabelText('Merge')).toBeDisabled();
+  await press('Recently removed');
+  await press('Restore Welcome');
+  await waitFor(() => expect(labelsOf(segments())).toEqual(['Welcome']));
+});
+
+test('a merge asked for offline waits for the edits, shows progress, plays, is shared, and goes stale', async () => {
+  const { episode, path, stored } = await openStudio(twoTakes());
+  const saveAs = jest.spyOn(files, 'saveAs').mockResolvedValue();
+  let mergedOrder;
+  answer(`POST ${path}/merge`, () => {
+    mergedOrder = labelsOf(stored());
+    return Object.assign(episode, { merge: { status: 'running', progress: 0.4 } });
+  });
+  await setOnline(false);
+  await perform('Move Welcome', 'later');
+  await press('Merge');
+  await screen.findByText(/merging starts once you’re connected/);
+
+  await setOnline(true);
+  expect(await screen.findByLabelText('Merge progress')).toHaveAccessibilityValue({ now: 40 });
+  expect(mergedOrder).toEqual(['Letters', 'Welcome']);
+  episode.merge = MERGED;
+  await press('Play the merged episode');
+  expect(players.filter(({ playing }) => playing)).toMatchObject([{ uri: MERGED.url }]);
+  await press('Save or share MP3');
+  expect(saveAs).toHaveBeenCalledWith(MERGED.downloadUrl, 'The last lighthouse.mp3');
+
+  await press('Close');
+  await setOnline(false);
+  await press('Undo');
+  expect(screen.getByText('You’ve edited since the last merge')).toBeOnTheScreen();
+});
+
+test('a refused merge and a failed one each say why', async () => {
+  const { episode, path } = await openStudio(twoTakes());
+  answer(`POST ${path}/merge`, refusal(400, 'too_long'));
+  await press('Merge');
+  await screen.findByText('An episode can be up to 6 hours long.');
+  answer(`POST ${path}/merge`, () =>
+    Object.assign(episode, { merge: { status: 'failed', reasonCode: 'merge_failed' } }),
+  );
+  await press('Merge again');
+  expect(await screen.findByText(/Nothing is lost/)).toBeOnTheScreen();
+});
