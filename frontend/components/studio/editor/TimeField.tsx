@@ -33,10 +33,11 @@ export function TimeField({ label, valueMs, maxMs, stepMs = NUDGE_MS, onChange }
   const colors = useColors();
   const { t } = useTranslation();
   const [focused, setFocused] = useState(false);
-  // Both are dropped when the value changes by another way, such as a drag or Undo.
-  const [entry, setEntry] = useState<{ overMs: number; typed?: string; error?: string }>();
-  const { typed, error } = entry?.overMs === valueMs ? entry : {};
-  const refuse = (message: string) => setEntry({ overMs: valueMs, typed, error: message });
+  // What was typed is dropped when the field changes by another way, such as a drag or Undo.
+  const over = `${label} ${valueMs}`;
+  const [entry, setEntry] = useState<{ over: string; typed?: string; error?: string }>();
+  const { typed, error } = entry?.over === over ? entry : {};
+  const refuse = (message: string) => setEntry({ over, typed, error: message });
 
   function set(ms: number) {
     try {
@@ -69,7 +70,7 @@ export function TimeField({ label, valueMs, maxMs, stepMs = NUDGE_MS, onChange }
             aria-label={label}
             aria-invalid={!!error}
             value={typed ?? formatExact(valueMs)}
-            onChangeText={(text) => setEntry({ overMs: valueMs, typed: text })}
+            onChangeText={(text) => setEntry({ over, typed: text })}
             onFocus={() => setFocused(true)}
             onBlur={() => {
               setFocused(false);
