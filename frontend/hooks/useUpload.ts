@@ -3,7 +3,7 @@ import { isUnsent } from '@/services/drafts/draft';
 import { uploadRefusal } from '@/services/drafts/uploads';
 import { draftWithFile, useWorkspaceState, type WorkspaceState } from '@/services/drafts/workspace';
 
-export interface UploadState {
+interface UploadState {
   state: 'waiting' | 'uploading' | 'measuring' | 'refused';
   /** From 0 to 1. */
   progress: number;

@@ -66,15 +66,18 @@ test('a take survives a killed tab, with its mark, its cut and its pad', async (
   await button(page, 'Pause').click();
   await expect(page.getByText('Paused', { exact: true })).toBeVisible();
   await expectAccessible(page);
+  // Another tab leaves a take alone for as long as it is being recorded.
+  const next = await context.newPage();
+  await next.goto('/create');
+  await next.getByText('Night Tales').waitFor();
   await button(page, 'Resume').click();
   await speakFor(page, 2);
   expect(await page.evaluate(() => window.speakers), 'a pad makes no sound').toBeUndefined();
+  expect(await storedSegments(account, id)).toEqual([]);
 
   const tools = await context.newCDPSession(page);
   const shown = await secondsShown(page);
   await Promise.race([page.waitForEvent('crash'), tools.send('Page.crash').catch(() => {})]);
-  const next = await context.newPage();
-  await next.goto('/create');
   await expect(next.getByText('“Take 1” was interrupted. It is safe in “The last lighthouse”.')).toBeVisible();
 
   await expect.poll(() => storedSegments(account, id), { timeout: 90_000 }).toHaveLength(2);

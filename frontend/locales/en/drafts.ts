@@ -3,6 +3,7 @@ export const drafts = {
   removedElsewhere_other: '{{count}} takes were removed from “{{title}}” on another device.',
   bringBack: 'Bring back',
   recovered: '“{{name}}” was interrupted. It is safe in “{{title}}”.',
+  open: 'Open',
   notImported: 'Couldn’t import “{{name}}”. {{reason}}',
   onlyHere: 'Only on this device',
   deletedElsewhere: 'Deleted elsewhere, but has new work here',

@@ -28,7 +28,6 @@ export const recorder = {
   change: 'Change',
   changeHint: 'Tap the pad that you want to change.',
   changePad: 'Change {{name}}',
-  choosePad: 'Choose a sound',
   placed: '{{name}} added at {{time}}',
   heldUp: 'Something else took the microphone, so recording is paused.',
   silent: 'No sound is reaching Mynah. Check that the microphone isn’t muted or in a call.',

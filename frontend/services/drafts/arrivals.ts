@@ -3,6 +3,7 @@ import type { Arrangement, Cut, Layer } from '@mynah/core/arrangement/segment';
 import { keptMs } from '@mynah/core/arrangement/timeline';
 import type { Measurement, Source } from '@mynah/core/audio/source';
 import { LIMITS } from '@mynah/core/limits';
+import { router } from 'expo-router';
 import { i18n } from '@/locales';
 import { toast } from '@/stores/toast';
 import { audioLengthOf } from '../device/audio-length';
@@ -110,6 +111,7 @@ export function recoverArrival(workspace: Workspace, id: string) {
     const readings = await storedReadings(id);
     await land(workspace, arrival, readings.length > 0 ? measurementFrom(readings) : await estimate(arrival.path));
     const names = { name: arrival.label, title: arrival.episode.title };
-    if (!workspace.signal.aborted) toast(i18n.t('drafts.recovered', names));
+    const open = { label: i18n.t('drafts.open'), onPress: () => router.navigate(`/studio/${arrival.episode.id}`) };
+    if (!workspace.signal.aborted) toast(i18n.t('drafts.recovered', names), open);
   });
 }

@@ -1,6 +1,6 @@
 import type { Reading } from '../drafts/readings';
 
-export interface Microphone {
+interface Microphone {
   id: string;
   name: string;
 }

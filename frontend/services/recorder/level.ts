@@ -2,7 +2,7 @@ import { gainToDb } from '@mynah/core/audio/loudness';
 import { clamp } from '@mynah/core/numbers';
 import type { Reading } from '../drafts/readings';
 
-export type Verdict = 'quiet' | 'good' | 'loud';
+type Verdict = 'quiet' | 'good' | 'loud';
 
 const METER_RANGE_DB = 60;
 const QUIET_BELOW_DB = -30;
