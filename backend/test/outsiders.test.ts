@@ -147,6 +147,8 @@ test.each(OUTSIDERS)(
     expect(faults).toEqual([]);
     const after = new Set(await ownersRows());
     expect(before.filter((row) => !after.has(row))).toEqual([]);
+    const added = [...after].filter((row) => !before.includes(row));
+    expect(added.filter((row) => secrets.some((secret) => row.includes(secret)))).toEqual([]);
   },
   180_000,
 );

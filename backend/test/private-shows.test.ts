@@ -96,6 +96,8 @@ test('switching to private closes the public addresses, and switching back opens
   expect(await statusesOf([hidden.rssUrl, hidden.coverUrl])).toEqual([200]);
   await creator.patch(`/podcasts/${podcast.id}`, { visibility: 'public' });
   expect(await statusesOf(addresses)).toEqual([200]);
+  await creator.patch(`/podcasts/${podcast.id}`, { visibility: 'private' });
+  expect(await statusesOf([hidden.rssUrl])).toEqual([404]);
 });
 
 test('one address cannot be flooded with invitations', async () => {

@@ -13,6 +13,7 @@ export interface Channel {
 
 export interface Item {
   episode: EpisodeRow;
+  pageUrl: string;
   audioUrl: string;
   chaptersUrl?: string;
 }
@@ -26,10 +27,11 @@ const xml = new XMLBuilder({
 
 const NOT_IN_XML = /[^\t\n\r -\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
 
-function itemOf({ explicit, trackingPrefix }: PodcastRow, { episode, audioUrl, chaptersUrl }: Item) {
+function itemOf({ explicit, trackingPrefix }: PodcastRow, { episode, pageUrl, audioUrl, chaptersUrl }: Item) {
   const text = [episode.description, episode.showNotes].filter(Boolean).join('\n\n') || episode.title;
   return {
     title: episode.title,
+    link: pageUrl,
     guid: { '@isPermaLink': 'false', '#text': episode.id },
     pubDate: episode.publishedAt!.toUTCString(),
     description: fitDescription(episode.description || text),

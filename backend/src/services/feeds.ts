@@ -3,7 +3,7 @@ import type { Context } from '../context';
 import { renderFeed, type Channel, type Item } from '../pages/feed';
 import { SECOND } from '../time';
 import type { FeedAccess } from './open-access';
-import { chaptersUrl, coverUrl, enclosureUrl, feedUrl, showPageUrl } from './podcast-addresses';
+import { chaptersUrl, coverUrl, enclosureUrl, episodePageUrl, feedUrl, showPageUrl } from './podcast-addresses';
 import { isEmailInFeed } from './podcasts';
 import { planOf } from './users';
 
@@ -32,6 +32,7 @@ async function itemsFor(ctx: Context, access: FeedAccess): Promise<Item[]> {
     .execute();
   return episodes.map((episode) => ({
     episode,
+    pageUrl: episodePageUrl(ctx, episode.id),
     audioUrl: enclosureUrl(ctx, access, episode, 'feed'),
     chaptersUrl: episode.chapters.length > 0 ? chaptersUrl(ctx, access, episode.id) : undefined,
   }));

@@ -45,7 +45,10 @@ export function coverUrl(ctx: Context, audience: Audience, { watermarked = false
   return withToken(`${ctx.settings.publicUrl}/covers/${podcast.id}/${name}`, passFor(ctx, audience, podcast.id));
 }
 
-export const showPageUrl = (ctx: Context, id: string) => `${ctx.settings.publicUrl}/shows/${id}`;
+/** The show's screen in the web app. */
+export const showPageUrl = (ctx: Context, id: string) => `${ctx.settings.publicUrl}/show/${id}`;
+
+export const episodePageUrl = (ctx: Context, id: string) => `${ctx.settings.publicUrl}/episode/${id}`;
 
 /** A published episode's audio. The pass is in the path, because podcast apps want an address that ends in .mp3. */
 export function enclosureUrl(

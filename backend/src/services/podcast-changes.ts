@@ -12,6 +12,7 @@ import { requireOwnCover } from './covers';
 import { requireFeature, requireWithin, withPlan } from './plans';
 import { feedUrl } from './podcast-addresses';
 import { readPodcast } from './podcasts';
+import { randomToken } from './secrets';
 import { indexNewTitle, indexShow } from './search-entries';
 
 const PODCAST_GUID_NAMESPACE = 'ead4c236-bf58-58c6-a2c6-a6b28d128cb6';
@@ -64,9 +65,15 @@ const updatePodcast = (ctx: Context, id: string, change: PodcastUpdate) =>
 export function changePodcast(ctx: Context, access: PodcastAccess, change: PodcastChange): Promise<Podcast> {
   const { emailInFeed, ...details } = change;
   const emailInFeedUntil = emailInFeed ? later(ctx.now(), LIMITS.emailInFeedDays * DAY) : null;
+  // So that an owner who has shared their own private feed has a way to end it.
+  const isSwitching = details.visibility === 'private' && access.podcast.visibility === 'public';
   return withPlan(ctx, access.podcast.ownerId, async (tx, plan) => {
     await requireAllowed(tx, plan, access.podcast, details);
-    await updatePodcast(tx, access.podcast.id, { ...details, ...(emailInFeed !== undefined && { emailInFeedUntil }) });
+    await updatePodcast(tx, access.podcast.id, {
+      ...details,
+      ...(isSwitching && { feedToken: randomToken() }),
+      ...(emailInFeed !== undefined && { emailInFeedUntil }),
+    });
     await indexShow(tx, access.podcast.id);
     if (details.title) await indexNewTitle(tx, access.podcast.id, details.title);
     return readPodcast(tx, access);

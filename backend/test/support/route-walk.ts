@@ -1,4 +1,5 @@
 /** Makes a valid request for any route from its schemas alone, so that a test can try them all. */
+import { randomUUID } from 'node:crypto';
 import { subscribe } from 'node:diagnostics_channel';
 import { z } from 'zod';
 
@@ -43,6 +44,8 @@ export function requestFor({ method, url, schema = {} }: Route, known: Record<st
       ? sampleOf(z.toJSONSchema(part, { io: 'input', unrepresentable: 'any' }), known)
       : undefined,
   );
+  // A body's own id names what the call would create.
+  if (payload?.id) payload.id = randomUUID();
   const path = url.replace(/:(\w+)(\(.*?\))?\??/g, (_, name) => encodeURIComponent(params[name] ?? known.id));
   return { method: method as 'GET', url: `${path}?${new URLSearchParams(query)}`, payload };
 }
