@@ -1,5 +1,7 @@
 import type { Category } from '@mynah/core/categories';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 import { catalogApi } from '@/services/api/catalog';
 import { useUser } from '@/stores/session';
 import { usePagedQuery } from './usePagedQuery';
@@ -18,6 +20,29 @@ export const catalogKeys = {
   newEpisodes: (language?: string) => ['catalog', 'new-episodes', { language }] as const,
   episode: (id: string) => ['catalog', 'episode', id] as const,
 };
+
+/** For when a creator has changed something that listeners see. */
+export const outdateCatalog = (client: QueryClient) =>
+  void client.invalidateQueries({ queryKey: catalogKeys.all, refetchType: 'none' });
+
+/** Home stays mounted, so it reloads what is stale when it comes back into view. Returns a list's pull-to-refresh. */
+export function useRefreshCatalog() {
+  const client = useQueryClient();
+  const [refreshing, setRefreshing] = useState(false);
+  const reload = useCallback(
+    (stale?: true) =>
+      client.refetchQueries({ queryKey: catalogKeys.all, type: 'active', stale }, { cancelRefetch: false }),
+    [client],
+  );
+  useFocusEffect(useCallback(() => void reload(true), [reload]));
+
+  function onRefresh() {
+    setRefreshing(true);
+    void reload().finally(() => setRefreshing(false));
+  }
+
+  return { refreshing, onRefresh };
+}
 
 export const useShows = ({ category, language }: Filters) =>
   usePagedQuery({

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { episodesApi } from '@/services/api/episodes';
 import { setDiscarded } from '@/services/drafts/editing';
 import { toast, toastError } from '@/stores/toast';
+import { outdateCatalog } from './useCatalog';
 import { usePagedQuery } from './usePagedQuery';
 import { podcastKeys } from './usePodcasts';
 
@@ -15,6 +16,7 @@ export const episodeKeys = {
 function refreshLists(client: QueryClient, podcastId: string) {
   void client.invalidateQueries({ queryKey: episodeKeys.list(podcastId) });
   void client.invalidateQueries({ queryKey: podcastKeys.all });
+  outdateCatalog(client);
 }
 
 /** Shows an episode that the server has just returned on every screen that has it. */

@@ -2,6 +2,7 @@ import { skipToken, useMutation, useQuery, useQueryClient, type QueryClient } fr
 import type { Podcast, PodcastChange } from '@mynah/core/api/podcasts';
 import { podcastsApi } from '@/services/api/podcasts';
 import { useUser } from '@/stores/session';
+import { outdateCatalog } from './useCatalog';
 
 export const podcastKeys = {
   all: ['podcasts'] as const,
@@ -12,6 +13,7 @@ export const podcastKeys = {
 /** Shows a podcast that the server has just returned on every screen that has it. */
 export function storePodcast(client: QueryClient, podcast: Podcast) {
   client.setQueryData(podcastKeys.one(podcast.id), podcast);
+  outdateCatalog(client);
   return client.invalidateQueries({ queryKey: podcastKeys.mine });
 }
 

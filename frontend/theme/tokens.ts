@@ -48,7 +48,15 @@ export const radius = { sm: 6, md: 10, lg: 14, xl: 20, xxl: 28, full: 999 } as c
 
 export const motion = { quick: 150, normal: 250, slow: 350 } as const;
 
-export const layout = { target: 44, header: 56, sidebar: 280, dialog: 400, column: 760, desktop: 1024 } as const;
+export const layout = {
+  target: 44,
+  header: 56,
+  sidebar: 280,
+  dialog: 400,
+  column: 760,
+  wide: 1320,
+  desktop: 1024,
+} as const;
 
 /** A six-digit hex colour at an opacity from 0 to 1. */
 export const tint = (color: string, opacity: number) =>

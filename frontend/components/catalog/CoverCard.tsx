@@ -12,6 +12,7 @@ interface Props {
   href: Href;
   coverUrl: string;
   title: string;
+  titleLines?: number;
   caption: string;
   /** What a screen reader says, where the title is not enough. */
   label?: string;
@@ -23,14 +24,15 @@ interface Props {
 }
 
 /** A square cover over a title, for shelves and grids. */
-export function CoverCard({ href, coverUrl, title, caption, label, width = CARD_WIDTH, corner, children }: Props) {
+export function CoverCard(props: Props) {
+  const { href, coverUrl, title, titleLines = 2, caption, label, width = CARD_WIDTH, corner, children } = props;
   const styles = useStyles();
   return (
     <View style={{ width }}>
       <Touchable role="link" aria-label={label ?? title} style={styles.card} onPress={() => router.push(href)}>
         <Cover url={coverUrl} size={width - 2} borderRadius={0} />
         <View style={styles.words}>
-          <Text variant="strong" align="left" numberOfLines={2}>
+          <Text variant="strong" align="left" numberOfLines={titleLines}>
             {title}
           </Text>
           <Text variant="caption" align="left" numberOfLines={1}>

@@ -6,6 +6,7 @@ interface Props {
   show: Pick<Show, 'id' | 'title' | 'coverUrl' | 'category'>;
   /** By default, its category. */
   caption?: string;
+  /** Its width in a grid, where the title can also take a second line. */
   width?: number;
 }
 
@@ -16,6 +17,7 @@ export function ShowCard({ show, caption, width }: Props) {
       href={`/show/${show.id}`}
       coverUrl={show.coverUrl}
       title={show.title}
+      titleLines={width ? 2 : 1}
       caption={caption ?? t(`categories.${show.category}`)}
       width={width}
     />

@@ -3,18 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { layout, space } from '@/theme';
 
 /** Filters that stay above a scrolling list, in line with its column. */
-export function TopBar({ children }: { children: ReactNode }) {
-  return <View style={styles.bar}>{children}</View>;
+export function TopBar({ maxWidth = layout.column, children }: { maxWidth?: number; children: ReactNode }) {
+  return <View style={[styles.bar, { maxWidth }]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
   bar: {
     width: '100%',
-    maxWidth: layout.column,
     alignSelf: 'center',
     gap: space.xs,
     paddingHorizontal: space.lg,
-    paddingTop: space.sm,
+    paddingTop: 10,
     paddingBottom: 2,
   },
 });

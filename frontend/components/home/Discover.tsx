@@ -3,18 +3,26 @@ import { StyleSheet, View } from 'react-native';
 import { EpisodeRow } from '@/components/catalog/EpisodeRow';
 import { PagedList } from '@/components/ui/PagedList';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { useNewEpisodes } from '@/hooks/useCatalog';
+import { useNewEpisodes, useRefreshCatalog } from '@/hooks/useCatalog';
 import { space } from '@/theme';
 import { NoShows } from './NoShows';
 import { InvitedShelf, SubscribedShelf, TrendingShelf } from './Shelves';
+import { useHomeLayout } from './useHomeLayout';
 
 /** Shelves, and under them the newest episodes. */
 export function Discover({ language, onSeeAll }: { language?: string; onSeeAll: () => void }) {
   const { t } = useTranslation();
   const episodes = useNewEpisodes(language);
+  const refresh = useRefreshCatalog();
+  const { columns, width, style } = useHomeLayout({ narrowest: 440, gap: space.xxl, fewest: 1 });
   return (
     <PagedList
+      key={`${columns} ${language}`}
       query={episodes}
+      numColumns={columns}
+      contentContainerStyle={style}
+      columnWrapperStyle={columns > 1 ? styles.row : undefined}
+      {...refresh}
       header={
         <View style={styles.shelves}>
           <TrendingShelf language={language} onSeeAll={onSeeAll} />
@@ -27,7 +35,11 @@ export function Discover({ language, onSeeAll }: { language?: string; onSeeAll: 
           )}
         </View>
       }
-      renderItem={(episode) => <EpisodeRow episode={episode} />}
+      renderItem={(episode) => (
+        <View style={[styles.cell, { maxWidth: width }]}>
+          <EpisodeRow episode={episode} />
+        </View>
+      )}
       empty={<NoShows language={language} />}
     />
   );
@@ -35,5 +47,7 @@ export function Discover({ language, onSeeAll }: { language?: string; onSeeAll: 
 
 const styles = StyleSheet.create({
   shelves: { marginTop: -space.lg },
+  row: { gap: space.xxl },
+  cell: { flexGrow: 1, flexShrink: 1, width: '100%' },
   label: { marginTop: space.lg },
 });

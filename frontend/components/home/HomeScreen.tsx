@@ -7,7 +7,7 @@ import { ChipRow } from '@/components/ui/ChipRow';
 import type { Option } from '@/components/ui/OptionSheet';
 import { Screen } from '@/components/ui/Screen';
 import { usePreferences } from '@/stores/preferences';
-import { space } from '@/theme';
+import { layout, space } from '@/theme';
 import { categoryOptions } from '@/utils/categories';
 import { Discover } from './Discover';
 import { LanguageFilter } from './LanguageFilter';
@@ -32,7 +32,7 @@ export function HomeScreen() {
   );
   return (
     <Screen title={t('catalog.home')} actions={actions} scroll={false}>
-      <TopBar>
+      <TopBar maxWidth={layout.wide}>
         <ChipRow
           label={t('catalog.categories')}
           options={options}

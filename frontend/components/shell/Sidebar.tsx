@@ -30,10 +30,11 @@ function PlaceRow({ place }: { place: Place }) {
 function SidebarSearch() {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { active, link } = usePlace(SEARCH);
+  const { link } = usePlace(SEARCH);
+  const isOpen = usePathname() === SEARCH.href;
   return (
     <View style={styles.search}>
-      <SearchField placeholder={t(SEARCH.label)} onSearch={active ? undefined : link.onPress} />
+      <SearchField placeholder={t(SEARCH.label)} onSearch={isOpen ? undefined : link.onPress} />
     </View>
   );
 }

@@ -5,6 +5,7 @@ import House from 'lucide-react-native/icons/house';
 import Mic from 'lucide-react-native/icons/mic';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
+import { useState } from 'react';
 
 export interface Place {
   href: string;
@@ -20,7 +21,7 @@ export const SEARCH: Place = { href: '/search', label: 'common.search', icon: Se
 
 /** In the order shown. Each has its route in `app/(places)`. */
 export const PLACES: Place[] = [
-  { href: '/', label: 'catalog.home', icon: House, owns: ['', 'show', 'episode'] },
+  { href: '/', label: 'catalog.home', icon: House, owns: [''] },
   SEARCH,
   { href: '/create', label: 'shell.create', icon: Mic, owns: ['create', 'podcasts', 'studio', 'publish'] },
 ];
@@ -28,9 +29,19 @@ export const PLACES: Place[] = [
 /** The bottom bar holds five. */
 export const TABS = [...PLACES, SETTINGS].slice(0, 5);
 
+/** These screens belong to the place that they were opened from, and to Home when a link opened them. */
+const SHARED = ['show', 'episode'];
+
+function useIsIn(place: Place) {
+  const section = usePathname().split('/')[1] ?? '';
+  const [origin, setOrigin] = useState('');
+  if (section !== origin && !SHARED.includes(section)) setOrigin(section);
+  return place.owns.includes(origin);
+}
+
 /** Whether the user is in a place, and the props of a `Touchable` that leads there. */
 export function usePlace(place: Place) {
-  const active = place.owns.includes(usePathname().split('/')[1] ?? '');
+  const active = useIsIn(place);
   const amongPlaces = useSegments()[0] === '(places)';
   const link = {
     role: 'link',

@@ -63,4 +63,27 @@ export const anEpisode = (changes = {}) => ({
   ...changes,
 });
 
+export const aShow = (changes = {}) => ({
+  ...aPodcast({ role: 'listener' }),
+  author: 'Asha Rao',
+  summary: '',
+  episodeCount: 1,
+  lastPublishedAt: CREATED,
+  subscription: null,
+  ...changes,
+});
+
+/** As listeners get it, in a list or by itself. */
+export const aPlayableEpisode = (changes = {}) => ({
+  ...anEpisode({ audioUrl: 'https://mynah.test/enclosures/lighthouse.mp3', durationSec: 600, publishedAt: CREATED }),
+  summary: '',
+  audioBytes: 9_600_000,
+  showTitle: 'Night Tales',
+  coverUrl: aPodcast().coverUrl,
+  explicit: false,
+  ownerId: randomUUID(),
+  role: 'listener',
+  ...changes,
+});
+
 export const aPage = (items, nextPage = null) => ({ items, nextPage });
