@@ -152,6 +152,20 @@ describe('scheduling', () => {
     expect((await scheduleIn(creator, id, HOUR)).body.status).toBe('scheduled');
   });
 
+  test('waits for a merge that is under way', async () => {
+    const creator = await server.signIn();
+    const { id } = await addEpisode(creator);
+    await arrange(creator, id, [segmentOf(await addMedia(server, creator))]);
+    await scheduleIn(creator, id, HOUR);
+    await creator.post(`/episodes/${id}/merge`);
+    server.clock.advance(HOUR);
+    await server.runJob('publishDueEpisodes');
+    expect((await read(creator, id)).status).toBe('scheduled');
+    await server.runJobs();
+    await server.runJob('publishDueEpisodes');
+    expect((await read(creator, id)).status).toBe('published');
+  });
+
   test('waits out a store that is down', async () => {
     const creator = await server.signIn();
     const { id } = await addMergedEpisode(server, creator);

@@ -1,6 +1,7 @@
 import { transaction, type Context } from '../context';
 import { publishingFailedMail } from '../mails/publishing-failed';
 import { updateEpisode } from '../services/episodes';
+import { mergesOf } from '../services/merge-status';
 import { findReleasableAudio, release } from '../services/release';
 import { enqueue } from './queue';
 
@@ -20,6 +21,8 @@ async function publishIfDue(tx: Context, id: string): Promise<void> {
     .forNoKeyUpdate('episodes')
     .executeTakeFirst();
   if (!episode) return;
+  // A merge that is under way is the version that the creator means, and is worth waiting a minute for.
+  if ((await mergesOf(tx, [episode])).get(id)!.status === 'running') return;
   const audio = await findReleasableAudio(tx, id);
   if (audio) return void (await release(tx, episode, audio, episode.scheduledAt!));
   await updateEpisode(tx, id, { status: 'failed' });
