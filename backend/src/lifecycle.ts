@@ -1,5 +1,6 @@
 import { access, constants, mkdir } from 'node:fs/promises';
 import { sql } from 'kysely';
+import { openCountries } from './analytics/countries';
 import { requireFfmpeg } from './audio/ffmpeg';
 import type { Context } from './context';
 import { unreachableDatabase } from './db/faults';
@@ -37,6 +38,9 @@ export async function prepare(ctx: Context): Promise<void> {
   } catch (cause) {
     throw new OperatorError(`Cannot write to ${dataDir}: set DATA_DIR to a folder that this user owns.`, { cause });
   }
+  await openCountries(ctx.settings).catch((cause: Error) => {
+    throw new OperatorError('Cannot read the country data: set COUNTRY_DATABASE to an MMDB file.', { cause });
+  });
   await migrate(ctx);
 }
 

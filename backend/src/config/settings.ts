@@ -34,6 +34,7 @@ const settingsSchema = z.object({
       z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'addresses or ranges such as 127.0.0.1,10.0.0.0/8').array(),
     )
     .optional(),
+  countryDatabase: z.string().optional(),
   databaseConnections: whole(2, 500).default(10),
   heavyJobs: whole(1, 64).default(2),
   logLevel: z.enum(['silent', 'error', 'warn', 'info', 'debug'], 'silent, error, warn, info or debug').default('info'),

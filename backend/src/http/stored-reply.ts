@@ -3,6 +3,7 @@ import parseRange from 'range-parser';
 import { ApiError } from '../errors';
 import type { ByteRange, Storage } from '../integrations/storage/storage';
 import { callerHas } from './etags';
+import { watchSentBytes } from './sent-bytes';
 
 export interface StoredFile {
   key: string;
@@ -11,6 +12,8 @@ export interface StoredFile {
   /** Names exactly these bytes, and becomes the ETag. */
   version: string;
   cacheControl: string;
+  /** Told which bytes went out, once the reply has ended or broken off. */
+  onSent?: (sent: ByteRange) => void;
 }
 
 /** HTTP lets a server ignore a range that it cannot read, and several at once: the whole file is sent then. */
@@ -38,6 +41,9 @@ export async function sendStored(reply: FastifyReply, storage: Storage, file: St
 
   const range = rangeOf(request, file.bytes, caching.etag);
   const body = request.method === 'HEAD' ? undefined : await storage.read(file.key, range);
+  const { onSent } = file;
+  const start = range?.start ?? 0;
+  if (body && onSent) watchSentBytes(reply.raw, (bytes) => onSent({ start, end: start + bytes - 1 }));
   if (range) reply.status(206).header('content-range', `bytes ${range.start}-${range.end}/${file.bytes}`);
   return reply
     .headers({

@@ -13,6 +13,7 @@ export interface JobPayloads {
   mergeLongEpisode: { id: string };
   publishDueEpisodes: object;
   purgeDeletedPodcasts: object;
+  tallyPlays: object;
   mailListenerInvitation: { id: string };
   mailPublishingFailure: { id: string };
 }

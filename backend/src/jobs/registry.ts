@@ -11,6 +11,7 @@ import { purgeDeletedPodcasts } from './purge-deleted-podcasts';
 import type { Job } from './queue';
 import { recoverUpload } from './recover-upload';
 import { takeInUpload } from './take-in-upload';
+import { tallyPlays } from './tally-plays';
 
 export const JOBS: { [Name in JobName]: Job<Name> } = {
   forgetExpired: { run: forgetExpired, cron: '17 * * * *' },
@@ -26,6 +27,7 @@ export const JOBS: { [Name in JobName]: Job<Name> } = {
   mergeLongEpisode: { run: mergeEpisode, heavy: true },
   publishDueEpisodes: { run: publishDueEpisodes, cron: '* * * * *' },
   purgeDeletedPodcasts: { run: purgeDeletedPodcasts, cron: '29 * * * *' },
+  tallyPlays: { run: tallyPlays, cron: '1 * * * *' },
   mailListenerInvitation: { run: mailListenerInvitation },
   mailPublishingFailure: { run: mailPublishingFailure },
 };

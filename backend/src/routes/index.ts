@@ -1,5 +1,6 @@
 import type { Routes } from '../http/app';
 import { accountRoutes } from './accounts';
+import { analyticsRoutes } from './analytics';
 import { audioRoutes } from './audio';
 import { catalogRoutes } from './catalog';
 import { cleaningRoutes } from './cleaning';
@@ -35,6 +36,7 @@ export const API_ROUTES: Routes[] = [
   mergeRoutes,
   catalogRoutes,
   subscriptionRoutes,
+  analyticsRoutes,
   healthRoutes,
 ];
 

@@ -5,6 +5,7 @@ import type { LibraryTables } from './library';
 import type { MediaTables } from './media';
 import type { MergeTables } from './merges';
 import type { OperationTables } from './operations';
+import type { PlayTables } from './plays';
 import type { PodcastTables } from './podcasts';
 
 /** Every table. Names are camelCase here and snake_case in SQL. */
@@ -15,4 +16,5 @@ export type Tables = AccountTables &
   MediaTables &
   MergeTables &
   OperationTables &
+  PlayTables &
   PodcastTables;
