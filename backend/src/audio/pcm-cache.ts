@@ -101,7 +101,12 @@ export class PcmCache {
     return work(pcm).finally(release);
   }
 
-  private pathOf({ id }: Original) {
+  /** Drops this machine's copy of audio that has been erased. */
+  forget(id: string): Promise<void> {
+    return rm(this.pathOf({ id }), { force: true });
+  }
+
+  private pathOf({ id }: Pick<Original, 'id'>) {
     return join(this.folder, id + SUFFIX);
   }
 

@@ -128,9 +128,10 @@ export async function addAudio(ctx: Context, audio: NewAudio, path: string, sign
  * begin to use it meanwhile, and a store that is down leaves it for the next try.
  */
 export function deleteMedia(ctx: Context, id: string): Promise<void> {
-  return transaction(ctx, async ({ db, integrations: { storage } }) => {
+  return transaction(ctx, async ({ db, integrations: { storage, pcm } }) => {
     await db.deleteFrom('media').where('id', '=', id).execute();
     await storage.remove(previewKey(id));
     await storage.remove(mediaKey(id));
+    await pcm.forget(id);
   });
 }
