@@ -9,7 +9,7 @@ const ripples = accompany('B F 1 2 3 4 3 2', { ...eighths, around: 'Db4', pedal:
 
 const lament = {
   chords: 'Bbm | Fm/Ab | Gbmaj7 | Db/F | Ebm7 Ebm6 | Fsus4 F',
-  dynamic: 'p mp',
+  dynamic: 'mp',
   reed: melody(
     `@f . F4 Db5:3~ C5 Bb4:2 | Bb4:2 Ab4:4~ . F4 | Db4:2 Bb4:3~ Ab4 Gb4:2 | Gb4:2 F4:4~ . Db4 |
      Eb4 F4 Gb4 Bb4 C5:3~ Bb4 | Bb4:4~ A4:3 .`,
@@ -21,7 +21,7 @@ const lament = {
 
 const remembered = {
   chords: 'Gb Ab | Db Ab/C | Bbm7 Gbmaj7 | Ebm7 Ab7 | Adim7',
-  dynamic: 'mf f',
+  dynamic: 'mf',
   violins: melody(
     'Bb4:2 Db5:2 C5:3 Ab4 | Ab4 F5:3 Eb5:3 C5 | Db5 Ab5:3 F5:3 Db5 | Gb5:2 F5 Eb5 Eb5:2 Db5 C5 | C5:4 A4:3 .',
     eighths,
@@ -34,7 +34,7 @@ const remembered = {
 
 const alone = {
   chords: 'Bbm/F | Gbmaj7 | Cm7b5 F7',
-  dynamic: 'mp p',
+  dynamic: 'mp',
   cello: melody('@ff . F3 Db4:3~ C4 Bb3:2 | Bb3:2 F3:4~ Gb3:2 | Eb3:2 Gb3:2 F3:3~ .', eighths),
   harp: accompany('D:2 3 2', { around: 'F4', voices: 3, pedal: true, strumSeconds: 0.07 }),
   ground,

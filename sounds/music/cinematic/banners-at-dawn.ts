@@ -10,7 +10,6 @@ const fieldDrum = drums({ snare: 'x..ooox..o.. | x..ooox.oooo', kick: 'x.o.' });
 
 const muster = {
   chords: 'Dm | G/D | Dm | C | Bb Gm | Asus4 A',
-  dynamic: 'mp mf',
   horns: melody('D3:1.5 A3:.5 A3 [G3 A3 C4] | B3:3 G3 | D3:1.5 A3:.5 A3 [C4 D4 F4] | E4:3 C4 | D4 F4 D4 Bb3 | A3:3 .'),
   violins: sustain('X', { around: 'F4', voices: 3 }),
   basses: held,
@@ -19,7 +18,7 @@ const muster = {
 
 const home = {
   chords: 'F | C/E | Dm7 | Bbmaj7 | Gm7 F/A | Bb C',
-  dynamic: 'p mf',
+  dynamic: 'mp f',
   song: melody('F4:1.5 C5:.5 C5 [Bb4 A4] | G4:3 [E4 G4] | A4:1.5 D5:.5 C5 A4 | F4:3 [G4 A4] | Bb4:2 C5:2 | D5:2 E5:2'),
   harp: accompany('B F 1 2 3 4 5 4 3 2 1 F', { ...triplets, pedal: true }),
   basses: held,
@@ -27,7 +26,7 @@ const home = {
 
 const charge = {
   chords: 'Dm | G/B | Bb | F | Gm | Bb C | D | Asus4 A',
-  dynamic: 'f',
+  dynamic: 'mf f',
   horns: melody(`D4:1.5 A4:.5 A4 [G4 A4 C5] | B4:3 G4 | F4:1.5 Bb4:.5 Bb4 [A4 Bb4 D5] | C5:3 A4 |
                  Bb4:1.5 A4:.5 G4 D4 | F4 [F4 G4 A4] G4 E4 | F#4+A4:4 | @mp D4:2 C#4 .`),
   trombone: melody('F3:4 | G3:2 D3:2 | D3:2 F3:2 | A3:2 [F3 G3 A3] C4 | Bb3:4 | D4:2 C4:2 | D4:4 | @mp A3:3 .'),

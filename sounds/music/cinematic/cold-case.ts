@@ -21,7 +21,7 @@ const file = {
 
 const lead = {
   chords: 'Amaj7 | F#m6 | C#m/E | D | D#m7b5 | G#7',
-  dynamic: 'mp f',
+  dynamic: 'mp mf',
   cello: melody(
     `C#3:3 B2 C#3:4 G#3:2 | F#3:6~ G#3:2 A3:2 | G#3:3 G3 G#3:4 E4:2 | D4:6~ E4:2 F#4:2 |
      A4:3 G#4:3 F#4:2 D#4:2 | G#4:8~ .:2`,
@@ -39,7 +39,7 @@ const lead = {
 
 const deadEnd = {
   chords: 'C#m | Am/C | F#m6/A | G#sus4 - - G# -',
-  dynamic: 'p',
+  dynamic: 'mp',
   piano: melody('G#5:3 A5 G#5:6 | E5:3 F5 E5:6 | .:3 A4:3 F#4:2 D#4:2 | C#4:6 C4:4', eighths),
   shiver: sustain('X', { around: 'C#4', voices: 3 }),
   bass: sustain('B'),

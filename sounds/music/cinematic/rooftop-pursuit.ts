@@ -44,19 +44,18 @@ const spotted = {
 
 const hiding = {
   chords: 'Am | Bb/A | Am | Fm/Ab',
-  dynamic: 'p',
   plucks: melody(
     'A3:2 C4:2 Bb3 A3:2 .:7 | .:7 F4:2 D4:2 Bb3:3 | A3:2 C4:2 Bb3 A3:2 E4:2 .:5 | .:4 F4:3 C4:2 Ab3:2 F3:3',
     eighths,
   ),
   wire: sustain('X<', { around: 'A4', voices: 3 }),
-  bass: accompany('B B:6? B B:6?', eighths),
+  bass: accompany('B! B:6 B B:6', eighths),
   kit: drums({ hat: 'x.o.x.ox.o.xoo' }),
 };
 
 const ladder = {
   chords: 'Cm | C#m | Dm | B7/D#',
-  dynamic: 'mp ff',
+  dynamic: 'mp f',
   ...doubled(accompany('1! 1* 2! 1* 3! 2* 1*  1! 1* 3! 1* 4! 3* 2*', { ...eighths, around: 'A3', voices: 3 })),
   horns: melody(
     'C4:2 Eb4:5 G4:7< | C#4:2 E4:5 G#4:7< | D4:2 F4:5 A4:7< | F#4+B4:2 F#4+B4:2 F#4+A4:3 F#4+B4:6 .',
@@ -91,7 +90,7 @@ export default piece({
     strings: { instrument: 'strings', role: 'lead', pan: 0.2, db: -3 },
     bite: { instrument: 'pizzicato strings', role: 'counter', pan: 0.3 },
     horns: { instrument: 'french horns', role: 'lead', pan: -0.3 },
-    plucks: { instrument: 'pizzicato strings', role: 'counter', pan: -0.2, db: -2, echoBeats: 1.5 },
+    plucks: { instrument: 'pizzicato strings', role: 'counter', pan: -0.2, db: 1, echoBeats: 1.5 },
     wire: { instrument: 'tremolo strings', role: 'pad', pan: 0.4 },
     bass: { instrument: 'analogue bass', role: 'bass', lowpassHz: 900 },
     kit: { instrument: 'room drums', role: 'drums' },

@@ -37,7 +37,7 @@ const response = {
 };
 
 const soaring = {
-  dynamic: 'mp mf',
+  dynamic: 'mf f',
   violin: sargam(`m>P [D n] >S':2~ | -:2 [R' g'] >R' | S'>n D>P (D)n:2~ | >D >P:3~ | [m P] [D P] m>g:2 | >R:3~ .`),
   harmonium: sargam(`@p .:4 | .:4 | .:4 | .:2 [n D P m] P | .:4 | @mf .:2 [S R g m] [P D n S']`),
   bellows,

@@ -37,7 +37,7 @@ const verse = {
 };
 
 const offering = {
-  dynamic: 'p mp',
+  dynamic: 'mp mf',
   bells: sargam('S:4 | .:4'),
   handBells: sargam("S' [D S'] R' G' | .:4 | P [G P] D S' | .:4"),
   harmonium: sargam('.:4 | G [R S] (S)D,:2 | -:2 .:2 | P, D, [S R] [G R]'),

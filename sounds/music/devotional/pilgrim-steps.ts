@@ -21,7 +21,7 @@ const follow = (line: string) => ({
 });
 
 const dancing = {
-  dynamic: 'mf ff',
+  dynamic: 'mf f',
   viola: sargam(
     `P S':2 S' >r' S' | .:6 | n g':2 r' >S' n | .:6 | S' n d .:3 | d P m .:3 | g m P d n r' | S':6~`,
     matras,
@@ -42,7 +42,7 @@ const dancing = {
 };
 
 const alone = {
-  dynamic: 'mp p',
+  dynamic: 'mf mp',
   viola: sargam('.:2 n >d:2 >P | m>g:3 >m:2 g | >r:4~ n, r | >S:4~ .:2', matras),
   tanpura,
 };

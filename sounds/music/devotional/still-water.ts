@@ -7,7 +7,7 @@ const earth = sargam('S,,:5');
 const jhaptaal = bols('dhi! na dhi dhi na | ti na dhi dhi [na ke]');
 
 const breathing = {
-  dynamic: 'p mp',
+  dynamic: 'mp',
   flute: sargam('@f . n,>S >m:3~ | (m)g:1.5~~ >m:.5 g>S:2 . | . n,>d, >n, >S:2~ | g>m >d >m:2~ .'),
   bell: sargam('S:5 | .:5 | m,:5 | .:5'),
   earth,
@@ -15,7 +15,7 @@ const breathing = {
 };
 
 const rising = {
-  dynamic: 'mp f',
+  dynamic: 'mp mf',
   flute: sargam(
     `(m)g >m (n)d:3~~ | n>d >m:3~ . | [g m] [d n] >S':3~ | n>S' >g' >S':2~ . | S'>n >d (n)d>m:2 g | >m:4~ .`,
   ),
@@ -26,7 +26,7 @@ const rising = {
 };
 
 const ripples = {
-  dynamic: 'mf p',
+  dynamic: 'f mf',
   santoor: sargam(`[n, S] m [m? m? m? m?] [g m] [d m] | g [g? g? g? g?] [m g] S [n, d,] | [n, S] g S:3`),
   bell: sargam('.:5 | .:5 | .:2 m,:3'),
   tabla: bols('dhi na dhi dhi na | ti na dhi dhi na | dhin:5'),

@@ -19,7 +19,6 @@ const farewell = {
 };
 
 const flashback = {
-  dynamic: 'mp',
   sitar: sargam(
     `[S R] g [R g] P [P? P?] [D P] g | [R g] R>g S D, [S R] S:2 | [g P] D [P D] S' [S'? S'?] D>S' P | [D P] [g R] [S R] [g P] [R g] [P D] [P D]`,
   ),
@@ -29,7 +28,7 @@ const flashback = {
 
 const platform = {
   chords: 'C#m | A#m7b5 | F#7no5 | G#sus4 | C#m | G#sus4 - - C#m - - -',
-  dynamic: 'f mp',
+  dynamic: 'mf mp',
   strings: sargam(
     `S' R'>S':2 (R')g':3 R' | S' D P (S')D:4 | D S':2 g':2 R' S' | R':3 S' D P:2 | P D>P:2 g:3 R | R:2 D, S:3 .`,
   ),
@@ -63,7 +62,7 @@ export default piece({
   parts: {
     violin: { instrument: 'violin', role: 'lead', pan: 0.2, db: -1, lowpassHz: 3500 },
     strings: { instrument: 'strings', role: 'lead', pan: -0.2, lowpassHz: 3500 },
-    sitar: { instrument: 'sitar', role: 'lead', pan: 0.3, db: -3 },
+    sitar: { instrument: 'sitar', role: 'lead', pan: 0.3, db: -1 },
     vibes: { instrument: 'vibraphone', role: 'pad', pan: -0.35, db: 1 },
     guitar: { instrument: 'nylon guitar', role: 'chords', pan: -0.4, db: -1 },
     bass: { instrument: 'upright bass', role: 'bass', db: -1 },

@@ -28,7 +28,7 @@ const song = {
 };
 
 const couplets = {
-  dynamic: 'mp f',
+  dynamic: 'f',
   flute: sargam(
     `S' S' S' S' S':2 N S' n>P:4 .:4 | n n n n n:2 P n P>m:4 .:4 | P P P P P:2 m P m>G:4 .:4 | G m P N >S':8~ .:4`,
     matras,
@@ -41,7 +41,7 @@ const couplets = {
 const dance = {
   ...tumbi,
   bars: 8,
-  dynamic: 'f',
+  dynamic: 'mf f',
   flute: sargam(
     `(N)S':12~ n>P:4 | .:16 | (m')G':8~ m' G' S':2 N>S':4 | .:16 |
      G m P:2 P:2 (S')n P G m P:2 S':4~ | .:16 | G' m' G':2 S':2 n P n S' n P m:2 G m | P:4~ m>G:4 >S:4~ .:4`,

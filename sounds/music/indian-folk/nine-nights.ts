@@ -27,7 +27,7 @@ const firstRound = {
 };
 
 const dandiya = {
-  dynamic: 'mp mf',
+  dynamic: 'mf f',
   mandolin: sargam(
     `P, N, S R [R R] S | N, S R m [m m] R | P m R m R S | N, [N, N,] R S:3 |
      P, N, S R [R R] m | R m P n [n n] P | m n P m R m | P [P P] [P P] P:3 |
@@ -40,7 +40,7 @@ const dandiya = {
 };
 
 const spinning = {
-  dynamic: 'f',
+  dynamic: 'mf f',
   shehnai: sargam(
     `S':5~ N | S' R' S' n>P:3 | m P N S':2 R' | >S':4~ .:2 | (m')R':2 m' R':2 S' | N S' R' S' n>P:2 | m P n P m R | >P:4~ .:2 |
      .:6 | S' n P n P m | .:6 | P m R m R S | ${circle} | S:4~ .:2`,

@@ -25,7 +25,7 @@ const road = {
 };
 
 const river = {
-  dynamic: 'mp mf',
+  dynamic: 'f mf',
   flute: sargam(`P>D >S':3~ | - [R' G' R'] S'>n >D | >P:2~ [D P m] >G | [R m G] >R >S:2~`),
   dotara: sargam('@mp S:4 | .:4 | .:4 | .:3 [P, D, S]'),
   ektara: sargam('S,:2 D,,>S,:2'),

@@ -21,7 +21,6 @@ const creeping = {
 
 const gloating = {
   chords: 'Eb | Edim7 | Fm7 | Bb7 | Gm7b5 C7 | Fm | D7 | G7',
-  dynamic: 'f',
   clarinet: melody(
     `Eb4* . G4* . Bb4 C5 Bb4 G4 | Db5:3 Bb4 G4* . E4* . | F4* . Ab4* . C5 D5 Eb5 C5 | D5:3 Bb4 F4:2 .:2 |
      Db5 C5 Bb4 G4 E4* . G4 Bb4 | Ab4* . F4* . C4:3 . | D4 F#4 A4 C5 Eb5 D5 C5 A4 | B4* . G4* . G3* .:3`,
@@ -37,7 +36,7 @@ const gloating = {
 
 const caught = {
   chords: 'Cm | Db | Cm | F#dim7 | Cm/G | Ab7 | D7 | G7',
-  dynamic: 'mp f',
+  dynamic: 'mf f',
   plucks: melody(
     'C4* Eb4* .:2 | Db4* F4* Ab4* . | .:2 G4* Eb4* | F#4+A4+C5!* .:3 | . Eb4+G4* . Eb4+G4* | . Eb4+Gb4* . Eb4+Gb4* | . D4+F#4* . C4+F#4* | B3+F4!* .:3',
   ),
@@ -45,6 +44,7 @@ const caught = {
     `.:8 | .:8 | .:8 | .:8 | C5 B4 C5 Eb5 G5 F#5 G5 Eb5 | C5 B4 C5 Eb5 Ab5 G5 Gb5 Eb5 | D5 F#5 A5 F#5 D5 C5 A4 F#4 | G4! .:7`,
     eighths,
   ),
+  clarinet: melody('@p G3:4 | Ab3:4 | G3:4 | A3:4< | .:4 | .:4 | .:4 | .:4'),
   bassoon: melody('.:3 G2* | .:3 Ab2* | .:4 | .:4 | .:4 | .:4 | .:4 | . G2* A2* B2*'),
   bass: accompany('B* .:3 | B* .:3 | B* .:3 | B!* .:3 | B . B . | B . F . | B . L . | B!* .:3', { bassFrom: 'F#1' }),
   blocks: drums({ triangle: '. | . | . | ..x. | . | . | . | .', lowBlock: '. | . | . | . | xoxo | xoxo | xoxo | x' }),

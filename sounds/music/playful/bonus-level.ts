@@ -33,6 +33,7 @@ const cave = {
   glow: melody(
     'C#4 C#5 A4 F#4 | G#4 A4:2~ . | D4 D5 B4 G4 | C#5 B4:2~ . | C#4 C#5 A4 F#4 | D4 F#4 B4:2~ | B4 G4 F4:2~ | F4 G#4 C#4:2~',
   ),
+  chip: accompany('1* . 3* 2* . 3* 1* .', { ...eighths, around: 'A3', voices: 3 }),
   bass: accompany('B:3 B* .:2 F* O*', eighths),
   kit: drums({ kick: 'x.....o.', rim: '..x.' }),
 };

@@ -21,7 +21,6 @@ const outside = {
 
 const drips = {
   chords: 'Dm | Am | Bb | F | Dm | Am | Bbmaj7 | Bbm6 | F/C | G7/B | Csus4 | C7',
-  dynamic: 'mp',
   bells: melody(
     `F5:3 D5:3 | E5:2 C5 A4:3 | D5:3 Bb4:3 | C5:2 A4 F4:3 | A4:2 D5 F5:2 A5 | E5:3 E5:3 |
      F5:2 D5 A4:3 | Db5:3 Db5:3 | C5:6 | .:3 D5:2 F5 | G5:3 G5:3 | . E5 D5 C5 Bb4 G4`,
