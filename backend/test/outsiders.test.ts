@@ -14,7 +14,7 @@ import { useServer } from './support/server';
 import { addEpisode, addPodcast } from './support/shows';
 
 /** What any listener may do to a public show and its published episodes. It is still tried on all the rest. */
-const LISTENER_ACTIONS: RegExp[] = [/\/subscription$/, /\/plays$/];
+const LISTENER_ACTIONS: RegExp[] = [/\/subscription$/, /\/plays$/, /\/love$/, /\/comments$/];
 
 /** Values for fields whose rules a schema does not spell out. A route that answers `invalid_input` needs one. */
 const FIELDS: Record<string, unknown> = {

@@ -18,5 +18,8 @@ export const LIMITS = {
   invitedListeners: 1000,
   emailInFeedDays: 7,
   deletedPodcastDays: 30,
+  displayName: 60,
+  comment: 500,
+  message: 1000,
   pageSize: 20,
 } as const;

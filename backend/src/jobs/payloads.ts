@@ -1,3 +1,5 @@
+import type { ReportSubject } from '@mynah/core/api/moderation';
+
 /** Every job's name and payload. A payload holds ids, and the job reads the rest when it runs. */
 export interface JobPayloads {
   forgetExpired: object;
@@ -16,6 +18,7 @@ export interface JobPayloads {
   tallyPlays: object;
   mailListenerInvitation: { id: string };
   mailPublishingFailure: { id: string };
+  mailTakedown: ReportSubject;
 }
 
 export type JobName = keyof JobPayloads;

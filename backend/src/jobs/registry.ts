@@ -1,5 +1,6 @@
 import { purgeDeletedEpisodes } from '../services/episodes';
 import { mailListenerInvitation } from '../services/listeners';
+import { mailTakedown } from '../services/takedowns';
 import { cleanTake } from './clean-take';
 import { cleanUpMedia } from './clean-up-media';
 import { forgetExpired } from './forget-expired';
@@ -30,4 +31,5 @@ export const JOBS: { [Name in JobName]: Job<Name> } = {
   tallyPlays: { run: tallyPlays, cron: '1 * * * *' },
   mailListenerInvitation: { run: mailListenerInvitation },
   mailPublishingFailure: { run: mailPublishingFailure },
+  mailTakedown: { run: mailTakedown },
 };

@@ -1,8 +1,16 @@
-import { codeRequestSchema, sessionSchema, signInSchema, userChangeSchema, userSchema } from '@mynah/core/api/accounts';
+import {
+  accountDeletionSchema,
+  codeRequestSchema,
+  sessionSchema,
+  signInSchema,
+  userChangeSchema,
+  userSchema,
+} from '@mynah/core/api/accounts';
 import type { Context } from '../context';
 import type { App } from '../http/app';
 import { bearerToken } from '../http/authentication';
 import { NO_CONTENT } from '../http/schemas';
+import { deleteAccount } from '../services/account-deletion';
 import type { RateLimit } from '../services/rate-limits';
 import { endSession } from '../services/sessions';
 import { sendCode, signInWithCode } from '../services/sign-in-codes';
@@ -52,5 +60,14 @@ export function accountRoutes(app: App, ctx: Context): void {
     '/me',
     { schema: { summary: 'Change name, theme or language', body: userChangeSchema, response: { 200: userSchema } } },
     async ({ user, body }) => presentUser(ctx, await changeUser(ctx, user, body)),
+  );
+
+  app.delete(
+    '/me',
+    { schema: { summary: 'Delete my account for good', body: accountDeletionSchema, response: NO_CONTENT } },
+    async ({ user, body }, reply) => {
+      await deleteAccount(ctx, user, body.email);
+      return reply.status(204).send();
+    },
   );
 }

@@ -13,11 +13,14 @@ import { libraryRoutes } from './library';
 import { listenerRoutes } from './listeners';
 import { mediaRoutes } from './media';
 import { mergeRoutes } from './merges';
+import { moderationRoutes } from './moderation';
 import { podcastRoutes } from './podcasts';
 import { publishingRoutes } from './publishing';
+import { reactionRoutes } from './reactions';
 import { savedSoundRoutes } from './saved-sounds';
 import { segmentRoutes } from './segments';
 import { subscriptionRoutes } from './subscriptions';
+import { threadRoutes } from './threads';
 import { uploadRoutes } from './uploads';
 
 /** Served under /api/v1. */
@@ -36,6 +39,9 @@ export const API_ROUTES: Routes[] = [
   mergeRoutes,
   catalogRoutes,
   subscriptionRoutes,
+  reactionRoutes,
+  threadRoutes,
+  moderationRoutes,
   analyticsRoutes,
   healthRoutes,
 ];

@@ -97,3 +97,10 @@ export async function requireEpisode(
   requireAbility(access.role, ability);
   return { ...access, episode };
 }
+
+/** An episode as its listeners have it: a draft is not found, even by those who work on it. */
+export async function requireHeardEpisode(ctx: Context, caller: Caller, id: string): Promise<EpisodeAccess> {
+  const access = await requireEpisode(ctx, caller, id, 'listen');
+  if (access.episode.status !== 'published') throw notFound('episode');
+  return access;
+}

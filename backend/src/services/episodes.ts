@@ -50,6 +50,8 @@ export const updateEpisode = (ctx: Context, id: string, change: EpisodeUpdate): 
     return episode;
   });
 
+const selectTakenDown = (ctx: Context) => ctx.db.selectFrom('episodeTakedowns').select('episodeId');
+
 export async function listEpisodes(
   ctx: Context,
   access: PodcastAccess,
@@ -60,6 +62,7 @@ export async function listEpisodes(
     .selectAll()
     .where('podcastId', '=', access.podcast.id)
     .where('deletedAt', deleted ? 'is not' : 'is', null)
+    .$if(deleted, (restorable) => restorable.where('id', 'not in', selectTakenDown(ctx)))
     .orderBy('createdAt', 'desc')
     .orderBy('id');
   const { items, nextPage } = await readPage(newestFirst, page);
@@ -93,16 +96,20 @@ export async function deleteEpisode(ctx: Context, { episode }: EpisodeAccess): P
   await updateEpisode(ctx, episode.id, { ...AS_DRAFT, deletedAt: ctx.now() });
 }
 
-export async function restoreEpisode(ctx: Context, access: PodcastAccess, id: string): Promise<Episode> {
-  const restored = await ctx.db
-    .updateTable('episodes')
-    .set({ deletedAt: null })
-    .where('id', '=', id)
-    .where('podcastId', '=', access.podcast.id)
-    .returningAll()
-    .executeTakeFirstOrThrow(() => notFound('episode'));
-  return presentEpisode(ctx, access, restored);
-}
+export const restoreEpisode = (ctx: Context, access: PodcastAccess, id: string): Promise<Episode> =>
+  transaction(ctx, async (tx) => {
+    const restored = await tx.db
+      .updateTable('episodes')
+      .set({ deletedAt: null })
+      .where('id', '=', id)
+      .where('podcastId', '=', access.podcast.id)
+      .returningAll()
+      .executeTakeFirstOrThrow(() => notFound('episode'));
+    if (await selectTakenDown(tx).where('episodeId', '=', id).executeTakeFirst()) {
+      throw new ApiError(403, 'taken_down', 'A moderator took this episode down, so it cannot be restored.');
+    }
+    return presentEpisode(tx, access, restored);
+  });
 
 export async function purgeDeletedEpisodes(ctx: Context): Promise<void> {
   const deletedBefore = earlier(ctx.now(), LIMITS.removedTakeDays * DAY);

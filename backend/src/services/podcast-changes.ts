@@ -80,9 +80,12 @@ export function changePodcast(ctx: Context, access: PodcastAccess, change: Podca
   });
 }
 
+/** Nothing brings it back. Its feed answers 410 until it is purged. */
+export const softDeletePodcast = (ctx: Context, id: string) => updatePodcast(ctx, id, { deletedAt: ctx.now() });
+
 export async function deletePodcast(ctx: Context, { podcast }: PodcastAccess, typedTitle: string): Promise<void> {
   if (!isSameTitle(typedTitle, podcast.title)) {
     throw new ApiError(400, 'wrong_title', 'title: Type the title of the podcast to delete it.');
   }
-  await updatePodcast(ctx, podcast.id, { deletedAt: ctx.now() });
+  await softDeletePodcast(ctx, podcast.id);
 }

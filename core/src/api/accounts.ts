@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { LIMITS } from '../limits';
 import { idSchema, instantSchema, line } from './common';
 
 export const THEMES = ['light', 'dark', 'system'] as const;
@@ -18,8 +19,13 @@ export const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 
-export const userChangeSchema = z.object({ displayName: line(60), theme: z.enum(THEMES), locale: line(35) }).partial();
+export const userChangeSchema = z
+  .object({ displayName: line(LIMITS.displayName), theme: z.enum(THEMES), locale: line(35) })
+  .partial();
 export type UserChange = z.infer<typeof userChangeSchema>;
+
+/** The account's own email, typed to confirm. */
+export const accountDeletionSchema = z.object({ email: emailSchema });
 
 export const codeRequestSchema = z.object({ email: emailSchema });
 

@@ -7,6 +7,7 @@ import type { MergeTables } from './merges';
 import type { OperationTables } from './operations';
 import type { PlayTables } from './plays';
 import type { PodcastTables } from './podcasts';
+import type { SocialTables } from './social';
 
 /** Every table. Names are camelCase here and snake_case in SQL. */
 export type Tables = AccountTables &
@@ -17,4 +18,5 @@ export type Tables = AccountTables &
   MergeTables &
   OperationTables &
   PlayTables &
-  PodcastTables;
+  PodcastTables &
+  SocialTables;

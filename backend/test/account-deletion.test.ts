@@ -1,0 +1,93 @@
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { DAY } from '../src/time';
+import { refusal } from './support/client';
+import { addMedia, arrange, segmentOf } from './support/media';
+import { addPublishedEpisode, signInPro } from './support/publishing';
+import { useServer } from './support/server';
+import { addEpisode, addPodcast } from './support/shows';
+import { addAudience } from './support/social';
+
+const server = useServer();
+
+/** Searches every row of every table, the job queue's too. */
+async function tablesHolding(...traces: string[]) {
+  const { db } = server.ctx;
+  const tables = (await db.introspection.getTables()).filter(({ isView }) => !isView);
+  const selects = tables.map(
+    ({ schema, name }) =>
+      sql`select ${name} as name from ${sql.id(schema!, name)} t where t::text ~* ${traces.join('|')}`,
+  );
+  const { rows } = await sql<{ name: string }>`${sql.join(selects, sql` union `)}`.execute(db.withoutPlugins());
+  return rows.map(({ name }) => name);
+}
+
+test('only the account’s own email confirms its deletion', async () => {
+  const person = await server.signIn();
+  expect(await person.delete('/me', { email: 'other@example.com' })).toMatchObject(refusal(400, 'wrong_email'));
+  expect(await person.get('/me')).toMatchObject({ status: 200 });
+  expect(await person.delete('/me', { email: ` ${person.user.email.toUpperCase()} ` })).toMatchObject({ status: 204 });
+});
+
+test('a table that deletion has never heard of is erased too', async () => {
+  const { db } = server.ctx;
+  const [leaver, stayer] = [await server.signIn(), await server.signIn()];
+  const tables = { by_key: 'author uuid references users', by_id: 'user_id uuid', by_email: 'invited_email text' };
+  for (const [name, column] of Object.entries(tables)) {
+    await sql.raw(`create table ${name} (${column})`).execute(db);
+    for (const { user } of [leaver, stayer]) {
+      await sql`insert into ${sql.raw(name)} values (${name === 'by_email' ? user.email : user.id})`.execute(db);
+    }
+  }
+  await leaver.delete('/me', leaver.user);
+  expect(await tablesHolding(leaver.user.id, leaver.user.email)).toEqual([]);
+  expect(await tablesHolding(stayer.user.id, stayer.user.email)).toEqual(expect.arrayContaining(Object.keys(tables)));
+});
+
+test('nothing of a person is left, and their podcasts go as deleted ones do', async () => {
+  const { creator: host, listener: fan, episode, love, comments } = await addAudience(server);
+  const leaver = await signInPro(server);
+  const { id, email } = leaver.user;
+  const otherDevice = await server.signIn(email);
+  await leaver.patch('/me', { displayName: 'Zubeida Quillfeather' });
+  const podcast = await addPodcast(leaver, { title: 'Marmalade Hour' });
+  const own = await addPublishedEpisode(server, leaver, { podcastId: podcast.id, title: 'Marmalade begins' });
+  const take = await addMedia(server, leaver);
+  await arrange(leaver, (await addEpisode(leaver, { podcastId: podcast.id })).id, [segmentOf(take)]);
+  const closed = await addPodcast(host, { visibility: 'private' });
+  const { body: thread } = await leaver.post('/threads', { podcastId: episode.podcastId });
+  const { body: comment } = await leaver.post(comments, { text: 'A pomegranate comment' });
+  const deeds = await Promise.all([
+    leaver.post(love),
+    fan.post(love),
+    leaver.post(`/threads/${thread.id}/messages`, { text: 'A pomegranate message' }),
+    host.post(`/threads/${thread.id}/messages`, { text: 'Thank you, Zubeida' }),
+    leaver.put(`/shows/${episode.podcastId}/subscription`),
+    leaver.post('/sounds', { sourceId: take.id, name: 'Pomegranate jingle', kind: 'sfx' }),
+    leaver.put(`/blocks/${fan.user.id}`),
+    fan.put(`/blocks/${id}`),
+    leaver.post('/reports', { kind: 'episode', subjectId: episode.id, reason: 'other' }),
+    host.post('/reports', { kind: 'comment', subjectId: comment.id, reason: 'spam' }),
+    host.post(`/podcasts/${closed.id}/listeners`, { email }),
+    server.guest.post('/auth/code', { email }),
+  ]);
+  expect(deeds.filter(({ status }) => status >= 300)).toEqual([]);
+  const traces = [id, email, 'zubeida', 'quillfeather', 'pomegranate'];
+  expect(await tablesHolding('quillfeather')).toEqual(expect.arrayContaining(['users', 'show_entries']));
+
+  expect(await leaver.delete('/me', { email })).toMatchObject({ status: 204 });
+  await server.runJobs();
+  await server.runJob('forgetExpired');
+  expect(await tablesHolding(...traces)).toEqual([]);
+  expect(await otherDevice.get('/me')).toMatchObject(refusal(401, 'unauthorized'));
+  expect((await fan.get(`/episodes/${episode.id}`)).body).toMatchObject({ loveCount: 1, commentCount: 0 });
+  for (const address of [podcast.rssUrl, own.audioUrl]) expect((await fan.get(address)).status).toBe(410);
+  expect((await fan.get('/search?q=marmalade')).body.items).toEqual([]);
+
+  await server.runJob('cleanUpMedia');
+  server.clock.advance(30 * DAY);
+  await server.runJobs();
+  await server.runJob('purgeDeletedPodcasts');
+  expect(await tablesHolding('marmalade', podcast.id, take.id)).toEqual([]);
+  expect((await (await server.signIn(email)).get('/podcasts')).body).toEqual([]);
+});
