@@ -21,5 +21,8 @@ export const LIMITS = {
   displayName: 60,
   comment: 500,
   message: 1000,
+  playlists: 200,
+  playlistName: 60,
+  playlistEpisodes: 500,
   pageSize: 20,
 } as const;

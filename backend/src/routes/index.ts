@@ -14,6 +14,7 @@ import { listenerRoutes } from './listeners';
 import { mediaRoutes } from './media';
 import { mergeRoutes } from './merges';
 import { moderationRoutes } from './moderation';
+import { playlistRoutes } from './playlists';
 import { podcastRoutes } from './podcasts';
 import { publishingRoutes } from './publishing';
 import { reactionRoutes } from './reactions';
@@ -39,6 +40,7 @@ export const API_ROUTES: Routes[] = [
   mergeRoutes,
   catalogRoutes,
   subscriptionRoutes,
+  playlistRoutes,
   reactionRoutes,
   threadRoutes,
   moderationRoutes,

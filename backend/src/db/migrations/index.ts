@@ -8,6 +8,7 @@ import { merges } from './020-merges';
 import { hosting } from './030-hosting';
 import { catalog } from './040-catalog';
 import { search } from './041-search';
+import { playlists } from './050-playlists';
 import { social } from './070-social';
 import { plays } from './080-plays';
 
@@ -23,6 +24,7 @@ export const MIGRATIONS: Record<string, string> = {
   '030-hosting': hosting,
   '040-catalog': catalog,
   '041-search': search,
+  '050-playlists': playlists,
   '070-social': social,
   '080-plays': plays,
 };

@@ -5,6 +5,7 @@ import type { LibraryTables } from './library';
 import type { MediaTables } from './media';
 import type { MergeTables } from './merges';
 import type { OperationTables } from './operations';
+import type { PlaylistTables } from './playlists';
 import type { PlayTables } from './plays';
 import type { PodcastTables } from './podcasts';
 import type { SocialTables } from './social';
@@ -17,6 +18,7 @@ export type Tables = AccountTables &
   MediaTables &
   MergeTables &
   OperationTables &
+  PlaylistTables &
   PlayTables &
   PodcastTables &
   SocialTables;
