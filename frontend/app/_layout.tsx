@@ -1,21 +1,22 @@
 import { Stack } from 'expo-router';
-import { useEffect } from 'react';
 import { Shell } from '@/components/shell/Shell';
 import { useSessionUpkeep } from '@/hooks/useAccount';
 import { useCoverUpkeep } from '@/hooks/useCoverUpkeep';
 import { useDraftUpkeep } from '@/hooks/useDraftUpkeep';
-import { keepSending } from '@/services/outbox/sending';
+import { useListeningUpkeep } from '@/hooks/useListeningUpkeep';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
+
+const RISING = { animation: 'slide_from_bottom', gestureDirection: 'vertical' } as const;
 
 export default function RootLayout() {
   useSessionUpkeep();
   useDraftUpkeep();
   useCoverUpkeep();
-  useEffect(() => keepSending(), []);
+  useListeningUpkeep();
   return (
     <Shell>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={({ route }) => ({ headerShown: false, ...(route.name === 'now-playing' && RISING) })} />
     </Shell>
   );
 }

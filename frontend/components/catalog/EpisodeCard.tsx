@@ -1,6 +1,7 @@
 import type { PlayableEpisode } from '@mynah/core/api/catalog';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PlayDisc } from '@/components/player/PlayDisc';
 import { CoverCard } from './CoverCard';
 import { EpisodeTime } from './EpisodeTime';
 
@@ -12,6 +13,7 @@ export function EpisodeCard({ episode, children }: { episode: PlayableEpisode; c
       href={`/episode/${episode.id}`}
       coverUrl={episode.coverUrl}
       title={episode.title}
+      corner={<PlayDisc episode={episode} size={40} quiet />}
       caption={episode.showTitle}
       label={t('catalog.episodeOf', { title: episode.title, show: episode.showTitle })}
       width={184}

@@ -1,23 +1,24 @@
 import type { PlayableEpisode } from '@mynah/core/api/catalog';
 import { router } from 'expo-router';
-import { memo, type ReactNode } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { DownloadIcon } from '@/components/downloads/DownloadButton';
+import { PlayDisc } from '@/components/player/PlayDisc';
+import { AddToPlaylistIcon } from '@/components/playlists/AddToPlaylistIcon';
 import { Cover } from '@/components/ui/Cover';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { layout, radius, space } from '@/theme';
+import { radius, space } from '@/theme';
 import { EpisodeTime } from './EpisodeTime';
 
 interface Props {
   episode: PlayableEpisode;
   /** Leaves out the show's name and cover, for a list that stands under them. */
   withinShow?: boolean;
-  /** Buttons at the end of the last line. */
-  actions?: ReactNode;
 }
 
-export const EpisodeRow = memo(function EpisodeRow({ episode, withinShow, actions }: Props) {
+export const EpisodeRow = memo(function EpisodeRow({ episode, withinShow }: Props) {
   const { t } = useTranslation();
   return (
     <View style={styles.row}>
@@ -48,7 +49,9 @@ export const EpisodeRow = memo(function EpisodeRow({ episode, withinShow, action
         <View style={styles.words}>
           <EpisodeTime episode={episode} />
         </View>
-        {actions}
+        <AddToPlaylistIcon episode={episode} />
+        <DownloadIcon episode={episode} />
+        <PlayDisc episode={episode} size={34} quiet />
       </View>
     </View>
   );
@@ -65,5 +68,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
   },
   words: { flex: 1, gap: space.xs },
-  foot: { flexDirection: 'row', alignItems: 'center', minHeight: layout.target - space.sm },
+  foot: { flexDirection: 'row', alignItems: 'center', marginRight: -space.xs },
 });

@@ -1,17 +1,21 @@
 import type { PlayableEpisode } from '@mynah/core/api/catalog';
+import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import { StyleSheet, View } from 'react-native';
+import { useTimeLeft } from '@/components/player/useTimeLeft';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { formatAgo, formatDuration } from '@/utils/format';
+import { formatAgo } from '@/utils/format';
 
-/** How long an episode is, and when it came out. */
+/** How long an episode is or how much of it is left, and when it came out. */
 export function EpisodeTime({ episode }: { episode: PlayableEpisode }) {
+  const { text, isFinished } = useTimeLeft(episode);
+  const ink = isFinished ? 'faint' : 'accent';
   return (
     <View style={styles.time}>
-      <Icon icon={Clock} size={12} color="accent" />
-      <Text variant="pill" color="accent" numberOfLines={1} style={styles.words}>
-        {formatDuration(episode.durationSec * 1000)} · {formatAgo(episode.publishedAt)}
+      <Icon icon={isFinished ? Check : Clock} size={12} color={ink} />
+      <Text variant="pill" color={ink} numberOfLines={1} style={styles.words}>
+        {text} · {formatAgo(episode.publishedAt)}
       </Text>
     </View>
   );

@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { LinkedScreen } from '@/components/catalog/LinkedScreen';
 import { Column } from '@/components/ui/Screen';
 import { useEpisodeDetails } from '@/hooks/useCatalog';
+import { Chapters } from './Chapters';
+import { EpisodeControls } from './EpisodeControls';
 import { EpisodeHeading } from './EpisodeHeading';
 import { EpisodeText } from './EpisodeText';
 
@@ -13,7 +15,9 @@ export function EpisodeScreen({ id }: { id: string }) {
       {(episode) => (
         <Column>
           <EpisodeHeading episode={episode} />
+          <EpisodeControls episode={episode} />
           <EpisodeText title={t('catalog.about')} text={episode.description} />
+          <Chapters episode={episode} />
           <EpisodeText title={t('catalog.showNotes')} text={episode.showNotes} />
         </Column>
       )}

@@ -5,6 +5,7 @@ import { PagedList } from '@/components/ui/PagedList';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useNewEpisodes, useRefreshCatalog } from '@/hooks/useCatalog';
 import { space } from '@/theme';
+import { ContinueShelf } from './ContinueShelf';
 import { NoShows } from './NoShows';
 import { InvitedShelf, SubscribedShelf, TrendingShelf } from './Shelves';
 import { useHomeLayout } from './useHomeLayout';
@@ -25,6 +26,7 @@ export function Discover({ language, onSeeAll }: { language?: string; onSeeAll: 
       {...refresh}
       header={
         <View style={styles.shelves}>
+          <ContinueShelf />
           <TrendingShelf language={language} onSeeAll={onSeeAll} />
           <SubscribedShelf />
           <InvitedShelf />

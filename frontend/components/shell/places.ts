@@ -2,6 +2,7 @@ import { router, usePathname, useSegments } from 'expo-router';
 import type { ParseKeys } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import House from 'lucide-react-native/icons/house';
+import LibraryBig from 'lucide-react-native/icons/library-big';
 import Mic from 'lucide-react-native/icons/mic';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
@@ -24,13 +25,14 @@ export const PLACES: Place[] = [
   { href: '/', label: 'catalog.home', icon: House, owns: [''] },
   SEARCH,
   { href: '/create', label: 'shell.create', icon: Mic, owns: ['create', 'podcasts', 'studio', 'publish'] },
+  { href: '/library', label: 'library.title', icon: LibraryBig, owns: ['library', 'playlist'] },
 ];
 
 /** The bottom bar holds five. */
 export const TABS = [...PLACES, SETTINGS].slice(0, 5);
 
 /** These screens belong to the place that they were opened from, and to Home when a link opened them. */
-const SHARED = ['show', 'episode'];
+const SHARED = ['show', 'episode', 'now-playing'];
 
 function useIsIn(place: Place) {
   const section = usePathname().split('/')[1] ?? '';

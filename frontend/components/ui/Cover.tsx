@@ -1,7 +1,7 @@
-import { coverAt } from '@mynah/core/covers';
 import { Image } from 'expo-image';
 import Podcast from 'lucide-react-native/icons/podcast';
 import { PixelRatio, StyleSheet, View } from 'react-native';
+import { useCoverSource } from '@/hooks/useCoverSource';
 import { makeStyles, radius } from '@/theme';
 import { Icon } from './Icon';
 
@@ -14,11 +14,12 @@ interface Props {
 /** A podcast's square picture. Its title always stands beside it, so screen readers skip it. */
 export function Cover({ url, size, borderRadius = size < 56 ? radius.md : radius.lg }: Props) {
   const styles = useStyles();
+  const source = useCoverSource(url, PixelRatio.getPixelSizeForLayoutSize(size));
   return (
     <View aria-hidden style={[styles.frame, { width: size, height: size, borderRadius }]}>
       <Icon icon={Podcast} size={Math.round(size * 0.4)} color="border" />
       <Image
-        source={url && coverAt(url, PixelRatio.getPixelSizeForLayoutSize(size))}
+        source={source}
         recyclingKey={url}
         accessibilityLabel=""
         cachePolicy="memory-disk"

@@ -16,7 +16,7 @@ interface FormProps {
   onClose: () => void;
 }
 
-function NameForm({ label, name = '', longest, onSave, onClose }: FormProps) {
+export function NameForm({ label, name = '', longest, onSave, onClose }: FormProps) {
   const { t } = useTranslation();
   const form = useSchemaForm(z.object({ name: line(longest) }), {
     defaultValues: { name },

@@ -10,6 +10,8 @@ import { Touchable } from './Touchable';
 /** Only rows near the screen exist, so a long list costs no more to edit or drag than a short one. */
 const NEAR_ROWS = { initialNumToRender: 10, windowSize: 3 };
 
+const DRAG_STARTS_AFTER = 20;
+
 const REVEAL = { tries: 40, everyMs: 80 };
 
 /** Scrolls to a row once. A far row has not been laid out yet, so the list is walked towards it. */
@@ -83,6 +85,7 @@ export function ReorderList<Item>(props: ReorderListProps<Item>) {
     <DraggableFlatList
       {...NEAR_ROWS}
       {...useReveal(props)}
+      activationDistance={props.rowsSwipe ? DRAG_STARTS_AFTER : 0}
       data={items}
       keyExtractor={keyOf}
       renderItem={renderRow}

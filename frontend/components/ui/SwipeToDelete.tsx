@@ -54,7 +54,7 @@ export function SwipeToDelete({ label, onDelete, disabled, children }: Props) {
       useNativeDriver={Platform.OS !== 'web'}
       swipeGestureBegan={() => setMoved(true)}
       swipeGestureEnded={(_key, { event, gestureState }) => {
-        if (gestureState.dx > -FULL_SWIPE) return;
+        if (!moved || gestureState.dx > -FULL_SWIPE) return;
         event.preventDefault();
         remove();
       }}

@@ -9,6 +9,8 @@ export interface ReorderListProps<Item> {
   onMove: (key: string, toIndex: number) => void;
   /** The key of a row to scroll to, such as one just added. */
   reveal?: string;
+  /** Leaves sideways gestures to the rows. */
+  rowsSwipe?: boolean;
   header?: ReactElement;
   footer?: ReactElement;
   contentStyle?: StyleProp<ViewStyle>;

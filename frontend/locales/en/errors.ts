@@ -62,5 +62,7 @@ export const errors = {
   storage_full: 'Couldn’t save on this device. Free some space and try again.',
   unplayable: 'Some of this audio can’t be played right now. Try again in a moment.',
   unplayable_offline: 'Some of this audio isn’t on this device. Connect to hear it.',
+  too_many_playlists: 'You can keep up to 200 playlists. Delete one first.',
+  playlist_full: 'A playlist can hold up to 500 episodes.',
   too_many_sounds: 'You have no room for more sounds of your own. Delete one first.',
 };

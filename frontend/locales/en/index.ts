@@ -3,13 +3,17 @@ import { catalog } from './catalog';
 import { categories } from './categories';
 import { common } from './common';
 import { create } from './create';
+import { downloads } from './downloads';
 import { drafts } from './drafts';
 import { editor } from './editor';
 import { errors } from './errors';
 import { forms } from './forms';
+import { library } from './library';
 import { listeners } from './listeners';
 import { merge } from './merge';
 import { plans } from './plans';
+import { player } from './player';
+import { playlists } from './playlists';
 import { podcast } from './podcast';
 import { podcastEditor } from './podcast-editor';
 import { publish } from './publish';
@@ -28,13 +32,17 @@ export const en = {
   categories,
   common,
   create,
+  downloads,
   drafts,
   editor,
   errors,
   forms,
+  library,
   listeners,
   merge,
   plans,
+  player,
+  playlists,
   podcast,
   podcastEditor,
   publish,

@@ -7,14 +7,23 @@ import { DELIVERIES, type Delivery } from './kinds';
 
 const FIRST_WAIT_MS = 2000;
 const LONGEST_WAIT_MS = 5 * 60_000;
+/** An action that the server itself keeps failing on must not hold up the rest for ever. */
+const MOST_SERVER_FAULTS = 8;
+
+const serverFaults = new Map<string, number>();
+
+function mayPass(id: string, error: unknown) {
+  if (hasStatus(error, 500)) serverFaults.set(id, (serverFaults.get(id) ?? 0) + 1);
+  return (isTemporary(error) || hasStatus(error, 401)) && serverFaults.get(id) !== MOST_SERVER_FAULTS;
+}
 
 /** Resolves to whether the action is settled, by arriving or by being refused for good. */
-async function deliver({ kind, payload }: Action) {
+async function deliver({ id, kind, payload }: Action) {
   const { send, onRefused } = DELIVERIES[kind] as Delivery<unknown>;
   try {
     await send(payload);
   } catch (error) {
-    if (isTemporary(error) || hasStatus(error, 401)) return false;
+    if (mayPass(id, error)) return false;
     if (onRefused) onRefused(payload, error);
     else toastError(error);
   }

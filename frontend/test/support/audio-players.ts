@@ -31,7 +31,13 @@ class AudioPlayer {
   movingFrom = Infinity;
 
   constructor(uri, options) {
-    Object.assign(this, { uri, options, habits: { ...USUAL, ...habits.get('*'), ...habits.get(uri) } });
+    this.options = options;
+    this.replace({ uri });
+  }
+
+  replace({ uri }) {
+    Object.assign(this, { uri, habits: { ...USUAL, ...habits.get('*'), ...habits.get(uri) } });
+    Object.assign(this, { isLoaded: false, isBuffering: true, atMs: 0, movingFrom: Infinity });
     setTimeout(() => {
       if (this.habits.fails) return this.emit({ error: 'Source error' });
       Object.assign(this, { isLoaded: true, isBuffering: false });
@@ -43,18 +49,29 @@ class AudioPlayer {
     return performance.now() >= this.movingFrom && this.currentTime * 1000 < this.habits.durationMs;
   }
 
-  get currentTime() {
+  get reachedMs() {
     const { speed, durationMs } = this.habits;
-    const reachedMs = this.atMs + Math.max(0, performance.now() - this.movingFrom) * this.playbackRate * speed;
-    if (reachedMs >= durationMs) this.emit({ didJustFinish: true });
-    return Math.min(reachedMs, durationMs) / 1000;
+    const movedMs = Math.max(0, performance.now() - this.movingFrom) * this.playbackRate * speed;
+    return Math.min(this.atMs + movedMs, durationMs);
+  }
+
+  get currentTime() {
+    if (this.reachedMs === this.habits.durationMs) this.emit({ didJustFinish: true });
+    return this.reachedMs / 1000;
+  }
+
+  get currentStatus() {
+    return { error: null, playing: this.playing, isBuffering: this.isBuffering, currentTime: this.reachedMs / 1000 };
   }
 
   change(fields, delayMs = 0) {
     if (this.released) throw new Error('The player was used after its release.');
-    this.atMs = this.currentTime * 1000;
+    this.atMs = this.reachedMs;
     Object.assign(this, fields);
     this.movingFrom = this.playing && !this.isBuffering ? performance.now() + delayMs : Infinity;
+    clearInterval(this.updates);
+    if (this.playing && this.options?.updateInterval)
+      this.updates = setInterval(this.update, this.options.updateInterval);
   }
 
   play = () => this.change({ playing: true }, this.habits.startMs);
@@ -62,7 +79,11 @@ class AudioPlayer {
   setPlaybackRate = (playbackRate) => this.change({ playbackRate });
   remove = () => {};
   release = () => this.change({ playing: false, released: true });
-  emit = (status) => this.listeners.forEach((listener) => listener({ error: null, ...status }));
+  emit = (status) => this.listeners.forEach((listener) => listener({ ...this.currentStatus, ...status }));
+  update = () => this.emit({ didJustFinish: this.reachedMs === this.habits.durationMs });
+  setActiveForLockScreen = (_active, metadata, options) => void (this.lockScreen = { ...metadata, ...options });
+  updateLockScreenMetadata = (metadata) => void Object.assign(this.lockScreen, metadata);
+  clearLockScreenControls = () => void (this.lockScreen = undefined);
 
   async seekTo(seconds, ...tolerances) {
     this.seeks.push([seconds, ...tolerances]);

@@ -1,0 +1,58 @@
+import type { PlayableEpisode } from '@mynah/core/api/catalog';
+import type { Playlist } from '@mynah/core/api/playlists';
+import { router } from 'expo-router';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { PlayFace, usePlayToggle } from '@/components/player/PlayDisc';
+import { useTimeLeft } from '@/components/player/useTimeLeft';
+import { ActionMenu, type MenuAction } from '@/components/ui/ActionMenu';
+import { Cover } from '@/components/ui/Cover';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/theme';
+import { LibraryRow, PICTURE_SIZE } from './LibraryRow';
+
+interface Props {
+  episode: PlayableEpisode;
+  playlist?: Playlist;
+  /** Said after its length. */
+  note?: string;
+  menu: MenuAction[];
+  handle?: ReactNode;
+}
+
+/** An episode that the listener has already chosen, so a tap plays it. */
+export function KeptEpisodeRow({ episode, playlist, note, menu, handle }: Props) {
+  const { t } = useTranslation();
+  const toggle = usePlayToggle(episode, playlist);
+  const { text, isFinished } = useTimeLeft(episode);
+  const open = { label: t('player.goToEpisode'), icon: Info, onPress: () => router.push(`/episode/${episode.id}`) };
+  return (
+    <LibraryRow
+      {...toggle}
+      overline={episode.showTitle}
+      title={episode.title}
+      picture={
+        <View>
+          <Cover url={episode.coverUrl} size={PICTURE_SIZE} />
+          <View style={styles.corner}>
+            <PlayFace episode={episode} size={28} quiet />
+          </View>
+        </View>
+      }
+      actions={
+        <>
+          <ActionMenu title={episode.title} actions={[open, ...menu]} />
+          {handle}
+        </>
+      }
+    >
+      <Text variant="pill" color={isFinished ? 'faint' : 'accent'} align="left" numberOfLines={1}>
+        {note ? `${text} · ${note}` : text}
+      </Text>
+    </LibraryRow>
+  );
+}
+
+const styles = StyleSheet.create({ corner: { position: 'absolute', right: -space.xs, bottom: -space.xs } });
