@@ -47,9 +47,6 @@ export const useOwnEpisode = (id: string) =>
     refetchInterval: ({ state }) => nextChangeMs(state.data && [state.data]),
   });
 
-export const useEpisode = (id: string) =>
-  useQuery({ queryKey: episodeKeys.one(id), queryFn: () => episodesApi.get(id) });
-
 export function useChangeEpisode(id: string) {
   const client = useQueryClient();
   return useMutation({
