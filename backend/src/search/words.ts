@@ -9,8 +9,6 @@ const LONGEST_TITLE_KEY = 300;
 const MOST_WORDS = 1000;
 const MOST_SOUGHT_WORDS = 12;
 
-/** Too many words begin with something shorter to look them all up. */
-const SHORTEST_BEGINNING = 3;
 /** From this length a finished word may go on too, so that திண்ணை finds திண்ணைக் and "wonder" finds "wonders". */
 const SHORTEST_STEM = 5;
 
@@ -56,15 +54,17 @@ function begun(word: string, weights = ''): string {
 /** Undefined if the text has no words. */
 export function soughtBy(text: string) {
   const words = wordsOf(text).slice(0, MOST_SOUGHT_WORDS).map(joined);
-  const last = words.at(-1);
-  if (!last) return undefined;
-  const finished = words.slice(0, -1).map((word) => (word.length < SHORTEST_STEM ? whole(word) : begun(word)));
+  if (words.length === 0) return undefined;
+  const terms = words.map((word, index) => {
+    const mayGoOn = index === words.length - 1 || word.length >= SHORTEST_STEM;
+    return { whole: whole(word), asTyped: mayGoOn ? begun(word) : whole(word) };
+  });
   return {
+    terms,
     titleKey: titleKeyOf(text),
     wholeWords: words.map(whole).join(' & '),
     phrase: words.map(whole).join(' <-> '),
-    asTyped: [...finished, begun(last)].join(' & '),
-    forIndex: [...finished, last.length < SHORTEST_BEGINNING ? whole(last) : begun(last)].join(' & '),
+    asTyped: terms.map(({ asTyped }) => asTyped).join(' & '),
     /** An episode's show can narrow a search, but is not enough to find it by. */
     anyOwnWord: words.map((word) => begun(word, WEIGHTS.title + WEIGHTS.labels + WEIGHTS.text)).join(' | '),
   };

@@ -15,6 +15,8 @@ import { findShows } from './shows';
 const LEADING_ENTRIES = 1000;
 const MOST_FROM_AN_INDEX = 250;
 
+const COMMON = { sample: 200, matches: 6 };
+
 const CLOSENESS = { sameTitle: 4, wordsInTitle: 3, begunInTitle: 2, phraseInText: 1 };
 
 type Type = SearchHit['type'];
@@ -28,23 +30,38 @@ interface Match {
 /** Chooses the entries of a table that are worth ranking. */
 type Pool = (table: RawBuilder<unknown>, sought: Sought) => RawBuilder<unknown>;
 
+const tableOf = (type: Type) => sql.table(`${type}Entries`);
+
+const mostProminent = (table: RawBuilder<unknown>, count: number) =>
+  sql`(select * from ${table} where listed order by prominence desc, id limit ${count})`;
+
 const leading: Pool = (table, { titleKey }) => sql`
   (select * from ${table} where listed and title_key = ${titleKey} order by prominence desc limit ${MOST_FROM_AN_INDEX})
   union all
-  (select * from ${table} where listed and title_key <> ${titleKey} order by prominence desc, id limit ${LEADING_ENTRIES})`;
+  select * from ${mostProminent(table, LEADING_ENTRIES)} leaders where title_key <> ${titleKey}`;
+
+/** An index skips through a whole word's entries, but reads all of a beginning's. So a common word is taken whole. */
+async function queryForIndexes(ctx: Context, types: Type[], { terms }: Sought): Promise<string> {
+  const samples = types.map((type) => mostProminent(tableOf(type), COMMON.sample));
+  const counts = terms.map(({ asTyped }) => sql`count(*) filter (where words @@ ${asTyped})`);
+  const { rows } = await sql<{ counts: number[] }>`
+    select array[${sql.join(counts)}]::integer[] as counts from (${sql.join(samples, sql` union all `)}) sample`.execute(
+    ctx.db,
+  );
+  const isCommon = rows[0]!.counts.map((count) => count >= COMMON.matches * types.length);
+  return terms.map((term, index) => (isCommon[index] ? term.whole : term.asTyped)).join(' & ');
+}
 
 // The subqueries hide the words and the limit from the planner, which would bet on reading the table from its start.
 const indexed =
-  (column: 'title' | 'words'): Pool =>
-  (table, { forIndex, anyOwnWord }) => sql`
+  (column: 'title' | 'words', query: string): Pool =>
+  (table, { anyOwnWord }) => sql`
     select * from ${table}
-    where listed and ${sql.ref(column)} @@ (select ${forIndex}::tsquery) and ts_match_vq(words, ${anyOwnWord})
+    where listed and ${sql.ref(column)} @@ (select ${query}::tsquery) and ts_match_vq(words, ${anyOwnWord})
     limit (select ${sql.lit(MOST_FROM_AN_INDEX)})`;
 
 async function rank(ctx: Context, pool: Pool, types: Type[], sought: Sought, count: number): Promise<Match[]> {
-  const pools = types.map(
-    (type) => sql`select ${sql.lit(type)} as type, * from (${pool(sql.table(`${type}Entries`), sought)}) pool`,
-  );
+  const pools = types.map((type) => sql`select ${sql.lit(type)} as type, * from (${pool(tableOf(type), sought)}) pool`);
   const { rows } = await sql<Match>`
     select id, type, closeness from (
       select *, case
@@ -66,11 +83,16 @@ async function rank(ctx: Context, pool: Pool, types: Type[], sought: Sought, cou
 /** The best `count` matches, in an order that does not depend on the count: in titles first, then anywhere. */
 async function findMatches(ctx: Context, types: Type[], sought: Sought, count: number): Promise<Match[]> {
   const leaders = await rank(ctx, leading, types, sought, count);
+  let query: string | undefined;
+  async function lookUp(column: 'title' | 'words') {
+    query ??= await queryForIndexes(ctx, types, sought);
+    return rank(ctx, indexed(column, query), types, sought, count);
+  }
   const steps = [
     async () => leaders.filter(({ closeness }) => closeness >= CLOSENESS.begunInTitle),
-    () => rank(ctx, indexed('title'), types, sought, count),
+    () => lookUp('title'),
     async () => leaders,
-    () => rank(ctx, indexed('words'), types, sought, count),
+    () => lookUp('words'),
   ];
   const found = new Map<string, Match>();
   for (const step of steps) {
