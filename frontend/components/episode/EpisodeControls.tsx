@@ -11,8 +11,9 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { choosePlaylistFor } from '@/stores/playlist-choice';
 import { layout, radius, space } from '@/theme';
+import { LoveButton } from './LoveButton';
 
-/** The player's controls for one episode, whether or not it is the one playing, and the ways to keep it. */
+/** The player's controls for one episode, whether or not it is the one playing, and the ways to love and keep it. */
 export function EpisodeControls({ episode }: { episode: PlayableEpisode }) {
   const { t } = useTranslation();
   const isWide = useWindowDimensions().width >= layout.column;
@@ -27,6 +28,7 @@ export function EpisodeControls({ episode }: { episode: PlayableEpisode }) {
       </Card>
       <FaultNotice episodeId={episode.id} />
       <View style={styles.buttons}>
+        <LoveButton episode={episode} />
         <DownloadButton episode={episode} style={styles.button} />
         <Button
           variant="secondary"
@@ -45,5 +47,5 @@ const styles = StyleSheet.create({
   card: { gap: space.sm, padding: space.lg, paddingTop: space.xs, borderRadius: radius.xl },
   oneLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingRight: space.md },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  button: { flexGrow: 1, minWidth: '45%', paddingHorizontal: space.sm },
+  button: { flexGrow: 1, paddingHorizontal: space.sm },
 });

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { LinkedScreen } from '@/components/catalog/LinkedScreen';
+import { Comments } from '@/components/comments/Comments';
+import { ReportButton } from '@/components/social/ReportButton';
 import { Column } from '@/components/ui/Screen';
 import { useEpisodeDetails } from '@/hooks/useCatalog';
 import { Chapters } from './Chapters';
@@ -11,7 +13,12 @@ export function EpisodeScreen({ id }: { id: string }) {
   const { t } = useTranslation();
   const query = useEpisodeDetails(id);
   return (
-    <LinkedScreen path={`/episode/${id}`} query={query} kind={t('catalog.episode')}>
+    <LinkedScreen
+      path={`/episode/${id}`}
+      query={query}
+      kind={t('catalog.episode')}
+      actions={(episode) => <ReportButton kind="episode" subject={episode} />}
+    >
       {(episode) => (
         <Column>
           <EpisodeHeading episode={episode} />
@@ -19,6 +26,7 @@ export function EpisodeScreen({ id }: { id: string }) {
           <EpisodeText title={t('catalog.about')} text={episode.description} />
           <Chapters episode={episode} />
           <EpisodeText title={t('catalog.showNotes')} text={episode.showNotes} />
+          <Comments episode={episode} />
         </Column>
       )}
     </LinkedScreen>

@@ -8,6 +8,7 @@ import { Section } from '@/components/ui/Section';
 import { openSignIn, signOut } from '@/services/sign-in';
 import { confirm } from '@/stores/confirm';
 import { useUser } from '@/stores/session';
+import { DisplayNameRow } from './DisplayNameRow';
 
 export function AccountSettings() {
   const { t } = useTranslation();
@@ -22,7 +23,8 @@ export function AccountSettings() {
     <Section title={t('settings.account')}>
       {user ? (
         <>
-          <ListRow icon={Mail} title={t('account.email')} subtitle={user.email} trailing={<PlanBadge />} />
+          <DisplayNameRow name={user.displayName} />
+          <ListRow icon={Mail} divided title={t('account.email')} subtitle={user.email} trailing={<PlanBadge />} />
           <ListRow icon={LogOut} title={t('settings.signOut')} divided onPress={() => void askToSignOut()} />
         </>
       ) : (

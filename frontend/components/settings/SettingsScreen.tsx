@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { space } from '@/theme';
 import { AccountSettings } from './AccountSettings';
 import { AppearanceSettings } from './AppearanceSettings';
+import { PrivacySettings } from './PrivacySettings';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
@@ -14,6 +15,7 @@ export function SettingsScreen() {
     <Screen title={t('shell.settings')} back="/">
       <AppearanceSettings />
       <AccountSettings />
+      <PrivacySettings />
       <View style={styles.about}>
         <Mark size={28} />
         <Text variant="caption" color="faint">

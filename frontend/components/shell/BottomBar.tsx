@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { InboxBadge } from '@/components/messages/UnreadBadge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { makeStyles, radius, space } from '@/theme';
-import { TABS, usePlace, type Place } from './places';
+import { MESSAGES, PLACES, usePlace, type Place } from './places';
 
 function Tab({ place }: { place: Place }) {
   const styles = useStyles();
@@ -23,6 +24,7 @@ function Tab({ place }: { place: Place }) {
       >
         {t(place.label)}
       </Text>
+      {place === MESSAGES && <InboxBadge style={styles.badge} />}
     </Touchable>
   );
 }
@@ -32,7 +34,7 @@ export function BottomBar() {
   const { bottom } = useSafeAreaInsets();
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: Math.max(bottom, space.xs) }]}>
-      {TABS.map((place) => (
+      {PLACES.map((place) => (
         <Tab key={place.href} place={place} />
       ))}
     </View>
@@ -57,5 +59,6 @@ const useStyles = makeStyles((colors) => ({
     gap: 2,
     borderRadius: radius.full,
   },
+  badge: { position: 'absolute', top: 1, left: '50%', marginLeft: space.xs },
   active: { backgroundColor: colors.raised },
 }));

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MiniPlayer, MINI_PLAYER_ROOM } from '@/components/player/MiniPlayer';
 import { PlaylistChoice } from '@/components/playlists/PlaylistChoice';
+import { SocialPrompts } from '@/components/social/SocialPrompts';
 import { Overlays } from '@/components/ui/Overlays';
 import { BottomInsetContext } from '@/hooks/useBottomInset';
 import { useIsDesktop } from '@/hooks/useIsDesktop';
@@ -14,7 +15,7 @@ import { BottomBar } from './BottomBar';
 import { Sidebar } from './Sidebar';
 
 const WITHOUT_SIDEBAR = ['sign-in'];
-const WITHOUT_BAR = ['sign-in', 'studio', 'publish', 'now-playing'];
+const WITHOUT_BAR = ['sign-in', 'studio', 'publish', 'now-playing', 'thread'];
 
 /** What surrounds every screen: the sidebar on a desktop, the bottom bar on a phone, and the mini player. */
 export function Shell({ children }: { children: ReactNode }) {
@@ -37,6 +38,7 @@ export function Shell({ children }: { children: ReactNode }) {
         {hasBar && <BottomBar />}
         <Overlays />
         <PlaylistChoice />
+        <SocialPrompts />
       </View>
     </View>
   );

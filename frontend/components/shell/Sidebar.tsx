@@ -2,6 +2,7 @@ import { router, usePathname } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { InboxBadge } from '@/components/messages/UnreadBadge';
 import { SearchField } from '@/components/search/SearchField';
 import { Cover } from '@/components/ui/Cover';
 import { Icon } from '@/components/ui/Icon';
@@ -10,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useMyPodcasts } from '@/hooks/usePodcasts';
 import { layout, makeStyles, radius, space } from '@/theme';
-import { PLACES, SEARCH, SETTINGS, usePlace, type Place } from './places';
+import { MESSAGES, PLACES, SEARCH, SETTINGS, usePlace, type Place } from './places';
 
 function PlaceRow({ place }: { place: Place }) {
   const styles = useStyles();
@@ -23,6 +24,7 @@ function PlaceRow({ place }: { place: Place }) {
       <Text weight={active ? 700 : 600} color={ink} style={styles.name}>
         {t(place.label)}
       </Text>
+      {place === MESSAGES && <InboxBadge inverted={active} />}
     </Touchable>
   );
 }

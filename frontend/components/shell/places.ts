@@ -3,6 +3,7 @@ import type { ParseKeys } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import House from 'lucide-react-native/icons/house';
 import LibraryBig from 'lucide-react-native/icons/library-big';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Mic from 'lucide-react-native/icons/mic';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
@@ -16,9 +17,21 @@ export interface Place {
   owns: string[];
 }
 
-export const SETTINGS: Place = { href: '/settings', label: 'shell.settings', icon: Settings, owns: ['settings'] };
+export const SETTINGS: Place = {
+  href: '/settings',
+  label: 'shell.settings',
+  icon: Settings,
+  owns: ['settings', 'blocked'],
+};
 
 export const SEARCH: Place = { href: '/search', label: 'common.search', icon: Search, owns: ['search'] };
+
+export const MESSAGES: Place = {
+  href: '/messages',
+  label: 'messages.title',
+  icon: MessageCircle,
+  owns: ['messages', 'thread'],
+};
 
 /** In the order shown. Each has its route in `app/(places)`. */
 export const PLACES: Place[] = [
@@ -26,10 +39,8 @@ export const PLACES: Place[] = [
   SEARCH,
   { href: '/create', label: 'shell.create', icon: Mic, owns: ['create', 'podcasts', 'studio', 'publish'] },
   { href: '/library', label: 'library.title', icon: LibraryBig, owns: ['library', 'playlist'] },
+  MESSAGES,
 ];
-
-/** The bottom bar holds five. */
-export const TABS = [...PLACES, SETTINGS].slice(0, 5);
 
 /** These screens belong to the place that they were opened from, and to Home when a link opened them. */
 const SHARED = ['show', 'episode', 'now-playing'];

@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { toastError } from '@/stores/toast';
 import { space } from '@/theme';
 import { languageName } from '@/utils/languages';
+import { MessageCreatorButton } from './MessageCreatorButton';
 import { SubscribeButtons } from './SubscribeButtons';
 
 function WebsiteButton({ url }: { url: string }) {
@@ -38,6 +39,7 @@ export function ShowOverview({ show }: { show: ShowDetails }) {
       </Masthead>
       <View style={styles.actions}>
         <SubscribeButtons show={show} />
+        <MessageCreatorButton show={show} />
         {!!show.websiteUrl && <WebsiteButton url={show.websiteUrl} />}
       </View>
       {!!show.description && <Prose text={show.description} folded />}

@@ -9,6 +9,7 @@ import { TextField } from './TextField';
 
 interface FormProps {
   label: string;
+  hint?: string;
   name?: string;
   longest: number;
   /** The sheet closes once this has finished. If it throws, the sheet shows why and keeps the text. */
@@ -16,7 +17,7 @@ interface FormProps {
   onClose: () => void;
 }
 
-export function NameForm({ label, name = '', longest, onSave, onClose }: FormProps) {
+export function NameForm({ label, hint, name = '', longest, onSave, onClose }: FormProps) {
   const { t } = useTranslation();
   const form = useSchemaForm(z.object({ name: line(longest) }), {
     defaultValues: { name },
@@ -31,6 +32,7 @@ export function NameForm({ label, name = '', longest, onSave, onClose }: FormPro
         control={form.control}
         name="name"
         label={label}
+        hint={hint}
         autoFocus
         selectTextOnFocus
         enterKeyHint="done"

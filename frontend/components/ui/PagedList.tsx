@@ -20,7 +20,11 @@ interface Props<Item> extends Omit<FlatListProps<Item>, 'data' | 'renderItem'> {
 
 const grow = { flexGrow: 1 };
 
-function NextPage({ query }: { query: UseInfiniteQueryResult }) {
+export function loadMore(query: UseInfiniteQueryResult) {
+  if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) void query.fetchNextPage();
+}
+
+export function NextPage({ query }: { query: UseInfiniteQueryResult }) {
   const { t } = useTranslation();
   if (query.isFetchingNextPage) return <SkeletonRows count={1} />;
   if (!query.isFetchNextPageError) return null;
@@ -45,10 +49,6 @@ export function PagedList<Item extends { id: string }>({
     void query.refetch().finally(() => setPulled(false));
   }
 
-  function loadMore() {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) void query.fetchNextPage();
-  }
-
   return (
     <FlatList
       data={query.data}
@@ -64,7 +64,7 @@ export function PagedList<Item extends { id: string }>({
         </View>
       }
       ListFooterComponent={<NextPage query={query} />}
-      onEndReached={loadMore}
+      onEndReached={() => loadMore(query)}
       refreshing={pulled && query.isFetching}
       onRefresh={refresh}
       keyboardShouldPersistTaps="handled"

@@ -36,6 +36,15 @@ export function Column({ children }: { children: ReactNode }) {
   );
 }
 
+export function Footer({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.footer, { paddingBottom: useBottomInset() }]}>
+      <View style={styles.footerColumn}>{children}</View>
+    </View>
+  );
+}
+
 /** The frame of every route: safe areas, keyboard, header, page title and the offline banner. */
 export function Screen({ back, headerless, scroll = true, footer, children, ...header }: Props) {
   const styles = useStyles();
@@ -49,11 +58,7 @@ export function Screen({ back, headerless, scroll = true, footer, children, ...h
       <BottomInsetContext value={footer ? 0 : bottom}>
         <View style={styles.body}>{scroll ? <Column>{children}</Column> : children}</View>
       </BottomInsetContext>
-      {footer && (
-        <View style={[styles.footer, { paddingBottom: bottom }]}>
-          <View style={styles.footerColumn}>{footer}</View>
-        </View>
-      )}
+      {footer && <Footer>{footer}</Footer>}
     </KeyboardAvoidingView>
   );
 }

@@ -1,6 +1,8 @@
 import { account } from './account';
+import { accountDeletion } from './account-deletion';
 import { catalog } from './catalog';
 import { categories } from './categories';
+import { comments } from './comments';
 import { common } from './common';
 import { create } from './create';
 import { downloads } from './downloads';
@@ -11,6 +13,7 @@ import { forms } from './forms';
 import { library } from './library';
 import { listeners } from './listeners';
 import { merge } from './merge';
+import { messages } from './messages';
 import { plans } from './plans';
 import { player } from './player';
 import { playlists } from './playlists';
@@ -19,17 +22,21 @@ import { podcastEditor } from './podcast-editor';
 import { publish } from './publish';
 import { recorder } from './recorder';
 import { reorder } from './reorder';
+import { safety } from './safety';
 import { search } from './search';
 import { settings } from './settings';
 import { shell } from './shell';
+import { social } from './social';
 import { studio } from './studio';
 import { sounds } from './sounds';
 import { units } from './units';
 
 export const en = {
   account,
+  accountDeletion,
   catalog,
   categories,
+  comments,
   common,
   create,
   downloads,
@@ -40,6 +47,7 @@ export const en = {
   library,
   listeners,
   merge,
+  messages,
   plans,
   player,
   playlists,
@@ -48,9 +56,11 @@ export const en = {
   publish,
   recorder,
   reorder,
+  safety,
   search,
   settings,
   shell,
+  social,
   studio,
   sounds,
   units,

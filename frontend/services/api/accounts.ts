@@ -7,4 +7,5 @@ export const accountsApi = {
   signOut: () => http.post('/auth/signout'),
   me: () => http.get<User>('/me'),
   change: (change: UserChange) => http.patch<User>('/me', change),
+  delete: (email: string) => http.delete('/me', { email }),
 };

@@ -1,4 +1,5 @@
 import { playsApi } from '../api/plays';
+import { SOCIAL_DELIVERIES } from '../social/deliveries';
 
 export interface Delivery<Payload> {
   /** It runs again when a reply is lost, so the payload carries an id of its own, or states a result and not a step. */
@@ -11,6 +12,7 @@ export interface Delivery<Payload> {
 export const DELIVERIES = {
   // The listener did not ask for a play to be counted, and can do nothing about one that is not.
   play: { send: playsApi.record, onRefused() {} },
+  ...SOCIAL_DELIVERIES,
 } satisfies Record<string, Delivery<never>>;
 
 export type Kind = keyof typeof DELIVERIES;
