@@ -2,11 +2,13 @@ import type { Context } from '@mynah/backend/context';
 import { sql } from 'kysely';
 import { loadAccounts } from './accounts';
 import { loadShows } from './shows/load';
+import { loadConversations } from './social/load';
 
 /** Loaded in this order. One that is interrupted runs again at the next start, so each must be safe to repeat. */
 const SAMPLES: Record<string, (ctx: Context, signal: AbortSignal) => Promise<void>> = {
   accounts: loadAccounts,
   shows: loadShows,
+  conversations: loadConversations,
 };
 
 /** Loads each set of sample data that this database has not had yet. */

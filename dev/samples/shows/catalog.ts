@@ -10,7 +10,7 @@ const SPAN_MS = 90 * DAY;
 /** A cover is drawn from its show's id. With this seed, no two have the same picture in the same colours. */
 const SEED = 92289;
 
-const idOf = (name: string) =>
+export const idOf = (name: string) =>
   hash('md5', `${SEED} ${name}`).replace(/(.{8})(.{4}).(.{3}).(.{3})(.{12})/, '$1-$2-4$3-8$4-$5');
 
 function toShow({ host: [name, mailbox], weeklyListens, episodes, ...details }: Script, place: number) {

@@ -13,7 +13,7 @@ import { SAMPLE_SHOWS, type SampleShow } from './catalog';
 
 const SUBSCRIBED = ['Small Wonders', 'Salt Roads', 'दिल की बातें', 'Any Other Business'];
 
-const backThen = (ctx: Context, ageMs: number): Context => ({ ...ctx, now: () => earlier(ctx.now(), ageMs) });
+export const backThen = (ctx: Context, ageMs: number): Context => ({ ...ctx, now: () => earlier(ctx.now(), ageMs) });
 
 async function openShow(ctx: Context, { id, host, details }: SampleShow) {
   const owner = await changeUser(ctx, await userWithEmail(ctx, host.email), { displayName: host.name });
