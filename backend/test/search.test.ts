@@ -168,7 +168,7 @@ test('pages hold 20 and miss nothing, also of shows that a thousand others outra
   const all: string[] = [];
   for (let index = 0; index < 45; index++) {
     const show = await addShow(index < 25 ? `Monsoon ${index}` : `Diary ${index}`, { description: 'The monsoon.' });
-    await setWeeklyListens(server, show.id, index % 3 ? 0 : 20);
+    await setWeeklyListens(server, show.id, index % 9 ? 0 : 20);
     all.push(show.title);
   }
   const pages = await Promise.all(['1', '2', '3'].map(async (page) => (await search('mons', { page })).body));

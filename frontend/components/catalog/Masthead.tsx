@@ -4,6 +4,8 @@ import { Cover } from '@/components/ui/Cover';
 import { Text } from '@/components/ui/Text';
 import { layout, radius, space } from '@/theme';
 
+const LONG_TITLE = 44;
+
 interface Props {
   coverUrl: string;
   overline: string;
@@ -16,6 +18,7 @@ interface Props {
 export function Masthead({ coverUrl, overline, title, children }: Props) {
   const { width } = useWindowDimensions();
   const isWide = width >= layout.column;
+  const [usual, smaller] = isWide ? [32, 24] : [20, 16];
   return (
     <View style={[styles.masthead, isWide && styles.wide]}>
       <Cover url={coverUrl} size={Math.min(Math.round(width / 3), 200)} borderRadius={radius.xl} />
@@ -23,7 +26,7 @@ export function Masthead({ coverUrl, overline, title, children }: Props) {
         <Text variant="overline" align="left">
           {overline}
         </Text>
-        <Text variant="hero" size={isWide ? 32 : 20} role="heading" aria-level={2} align="left">
+        <Text variant="hero" size={title.length > LONG_TITLE ? smaller : usual} role="heading" aria-level={2} align="left">
           {title}
         </Text>
         {children}

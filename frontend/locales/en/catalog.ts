@@ -24,7 +24,7 @@ export const catalog = {
   episodeCount_one: '{{count, number}} episode',
   episodeCount_other: '{{count, number}} episodes',
   noEpisodes: 'No episodes yet',
-  noEpisodesMessage: 'Subscribe, and the first one will be waiting for you.',
+  noEpisodesMessage: 'Subscribers are the first to know.',
   episodeOf: '{{title}}, from {{show}}',
   goToShow: 'Go to {{show}}',
   explicit: 'Explicit',
