@@ -6,7 +6,10 @@ import { capture, DESKTOP, expectAccessible } from '../support/screens';
 const link = (page: Page, name: string) => page.getByRole('link', { name, exact: true });
 const searchField = (page: Page) => page.getByRole('searchbox', { name: 'Search shows and episodes' });
 
-test('a guest browses by language and category, and subscribing completes after signing in', async ({ page, server }) => {
+test('a guest browses by language and category, and subscribing completes after signing in', async ({
+  page,
+  server,
+}) => {
   const creator = await createAccount(server);
   const treks = await creator.addPodcast({ title: 'सह्याद्रीच्या वाटा', category: 'Leisure', language: 'mr' });
   const other = await creator.addPodcast({ title: 'Weekend Knots', category: 'Leisure' });

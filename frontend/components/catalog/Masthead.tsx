@@ -26,7 +26,13 @@ export function Masthead({ coverUrl, overline, title, children }: Props) {
         <Text variant="overline" align="left">
           {overline}
         </Text>
-        <Text variant="hero" size={title.length > LONG_TITLE ? smaller : usual} role="heading" aria-level={2} align="left">
+        <Text
+          variant="hero"
+          size={title.length > LONG_TITLE ? smaller : usual}
+          role="heading"
+          aria-level={2}
+          align="left"
+        >
           {title}
         </Text>
         {children}
