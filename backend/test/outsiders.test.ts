@@ -22,6 +22,9 @@ const FIELDS: Record<string, unknown> = {
   code: '123456',
   language: 'en',
   q: 'Hushed',
+  url: 'https://example.org/show',
+  background: '#000000',
+  accent: '#ffffff',
   scheduledAt: later(new Date(), 2 * DAY).toISOString(),
 };
 

@@ -32,5 +32,4 @@ export const SCRIPTS = [
   },
 ];
 
-/** Indian scripts stack marks above and below their letters, and join them, so they need taller lines and no tracking. */
-export const hasIndianScript = (text: string) => /[\u0900-\u0DFF]/.test(text);
+export { hasIndianScript } from '@mynah/core/scripts';

@@ -7,16 +7,7 @@ const WEEK_MS = 7 * 24 * 60 * MINUTE_MS;
 
 type Instant = string | number | Date;
 
-const twoDigits = (value: number) => String(value).padStart(2, '0');
-
-/** A position in audio: 4:12, 1:04:12, or with tenths 0:30.2. */
-export function formatClock(ms: number, { tenths = false } = {}) {
-  const allTenths = Math.floor(Math.max(ms, 0) / 100);
-  const seconds = Math.floor(allTenths / 10);
-  const minutes = Math.floor(seconds / 60);
-  const lead = minutes < 60 ? minutes : `${Math.floor(minutes / 60)}:${twoDigits(minutes % 60)}`;
-  return `${lead}:${twoDigits(seconds % 60)}${tenths ? `.${allTenths % 10}` : ''}`;
-}
+export { formatClock } from '@mynah/core/clock';
 
 /** A rounded length: 45 s, 12 min, 1 h 5 min. */
 export function formatDuration(ms: number) {

@@ -35,6 +35,16 @@ const settingsSchema = z.object({
     )
     .optional(),
   countryDatabase: z.string().optional(),
+  podcastIndexUrl: address(/^https?$/, 'https://api.podcastindex.org/api/1.0').optional(),
+  podcastIndexKey: z.string().optional(),
+  podcastIndexSecret: z.string().optional(),
+  appleSearchUrl: address(/^https?$/, 'https://itunes.apple.com/search').optional(),
+  findListings: z.stringbool('true or false').default(false),
+  partners: z
+    .string()
+    .transform((list) => list.split(/\s*,\s*/).filter(Boolean))
+    .pipe(z.string().regex(/[a-z]/i, 'names in Latin letters, with commas, such as Samsung, JioSaavn').array())
+    .default([]),
   databaseConnections: whole(2, 500).default(10),
   heavyJobs: whole(1, 64).default(2),
   logLevel: z.enum(['silent', 'error', 'warn', 'info', 'debug'], 'silent, error, warn, info or debug').default('info'),

@@ -1,6 +1,9 @@
 import { join } from 'node:path';
 import { PcmCache } from '../audio/pcm-cache';
 import type { Settings } from '../config/settings';
+import { appleSearch } from './directories/apple';
+import type { Directory } from './directories/directory';
+import { podcastIndex, type PodcastIndex } from './directories/podcast-index';
 import { smtpMail, type Mail } from './mail';
 import { createStorage } from './storage/create-storage';
 import type { Storage } from './storage/storage';
@@ -10,10 +13,14 @@ export interface Integrations {
   mail: Mail;
   storage: Storage;
   pcm: PcmCache;
+  podcastIndex?: PodcastIndex;
+  appleSearch?: Directory;
 }
 
 export const createIntegrations = (settings: Settings): Integrations => ({
   mail: smtpMail(settings),
   storage: createStorage(settings),
   pcm: new PcmCache(join(settings.dataDir, 'pcm'), settings.pcmCacheGb * 1024 ** 3),
+  podcastIndex: podcastIndex(settings),
+  appleSearch: appleSearch(settings),
 });

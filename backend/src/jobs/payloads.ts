@@ -19,6 +19,8 @@ export interface JobPayloads {
   mailListenerInvitation: { id: string };
   mailPublishingFailure: { id: string };
   mailTakedown: ReportSubject;
+  submitToPodcastIndex: { id: string };
+  findListings: object;
 }
 
 export type JobName = keyof JobPayloads;

@@ -3,6 +3,7 @@ import { mailListenerInvitation } from '../services/listeners';
 import { mailTakedown } from '../services/takedowns';
 import { cleanTake } from './clean-take';
 import { cleanUpMedia } from './clean-up-media';
+import { findListings } from './find-listings';
 import { forgetExpired } from './forget-expired';
 import { makePreview } from './make-preview';
 import { mergeEpisode } from './merge-episode';
@@ -11,6 +12,7 @@ import { mailPublishingFailure, publishDueEpisodes } from './publish-due-episode
 import { purgeDeletedPodcasts } from './purge-deleted-podcasts';
 import type { Job } from './queue';
 import { recoverUpload } from './recover-upload';
+import { submitToPodcastIndex } from './submit-to-podcast-index';
 import { takeInUpload } from './take-in-upload';
 import { tallyPlays } from './tally-plays';
 
@@ -32,4 +34,6 @@ export const JOBS: { [Name in JobName]: Job<Name> } = {
   mailListenerInvitation: { run: mailListenerInvitation },
   mailPublishingFailure: { run: mailPublishingFailure },
   mailTakedown: { run: mailTakedown },
+  submitToPodcastIndex: { run: submitToPodcastIndex },
+  findListings: { run: findListings, cron: '*/5 * * * *' },
 };

@@ -21,10 +21,10 @@ const LINKS = {
 };
 
 /** Plain text as HTML paragraphs. Its web addresses become links, and anything like markup stays text. */
-export const textToHtml = (text: string) =>
+export const textToHtml = (text: string, link: { rel?: string } = {}) =>
   text
     .split(/\n\s*\n/)
-    .map((paragraph) => `<p>${linkify(paragraph, LINKS)}</p>`)
+    .map((paragraph) => `<p>${linkify(paragraph, { ...LINKS, ...link })}</p>`)
     .join('');
 
 /** Trackers take what follows their prefix as HTTPS unless it says otherwise. */

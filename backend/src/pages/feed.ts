@@ -1,6 +1,6 @@
-import XMLBuilder from 'fast-xml-builder';
 import type { EpisodeRow, PodcastRow } from '../db/tables/podcasts';
 import { fitDescription, textToHtml, withTrackingPrefix } from './feed-text';
+import { renderXml } from './xml';
 
 export interface Channel {
   podcast: PodcastRow;
@@ -17,15 +17,6 @@ export interface Item {
   audioUrl: string;
   chaptersUrl?: string;
 }
-
-const xml = new XMLBuilder({
-  ignoreAttributes: false,
-  attributeNamePrefix: '@',
-  suppressBooleanAttributes: false,
-  suppressEmptyNode: true,
-});
-
-const NOT_IN_XML = /[^\t\n\r -\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
 
 function itemOf({ explicit, trackingPrefix }: PodcastRow, { episode, pageUrl, audioUrl, chaptersUrl }: Item) {
   const text = [episode.description, episode.showNotes].filter(Boolean).join('\n\n') || episode.title;
@@ -76,8 +67,7 @@ function channelOf({ podcast, author, ownerEmail, feedUrl, pageUrl, coverUrl }: 
 
 /** RSS 2.0 as the Podcast Standards Project's PSP-1 asks for it. */
 export function renderFeed(channel: Channel, items: Item[]): string {
-  const feed: string = xml.build({
-    '?xml': { '@version': '1.0', '@encoding': 'UTF-8' },
+  return renderXml({
     rss: {
       '@version': '2.0',
       '@xmlns:atom': 'http://www.w3.org/2005/Atom',
@@ -87,5 +77,4 @@ export function renderFeed(channel: Channel, items: Item[]): string {
       channel: channelOf(channel, items),
     },
   });
-  return feed.replace(NOT_IN_XML, '');
 }

@@ -3,7 +3,7 @@ import type { Context } from '../context';
 import { renderFeed, type Channel, type Item } from '../pages/feed';
 import { SECOND } from '../time';
 import type { FeedAccess } from './open-access';
-import { chaptersUrl, coverUrl, enclosureUrl, episodePageUrl, feedUrl, showPageUrl } from './podcast-addresses';
+import { chaptersUrl, coverUrl, enclosureUrl, feedUrl, publicPageUrl } from './podcast-addresses';
 import { isEmailInFeed } from './podcasts';
 import { planOf } from './users';
 
@@ -16,7 +16,7 @@ function channelFor(ctx: Context, access: FeedAccess): Channel {
     author: owner.displayName || podcast.title,
     ownerEmail: isEmailInFeed(ctx, podcast) ? owner.email : undefined,
     feedUrl: feedUrl(ctx, podcast.id, token),
-    pageUrl: website ? new URL(website).href : showPageUrl(ctx, podcast.id),
+    pageUrl: website ? new URL(website).href : publicPageUrl(ctx, podcast),
     coverUrl: coverUrl(ctx, access, { watermarked: !hasFeature(plan, 'plain_cover') }),
   };
 }
@@ -32,7 +32,7 @@ async function itemsFor(ctx: Context, access: FeedAccess): Promise<Item[]> {
     .execute();
   return episodes.map((episode) => ({
     episode,
-    pageUrl: episodePageUrl(ctx, episode.id),
+    pageUrl: publicPageUrl(ctx, access.podcast, episode.id),
     audioUrl: enclosureUrl(ctx, access, episode, 'feed'),
     chaptersUrl: episode.chapters.length > 0 ? chaptersUrl(ctx, access, episode.id) : undefined,
   }));

@@ -50,6 +50,24 @@ export const showPageUrl = (ctx: Context, id: string) => `${ctx.settings.publicU
 
 export const episodePageUrl = (ctx: Context, id: string) => `${ctx.settings.publicUrl}/episode/${id}`;
 
+const showOrEpisode = (id: string, episodeId?: string) => (episodeId ? `${id}/episodes/${episodeId}` : id);
+
+export const micrositeUrl = (ctx: Context, id: string, episodeId?: string) =>
+  `${ctx.settings.publicUrl}/shows/${showOrEpisode(id, episodeId)}`;
+
+export const embedUrl = (ctx: Context, id: string, episodeId?: string) =>
+  `${ctx.settings.publicUrl}/embed/${showOrEpisode(id, episodeId)}`;
+
+/** Where to send people for a show or one of its episodes: the microsite if it has one, or else the app. */
+export function publicPageUrl(
+  ctx: Context,
+  { id, visibility, micrositeEnabled }: Pick<PodcastRow, 'id' | 'visibility' | 'micrositeEnabled'>,
+  episodeId?: string,
+): string {
+  if (visibility === 'public' && micrositeEnabled) return micrositeUrl(ctx, id, episodeId);
+  return episodeId ? episodePageUrl(ctx, episodeId) : showPageUrl(ctx, id);
+}
+
 /** A published episode's audio. The pass is in the path, because podcast apps want an address that ends in .mp3. */
 export function enclosureUrl(
   ctx: Context,

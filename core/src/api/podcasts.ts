@@ -12,7 +12,7 @@ export const languageSchema = z
   .toLowerCase()
   .regex(/^[a-z]{2}$/, 'Use a two-letter ISO 639-1 code, such as "en" or "hi".');
 
-const isAddress = (text: string) =>
+export const isAddress = (text: string) =>
   !/\s/.test(text) && z.url({ protocol: /^https?$/, hostname: /\./ }).safeParse(text).success;
 
 /** An address that can be left out. An emptied field clears it. */

@@ -1,6 +1,7 @@
 import type { AccountTables } from './accounts';
 import type { ArrangementTables } from './arrangements';
 import type { CatalogTables } from './catalog';
+import type { DistributionTables } from './distribution';
 import type { LibraryTables } from './library';
 import type { MediaTables } from './media';
 import type { MergeTables } from './merges';
@@ -14,6 +15,7 @@ import type { SocialTables } from './social';
 export type Tables = AccountTables &
   ArrangementTables &
   CatalogTables &
+  DistributionTables &
   LibraryTables &
   MediaTables &
   MergeTables &

@@ -1,0 +1,313 @@
+body {
+  display: flex;
+  flex-direction: column;
+  min-height: 100vh;
+  background: var(--page);
+}
+main {
+  flex: 1;
+}
+h1 {
+  font-size: clamp(26px, 5vw, 46px);
+  font-weight: 900;
+  letter-spacing: -0.025em;
+  line-height: 1.12;
+  text-wrap: balance;
+}
+.of-episode h1 {
+  font-size: clamp(24px, 4vw, 36px);
+}
+.column {
+  width: 100%;
+  max-width: 1040px;
+  margin: 0 auto;
+  padding-inline: 16px;
+}
+.bar {
+  border-bottom: 1px solid var(--border);
+  background: var(--bar);
+}
+.bar .column {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  height: 60px;
+}
+.brand {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  height: 44px;
+  font-size: 18px;
+  font-weight: 900;
+  letter-spacing: -0.5px;
+}
+.button {
+  display: inline-flex;
+  align-items: center;
+  gap: 6px;
+  min-height: 44px;
+  padding: 0 16px;
+  border: 1px solid var(--border);
+  border-radius: 10px;
+  background: var(--raised);
+  font-size: 14px;
+  font-weight: 700;
+}
+.button:hover,
+.places a:hover {
+  border-color: var(--accent);
+}
+.hero {
+  border-bottom: 1px solid var(--border);
+  background: var(--card);
+}
+.hero .column {
+  display: flex;
+  flex-direction: column;
+  align-items: center;
+  gap: 20px;
+  padding-block: 24px;
+  text-align: center;
+}
+.hero .cover {
+  max-width: 46vw;
+  border-radius: 20px;
+}
+.hero .words {
+  display: grid;
+  gap: 8px;
+  max-width: 680px;
+}
+.byline {
+  color: var(--accent);
+  font-size: 16px;
+  font-weight: 700;
+}
+.byline a {
+  padding-block: 12px;
+}
+.badge {
+  display: inline-block;
+  margin-left: 4px;
+  padding: 2px 8px;
+  border-radius: 99px;
+  background: var(--raised);
+  font-size: 11px;
+  letter-spacing: 0;
+  text-transform: none;
+}
+.panes {
+  display: grid;
+  align-items: start;
+  gap: 24px;
+  padding-block: 24px;
+}
+.content {
+  display: flex;
+  flex-direction: column;
+  gap: 32px;
+}
+h2.label {
+  margin-bottom: 8px;
+  color: var(--faint);
+}
+.places {
+  display: flex;
+  gap: 8px;
+  margin: -4px -16px;
+  padding: 4px 16px;
+  overflow-x: auto;
+  scrollbar-width: thin;
+  scrollbar-color: var(--border) transparent;
+}
+.places li {
+  flex: none;
+}
+.places a {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 8px;
+  min-height: 44px;
+  padding: 4px 14px;
+  border: 1px solid var(--border);
+  border-radius: 10px;
+  background: var(--card);
+  font-size: 14px;
+  font-weight: 600;
+}
+.places .lucide {
+  width: 16px;
+  color: var(--accent);
+}
+.deck {
+  z-index: 1;
+  display: grid;
+  gap: 10px;
+  padding: 14px 16px;
+  border: 1px solid var(--border);
+  border-radius: 20px;
+  background: var(--card);
+}
+@media (min-height: 480px) {
+  :root:has(.started) {
+    scroll-padding-top: 160px;
+  }
+  .started .deck {
+    position: sticky;
+    top: 8px;
+    box-shadow: 0 -10px 0 10px var(--page);
+  }
+}
+.episodes {
+  isolation: isolate;
+}
+.episodes li {
+  position: relative;
+  display: flex;
+  align-items: center;
+  gap: 16px;
+  padding: 16px 0;
+  border-top: 1px solid var(--border);
+}
+.episodes .words {
+  display: grid;
+  flex: 1;
+  gap: 4px;
+}
+.episodes .label {
+  font-size: 11px;
+  letter-spacing: 0.5px;
+}
+h3 {
+  font-size: 17px;
+  font-weight: 800;
+  letter-spacing: -0.2px;
+  line-height: 1.3;
+}
+h3 a::after {
+  content: '';
+  position: absolute;
+  inset: 0 60px 0 0;
+}
+h3 a:hover,
+.byline a:hover,
+.prose a,
+footer a {
+  text-decoration: underline;
+  text-underline-offset: 3px;
+}
+.summary {
+  display: -webkit-box;
+  overflow: hidden;
+  color: var(--secondary);
+  font-size: 14px;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}
+.episodes .disc {
+  background: var(--raised);
+}
+.episodes .disc.playing {
+  background: var(--accent);
+  color: var(--onAccent);
+}
+.pager {
+  display: flex;
+  margin-top: 8px;
+}
+.pager [rel='next'] {
+  margin-left: auto;
+}
+.prose {
+  display: grid;
+  gap: 12px;
+  color: var(--secondary);
+  line-height: 1.6;
+}
+.prose a {
+  color: var(--accent);
+}
+.moments li {
+  border-top: 1px solid var(--border);
+}
+.moments a {
+  display: flex;
+  align-items: baseline;
+  gap: 12px;
+  padding: 12px 0;
+  font-weight: 600;
+}
+.moments .accent {
+  flex: none;
+  min-width: 44px;
+  font-size: 13px;
+  font-weight: 700;
+}
+.moments a:hover,
+.reached:not(:has(+ .reached)) {
+  color: var(--accent);
+}
+.none {
+  padding: 32px 16px;
+  border: 1px solid var(--border);
+  border-radius: 20px;
+  color: var(--secondary);
+  text-align: center;
+}
+footer.column {
+  padding-block: 24px 32px;
+  color: var(--faint);
+  font-size: 13px;
+  text-align: center;
+}
+.missing {
+  display: grid;
+  place-content: center;
+  justify-items: center;
+  gap: 8px;
+  padding: 8px 16px;
+  text-align: center;
+}
+.missing h1 {
+  font-size: 20px;
+}
+.missing p {
+  color: var(--secondary);
+  font-size: 14px;
+}
+.missing .mark,
+.missing p {
+  margin-bottom: 8px;
+}
+@media (max-height: 260px) {
+  .missing .mark {
+    display: none;
+  }
+}
+@media (min-width: 760px) {
+  .column {
+    padding-inline: 32px;
+  }
+  .hero .column {
+    flex-direction: row;
+    gap: 36px;
+    padding-block: 44px;
+    text-align: start;
+  }
+  .hero .cover {
+    border-radius: 28px;
+  }
+  .panes {
+    grid-template: 'content side' / 1fr 240px;
+    gap: 48px;
+    padding-block: 32px;
+  }
+  .side {
+    grid-area: side;
+  }
+  .places {
+    flex-direction: column;
+  }
+}

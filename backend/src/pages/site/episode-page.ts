@@ -1,0 +1,47 @@
+import { formatClock } from '@mynah/core/clock';
+import html from 'escape-html-template-tag';
+import { SECOND } from '../../time';
+import type { Site, SiteEpisode, SiteShow } from './content';
+import { explicitBadge, renderSitePage, section } from './frame';
+import { cover, ICONS, prose, publishedOn, wordsIn } from './parts';
+import { lengthOf, player } from './player';
+
+const heroOf = (show: SiteShow, episode: SiteEpisode) =>
+  html`${cover(show, 160)}
+    <div class="words of-episode">
+      <p class="label">${publishedOn(episode)} · ${lengthOf(episode)} ${explicitBadge(show)}</p>
+      <h1 ${wordsIn(show, episode.title)}>${episode.title}</h1>
+      <p class="byline" ${wordsIn(show, show.title)}><a href="${show.pageUrl}">${show.title}</a></p>
+    </div>`;
+
+/** Plays from a moment. Without the script it opens the audio there. */
+const moment = (show: SiteShow, { audioUrl }: SiteEpisode, atMs: number, text: string) =>
+  html`<li>
+    <a href="${audioUrl}#t=${atMs / SECOND}" rel="nofollow" data-at="${atMs / SECOND}">
+      <span class="accent">${formatClock(atMs)}</span> <span ${wordsIn(show, text)}>${text}</span>
+    </a>
+  </li>`;
+
+const chaptersOf = (show: SiteShow, episode: SiteEpisode) =>
+  html`<ol class="moments">
+    ${episode.chapters.map(({ startMs, title }) => moment(show, episode, startMs, title))}
+  </ol>`;
+
+export function episodePage(site: Site, episode: SiteEpisode): string {
+  const { show } = site;
+  const { description, showNotes, chapters } = episode;
+  const sections = [
+    description && section('About this episode', prose(show, description)),
+    chapters.length > 0 ? section('Chapters', chaptersOf(show, episode)) : '',
+    showNotes && section('Show notes', prose(show, showNotes)),
+  ];
+  return renderSitePage(site, {
+    title: episode.title,
+    description: description || showNotes,
+    url: episode.pageUrl,
+    hero: heroOf(show, episode),
+    content: html`<div class="deck">${player(show, episode)}</div>
+      ${sections}
+      <p><a class="button" href="${show.pageUrl}">${ICONS.previous}All episodes</a></p>`,
+  });
+}
