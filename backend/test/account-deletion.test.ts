@@ -64,6 +64,7 @@ test('nothing of a person is left, and their podcasts go as deleted ones do', as
     host.post(`/threads/${thread.id}/messages`, { text: 'Thank you, Zubeida' }),
     leaver.put(`/shows/${episode.podcastId}/subscription`),
     leaver.post('/sounds', { sourceId: take.id, name: 'Pomegranate jingle', kind: 'sfx' }),
+    leaver.post('/playlists', { name: 'Pomegranate walks' }),
     leaver.put(`/blocks/${fan.user.id}`),
     fan.put(`/blocks/${id}`),
     leaver.post('/reports', { kind: 'episode', subjectId: episode.id, reason: 'other' }),

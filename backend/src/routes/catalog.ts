@@ -9,7 +9,7 @@ import { idParamsSchema, pageOf, pageQuerySchema } from '@mynah/core/api/common'
 import { searchHitSchema, searchQuerySchema } from '@mynah/core/api/search';
 import type { Context } from '../context';
 import type { App } from '../http/app';
-import { requireEpisode, requirePodcast } from '../services/access';
+import { requireHeardEpisode, requirePodcast } from '../services/access';
 import { listNewEpisodes, listShowEpisodes, presentDetails } from '../services/playable-episodes';
 import { search } from '../services/search';
 import { listShows, readShow } from '../services/shows';
@@ -90,6 +90,6 @@ export function catalogRoutes(app: App, ctx: Context): void {
         response: { 200: episodeDetailsSchema },
       },
     },
-    async ({ caller, params }) => presentDetails(ctx, caller, await requireEpisode(ctx, caller, params.id, 'listen')),
+    async ({ caller, params }) => presentDetails(ctx, caller, await requireHeardEpisode(ctx, caller, params.id)),
   );
 }

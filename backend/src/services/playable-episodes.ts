@@ -4,7 +4,6 @@ import type { InferResult } from 'kysely';
 import type { Context } from '../context';
 import { anyOf } from '../db/any-of';
 import { readPage } from '../db/paging';
-import { notFound } from '../errors';
 import { mayHear, type Caller, type EpisodeAccess } from './access';
 import { coverUrl, enclosureUrl } from './podcast-addresses';
 import { LATEST_FIRST } from './shows';
@@ -59,7 +58,6 @@ export async function findPlayable(ctx: Context, caller: Caller, ids: string[]):
 
 export function presentDetails(ctx: Context, caller: Caller, access: EpisodeAccess): EpisodeDetails {
   const { episode, podcast, role } = access;
-  if (episode.status !== 'published') throw notFound('episode');
   const row = { ...podcast, ...episode, showTitle: podcast.title };
   return { ...row, ...presentPlayable(ctx, caller, row), role };
 }

@@ -42,9 +42,9 @@ async function talk(ctx: Context, { show, mailbox, hoursAgo, lines, fresh }: (ty
   const thread = await openThread(ctx, listener.id, await requirePodcast(ctx, listener, id, 'listen'));
   for (const [index, line] of lines.entries()) {
     const senderId = typeof line === 'string' ? listener.id : thread.creatorId;
-    await markRead(ctx, senderId, thread.id);
     const then = backThen(ctx, hoursAgo * HOUR + (lines.length - index) * 4 * MINUTE);
-    await sendMessage(then, senderId, thread, postOf(line));
+    const message = await sendMessage(then, senderId, thread, postOf(line));
+    await markRead(ctx, senderId, thread.id, message.id);
   }
   if (!fresh) for (const readerId of [listener.id, thread.creatorId]) await markRead(ctx, readerId, thread.id);
 }

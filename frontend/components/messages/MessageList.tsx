@@ -25,7 +25,7 @@ function Arrived({ thread, message, before }: { thread: Thread; message: Message
   const { id, senderId, sentAt } = message;
   const isOwn = senderId !== other.id;
   return (
-    <View>
+    <View style={before?.senderId !== senderId && styles.turn}>
       {(!before || differenceInMinutes(sentAt, before.sentAt) >= PAUSE_MINUTES) && (
         <Text variant="overline" align="center" style={styles.time}>
           {isToday(sentAt)
@@ -84,6 +84,7 @@ export function MessageList({ thread, messages }: { thread: Thread; messages: Us
 
 const styles = StyleSheet.create({
   content: { paddingBottom: 0 },
+  turn: { marginTop: space.sm },
   time: { marginTop: space.xl, marginBottom: space.sm },
   receipt: { marginTop: space.xs },
 });

@@ -5,6 +5,8 @@ import { Button } from '@/components/ui/Button';
 import { useMessageCreator } from '@/hooks/useThreads';
 import { withAccount } from '@/services/sign-in';
 
+const grow = { flexGrow: 1 };
+
 export function MessageCreatorButton({ show }: { show: ShowDetails }) {
   const { t } = useTranslation();
   const { mutate, isPending } = useMessageCreator();
@@ -15,6 +17,7 @@ export function MessageCreatorButton({ show }: { show: ShowDetails }) {
       icon={MessageCircle}
       label={t('messages.messageCreator')}
       loading={isPending}
+      style={grow}
       onPress={() => withAccount(() => mutate(show.id))}
     />
   );

@@ -55,6 +55,6 @@ export function ShowOverview({ show }: { show: ShowDetails }) {
 const styles = StyleSheet.create({
   overview: { gap: space.lg },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: space.xs },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm, maxWidth: 460 },
   count: { marginTop: space.sm },
 });

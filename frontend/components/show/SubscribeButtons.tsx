@@ -8,6 +8,8 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { useSubscription } from '@/hooks/useSubscriptions';
 
+const grow = { flexGrow: 1 };
+
 export function SubscribeButtons({ show }: { show: ShowDetails }) {
   const { t } = useTranslation();
   const { subscription, subscribe, unsubscribe, setNotify } = useSubscription(show.id, show.subscription);
@@ -17,6 +19,7 @@ export function SubscribeButtons({ show }: { show: ShowDetails }) {
         variant={subscription ? 'secondary' : 'primary'}
         icon={subscription ? Check : Plus}
         label={t(subscription ? 'catalog.subscribed' : 'catalog.subscribe')}
+        style={grow}
         onPress={subscription ? unsubscribe : subscribe}
       />
       {subscription && (
