@@ -19,8 +19,8 @@ const SMALLEST_COVER = 56;
 const ROOMY_FROM_HEIGHT = 700;
 const TWO_LINES_FROM_HEIGHT = 440;
 
-const ROOMY = { gap: space.lg, title: 24, disc: 84 };
-const TIGHT = { gap: space.sm, title: 20, disc: 64 };
+const ROOMY = { edge: space.xl, gap: space.lg, title: 24, disc: 84 };
+const TIGHT = { edge: space.md, gap: space.sm, title: 20, disc: 64 };
 
 /** The largest square that fits in the room which the controls leave. */
 function FittedCover({ url, beside }: { url: string; beside: boolean }) {
@@ -43,8 +43,8 @@ export function FullPlayer({ episode }: { episode: PlayableEpisode }) {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const beside = width > height;
-  const { gap, title, disc } = height >= ROOMY_FROM_HEIGHT ? ROOMY : TIGHT;
-  const padding = { rowGap: gap * 1.5, paddingTop: gap, paddingBottom: useBottomInset() + gap };
+  const { edge, gap, title, disc } = height >= ROOMY_FROM_HEIGHT ? ROOMY : TIGHT;
+  const padding = { rowGap: edge, paddingTop: edge, paddingBottom: Math.max(useBottomInset() + gap, edge + gap / 2) };
   return (
     <ScrollView
       alwaysBounceVertical={false}

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFault } from '@/hooks/usePlayer';
 import { closePlayer } from '@/services/player/controls';
-import { layout, makeStyles, radius, space } from '@/theme';
+import { layout, makeStyles, radius, space, tint } from '@/theme';
 import { HeardBar } from './HeardBar';
 import { PlayDisc } from './PlayDisc';
 import { Transport } from './Transport';
@@ -75,8 +75,8 @@ const useStyles = makeStyles((colors) => ({
     paddingRight: space.xs,
     borderRadius: radius.xl,
     borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.bar,
+    borderColor: tint(colors.text, 0.08),
+    backgroundColor: colors.raised,
     boxShadow: '0 6px 24px #00000033',
   },
   open: {

@@ -2,13 +2,20 @@ import { playableEpisodeSchema } from '@mynah/core/api/catalog';
 import { coverAt } from '@mynah/core/covers';
 import { onlineManager } from '@tanstack/react-query';
 import { catalogKeys } from '@/hooks/useCatalog';
-import { KEPT_COVER_SIZE, useArriving, useDownloads, useKeptCovers, type Download } from '@/stores/downloads';
+import {
+  findDownload,
+  KEPT_COVER_SIZE,
+  useArriving,
+  useDownloads,
+  useKeptCovers,
+  type Download,
+} from '@/stores/downloads';
 import { isGone } from '../api/api-error';
 import { catalogApi } from '../api/catalog';
 import { exclusively } from '../device/locks';
 import { files } from '../files';
 import { queryClient } from '../query-client';
-import { changeDownload, removeFiles } from './actions';
+import { changeDownload, removeFiles, startDownloads } from './actions';
 
 async function fetchFiles({ episode: { id }, localPath, coverPath }: Download, signal: AbortSignal) {
   // The address may have expired, or the audio changed, while it waited.
@@ -35,7 +42,8 @@ async function bringIn(download: Download, signal: AbortSignal) {
     const arrived = await fetchFiles(download, signal);
     if (arrived) changeDownload(download, { ...arrived, status: 'done', downloadedAt: new Date().toISOString() });
   } catch (error) {
-    await Promise.allSettled([removeFiles(download)]);
+    const isDoneElsewhere = findDownload(useDownloads.getState(), download.episode.id)?.status === 'done';
+    if (!isDoneElsewhere) await Promise.allSettled([removeFiles(download)]);
     if (!signal.aborted) changeDownload(download, { status: isGone(error) ? 'gone' : 'failed' });
   }
   useArriving.setState({}, true);
@@ -47,6 +55,12 @@ async function findCovers() {
   const paths = new Map(done.map(({ episode, coverPath }) => [episode.coverUrl, coverPath]));
   const found = await Promise.all([...paths].map(async ([url, path]) => [url, await files.uriOf(path)] as const));
   if (useDownloads.getState().downloads === downloads) useKeptCovers.setState(Object.fromEntries(found), true);
+}
+
+/** A transfer often breaks a moment before the device knows that it is offline. */
+function retryFailed(online: boolean) {
+  const failed = useDownloads.getState().downloads.filter(({ status }) => status === 'failed');
+  if (online && failed.length > 0) void startDownloads(...failed.map(({ episode }) => episode));
 }
 
 /** Fetches waiting downloads one at a time while there is a connection, until the returned function is called. */
@@ -74,7 +88,11 @@ export function keepDownloading() {
     findCovers().catch(() => {});
   }
 
-  const subscriptions = [useDownloads.subscribe(follow), onlineManager.subscribe(review)];
+  const subscriptions = [
+    useDownloads.subscribe(follow),
+    onlineManager.subscribe(review),
+    onlineManager.subscribe(retryFailed),
+  ];
   follow();
 
   return () => {

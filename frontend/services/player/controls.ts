@@ -55,7 +55,7 @@ export function resume() {
   if (!episode || status !== 'paused' || !takeAudioFocus(rest)) return;
   reportedAt = Date.now();
   usePlayer.setState({ status: 'buffering', fault: undefined });
-  void source.play(episode);
+  source.play(episode);
 }
 
 function seekTo(toMs: number) {

@@ -48,11 +48,10 @@ export class Source {
   }
 
   /** Plays on from the player's position, loading the episode first if need be. */
-  async play(episode: PlayableEpisode) {
+  play(episode: PlayableEpisode) {
     if (this.turn) return this.deck?.play();
-    this.opened ??= openDeck((report) => this.deck && this.listeners.onReport(report), this.onFailure);
     const turn = (this.turn = { episode });
-    this.load(turn, (await downloadedAudio(episode.id)) ?? episode.audioUrl);
+    this.watch(turn, this.begin(turn));
   }
 
   /** Lets go of the episode. The deck stays, so that a locked phone can go on to the next. */
@@ -65,6 +64,18 @@ export class Source {
     this.turn = undefined;
     this.opened?.close();
     this.opened = undefined;
+  }
+
+  private watch(turn: Turn, work: Promise<void>) {
+    work.catch((error: unknown) => turn === this.turn && this.listeners.onFault(faultOf(error)));
+  }
+
+  private async begin(turn: Turn) {
+    this.opened ??= openDeck((report) => this.deck && this.listeners.onReport(report), this.onFailure);
+    const { id, audioUrl, audioBytes } = turn.episode;
+    // A download of audio that has since been replaced is kept for when the server cannot be reached.
+    const isCurrent = findDownload(useDownloads.getState(), id)?.episode.audioBytes === audioBytes;
+    this.load(turn, (isCurrent && (await downloadedAudio(id))) || audioUrl);
   }
 
   private load(turn: Turn, uri: string) {
@@ -80,8 +91,7 @@ export class Source {
 
   private onFailure = () => {
     const { turn } = this;
-    if (!turn?.uri) return;
-    this.recover(turn).catch((error: unknown) => turn === this.turn && this.listeners.onFault(faultOf(error)));
+    if (turn?.uri) this.watch(turn, this.recover(turn));
   };
 
   /** A private show's address expires, and a download can arrive or be deleted while its episode plays. */
