@@ -116,7 +116,9 @@ const nameOf = ({ method, url }: Route) => `${method} ${url.replace(API_BASE, ''
 
 async function faultOf(route: Route, { fields, isOpen }: Omit<Target, 'what'>, headers: object) {
   await server.ctx.db.deleteFrom('rateLimits').execute();
-  const request = requestFor(route, { ...FIELDS, ...fields });
+  // Only in a path is a name that of the owner's file. In a body it is the outsider's own text.
+  const name = route.url.includes(':name') ? fields.name : 'A name';
+  const request = requestFor(route, { ...FIELDS, ...fields, name });
   const sent = JSON.stringify(request).toLowerCase();
   const reply = await server.app.inject({ ...request, headers: { ...headers, ...TUS, 'upload-length': '1' } });
   const said = (reply.body + JSON.stringify(reply.headers)).toLowerCase();

@@ -1,6 +1,7 @@
 import type { Context } from '@mynah/backend/context';
 import { sql } from 'kysely';
 import { loadAccounts } from './accounts';
+import { loadPlaylists } from './playlists';
 import { loadShows } from './shows/load';
 import { loadConversations } from './social/load';
 
@@ -8,6 +9,7 @@ import { loadConversations } from './social/load';
 const SAMPLES: Record<string, (ctx: Context, signal: AbortSignal) => Promise<void>> = {
   accounts: loadAccounts,
   shows: loadShows,
+  playlists: loadPlaylists,
   conversations: loadConversations,
 };
 
