@@ -1,3 +1,4 @@
+import { pipeline, Transform, type Readable } from 'node:stream';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import parseRange from 'range-parser';
 import { ApiError } from '../errors';
@@ -12,6 +13,8 @@ export interface StoredFile {
   /** Names exactly these bytes, and becomes the ETag. */
   version: string;
   cacheControl: string;
+  /** Sent in place of as many stored bytes. */
+  overlay?: { at: number; bytes: Buffer };
   /** Told which bytes went out, once the reply has ended or broken off. */
   onSent?: (sent: ByteRange) => void;
 }
@@ -30,6 +33,21 @@ function rangeOf({ headers }: FastifyRequest, bytes: number, etag: string): Byte
   return ranges !== -2 && ranges.length === 1 ? ranges[0] : undefined;
 }
 
+async function read(storage: Storage, { key, overlay }: StoredFile, range?: ByteRange): Promise<Readable> {
+  const stored = await storage.read(key, range);
+  if (!overlay) return stored;
+  let ahead = overlay.at - (range?.start ?? 0);
+  const overlaid = new Transform({
+    transform(chunk: Buffer, _, send) {
+      if (-ahead < overlay.bytes.length) overlay.bytes.copy(chunk, Math.max(ahead, 0), Math.max(-ahead, 0));
+      ahead -= chunk.length;
+      send(null, chunk);
+    },
+  });
+  // A fault reaches the reply through the stream itself.
+  return pipeline(stored, overlaid, () => undefined);
+}
+
 /**
  * Answers GET or HEAD for a stored file, with ranges and revalidation, and asks the store for nothing but the bytes that
  * it sends. Give the route both methods: the HEAD that Fastify adds by itself would lose the length.
@@ -40,7 +58,7 @@ export async function sendStored(reply: FastifyReply, storage: Storage, file: St
   if (callerHas(request, caching.etag)) return reply.status(304).headers(caching).send();
 
   const range = rangeOf(request, file.bytes, caching.etag);
-  const body = request.method === 'HEAD' ? undefined : await storage.read(file.key, range);
+  const body = request.method === 'HEAD' ? undefined : await read(storage, file, range);
   const { onSent } = file;
   const start = range?.start ?? 0;
   if (body && onSent) watchSentBytes(reply.raw, (bytes) => onSent({ start, end: start + bytes - 1 }));

@@ -1,6 +1,8 @@
+import { hash } from 'node:crypto';
 import { idParamsSchema, idSchema } from '@mynah/core/api/common';
 import { z } from 'zod';
 import { DeliveryLog } from '../analytics/delivery-log';
+import { retitling } from '../audio/mp3/tags';
 import type { Context } from '../context';
 import type { App } from '../http/app';
 import { originOf } from '../http/origin';
@@ -28,7 +30,7 @@ export function enclosureRoutes(app: App, ctx: Context): void {
     async handler(request, reply) {
       const { params } = request;
       const asked = { ...originOf(request), episodeId: params.id, outlet: params.outlet, at: ctx.now() };
-      const { podcastId, audioId, audioBytes } = await requirePublished(ctx, params.id, params.pass);
+      const { podcastId, audioId, audioBytes, titles } = await requirePublished(ctx, params.id, params.pass);
       // Caches must ask each time, so that removing, revoking and going private take effect at once.
       const cacheControl = `${params.pass === 'public' ? 'public' : 'private'}, no-cache`;
       // An app that read the feed before the audio was updated still gets the episode.
@@ -39,8 +41,11 @@ export function enclosureRoutes(app: App, ctx: Context): void {
         if (params.outlet === 'app' || range.end - range.start < PROBE_BYTES) return;
         deliveries.add({ ...asked, podcastId, ranges: [range] });
       }
-      const file = { key: mediaKey(audioId), bytes: audioBytes, contentType: 'audio/mpeg' };
-      return sendStored(reply, ctx.integrations.storage, { ...file, version: audioId, cacheControl, onSent });
+      // Most episodes get their title after the merge.
+      const overlay = retitling(titles);
+      const version = `${audioId}-${hash('sha256', overlay.bytes).slice(0, 8)}`;
+      const file = { key: mediaKey(audioId), bytes: audioBytes, contentType: 'audio/mpeg', overlay, version };
+      return sendStored(reply, ctx.integrations.storage, { ...file, cacheControl, onSent });
     },
   });
 }

@@ -1,4 +1,5 @@
 /** Access for podcast apps, players and pictures, which cannot sign in: a private show opens only by its address. */
+import type { Titles } from '../audio/mp3/tags';
 import type { Context } from '../context';
 import type { EpisodeRow, PodcastRow } from '../db/tables/podcasts';
 import { ApiError, notFound } from '../errors';
@@ -58,18 +59,22 @@ export async function requireCover(ctx: Context, id: string, pass?: string): Pro
   return podcast;
 }
 
-export type PublishedAudio = Pick<EpisodeRow, 'podcastId' | 'audioBytes' | 'durationSec'> & { audioId: string };
+export type PublishedAudio = Pick<EpisodeRow, 'podcastId' | 'audioBytes' | 'durationSec'> & {
+  audioId: string;
+  titles: Titles;
+};
 
 /** For what a feed's item links to, such as its audio and chapters. */
 export async function requirePublished(ctx: Context, episodeId: string, pass?: string): Promise<PublishedAudio> {
-  const { audioId, audioBytes, durationSec, ...podcast } = await ctx.db
+  const { audioId, audioBytes, durationSec, title, podcastTitle, ...podcast } = await ctx.db
     .selectFrom('episodes')
     .innerJoin('podcasts', 'podcasts.id', 'episodes.podcastId')
     .select(['audioId', 'audioBytes', 'durationSec', 'podcasts.id', 'ownerId', 'visibility', 'podcasts.deletedAt'])
+    .select(['episodes.title', 'podcasts.title as podcastTitle'])
     .where('episodes.id', '=', episodeId)
     .where('episodes.status', '=', 'published')
     .$narrowType<{ audioId: string }>()
     .executeTakeFirstOrThrow(unknownAddress);
   await admit(podcast, () => currentHolder(ctx, podcast, episodeId, pass));
-  return { podcastId: podcast.id, audioId, audioBytes, durationSec };
+  return { podcastId: podcast.id, audioId, audioBytes, durationSec, titles: { title, podcastTitle } };
 }

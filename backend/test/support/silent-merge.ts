@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { segmentInputSchema } from '@mynah/core/arrangement/segment';
+import { id3Tag } from '../../src/audio/mp3/tags';
 import type { Context } from '../../src/context';
 import { mediaKey } from '../../src/services/media';
 
@@ -16,7 +17,8 @@ export async function attachMerge(
   episodeId: string,
   { seconds = 2, chapters = [] as object[] } = {},
 ) {
-  const [id, audio] = [randomUUID(), silentMp3(seconds)];
+  const tag = id3Tag({ title: 'Silence', podcastTitle: 'Silence', chapters: [] });
+  const [id, audio] = [randomUUID(), Buffer.concat([tag, silentMp3(seconds)])];
   await ctx.integrations.storage.put(mediaKey(id), audio);
   const file = { bytes: audio.length, contentType: 'audio/mpeg', extension: 'mp3', durationMs: seconds * 1000 };
   await ctx.db
