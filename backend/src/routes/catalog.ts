@@ -13,6 +13,9 @@ import { requireHeardEpisode, requirePodcast } from '../services/access';
 import { listNewEpisodes, listShowEpisodes, presentDetails } from '../services/playable-episodes';
 import { search } from '../services/search';
 import { listShows, readShow } from '../services/shows';
+import { MINUTE } from '../time';
+
+const SEARCHES = { name: 'searches', max: 1000, windowMs: 10 * MINUTE };
 
 export function catalogRoutes(app: App, ctx: Context): void {
   app.get(
@@ -31,7 +34,7 @@ export function catalogRoutes(app: App, ctx: Context): void {
   app.get(
     '/search',
     {
-      config: { auth: 'public' },
+      config: { auth: 'optional', limit: SEARCHES },
       schema: {
         summary: 'Public shows and their published episodes, the closest match first',
         querystring: searchQuerySchema,
