@@ -50,6 +50,18 @@ describe.runIf(process.env.TEST_S3_URL)('an upload to a failing S3 store', () =>
     await expectResumesFrom(8 * MB);
   });
 
+  test('keeps the bytes that were acknowledged when the next chunk fails', async () => {
+    await sendChunk(user, id, 0, file.subarray(0, MB));
+    await whileFailing(/^PUT /, () => sendChunk(user, id, MB, file.subarray(MB, 2 * MB)));
+    await expectResumesFrom(MB);
+  });
+
+  test('counts those bytes once when they have gone into a part and could not be deleted', async () => {
+    await sendChunk(user, id, 0, file.subarray(0, MB));
+    await whileFailing(/^DELETE /, () => sendChunk(user, id, MB, file.subarray(MB, 6 * MB)));
+    await expectResumesFrom(6 * MB);
+  });
+
   test('is joined later if joining its parts failed', async () => {
     await whileFailing(/^POST .*uploadId/, () => sendChunk(user, id, 0, file));
     await expectResumesFrom(file.length);

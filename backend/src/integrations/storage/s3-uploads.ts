@@ -13,6 +13,7 @@ const isMissing = (error: unknown) =>
  */
 export class S3Uploads extends S3Store {
   private lastPart: Promise<unknown> = Promise.resolve();
+  private partCount = 0;
 
   constructor(bucket: string, config: S3ClientConfig) {
     super({ s3ClientConfig: { ...config, bucket }, maxConcurrentPartUploads: 2 });
@@ -25,17 +26,46 @@ export class S3Uploads extends S3Store {
     return sent;
   }
 
+  protected override async retrieveParts(id: string, marker?: string) {
+    const parts = await super.retrieveParts(id, marker);
+    this.partCount = parts.length;
+    return parts;
+  }
+
   protected override uploadPart(metadata: MetadataValue, body: Readable | Buffer, partNumber: number) {
-    return this.inOrder(() => super.uploadPart(metadata, body, partNumber));
+    return this.inOrder(async () => {
+      const etag = await super.uploadPart(metadata, body, partNumber);
+      this.partCount = partNumber;
+      await super.deleteIncompletePart(metadata.file.id);
+      return etag;
+    });
   }
 
-  protected override uploadIncompletePart(id: string, body: Readable) {
-    return this.inOrder(() => super.uploadIncompletePart(id, body));
+  /**
+   * Bytes too few for a part wait in an object, which the library deletes before it has stored them again. Here it
+   * stays, so that a fault loses nothing acknowledged, and says which part it follows, so that it never counts twice.
+   */
+  protected override uploadIncompletePart(id: string, Body: Readable) {
+    return this.inOrder(async () => {
+      const Metadata = { follows: `${this.partCount}` };
+      return (await this.client.putObject({ Bucket: this.bucket, Key: this.partKey(id, true), Body, Metadata })).ETag!;
+    });
   }
 
-  private async joinedSize(id: string) {
+  protected override async deleteIncompletePart() {}
+
+  protected override async getIncompletePartSize(id: string) {
+    const rest = await this.find(this.partKey(id, true));
+    return rest?.Metadata?.follows === `${this.partCount}` ? rest.ContentLength : undefined;
+  }
+
+  protected override async getIncompletePart(id: string) {
+    return (await this.getIncompletePartSize(id)) ? super.getIncompletePart(id) : undefined;
+  }
+
+  private async find(Key: string) {
     try {
-      return (await this.client.headObject({ Bucket: this.bucket, Key: id })).ContentLength;
+      return await this.client.headObject({ Bucket: this.bucket, Key });
     } catch (error) {
       if (isMissing(error)) return undefined;
       throw error;
@@ -49,8 +79,8 @@ export class S3Uploads extends S3Store {
   override async getUpload(id: string) {
     try {
       const { file } = await this.getMetadata(id);
-      const joined = await this.joinedSize(id);
-      if (joined !== undefined) return new Upload({ ...file, offset: joined });
+      const joined = await this.find(id);
+      if (joined) return new Upload({ ...file, offset: joined.ContentLength ?? 0 });
       const parts = await this.retrieveParts(id);
       const rest = (await this.getIncompletePartSize(id)) ?? 0;
       return new Upload({ ...file, offset: sum(parts.map(({ Size = 0 }) => Size)) + rest });
@@ -61,7 +91,7 @@ export class S3Uploads extends S3Store {
 
   /** Joins the parts, if the server that stored the last one did not get to it. */
   async complete(id: string) {
-    if ((await this.joinedSize(id)) !== undefined) return;
+    if (await this.find(id)) return;
     await this.finishMultipartUpload(await this.getMetadata(id), await this.retrieveParts(id));
   }
 
