@@ -5,6 +5,7 @@ import type { ParseKeys } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import Headphones from 'lucide-react-native/icons/headphones';
 import Pencil from 'lucide-react-native/icons/pencil';
+import RadioTower from 'lucide-react-native/icons/radio-tower';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
@@ -23,6 +24,7 @@ interface Tool {
 
 const TOOLS: Tool[] = [
   { route: 'edit', label: 'podcast.details', icon: Pencil, needs: 'manage' },
+  { route: 'distribution', label: 'distribution.title', icon: RadioTower, needs: 'manage', onlyWhen: 'public' },
   { route: 'listeners', label: 'podcast.listeners', icon: Headphones, needs: 'manage', onlyWhen: 'private' },
 ];
 

@@ -2,22 +2,22 @@ import type { ShowDetails } from '@mynah/core/api/catalog';
 import Globe from 'lucide-react-native/icons/globe';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Masthead } from '@/components/catalog/Masthead';
 import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
 import { Prose } from '@/components/ui/Prose';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
-import { toastError } from '@/stores/toast';
 import { space } from '@/theme';
 import { languageName } from '@/utils/languages';
+import { openLink } from '@/utils/links';
 import { MessageCreatorButton } from './MessageCreatorButton';
 import { SubscribeButtons } from './SubscribeButtons';
 
 function WebsiteButton({ url }: { url: string }) {
   const { t } = useTranslation();
-  const open = () => void Linking.openURL(url).catch(toastError);
+  const open = () => openLink(url);
   return <IconButton role="link" variant="raised" size={44} icon={Globe} label={t('catalog.website')} onPress={open} />;
 }
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, Text as Span, View } from 'react-native';
-import { toastError } from '@/stores/toast';
+import { Text as Span, View } from 'react-native';
 import { makeStyles, space } from '@/theme';
+import { openLink } from '@/utils/links';
 import { Button } from './Button';
 import { Text } from './Text';
 
@@ -19,7 +19,7 @@ export function Prose({ text, folded }: { text: string; folded?: boolean }) {
   const [isOpen, setOpen] = useState(false);
   const folds = folded && (text.length > FOLDED_FROM_LENGTH || text.split('\n').length > FOLDED_LINES);
   const link = (url: string, key: number) => (
-    <Span key={key} role="link" style={styles.link} onPress={() => void Linking.openURL(url).catch(toastError)}>
+    <Span key={key} role="link" style={styles.link} onPress={() => openLink(url)}>
       {url}
     </Span>
   );

@@ -14,6 +14,8 @@ export interface SheetPanelProps {
   onClose: () => void;
   /** Takes most of the height, and leaves padding and scrolling to the children: for a long list. */
   tall?: boolean;
+  /** For a sheet of several steps: each starts afresh, from the top. */
+  step?: number;
   /** Buttons that stay in view below the content. */
   footer?: ReactNode;
   children: ReactNode;
@@ -25,7 +27,7 @@ const onBackdropPress = (press: () => void): object =>
     ? { onClick: () => press() }
     : { onStartShouldSetResponder: () => true, onResponderRelease: () => press() };
 
-export function SheetPanel({ title, onClose, tall, footer, children }: SheetPanelProps) {
+export function SheetPanel({ title, onClose, tall, step, footer, children }: SheetPanelProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const desktop = useIsDesktop();
@@ -47,6 +49,7 @@ export function SheetPanel({ title, onClose, tall, footer, children }: SheetPane
           children
         ) : (
           <ScrollView
+            key={step}
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}

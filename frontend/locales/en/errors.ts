@@ -67,5 +67,9 @@ export const errors = {
   unplayable_offline: 'Some of this audio isn’t on this device. Connect to hear it.',
   too_many_playlists: 'You can keep up to 200 playlists. Delete one first.',
   playlist_full: 'A playlist can hold up to 500 episodes.',
+  no_episodes: 'Publish an episode first. Platforms turn down a show with nothing to play.',
+  private_podcast: 'This podcast is private. Make it public to distribute it.',
+  not_a_listing: 'That isn’t a show’s link on this platform. Find your show there as a listener, and choose Share.',
+  too_many_links: 'There’s no room for more links. Remove one first.',
   too_many_sounds: 'You have no room for more sounds of your own. Delete one first.',
 };

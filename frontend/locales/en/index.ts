@@ -5,6 +5,7 @@ import { categories } from './categories';
 import { comments } from './comments';
 import { common } from './common';
 import { create } from './create';
+import { distribution } from './distribution';
 import { downloads } from './downloads';
 import { drafts } from './drafts';
 import { editor } from './editor';
@@ -39,6 +40,7 @@ export const en = {
   comments,
   common,
   create,
+  distribution,
   downloads,
   drafts,
   editor,

@@ -20,6 +20,8 @@ jest.mock('@react-native-community/datetimepicker', () =>
     : jest.requireActual('@react-native-community/datetimepicker'),
 );
 
+jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
+
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 jest.mock('expo-secure-store', () => {

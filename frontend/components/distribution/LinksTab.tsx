@@ -1,0 +1,129 @@
+import { newLinkSchema, type ShowLink } from '@mynah/core/api/distribution';
+import Copy from 'lucide-react-native/icons/copy';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Link from 'lucide-react-native/icons/link';
+import Plus from 'lucide-react-native/icons/plus';
+import Unlink from 'lucide-react-native/icons/unlink';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActionMenu } from '@/components/ui/ActionMenu';
+import { Button } from '@/components/ui/Button';
+import { Divider } from '@/components/ui/Divider';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { IconDisc } from '@/components/ui/IconDisc';
+import { Notice } from '@/components/ui/Notice';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { useChangeReach } from '@/hooks/useDistribution';
+import { useIsDesktop } from '@/hooks/useIsDesktop';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { distributionApi } from '@/services/api/distribution';
+import { toast } from '@/stores/toast';
+import { space } from '@/theme';
+import { copyText } from '@/utils/clipboard';
+import { openLink } from '@/utils/links';
+import type { TabProps } from './tab-props';
+
+function LinkForm({ podcastId }: { podcastId: string }) {
+  const { t } = useTranslation();
+  const desktop = useIsDesktop();
+  const change = useChangeReach(podcastId, { quiet: true });
+  const form = useSchemaForm(newLinkSchema, {
+    defaultValues: { url: '' },
+    async onSubmit({ url }) {
+      await change.mutateAsync(() => distributionApi.addLink(podcastId, url));
+      form.setValue('url', '');
+    },
+  });
+  return (
+    <View style={styles.form}>
+      <TextField
+        control={form.control}
+        name="url"
+        label={t('distribution.links.paste')}
+        placeholder={t('distribution.links.example')}
+        hint={t('distribution.links.hint')}
+        ruleError={t('distribution.links.invalid')}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        onSubmitEditing={form.submit}
+      />
+      <Button
+        icon={Plus}
+        label={t('distribution.links.add')}
+        loading={form.submitting}
+        style={desktop && styles.snug}
+        onPress={form.submit}
+      />
+      <Notice message={form.error} />
+    </View>
+  );
+}
+
+function LinkRow({ link: { name, url }, onRemove }: { link: ShowLink; onRemove: () => void }) {
+  const { t } = useTranslation();
+  const actions = [
+    { label: t('distribution.links.open'), icon: ExternalLink, onPress: () => openLink(url) },
+    { label: t('distribution.links.remove'), icon: Unlink, destructive: true, onPress: onRemove },
+  ];
+  return (
+    <>
+      <Divider />
+      <View style={styles.row}>
+        <IconDisc icon={Link} size={36} />
+        <View style={styles.words}>
+          <Text variant="label" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="caption" numberOfLines={1}>
+            {url.replace(/^https:\/\//, '')}
+          </Text>
+        </View>
+        <IconButton icon={Copy} iconSize={18} label={t('common.copy', { name })} onPress={() => void copyText(url)} />
+        <ActionMenu title={name} actions={actions} />
+      </View>
+    </>
+  );
+}
+
+export function LinksTab({ podcast, reach: { links } }: TabProps) {
+  const { t } = useTranslation();
+  const { mutate } = useChangeReach(podcast.id);
+  const copyAll = () => void copyText(links.map(({ name, url }) => `${name}: ${url}`).join('\n'));
+
+  function remove({ id, url }: ShowLink) {
+    const action = { label: t('common.undo'), onPress: () => mutate(() => distributionApi.addLink(podcast.id, url)) };
+    mutate(() => distributionApi.removeLink(podcast.id, id), {
+      onSuccess: () => toast(t('distribution.links.removed'), action),
+    });
+  }
+
+  return (
+    <>
+      <LinkForm podcastId={podcast.id} />
+      {links.length === 0 ? (
+        <EmptyState icon={Link} title={t('distribution.links.none')} message={t('distribution.links.noneMessage')} />
+      ) : (
+        <View>
+          <SectionLabel
+            title={t('distribution.links.yours')}
+            action={{ label: t('distribution.links.copyAll'), onPress: copyAll }}
+          />
+          {links.map((link) => (
+            <LinkRow key={link.id} link={link} onRemove={() => remove(link)} />
+          ))}
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: space.md },
+  snug: { alignSelf: 'flex-start' },
+  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.sm },
+  words: { flex: 1, marginLeft: space.md },
+});

@@ -1,0 +1,74 @@
+import { markSchema, type Distribution } from '@mynah/core/api/distribution';
+import { useEffect } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Field } from '@/components/ui/Field';
+import { Notice } from '@/components/ui/Notice';
+import { Segmented } from '@/components/ui/Segmented';
+import { TextField } from '@/components/ui/TextField';
+import { useChangeReach } from '@/hooks/useDistribution';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { distributionApi } from '@/services/api/distribution';
+
+interface Props {
+  distribution: Distribution;
+  isLast: boolean;
+  onDone: () => void;
+}
+
+/** Where the creator says how a show stands on a platform. Only Mynah says "submitted" of what it sends itself. */
+export function MarkForm({ distribution, isLast, onDone }: Props) {
+  const { t } = useTranslation();
+  const { podcastId, platform, method, status, listingUrl } = distribution;
+  const change = useChangeReach(podcastId, { quiet: true });
+  const { control, reset, resetField, ...form } = useSchemaForm(markSchema, {
+    defaultValues: { status, listingUrl: listingUrl ?? '' },
+    onSubmit: (mark) => change.mutateAsync(() => distributionApi.mark(podcastId, platform, mark)).then(onDone),
+  });
+  const { field } = useController({ control, name: 'status' });
+  useEffect(() => reset({ status, listingUrl: listingUrl ?? '' }), [reset, status, listingUrl]);
+
+  const options = markSchema.shape.status.options
+    .filter((value) => value !== 'submitted' || method === 'form' || status === 'submitted')
+    .map((value) => ({ value, label: t(`distribution.status.${value}`) }));
+  return (
+    <>
+      <Field label={t('distribution.status.label')}>
+        <Segmented
+          label={t('distribution.status.label')}
+          options={options}
+          value={field.value}
+          onChange={(value) => {
+            if (value !== 'live') resetField('listingUrl');
+            field.onChange(value);
+          }}
+        />
+      </Field>
+      {field.value === 'live' && (
+        <TextField
+          control={control}
+          name="listingUrl"
+          optional
+          label={t('distribution.form.listing')}
+          placeholder={t('distribution.links.example')}
+          ruleError={t('distribution.links.invalid')}
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          onSubmitEditing={form.submit}
+        />
+      )}
+      <Notice message={form.error} />
+      {form.unsaved || form.submitting ? (
+        <Button
+          label={t(isLast ? 'common.save' : 'distribution.form.saveAndGoOn')}
+          loading={form.submitting}
+          onPress={form.submit}
+        />
+      ) : (
+        <Button variant="secondary" label={t(isLast ? 'common.done' : 'distribution.form.skip')} onPress={onDone} />
+      )}
+    </>
+  );
+}
