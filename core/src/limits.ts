@@ -16,6 +16,7 @@ export const LIMITS = {
   coverBytes: 40 * 1024 * 1024,
   smallestCoverSide: 300,
   invitedListeners: 1000,
+  teamMembers: 50,
   emailInFeedDays: 7,
   deletedPodcastDays: 30,
   displayName: 60,

@@ -17,6 +17,7 @@ export interface JobPayloads {
   purgeDeletedPodcasts: object;
   tallyPlays: object;
   mailListenerInvitation: { id: string };
+  mailTeamInvitation: { id: string };
   mailPublishingFailure: { id: string };
   mailTakedown: ReportSubject;
   submitToPodcastIndex: { id: string };

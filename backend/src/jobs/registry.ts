@@ -1,6 +1,7 @@
 import { purgeDeletedEpisodes } from '../services/episodes';
 import { mailListenerInvitation } from '../services/listeners';
 import { mailTakedown } from '../services/takedowns';
+import { mailTeamInvitation } from '../services/team';
 import { cleanTake } from './clean-take';
 import { cleanUpMedia } from './clean-up-media';
 import { findListings } from './find-listings';
@@ -32,6 +33,7 @@ export const JOBS: { [Name in JobName]: Job<Name> } = {
   purgeDeletedPodcasts: { run: purgeDeletedPodcasts, cron: '29 * * * *' },
   tallyPlays: { run: tallyPlays, cron: '1 * * * *' },
   mailListenerInvitation: { run: mailListenerInvitation },
+  mailTeamInvitation: { run: mailTeamInvitation },
   mailPublishingFailure: { run: mailPublishingFailure },
   mailTakedown: { run: mailTakedown },
   submitToPodcastIndex: { run: submitToPodcastIndex },

@@ -1,14 +1,15 @@
 import { extname } from 'node:path';
-import { line } from '@mynah/core/api/common';
+import { idSchema, line } from '@mynah/core/api/common';
 import { sourceIdOf } from '@mynah/core/arrangement/source-url';
-import contentDisposition from 'content-disposition';
 import { z } from 'zod';
 import type { Context } from '../context';
 import type { MediaRow } from '../db/tables/media';
 import { ApiError, notFound } from '../errors';
 import type { App } from '../http/app';
+import { savedAs } from '../http/saved-as';
 import { sendStored } from '../http/stored-reply';
 import { findMedia, mediaKey, previewKey } from '../services/media';
+import { requireMedia } from '../services/media-access';
 import { fileNameOf, isPublic, isSignedFor, previewNameOf, type Signed } from '../services/media-addresses';
 import { SECOND } from '../time';
 
@@ -30,12 +31,6 @@ function fileNamed(name: string, media: MediaRow) {
   throw notFound('audio');
 }
 
-/** The extension is always the file's own, and characters that some file system refuses are left out. */
-function savedAs(title: string, name: string): string {
-  const fileName = (title.replace(/[\\/:*?"<>|\s]+/g, ' ').trim() || 'audio') + extname(name);
-  return contentDisposition(fileName, { fallback: fileName.replace(/[^ -~]/g, '_') });
-}
-
 export function audioRoutes(app: App, ctx: Context): void {
   app.route({
     method: ['GET', 'HEAD'],
@@ -47,6 +42,7 @@ export function audioRoutes(app: App, ctx: Context): void {
       querystring: z.object({
         expires: z.coerce.number().int().optional(),
         signature: z.string().optional(),
+        holder: idSchema.optional(),
         download: line(200).optional().describe('A title to save the file under'),
       }),
     },
@@ -55,7 +51,8 @@ export function audioRoutes(app: App, ctx: Context): void {
       const media = id === undefined ? undefined : await findMedia(ctx, id);
       if (media?.status !== 'ready') throw notFound('audio');
       const cacheControl = cacheControlFor(ctx, media, query);
-      if (query.download) reply.header('content-disposition', savedAs(query.download, name));
+      if (query.holder) await requireMedia(ctx, { id: query.holder }, media.id);
+      if (query.download) reply.header('content-disposition', savedAs(query.download, extname(name)));
       return sendStored(reply, ctx.integrations.storage, { ...fileNamed(name, media), version: name, cacheControl });
     },
   });

@@ -18,7 +18,7 @@ export function cleaningRoutes(app: App, ctx: Context): void {
     },
     async ({ user, params }, reply) => {
       const copy = await requestCleaned(ctx, await requireMedia(ctx, user, params.id));
-      return reply.status(copy.status === 'ready' ? 200 : 202).send(await describeMedia(ctx, copy));
+      return reply.status(copy.status === 'ready' ? 200 : 202).send(await describeMedia(ctx, user.id, copy));
     },
   );
 }

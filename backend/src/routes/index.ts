@@ -21,6 +21,7 @@ import { reactionRoutes } from './reactions';
 import { savedSoundRoutes } from './saved-sounds';
 import { segmentRoutes } from './segments';
 import { subscriptionRoutes } from './subscriptions';
+import { membershipRoutes, teamRoutes } from './team';
 import { threadRoutes } from './threads';
 import { uploadRoutes } from './uploads';
 
@@ -31,6 +32,8 @@ export const API_ROUTES: Routes[] = [
   episodeRoutes,
   publishingRoutes,
   listenerRoutes,
+  teamRoutes,
+  membershipRoutes,
   segmentRoutes,
   uploadRoutes,
   mediaRoutes,

@@ -19,7 +19,7 @@ export function mediaRoutes(app: App, ctx: Context): void {
         response: { 200: mediaSchema },
       },
     },
-    async ({ user, params }) => describeMedia(ctx, await requireMedia(ctx, user, params.id)),
+    async ({ user, params }) => describeMedia(ctx, user.id, await requireMedia(ctx, user, params.id)),
   );
 
   app.post(
@@ -28,7 +28,7 @@ export function mediaRoutes(app: App, ctx: Context): void {
     async ({ user, body }, reply) => {
       await requireFreeOrOwnId(ctx, user, body.id);
       await withUploadLock(ctx, body.id, () => requestJoin(ctx, user.id, body));
-      return reply.status(202).send(await describeMedia(ctx, await requireOwnMedia(ctx, user, body.id)));
+      return reply.status(202).send(await describeMedia(ctx, user.id, await requireOwnMedia(ctx, user, body.id)));
     },
   );
 }

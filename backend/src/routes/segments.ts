@@ -19,7 +19,7 @@ export function segmentRoutes(app: App, ctx: Context): void {
     { schema: { summary: "An episode's arrangement", params, response } },
     async ({ user, params: { id } }) => {
       await requireEpisode(ctx, user, id, 'edit');
-      return describeArrangement(ctx, id, await readArrangement(ctx, id));
+      return describeArrangement(ctx, user.id, id, await readArrangement(ctx, id));
     },
   );
 
@@ -31,7 +31,7 @@ export function segmentRoutes(app: App, ctx: Context): void {
     },
     async ({ user, params: { id }, body }) => {
       const { episode } = await requireEpisode(ctx, user, id, 'edit');
-      return describeArrangement(ctx, id, await saveArrangement(ctx, user, episode, body));
+      return describeArrangement(ctx, user.id, id, await saveArrangement(ctx, user, episode, body));
     },
   );
 
@@ -40,7 +40,7 @@ export function segmentRoutes(app: App, ctx: Context): void {
     { schema: { summary: 'Takes removed in the last 30 days', params, response: { 200: z.array(removedTakeSchema) } } },
     async ({ user, params: { id } }) => {
       await requireEpisode(ctx, user, id, 'edit');
-      return listRemovedTakes(ctx, id, (await readArrangement(ctx, id)).segments);
+      return listRemovedTakes(ctx, user.id, id, (await readArrangement(ctx, id)).segments);
     },
   );
 }

@@ -29,12 +29,21 @@ export const selectInvitations = (ctx: Context, userId: string) =>
     .select('invitedListeners.podcastId')
     .where('users.id', '=', userId);
 
+/** The ids of the podcasts on whose teams a user is. */
+const selectTeams = (ctx: Context, userId: string) =>
+  ctx.db.selectFrom('teamMembers').select('teamMembers.podcastId').where('teamMembers.userId', '=', userId);
+
+export const selectTeamRoles = (ctx: Context, userId: string) => selectTeams(ctx, userId).select('role');
+
 export async function roleIn(
   ctx: Context,
   podcast: Pick<PodcastRow, 'id' | 'ownerId' | 'visibility'>,
   caller: Caller,
 ): Promise<Role | null> {
   if (podcast.ownerId === caller?.id) return 'owner';
+  const member =
+    caller && (await selectTeamRoles(ctx, caller.id).where('podcastId', '=', podcast.id).executeTakeFirst());
+  if (member) return member.role;
   if (podcast.visibility === 'public') return 'listener';
   if (!caller) return null;
   const invitation = await selectInvitations(ctx, caller.id).where('podcastId', '=', podcast.id).executeTakeFirst();
@@ -46,7 +55,11 @@ export function mayHear(ctx: Context, caller: Caller) {
   const is = expressionBuilder<Tables, 'podcasts'>();
   const ways = [is('podcasts.visibility', '=', 'public')];
   if (caller) {
-    ways.push(is('podcasts.ownerId', '=', caller.id), is('podcasts.id', 'in', selectInvitations(ctx, caller.id)));
+    ways.push(
+      is('podcasts.ownerId', '=', caller.id),
+      is('podcasts.id', 'in', selectInvitations(ctx, caller.id)),
+      is('podcasts.id', 'in', selectTeams(ctx, caller.id)),
+    );
   }
   return is('podcasts.deletedAt', 'is', null).and(is.or(ways));
 }

@@ -27,12 +27,16 @@ export async function recordUses({ db, now }: Context, episodeId: string, segmen
 }
 
 /** Returns a function that gives any of these stored segments an address that plays. */
-export async function playableAddresses(ctx: Context, segments: Arrangement): Promise<(segment: Segment) => Segment> {
+export async function playableAddresses(
+  ctx: Context,
+  userId: string,
+  segments: Arrangement,
+): Promise<(segment: Segment) => Segment> {
   const rows = await ctx.db
     .selectFrom('media')
-    .select(['id', 'kind', 'extension'])
+    .select(['id', 'kind', 'extension', 'ownerId'])
     .where('id', '=', anyOf(mediaIdsOf(segments)))
     .execute();
-  const addresses = new Map(rows.map((media) => [sourceUrlOf(media.id), audioUrlOf(ctx, media)]));
+  const addresses = new Map(rows.map((media) => [sourceUrlOf(media.id), audioUrlOf(ctx, media, userId)]));
   return (segment) => ({ ...segment, sourceUrl: addresses.get(segment.sourceUrl) ?? segment.sourceUrl });
 }

@@ -15,7 +15,7 @@ import { indexEpisode } from './search-entries';
 
 /** One podcast's episodes as the caller sees them: a merge is work in progress, so listeners are shown none. */
 export async function presentEpisodes(ctx: Context, access: PodcastAccess, episodes: EpisodeRow[]): Promise<Episode[]> {
-  const merges = can(access.role, 'edit') ? await mergesOf(ctx, episodes) : undefined;
+  const merges = can(access.role, 'edit') ? await mergesOf(ctx, episodes, access.holderId!) : undefined;
   return episodes.map((episode) => {
     const merge = merges?.get(episode.id);
     const isPublished = episode.status === 'published';

@@ -8,12 +8,9 @@ import type { InvitedListenerRow, PodcastRow } from '../db/tables/podcasts';
 import { ApiError } from '../errors';
 import { enqueue } from '../jobs/queue';
 import { listenerInvitationMail } from '../mails/listener-invitation';
-import { DAY } from '../time';
+import { spendInvitation } from './invitation-limits';
 import { coverUrl, feedUrl, showPageUrl } from './podcast-addresses';
-import { spend } from './rate-limits';
 import { randomToken } from './secrets';
-
-const TO_ONE_ADDRESS = { name: 'invitations to this address', max: 5, windowMs: DAY };
 
 const present = (ctx: Context, { id, podcastId, email, token, invitedAt }: InvitedListenerRow): Listener => ({
   id,
@@ -47,7 +44,7 @@ export async function inviteListener(ctx: Context, podcast: PodcastRow, email: s
   if (podcast.visibility === 'public') {
     throw new ApiError(409, 'not_private', 'Anyone can hear a public podcast, so it has no invitations.');
   }
-  await spend(ctx, TO_ONE_ADDRESS, `${podcast.ownerId} ${email}`);
+  await spendInvitation(ctx, podcast, email);
   return transaction(ctx, async (tx) => {
     await requireRoom(tx, podcast, email);
     const listener = await tx.db

@@ -17,7 +17,12 @@ const isOpenTo = (caller: Caller, media: MediaRow) => isPublic(media) || media.o
 async function editsEpisodeWith(ctx: Context, caller: Caller, id: string): Promise<boolean> {
   const originals = await ctx.db.selectFrom('media').select('id').where('cleanedId', '=', id).execute();
   const ids = [id, ...originals.map((original) => original.id)];
-  const uses = await selectUses(ctx).select('podcastId').distinct().where('mediaId', '=', anyOf(ids)).execute();
+  const merges = ctx.db.selectFrom('merges').innerJoin('episodes', 'episodes.id', 'merges.episodeId');
+  const uses = await selectUses(ctx)
+    .select('podcastId')
+    .where('mediaId', '=', anyOf(ids))
+    .union(merges.select('podcastId').where('mediaId', '=', id))
+    .execute();
   for (const { podcastId } of uses) {
     const access = await findAccess(ctx, caller, podcastId);
     if (access && can(access.role, 'edit')) return true;

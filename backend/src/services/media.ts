@@ -61,7 +61,7 @@ export async function loadSources(
   return rows.filter(isSource).map((row) => ({ media: row, source: toSource(row, row) }));
 }
 
-export async function describeMedia(ctx: Context, media: MediaRow): Promise<Media> {
+export async function describeMedia(ctx: Context, userId: string, media: MediaRow): Promise<Media> {
   const { id, status, reason, reasonCode } = media;
   const source = isSource(media) ? ((await loadSources(ctx, [id]))[0]?.source ?? null) : null;
   return {
@@ -71,8 +71,8 @@ export async function describeMedia(ctx: Context, media: MediaRow): Promise<Medi
     reasonCode,
     source,
     durationMs: source && source.durationMs,
-    audioUrl: source && audioUrlOf(ctx, media),
-    previewUrl: source && previewUrlOf(ctx, media),
+    audioUrl: source && audioUrlOf(ctx, media, userId),
+    previewUrl: source && previewUrlOf(ctx, media, userId),
   };
 }
 

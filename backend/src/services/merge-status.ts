@@ -28,7 +28,13 @@ const readMerges = (ctx: Context, episodes: readonly EpisodeRow[]) =>
       join.onRef('arrangements.episodeId', '=', 'episodes.id').onRef('arrangements.revision', '<>', 'merges.revision'),
     )
     .select(['episodes.id', 'episodes.title', 'mergeRuns.progress', 'mergeRuns.failed'])
-    .select(['merges.mediaId', 'merges.fingerprint', 'media.durationMs', 'arrangements.segments as editedSegments'])
+    .select([
+      'merges.mediaId',
+      'merges.fingerprint',
+      'media.durationMs',
+      'media.ownerId',
+      'arrangements.segments as editedSegments',
+    ])
     .where('episodes.id', '=', anyOf(episodes.map(({ id }) => id)))
     .execute();
 
@@ -42,19 +48,20 @@ function stateOf({ progress, failed, mediaId, fingerprint, editedSegments }: Row
   return { status: mediaId ? 'stale' : 'none' };
 }
 
-function audioOf(ctx: Context, { mediaId, title, durationMs }: Row): Partial<Merge> {
+function audioOf(ctx: Context, { mediaId, ownerId, title, durationMs }: Row, userId?: string): Partial<Merge> {
   if (!mediaId) return {};
-  const url = audioUrlOf(ctx, { id: mediaId, kind: 'merge', extension: 'mp3' });
+  const url = audioUrlOf(ctx, { id: mediaId, kind: 'merge', extension: 'mp3', ownerId }, userId);
   return { url, downloadUrl: `${url}&download=${encodeURIComponent(title)}`, durationMs };
 }
 
-/** Each episode's merge, by the episode's id. */
+/** Each episode's merge, by the episode's id, with addresses for this user. */
 export async function mergesOf(
   ctx: Context,
   episodes: readonly EpisodeRow[],
+  userId?: string,
 ): Promise<Map<string, Merge & Pick<Row, 'mediaId'>>> {
   const rows = await readMerges(ctx, episodes);
   return new Map(
-    rows.map((row) => [row.id, { ...NO_MERGE, ...stateOf(row), ...audioOf(ctx, row), mediaId: row.mediaId }]),
+    rows.map((row) => [row.id, { ...NO_MERGE, ...stateOf(row), ...audioOf(ctx, row, userId), mediaId: row.mediaId }]),
   );
 }

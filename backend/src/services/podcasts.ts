@@ -1,8 +1,10 @@
 import type { Podcast } from '@mynah/core/api/podcasts';
+import { can } from '@mynah/core/roles';
 import type { InferResult } from 'kysely';
 import type { Context } from '../context';
+import { anyOf } from '../db/any-of';
 import type { PodcastRow } from '../db/tables/podcasts';
-import type { PodcastAccess } from './access';
+import { selectTeamRoles, type PodcastAccess } from './access';
 import { coverUrl, ownFeedUrl } from './podcast-addresses';
 import { planOf } from './users';
 
@@ -36,6 +38,7 @@ type CountedPodcast = InferResult<ReturnType<typeof selectWithCounts>>[number];
 function present(ctx: Context, podcast: CountedPodcast, { role, holderId }: Omit<PodcastAccess, 'podcast'>): Podcast {
   return {
     ...podcast,
+    ...(!can(role, 'edit') && { draftCount: 0, scheduledCount: 0, failedCount: 0 }),
     role,
     plan: planOf(ctx, podcast),
     coverUrl: coverUrl(ctx, { podcast, holderId }),
@@ -51,13 +54,15 @@ export async function readPodcast(ctx: Context, access: PodcastAccess): Promise<
   return present(ctx, podcast, access);
 }
 
-export async function listOwnPodcasts(ctx: Context, ownerId: string): Promise<Podcast[]> {
+/** Those that the user owns, and those on whose teams they are. */
+export async function listOwnPodcasts(ctx: Context, userId: string): Promise<Podcast[]> {
+  const roles = new Map((await selectTeamRoles(ctx, userId).execute()).map(({ podcastId, role }) => [podcastId, role]));
   const podcasts = await selectWithCounts(ctx)
-    .where('ownerId', '=', ownerId)
+    .where((is) => is('ownerId', '=', userId).or('podcasts.id', '=', anyOf([...roles.keys()])))
     .where('podcasts.deletedAt', 'is', null)
     .orderBy('podcasts.createdAt', 'desc')
     .execute();
-  return podcasts.map((podcast) => present(ctx, podcast, { role: 'owner', holderId: ownerId }));
+  return podcasts.map((podcast) => present(ctx, podcast, { role: roles.get(podcast.id) ?? 'owner', holderId: userId }));
 }
 
 export async function setTheme(ctx: Context, access: PodcastAccess, themePiece: string | null): Promise<Podcast> {

@@ -38,7 +38,12 @@ export async function keepRemovedTakes(ctx: Context, episodeId: string, before: 
 }
 
 /** The latest first, leaving out those that are back among the `present` segments. */
-export async function listRemovedTakes(ctx: Context, episodeId: string, present: Arrangement): Promise<RemovedTake[]> {
+export async function listRemovedTakes(
+  ctx: Context,
+  userId: string,
+  episodeId: string,
+  present: Arrangement,
+): Promise<RemovedTake[]> {
   const rows = await ctx.db
     .selectFrom('removedTakes')
     .select(['segment', 'layers', 'removedAt'])
@@ -50,6 +55,7 @@ export async function listRemovedTakes(ctx: Context, episodeId: string, present:
   const removed = rows.filter(({ segment }) => !isStillIn(present, segment));
   const playable = await playableAddresses(
     ctx,
+    userId,
     removed.flatMap(({ segment, layers }) => [segment, ...layers]),
   );
   return removed.map(({ segment, layers, removedAt }) => ({

@@ -28,10 +28,11 @@ export async function readArrangement(ctx: Context, episodeId: string): Promise<
 
 export async function describeArrangement(
   ctx: Context,
+  userId: string,
   episodeId: string,
   { revision, segments }: Revision,
 ): Promise<StoredSegments> {
-  const playable = await playableAddresses(ctx, segments);
+  const playable = await playableAddresses(ctx, userId, segments);
   return { revision, segments: segments.map((segment) => ({ ...playable(segment), episodeId })) };
 }
 

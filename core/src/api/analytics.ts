@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import { sum } from '../numbers';
 import { idSchema, instantSchema } from './common';
+import { languageSchema } from './podcasts';
 
 /** A stream is a started play, and a listen is one that lasted this long. */
 export const LISTEN_SEC = 60;
@@ -10,20 +12,18 @@ export const UNKNOWN = 'unknown';
 export const FACETS = ['country', 'device', 'os', 'platform'] as const;
 export type Facet = (typeof FACETS)[number];
 
-export const DEVICES = ['phone', 'tablet', 'computer', 'speaker', 'tv', 'watch', 'car', UNKNOWN] as const;
-export type Device = (typeof DEVICES)[number];
+export type Device = 'phone' | 'tablet' | 'computer' | 'speaker' | 'tv' | 'watch' | 'car' | typeof UNKNOWN;
 
 /** Any other platform is an outside app, under its own name. */
 export const OWN_PLATFORMS = { app: 'Mynah', site: 'Microsite', embed: 'Embedded player' } as const;
 export const BROWSER_PLATFORM = 'Web browser';
 
-export const LONGEST_RANGE_DAYS = 3660;
-
-function isTimeZone(timeZone: string): boolean {
+/** Empty if there is no such zone. */
+function usualName(timeZone: string): string {
   try {
-    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+    return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
   } catch {
-    return false;
+    return '';
   }
 }
 
@@ -39,15 +39,28 @@ export const analyticsQuerySchema = z.object({
     .describe('The days up to `to`, such as 7d, or all'),
   from: daySchema.optional().describe('The first day, in place of a range'),
   to: daySchema.optional().describe('The last day; today if left out'),
-  timeZone: z.string().refine(isTimeZone, 'Give a time zone such as Asia/Kolkata.').default('UTC'),
+  timeZone: z.string().overwrite(usualName).min(1, 'Give a time zone such as Asia/Kolkata.').default('UTC'),
+  language: languageSchema.default('en').describe('The language in which to name countries'),
 });
 export type AnalyticsQuery = z.infer<typeof analyticsQuerySchema>;
 
 const countsSchema = z.object({ streams: z.int(), listens: z.int() });
 export type Counts = z.infer<typeof countsSchema>;
 
-/** Most listens first. A country is named by its ISO 3166 code. */
-const sharesSchema = countsSchema.extend({ name: z.string() }).array();
+export const addUp = (counts: readonly Counts[]): Counts => ({
+  streams: sum(counts.map(({ streams }) => streams)),
+  listens: sum(counts.map(({ listens }) => listens)),
+});
+
+/** Most listens first. A country's name is its ISO 3166 code, and only a country has a label. */
+const sharesSchema = countsSchema.extend({ name: z.string(), label: z.string().optional() }).array();
+
+export const airedEpisodeSchema = z.object({ id: idSchema, title: z.string() });
+export type AiredEpisode = z.infer<typeof airedEpisodeSchema>;
+
+/** `url` gives the CSV with no header, for ten minutes. */
+export const csvLinkSchema = z.object({ url: z.string(), fileName: z.string() });
+export type CsvLink = z.infer<typeof csvLinkSchema>;
 
 const breakdownsSchema = z.object({
   /** From midnight, in the time zone asked for. */
@@ -58,7 +71,7 @@ const breakdownsSchema = z.object({
   device: sharesSchema,
   os: sharesSchema,
   platform: sharesSchema,
-  topEpisodes: countsSchema.extend({ id: idSchema, title: z.string() }).array(),
+  topEpisodes: countsSchema.extend(airedEpisodeSchema.shape).array(),
 });
 export type Breakdowns = z.infer<typeof breakdownsSchema>;
 

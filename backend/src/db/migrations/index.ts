@@ -11,6 +11,7 @@ import { search } from './041-search';
 import { playlists } from './050-playlists';
 import { social } from './070-social';
 import { plays } from './080-plays';
+import { teams } from './081-teams';
 
 /** SQL by name, run once each in the order of the names. A released migration is never edited. */
 export const MIGRATIONS: Record<string, string> = {
@@ -27,4 +28,5 @@ export const MIGRATIONS: Record<string, string> = {
   '050-playlists': playlists,
   '070-social': social,
   '080-plays': plays,
+  '081-teams': teams,
 };

@@ -1,5 +1,6 @@
 import type { Episode } from '@mynah/core/api/episodes';
 import type { Podcast } from '@mynah/core/api/podcasts';
+import type { TeamRole } from '@mynah/core/api/team';
 import type { Chapter } from '@mynah/core/arrangement/chapters';
 import type { Category } from '@mynah/core/categories';
 import type { Generated, JSONColumnType, Selectable, Updateable } from 'kysely';
@@ -75,7 +76,19 @@ interface InvitedListenersTable {
 }
 export type InvitedListenerRow = Selectable<InvitedListenersTable>;
 
+/** Removing, leaving and declining all delete the row. */
+interface TeamMembersTable {
+  id: Generated<string>;
+  podcastId: string;
+  /** Null until the invitation is accepted. */
+  userId: string | null;
+  invitedEmail: string;
+  role: TeamRole;
+  invitedAt: Date;
+}
+
 export interface PodcastTables {
+  teamMembers: TeamMembersTable;
   invitedListeners: InvitedListenersTable;
   podcasts: PodcastsTable;
   episodes: EpisodesTable;
