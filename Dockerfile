@@ -12,6 +12,8 @@ FROM base
 COPY --from=build /app/package.json package.json
 COPY --from=build /app/node_modules node_modules
 COPY --from=build /app/backend/node_modules backend/node_modules
+COPY --from=build /app/backend/package.json backend/package.json
+COPY --from=build /app/backend/assets backend/assets
 COPY --from=build /app/backend/dist backend/dist
 COPY --from=build /app/frontend/dist frontend/dist
 COPY --from=build /app/sounds/bundled sounds/bundled

@@ -10,7 +10,7 @@ export function databaseUrlOf(name: string): string {
   return url.href;
 }
 
-async function query(url: string, statement: string, values?: string[]) {
+export async function query(url: string, statement: string, values?: string[]) {
   const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 20_000 });
   await client.connect().catch((cause: Error) => {
     throw unreachableDatabase(DEV_DATABASE_URL, cause);

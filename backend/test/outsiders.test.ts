@@ -2,31 +2,18 @@
  * Aims every route that the server has at one creator's things, as people who have no part in them. A new route is
  * tried with no change here, and is expected to refuse.
  */
-import { API_BASE } from '@mynah/core/api/common';
 import { sql } from 'kysely';
 import { beforeAll, expect, test } from 'vitest';
 import { setPlan } from '../src/services/plans';
 import { DAY, later } from '../src/time';
 import { addMedia, arrange, segmentOf, TUS } from './support/media';
 import { addMergedEpisode, addPublishedEpisode, signInPro } from './support/publishing';
-import { collectRoutes, requestFor, type Route } from './support/route-walk';
+import { collectRoutes, FIELDS, nameOf, requestFor, type Route } from './support/route-walk';
 import { useServer } from './support/server';
 import { addEpisode, addPodcast } from './support/shows';
 
 /** What any listener may do to a public show and its published episodes. It is still tried on all the rest. */
 const LISTENER_ACTIONS: RegExp[] = [/\/subscription$/, /\/plays$/, /\/love$/, /\/comments$/];
-
-/** Values for fields whose rules a schema does not spell out. A route that answers `invalid_input` needs one. */
-const FIELDS: Record<string, unknown> = {
-  email: 'someone@example.com',
-  code: '123456',
-  language: 'en',
-  q: 'Hushed',
-  url: 'https://example.org/show',
-  background: '#000000',
-  accent: '#ffffff',
-  scheduledAt: later(new Date(), 2 * DAY).toISOString(),
-};
 
 /** Someone with a role in the podcasts joins with `may`: the routes that their role opens. */
 const OUTSIDERS: { who: string; email?: string; may?: RegExp[] }[] = [
@@ -111,8 +98,6 @@ async function ownersRows(): Promise<string[]> {
   const { rows } = await sql<{ line: string }>`${sql.join(selects, sql` union all `)}`.execute(db);
   return rows.map(({ line }) => line);
 }
-
-const nameOf = ({ method, url }: Route) => `${method} ${url.replace(API_BASE, '')}`;
 
 async function faultOf(route: Route, { fields, isOpen }: Omit<Target, 'what'>, headers: object) {
   await server.ctx.db.deleteFrom('rateLimits').execute();

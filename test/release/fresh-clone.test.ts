@@ -7,9 +7,10 @@ import { parseEnv, promisify } from 'node:util';
 import { MINUTE } from '@mynah/backend/time';
 import { cachePath } from '@mynah/sounds/pack/cache';
 import { expect, test } from 'vitest';
+import { ok } from '../../backend/test/support/client';
 import { arrange, segmentOf } from '../../backend/test/support/media';
 import { addEpisode, addPodcast } from '../../backend/test/support/shows';
-import { createSite, launch, ok, ROOT, type Scope, type Site } from '../support/built-server';
+import { createSite, launch, ROOT, type Scope, type Site } from '../support/built-server';
 import { addTake, enclosuresOf, expectTone, merge } from './support/creator';
 import { testScope } from './support/site';
 

@@ -9,7 +9,7 @@ import { createDatabase, dropDatabase } from '@mynah/dev/database';
 import { LOCAL_ENVIRONMENT } from '@mynah/dev/environment';
 import { freePort } from '@mynah/dev/free-port';
 import { startInbox } from '@mynah/dev/inbox/smtp';
-import { createClient, type Reply } from '../../backend/test/support/client';
+import { createClient, ok } from '../../backend/test/support/client';
 
 export const ROOT = join(import.meta.dirname, '../..');
 
@@ -29,13 +29,6 @@ export async function until<Answer>(ask: () => Promise<Answer | false | undefine
     const answer = await ask();
     if (answer) return answer;
   }
-}
-
-/** The body of a reply that must be a success. */
-export async function ok(call: Promise<Reply>) {
-  const { status, body } = await call;
-  if (status >= 400) throw new Error(`The server answered ${status}: ${JSON.stringify(body)}`);
-  return body;
 }
 
 /** Runs a command that starts Mynah, with no variables but these and PATH, until it says that it has started. */

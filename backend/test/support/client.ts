@@ -44,3 +44,10 @@ export type Client = ReturnType<typeof createClient>;
 
 /** What a refused call's reply matches. */
 export const refusal = (status: number, code: string) => ({ status, body: { error: { code } } });
+
+/** The body of a reply that must be a success. */
+export async function ok(call: Promise<Reply>) {
+  const { status, body } = await call;
+  if (status >= 400) throw new Error(`The server answered ${status}: ${JSON.stringify(body)}`);
+  return body;
+}

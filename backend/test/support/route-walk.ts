@@ -1,13 +1,33 @@
 /** Makes a valid request for any route from its schemas alone, so that a test can try them all. */
 import { randomUUID } from 'node:crypto';
 import { subscribe } from 'node:diagnostics_channel';
+import { API_BASE } from '@mynah/core/api/common';
 import { z } from 'zod';
+import { DAY, later } from '../../src/time';
+
+/** Values for fields whose rules a schema does not spell out. A route that answers `invalid_input` needs one. */
+export const FIELDS: Record<string, unknown> = {
+  email: 'someone@example.com',
+  code: '123456',
+  language: 'en',
+  q: 'Hushed',
+  url: 'https://example.org/show',
+  background: '#000000',
+  accent: '#ffffff',
+  scheduledAt: later(new Date(), 2 * DAY).toISOString(),
+};
+
+const PARAMETER = /:(\w+)(\(.*?\))?\??/g;
 
 export interface Route {
   method: string;
   url: string;
   schema?: Partial<Record<'params' | 'querystring' | 'body', unknown>>;
 }
+
+export type Inputs = Record<'params' | 'query' | 'payload', any>;
+
+export const nameOf = ({ method, url }: Route) => `${method} ${url.replace(API_BASE, '')}`;
 
 /** Fills with every route of the servers that are built from now on. */
 export function collectRoutes(): Route[] {
@@ -21,31 +41,40 @@ export function collectRoutes(): Route[] {
 }
 
 /** A value for a JSON schema. Fields are taken from `known` by name, and an id that it does not name is `known.id`. */
-function sampleOf(schema: any, known: Record<string, unknown>): any {
+function sampleOf(schema: any, known: Record<string, unknown>, isFull: boolean): any {
   const [choice] = schema.anyOf ?? schema.oneOf ?? [];
-  if (choice) return sampleOf(choice, known);
+  if (choice) return sampleOf(choice, known, isFull);
   if ('const' in schema || schema.enum) return schema.const ?? schema.enum[0];
   if (schema.type === 'object') {
     const isWanted = ([name, field]: [string, any]) =>
-      name in known || field.format === 'uuid' || schema.required?.includes(name);
+      isFull || name in known || field.format === 'uuid' || schema.required?.includes(name);
     const fields = Object.entries(schema.properties ?? {}).filter(isWanted);
-    return Object.fromEntries(fields.map(([name, field]) => [name, known[name] ?? sampleOf(field, known)]));
+    return Object.fromEntries(fields.map(([name, field]) => [name, known[name] ?? sampleOf(field, known, isFull)]));
   }
-  if (schema.type === 'array') return Array.from({ length: schema.minItems ?? 0 }, () => sampleOf(schema.items, known));
+  if (schema.type === 'array')
+    return Array.from({ length: schema.minItems ?? Number(isFull) }, () => sampleOf(schema.items, known, isFull));
   if (schema.type === 'boolean') return true;
   if (schema.type === 'integer' || schema.type === 'number') return Math.max(schema.minimum ?? 1, 1);
   const byFormat = { uuid: known.id, 'date-time': new Date().toISOString(), uri: 'https://example.org/' };
   return byFormat[schema.format as keyof typeof byFormat] ?? 'x'.repeat(schema.minLength || 1);
 }
 
-export function requestFor({ method, url, schema = {} }: Route, known: Record<string, unknown>) {
+/** With `isFull` it has the optional fields too, whose values may not be valid. */
+export function inputsFor({ url, schema = {} }: Route, known: Record<string, unknown>, isFull = false): Inputs {
   const [params = {}, query, payload] = [schema.params, schema.querystring, schema.body].map((part) =>
     part instanceof z.ZodType
-      ? sampleOf(z.toJSONSchema(part, { io: 'input', unrepresentable: 'any' }), known)
+      ? sampleOf(z.toJSONSchema(part, { io: 'input', unrepresentable: 'any' }), known, isFull)
       : undefined,
   );
   // A body's own id names what the call would create.
   if (payload?.id) payload.id = randomUUID();
-  const path = url.replace(/:(\w+)(\(.*?\))?\??/g, (_, name) => encodeURIComponent(params[name] ?? known.id));
+  for (const [, name] of url.matchAll(PARAMETER)) params[name] ??= known.id;
+  return { params, query, payload };
+}
+
+export function toRequest({ method, url }: Route, { params, query, payload }: Inputs) {
+  const path = url.replace(PARAMETER, (_, name) => encodeURIComponent(`${params[name]}`.toWellFormed()));
   return { method: method as 'GET', url: `${path}?${new URLSearchParams(query)}`, payload };
 }
+
+export const requestFor = (route: Route, known: Record<string, unknown>) => toRequest(route, inputsFor(route, known));

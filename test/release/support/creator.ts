@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY, later } from '@mynah/backend/time';
 import { SAMPLE_RATE } from '@mynah/core/audio/loudness';
 import { expect } from 'vitest';
-import type { Client } from '../../../backend/test/support/client';
+import { ok, type Client } from '../../../backend/test/support/client';
 import { between, decodeAddress, toneDb } from '../../../backend/test/support/listening';
 import {
   arrange,
@@ -16,7 +16,6 @@ import {
 } from '../../../backend/test/support/media';
 import { mergeOf } from '../../../backend/test/support/merges';
 import { addEpisode } from '../../../backend/test/support/shows';
-import { ok } from '../../support/built-server';
 import type { TestSite } from './site';
 
 const TONE_HZ = 440;
@@ -92,4 +91,12 @@ export async function skipToSchedule({ query }: TestSite) {
     select graphile_worker.reschedule_jobs(array_agg(id), run_at => now())
       from graphile_worker.jobs where task_identifier = 'publishDueEpisodes'`);
   return async () => (await query('select id from seen_publications order by id')).map(({ id }) => id);
+}
+
+/** Starts a merge that is long enough to interrupt, and returns once it is encoding. */
+export async function startLongMerge(user: Client) {
+  const { id } = await addDraft(user, await addTake(user, 60), 8);
+  await ok(user.post(`/episodes/${id}/merge`));
+  await expect.poll(async () => (await mergeOf(user, id)).progress, { interval: 30 }).toBeGreaterThan(0);
+  return { id, seconds: 480 };
 }
