@@ -5,6 +5,7 @@ import { createContext } from '@mynah/backend/context';
 import { createIntegrations, type Integrations } from '@mynah/backend/integrations/integrations';
 import { prepare, start } from '@mynah/backend/lifecycle';
 import pretty from 'pino-pretty';
+import { localAppStores } from './app-stores';
 import { LOCAL_ENVIRONMENT } from './environment';
 import { freePort } from './free-port';
 import { startInbox, type ReceivedMail } from './inbox/smtp';
@@ -28,7 +29,11 @@ export async function startLocalServer({ env, webDir, integrations, now, onMail 
   const settings = readSettings({ ...defaults, ...env, PORT: port, SMTP_URL: inbox.smtpUrl });
 
   const log = createLog(settings.logLevel, pretty({ ignore: 'pid,hostname', sync: true }));
-  const ctx = createContext(settings, { ...createIntegrations(settings), ...integrations }, { log, now });
+  const ctx = createContext(
+    settings,
+    { ...createIntegrations(settings), appStores: localAppStores, ...integrations },
+    { log, now },
+  );
   await prepare(ctx);
   await loadBuiltInPack(ctx, BUNDLED_PACK);
   const mynah = await start(ctx, { api: true, worker: true, webDir });

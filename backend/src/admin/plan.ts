@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { OperatorError } from '../errors';
-import { setPlan } from '../services/plans';
+import { readPlan, setPlan } from '../services/plans';
 import { DAY, later } from '../time';
 import { requireAccount, type Command } from './command';
 
@@ -21,10 +21,11 @@ export const grantPro: Command = {
 
 export const endPro: Command = {
   takes: ['<email>'],
-  summary: 'Puts an account back on the Free plan.',
+  summary: 'Takes back the Pro that grant-pro gave. A purchase is left alone.',
   async run(ctx, email) {
     const user = await requireAccount(ctx, email);
     await setPlan(ctx, user.id, 'free');
-    return `${user.email} is on the Free plan.`;
+    const isPaying = (await readPlan(ctx, user.id)) === 'pro';
+    return `${user.email} ${isPaying ? 'keeps Pro, which they pay a store for' : 'is on the Free plan'}.`;
   },
 };

@@ -1,11 +1,14 @@
 import path from 'node:path';
 import { z } from 'zod';
 import { OperatorError } from '../errors';
+import { appleKeyFile, googleKeyFile } from './key-files';
 
 const address = (protocol: RegExp, example: string) => z.url({ protocol, error: `an address such as ${example}` });
 
 const whole = (lowest: number, highest: number) =>
   z.coerce.number(`a number from ${lowest} to ${highest}`).int().min(lowest).max(highest);
+
+const list = z.string().transform((items) => items.split(/[\s,]+/).filter(Boolean));
 
 /** Each key is read from the variable of the same name in capitals, and its error completes "Set NAME to …". */
 const settingsSchema = z.object({
@@ -26,10 +29,37 @@ const settingsSchema = z.object({
   s3Region: z.string().default('us-east-1'),
   s3AccessKeyId: z.string().optional(),
   s3SecretAccessKey: z.string().optional(),
+  appId: z
+    .string('the phone app’s identifier, such as app.mynah')
+    .regex(/^[\w.]+$/)
+    .default('app.mynah'),
+  appleTeamId: z.string().optional(),
+  androidFingerprints: list
+    .pipe(
+      z
+        .string('SHA-256 fingerprints such as 1A:2B:…, with commas')
+        .toUpperCase()
+        .regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/)
+        .array(),
+    )
+    .optional(),
+  termsUrl: address(/^https?$/, 'https://example.com/terms').optional(),
+  privacyUrl: address(/^https?$/, 'https://example.com/privacy').optional(),
+  storeTesters: list.pipe(z.email('email addresses, with commas').toLowerCase().array()).default([]),
+  appStoreIssuerId: z.string().optional(),
+  appStoreKeyId: z.string().optional(),
+  appStoreKeyFile: appleKeyFile.optional(),
+  appStoreRootFile: z.string().optional(),
+  appStoreUrl: address(/^https?$/, 'https://example.com').default('https://api.storekit.apple.com'),
+  appStoreSandboxUrl: address(/^https?$/, 'https://example.com').default('https://api.storekit-sandbox.apple.com'),
+  playKeyFile: googleKeyFile.optional(),
+  playNotificationToken: z
+    .string('32 or more random letters and digits')
+    .regex(/^[\w-]{32,}$/)
+    .optional(),
+  playUrl: address(/^https?$/, 'https://example.com').default('https://androidpublisher.googleapis.com'),
   pcmCacheGb: whole(0, 10_000).default(10),
-  trustedProxies: z
-    .string()
-    .transform((list) => list.split(/[\s,]+/))
+  trustedProxies: list
     .pipe(
       z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'addresses or ranges such as 127.0.0.1,10.0.0.0/8').array(),
     )

@@ -1,6 +1,8 @@
 import { join } from 'node:path';
 import { PcmCache } from '../audio/pcm-cache';
 import type { Settings } from '../config/settings';
+import type { AppStores } from './app-stores/app-store';
+import { createAppStores } from './app-stores/create-app-stores';
 import { appleSearch } from './directories/apple';
 import type { Directory } from './directories/directory';
 import { podcastIndex, type PodcastIndex } from './directories/podcast-index';
@@ -10,6 +12,7 @@ import type { Storage } from './storage/storage';
 
 /** Everything outside this process that the server talks to, PostgreSQL aside. */
 export interface Integrations {
+  appStores: AppStores;
   mail: Mail;
   storage: Storage;
   pcm: PcmCache;
@@ -18,6 +21,7 @@ export interface Integrations {
 }
 
 export const createIntegrations = (settings: Settings): Integrations => ({
+  appStores: createAppStores(settings),
   mail: smtpMail(settings),
   storage: createStorage(settings),
   pcm: new PcmCache(join(settings.dataDir, 'pcm'), settings.pcmCacheGb * 1024 ** 3),

@@ -1,4 +1,5 @@
 import type { ReportSubject } from '@mynah/core/api/moderation';
+import type { PurchaseKey } from '../db/tables/purchases';
 
 /** Every job's name and payload. A payload holds ids, and the job reads the rest when it runs. */
 export interface JobPayloads {
@@ -15,6 +16,8 @@ export interface JobPayloads {
   mergeLongEpisode: { id: string };
   publishDueEpisodes: object;
   purgeDeletedPodcasts: object;
+  checkPurchase: PurchaseKey;
+  checkDuePurchases: object;
   tallyPlays: object;
   mailListenerInvitation: { id: string };
   mailTeamInvitation: { id: string };

@@ -2,6 +2,7 @@ import { purgeDeletedEpisodes } from '../services/episodes';
 import { mailListenerInvitation } from '../services/listeners';
 import { mailTakedown } from '../services/takedowns';
 import { mailTeamInvitation } from '../services/team';
+import { checkDuePurchases, checkPurchase } from './check-purchases';
 import { cleanTake } from './clean-take';
 import { cleanUpMedia } from './clean-up-media';
 import { findListings } from './find-listings';
@@ -31,6 +32,8 @@ export const JOBS: { [Name in JobName]: Job<Name> } = {
   mergeLongEpisode: { run: mergeEpisode, heavy: true },
   publishDueEpisodes: { run: publishDueEpisodes, cron: '* * * * *' },
   purgeDeletedPodcasts: { run: purgeDeletedPodcasts, cron: '29 * * * *' },
+  checkPurchase: { run: checkPurchase },
+  checkDuePurchases: { run: checkDuePurchases, cron: '*/20 * * * *' },
   tallyPlays: { run: tallyPlays, cron: '1 * * * *' },
   mailListenerInvitation: { run: mailListenerInvitation },
   mailTeamInvitation: { run: mailTeamInvitation },

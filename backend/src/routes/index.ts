@@ -1,7 +1,9 @@
 import type { Routes } from '../http/app';
 import { accountRoutes } from './accounts';
 import { analyticsRoutes } from './analytics';
+import { appLinkRoutes } from './app-links';
 import { audioRoutes } from './audio';
+import { billingRoutes } from './billing';
 import { catalogRoutes } from './catalog';
 import { cleaningRoutes } from './cleaning';
 import { coverRoutes } from './covers';
@@ -28,6 +30,7 @@ import { uploadRoutes } from './uploads';
 /** Served under /api/v1. */
 export const API_ROUTES: Routes[] = [
   accountRoutes,
+  billingRoutes,
   podcastRoutes,
   episodeRoutes,
   publishingRoutes,
@@ -52,4 +55,4 @@ export const API_ROUTES: Routes[] = [
 ];
 
 /** Served from the root: what podcast apps and browsers open, such as feeds, covers and audio. */
-export const PAGE_ROUTES: Routes[] = [feedRoutes, coverRoutes, audioRoutes, enclosureRoutes];
+export const PAGE_ROUTES: Routes[] = [feedRoutes, coverRoutes, audioRoutes, enclosureRoutes, appLinkRoutes];

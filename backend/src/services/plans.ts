@@ -9,6 +9,7 @@ import {
 } from '@mynah/core/plans';
 import { transaction, type Context } from '../context';
 import { ApiError } from '../errors';
+import { changeEntitlements } from './entitlements';
 import { planOf } from './users';
 
 const NAMES: Record<UpgradeReason, string> = {
@@ -30,9 +31,12 @@ const selectPlan = (ctx: Context, userId: string) =>
 export const readPlan = async (ctx: Context, ownerId: string) =>
   planOf(ctx, await selectPlan(ctx, ownerId).executeTakeFirstOrThrow());
 
-/** With no end date, Pro lasts until it is ended. */
-export async function setPlan(ctx: Context, userId: string, plan: Plan, proExpiresAt: Date | null = null) {
-  await ctx.db.updateTable('users').set({ plan, proExpiresAt }).where('id', '=', userId).execute();
+/** Gives or takes back an operator's grant, which with no end date lasts until then. A purchase counts beside it. */
+export function setPlan(ctx: Context, userId: string, plan: Plan, expiresAt: Date | null = null): Promise<void> {
+  return changeEntitlements(ctx, [userId], async ({ db }) => {
+    await db.deleteFrom('proGrants').where('userId', '=', userId).execute();
+    if (plan === 'pro') await db.insertInto('proGrants').values({ userId, expiresAt }).execute();
+  });
 }
 
 /** Refuses with 402 unless the podcast's owner has the feature. */

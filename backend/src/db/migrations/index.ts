@@ -12,6 +12,7 @@ import { playlists } from './050-playlists';
 import { social } from './070-social';
 import { plays } from './080-plays';
 import { teams } from './081-teams';
+import { purchases } from './100-purchases';
 
 /** SQL by name, run once each in the order of the names. A released migration is never edited. */
 export const MIGRATIONS: Record<string, string> = {
@@ -29,4 +30,5 @@ export const MIGRATIONS: Record<string, string> = {
   '070-social': social,
   '080-plays': plays,
   '081-teams': teams,
+  '100-purchases': purchases,
 };

@@ -5,7 +5,7 @@ interface UsersTable {
   id: Generated<string>;
   email: string;
   displayName: Generated<string>;
-  /** As last granted. `planOf` gives the plan in force. */
+  /** Only `changeEntitlements` writes this and `proExpiresAt`. `planOf` gives the plan in force. */
   plan: Generated<User['plan']>;
   proExpiresAt: Date | null;
   theme: Generated<User['theme']>;

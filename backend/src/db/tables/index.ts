@@ -9,6 +9,7 @@ import type { OperationTables } from './operations';
 import type { PlaylistTables } from './playlists';
 import type { PlayTables } from './plays';
 import type { PodcastTables } from './podcasts';
+import type { PurchaseTables } from './purchases';
 import type { SocialTables } from './social';
 
 /** Every table. Names are camelCase here and snake_case in SQL. */
@@ -23,4 +24,5 @@ export type Tables = AccountTables &
   PlaylistTables &
   PlayTables &
   PodcastTables &
+  PurchaseTables &
   SocialTables;
