@@ -29,6 +29,9 @@ export function formatBytes(bytes: number) {
 const regionalTag = () =>
   getLocales().find(({ languageCode }) => languageCode === i18n.language)?.languageTag ?? i18n.language;
 
+export const formatNumber = (value: number, options?: Intl.NumberFormatOptions) =>
+  new Intl.NumberFormat(regionalTag(), options).format(value);
+
 export const formatDate = (instant: Instant, options: Intl.DateTimeFormatOptions = { dateStyle: 'medium' }) =>
   new Intl.DateTimeFormat(regionalTag(), options).format(new Date(instant));
 

@@ -1,9 +1,12 @@
 import { z } from 'zod';
+import type { Role } from '../roles';
 import { idSchema, instantSchema } from './common';
 import { invitationSchema } from './listeners';
 
 export const TEAM_ROLES = ['editor', 'viewer'] as const;
 export type TeamRole = (typeof TEAM_ROLES)[number];
+
+export const isTeamRole = (role: Role): role is TeamRole => TEAM_ROLES.some((each) => each === role);
 
 export const teamRoleSchema = z.object({ role: z.enum(TEAM_ROLES) });
 

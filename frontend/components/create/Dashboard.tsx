@@ -2,6 +2,7 @@ import type { Podcast } from '@mynah/core/api/podcasts';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { PlanBadge } from '@/components/account/PlanBadge';
+import { TeamInvitations } from '@/components/team/TeamInvitations';
 import { useColumnStyle } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/theme';
@@ -16,11 +17,14 @@ export function Dashboard({ podcasts }: { podcasts: Podcast[] }) {
       renderItem={({ item }) => <PodcastCard podcast={item} />}
       contentContainerStyle={[column, styles.cards]}
       ListHeaderComponent={
-        <View style={styles.top}>
-          <Text variant="section" role="heading" aria-level={2}>
-            {t('create.yourPodcasts')}
-          </Text>
-          <PlanBadge />
+        <View style={styles.header}>
+          <TeamInvitations />
+          <View style={styles.top}>
+            <Text variant="section" role="heading" aria-level={2}>
+              {t('create.yourPodcasts')}
+            </Text>
+            <PlanBadge />
+          </View>
         </View>
       }
     />
@@ -29,5 +33,6 @@ export function Dashboard({ podcasts }: { podcasts: Podcast[] }) {
 
 const styles = StyleSheet.create({
   cards: { gap: space.md },
+  header: { gap: space.xl },
   top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
 });

@@ -3,6 +3,7 @@ import Music from 'lucide-react-native/icons/music';
 import Rss from 'lucide-react-native/icons/rss';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { TeamInvitations } from '@/components/team/TeamInvitations';
 import { Button } from '@/components/ui/Button';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { ListRow } from '@/components/ui/ListRow';
@@ -22,6 +23,7 @@ export function Invitation({ onStart }: { onStart: () => void }) {
   const { t } = useTranslation();
   return (
     <Column>
+      <TeamInvitations />
       <View style={styles.invitation}>
         <EpisodeSketch />
         <View style={styles.words}>

@@ -1,9 +1,10 @@
 import type { Podcast } from '@mynah/core/api/podcasts';
+import { can } from '@mynah/core/roles';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { NewEpisodeButton } from '@/components/podcast/NewEpisodeButton';
+import { MainAction } from '@/components/podcast/MainAction';
 import { PodcastSummary } from '@/components/podcast/PodcastSummary';
 import { AddressField } from '@/components/ui/AddressField';
 import { Card } from '@/components/ui/Card';
@@ -28,10 +29,12 @@ export function PodcastCard({ podcast }: { podcast: Podcast }) {
         />
       )}
       <View style={styles.tools}>
-        <View style={styles.address}>
-          <AddressField label={t('podcast.rss')} url={podcast.rssUrl} />
-        </View>
-        <NewEpisodeButton podcast={podcast} variant="secondary" style={styles.button} />
+        {can(podcast.role, 'edit') && (
+          <View style={styles.address}>
+            <AddressField label={t('podcast.rss')} url={podcast.rssUrl} />
+          </View>
+        )}
+        <MainAction podcast={podcast} variant="secondary" style={styles.button} />
       </View>
     </Card>
   );

@@ -1,21 +1,26 @@
 import { invitationSchema } from '@mynah/core/api/listeners';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Send from 'lucide-react-native/icons/send';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
 import { useIsDesktop } from '@/hooks/useIsDesktop';
-import { useListenerActions } from '@/hooks/useListeners';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { space } from '@/theme';
 
-export function InviteForm({ podcastId }: { podcastId: string }) {
+interface Props {
+  hint: string;
+  invite: (email: string) => Promise<unknown>;
+  /** Further choices, above the button. */
+  children?: ReactNode;
+}
+
+export function InviteForm({ hint, invite, children }: Props) {
   const { t } = useTranslation();
   const desktop = useIsDesktop();
-  const { invite } = useListenerActions(podcastId);
   const [invited, setInvited] = useState<string>();
   const form = useSchemaForm(invitationSchema, {
     defaultValues: { email: '' },
@@ -33,7 +38,7 @@ export function InviteForm({ podcastId }: { podcastId: string }) {
         name="email"
         label={t('listeners.email')}
         placeholder={t('listeners.emailExample')}
-        hint={t('listeners.hint')}
+        hint={hint}
         inputMode="email"
         autoCapitalize="none"
         autoCorrect={false}
@@ -41,6 +46,7 @@ export function InviteForm({ podcastId }: { podcastId: string }) {
         submitBehavior="submit"
         onSubmitEditing={form.submit}
       />
+      {children}
       <Button
         icon={Send}
         label={t('listeners.invite')}

@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { useListeners } from '@/hooks/useListeners';
+import { useListenerActions, useListeners } from '@/hooks/useListeners';
 import { usePodcast } from '@/hooks/usePodcasts';
 import { space } from '@/theme';
 import { InviteForm } from './InviteForm';
@@ -15,13 +15,14 @@ export function ListenersScreen({ id }: { id: string }) {
   const { t } = useTranslation();
   const podcast = usePodcast(id).data;
   const listeners = useListeners(id);
+  const { invite } = useListenerActions(id);
   return (
     <Screen title={t('podcast.listeners')} subtitle={podcast?.title} back={`/podcasts/${id}`} scroll={false}>
       <PagedList
         query={listeners}
         header={
           <View style={styles.top}>
-            <InviteForm podcastId={id} />
+            <InviteForm hint={t('listeners.hint')} invite={invite} />
             {!!listeners.data?.length && <SectionLabel title={t('listeners.invited')} />}
           </View>
         }

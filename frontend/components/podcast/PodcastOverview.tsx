@@ -1,12 +1,14 @@
 import type { Podcast } from '@mynah/core/api/podcasts';
+import { can } from '@mynah/core/roles';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Membership } from '@/components/team/Membership';
 import { AddressField } from '@/components/ui/AddressField';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { useIsDesktop } from '@/hooks/useIsDesktop';
 import { space } from '@/theme';
-import { NewEpisodeButton } from './NewEpisodeButton';
+import { MainAction } from './MainAction';
 import { PodcastSummary } from './PodcastSummary';
 import { PodcastTools } from './PodcastTools';
 
@@ -14,6 +16,7 @@ import { PodcastTools } from './PodcastTools';
 export function PodcastOverview({ podcast }: { podcast: Podcast }) {
   const { t } = useTranslation();
   const desktop = useIsDesktop();
+  const edits = can(podcast.role, 'edit');
   return (
     <View style={styles.overview}>
       <View style={styles.about}>
@@ -23,11 +26,20 @@ export function PodcastOverview({ podcast }: { podcast: Podcast }) {
             {podcast.description}
           </Text>
         )}
-        <NewEpisodeButton podcast={podcast} style={desktop && styles.snug} />
-        <PodcastTools podcast={podcast} />
+        <MainAction podcast={podcast} style={desktop && styles.snug} />
+        {edits && <PodcastTools podcast={podcast} />}
+        <Membership podcast={podcast} />
       </View>
-      <AddressField label={t('podcast.rss')} hint={t(`podcast.rssHint.${podcast.visibility}`)} url={podcast.rssUrl} />
-      <SectionLabel title={t('podcast.episodes')} />
+      {edits && (
+        <>
+          <AddressField
+            label={t('podcast.rss')}
+            hint={t(`podcast.rssHint.${podcast.visibility}`)}
+            url={podcast.rssUrl}
+          />
+          <SectionLabel title={t('podcast.episodes')} />
+        </>
+      )}
     </View>
   );
 }

@@ -1,3 +1,5 @@
+import type { Podcast } from '@mynah/core/api/podcasts';
+import { can } from '@mynah/core/roles';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,11 +16,37 @@ import { LocalEpisodeRow } from './LocalEpisodeRow';
 import { OwnEpisodeRow } from './OwnEpisodeRow';
 import { PodcastOverview } from './PodcastOverview';
 
+function Episodes({ podcast }: { podcast: Podcast }) {
+  const { t } = useTranslation();
+  const episodes = useEpisodes(podcast.id);
+  const local = useLocalEpisodes(podcast.id);
+  return (
+    <PagedList
+      query={episodes}
+      header={
+        <>
+          <PodcastOverview podcast={podcast} />
+          {local.map((draft) => (
+            <Fragment key={draft.id}>
+              <LocalEpisodeRow draft={draft} />
+              <Divider />
+            </Fragment>
+          ))}
+        </>
+      }
+      renderItem={(episode) => <OwnEpisodeRow episode={episode} />}
+      empty={
+        local.length === 0 && (
+          <EmptyState icon={AudioLines} title={t('podcast.noEpisodes')} message={t('podcast.noEpisodesMessage')} />
+        )
+      }
+    />
+  );
+}
+
 export function PodcastScreen({ id }: { id: string }) {
   const { t } = useTranslation();
   const query = usePodcast(id);
-  const episodes = useEpisodes(id);
-  const local = useLocalEpisodes(id);
   const skeleton = (
     <Column>
       <SkeletonRows count={1} picture={104} />
@@ -27,32 +55,15 @@ export function PodcastScreen({ id }: { id: string }) {
   return (
     <Screen title={query.data?.title ?? t('podcast.podcast')} back="/create" scroll={false}>
       <QueryView query={query} skeleton={skeleton}>
-        {(podcast) => (
-          <PagedList
-            query={episodes}
-            header={
-              <>
-                <PodcastOverview podcast={podcast} />
-                {local.map((draft) => (
-                  <Fragment key={draft.id}>
-                    <LocalEpisodeRow draft={draft} />
-                    <Divider />
-                  </Fragment>
-                ))}
-              </>
-            }
-            renderItem={(episode) => <OwnEpisodeRow episode={episode} />}
-            empty={
-              local.length === 0 && (
-                <EmptyState
-                  icon={AudioLines}
-                  title={t('podcast.noEpisodes')}
-                  message={t('podcast.noEpisodesMessage')}
-                />
-              )
-            }
-          />
-        )}
+        {(podcast) =>
+          can(podcast.role, 'edit') ? (
+            <Episodes podcast={podcast} />
+          ) : (
+            <Column>
+              <PodcastOverview podcast={podcast} />
+            </Column>
+          )
+        }
       </QueryView>
     </Screen>
   );

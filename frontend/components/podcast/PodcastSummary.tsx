@@ -1,7 +1,9 @@
 import type { Podcast } from '@mynah/core/api/podcasts';
+import { isTeamRole } from '@mynah/core/api/team';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ROLE_LOOKS } from '@/components/team/role-looks';
 import { Badge } from '@/components/ui/Badge';
 import { Cover } from '@/components/ui/Cover';
 import { Text, type TextProps } from '@/components/ui/Text';
@@ -33,9 +35,10 @@ export function PodcastSummary({ podcast, coverSize, titleVariant = 'title' }: P
           {podcast.title}
         </Text>
         <Text variant="summary">{counts.join(' · ') || t('podcast.nothingPublished')}</Text>
-        {podcast.visibility === 'private' && (
-          <Badge label={t('podcastEditor.private.label')} icon={Lock} style={styles.badge} />
-        )}
+        <View style={styles.badges}>
+          {podcast.visibility === 'private' && <Badge label={t('podcastEditor.private.label')} icon={Lock} />}
+          {isTeamRole(podcast.role) && <Badge label={t(`team.roles.${podcast.role}`)} {...ROLE_LOOKS[podcast.role]} />}
+        </View>
       </View>
     </View>
   );
@@ -44,5 +47,5 @@ export function PodcastSummary({ podcast, coverSize, titleVariant = 'title' }: P
 const styles = StyleSheet.create({
   summary: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.lg },
   words: { flex: 1, gap: space.xs },
-  badge: { alignSelf: 'flex-start' },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
 });

@@ -3,9 +3,11 @@ import { can, type Ability } from '@mynah/core/roles';
 import { router } from 'expo-router';
 import type { ParseKeys } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Headphones from 'lucide-react-native/icons/headphones';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
+import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
@@ -23,8 +25,10 @@ interface Tool {
 }
 
 const TOOLS: Tool[] = [
+  { route: 'analytics', label: 'analytics.title', icon: ChartColumn, needs: 'analyse' },
   { route: 'edit', label: 'podcast.details', icon: Pencil, needs: 'manage' },
   { route: 'distribution', label: 'distribution.title', icon: RadioTower, needs: 'manage', onlyWhen: 'public' },
+  { route: 'team', label: 'team.title', icon: Users, needs: 'manage' },
   { route: 'listeners', label: 'podcast.listeners', icon: Headphones, needs: 'manage', onlyWhen: 'private' },
 ];
 

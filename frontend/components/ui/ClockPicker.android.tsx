@@ -6,13 +6,22 @@ import { fromWallClock, toWallClock, type ClockPickerProps } from './wall-clock'
 
 const FORMATS = { date: { dateStyle: 'medium' }, time: { timeStyle: 'short' } } as const;
 
-export function ClockPicker({ label, part, value, invalid, onChange }: ClockPickerProps) {
+export function ClockPicker({
+  label,
+  part,
+  value,
+  earliest = startOfToday(),
+  latest,
+  invalid,
+  onChange,
+}: ClockPickerProps) {
   const moment = fromWallClock(value);
   const open = () =>
     DateTimePickerAndroid.open({
       mode: part,
       value: moment,
-      minimumDate: startOfToday(),
+      minimumDate: earliest,
+      maximumDate: latest,
       onValueChange: (_, chosen) => onChange(toWallClock(chosen)[part]),
     });
   return <SelectButton label={label} text={formatDate(moment, FORMATS[part])} invalid={invalid} onPress={open} />;

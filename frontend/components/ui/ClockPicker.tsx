@@ -5,15 +5,16 @@ import { fromWallClock, toWallClock, type ClockPickerProps } from './wall-clock'
 
 const place = { alignSelf: 'flex-start', minHeight: layout.target } as const;
 
-/** The system's own picker for a day from today on, or for a time. */
-export function ClockPicker({ label, part, value, onChange }: ClockPickerProps) {
+/** The system's own picker for a day or a time. */
+export function ClockPicker({ label, part, value, earliest = startOfToday(), latest, onChange }: ClockPickerProps) {
   return (
     <DateTimePicker
       accessibilityLabel={label}
       mode={part}
       display="compact"
       value={fromWallClock(value)}
-      minimumDate={part === 'date' ? startOfToday() : undefined}
+      minimumDate={part === 'date' ? earliest : undefined}
+      maximumDate={latest}
       accentColor={useColors().accent}
       themeVariant={useScheme()}
       style={place}

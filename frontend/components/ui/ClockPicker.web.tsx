@@ -4,7 +4,15 @@ import { fontFor } from '@/theme/fonts';
 import { fieldBox } from './Input';
 import { toWallClock, type ClockPickerProps } from './wall-clock';
 
-export function ClockPicker({ label, part, value, invalid, onChange }: ClockPickerProps) {
+export function ClockPicker({
+  label,
+  part,
+  value,
+  earliest = startOfToday(),
+  latest,
+  invalid,
+  onChange,
+}: ClockPickerProps) {
   const colors = useColors();
   return (
     <input
@@ -13,7 +21,10 @@ export function ClockPicker({ label, part, value, invalid, onChange }: ClockPick
       aria-invalid={invalid}
       required
       value={value[part]}
-      {...(part === 'date' && { min: toWallClock(startOfToday()).date, max: '9999-12-31' })}
+      {...(part === 'date' && {
+        min: toWallClock(earliest).date,
+        max: latest ? toWallClock(latest).date : '9999-12-31',
+      })}
       onChange={({ target }) => onChange(target.value)}
       style={{
         ...fieldBox(colors),

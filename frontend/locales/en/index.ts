@@ -1,5 +1,6 @@
 import { account } from './account';
 import { accountDeletion } from './account-deletion';
+import { analytics } from './analytics';
 import { catalog } from './catalog';
 import { categories } from './categories';
 import { comments } from './comments';
@@ -30,11 +31,13 @@ import { shell } from './shell';
 import { social } from './social';
 import { studio } from './studio';
 import { sounds } from './sounds';
+import { team } from './team';
 import { units } from './units';
 
 export const en = {
   account,
   accountDeletion,
+  analytics,
   catalog,
   categories,
   comments,
@@ -65,5 +68,6 @@ export const en = {
   social,
   studio,
   sounds,
+  team,
   units,
 };

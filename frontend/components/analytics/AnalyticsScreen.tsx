@@ -1,0 +1,91 @@
+import type { Podcast } from '@mynah/core/api/podcasts';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { HeaderButton } from '@/components/ui/HeaderButton';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen, useColumnStyle } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { useAnalytics, type Period } from '@/hooks/useAnalytics';
+import { usePodcast } from '@/hooks/usePodcasts';
+import { layout, radius, space } from '@/theme';
+import { Figures } from './Figures';
+import { PeriodChooser } from './PeriodChooser';
+import { SubjectChooser, type Subject } from './SubjectChooser';
+
+function Loading() {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.figures}>
+      <Skeleton height={104} borderRadius={radius.lg} />
+      <Skeleton height={280} borderRadius={radius.lg} />
+    </View>
+  );
+}
+
+interface Props {
+  podcast: Podcast;
+  episodeId?: string;
+  onChoose: (subject: Subject) => void;
+}
+
+function PodcastAnalytics({ podcast, episodeId, onChoose }: Props) {
+  const { t } = useTranslation();
+  const column = useColumnStyle();
+  const [period, setPeriod] = useState<Period>({ range: '30d' });
+  const { query, csv } = useAnalytics(podcast, episodeId, period);
+  const page = useRef<ScrollView>(null);
+
+  function openEpisode(id: string) {
+    onChoose({ podcastId: podcast.id, episodeId: id });
+    page.current?.scrollTo({ y: 0 });
+  }
+
+  const actions = !!query.data?.totals.streams && (
+    <HeaderButton label={t('analytics.export')} loading={csv.isPending} onPress={() => csv.mutate()} />
+  );
+  return (
+    <Screen
+      title={t('analytics.title')}
+      subtitle={podcast.title}
+      back={`/podcasts/${podcast.id}`}
+      actions={actions}
+      scroll={false}
+    >
+      <ScrollView ref={page} contentContainerStyle={[column, styles.page]}>
+        <View style={styles.choices}>
+          <SubjectChooser podcastId={podcast.id} episodeId={episodeId} onChoose={onChoose} />
+          <PeriodChooser podcast={podcast} period={period} shown={query.data} onChange={setPeriod} />
+        </View>
+        <QueryView query={query} skeleton={<Loading />}>
+          {(analytics) => (
+            <View aria-busy={query.isPlaceholderData} style={[styles.figures, query.isPlaceholderData && styles.old]}>
+              <Figures podcast={podcast} analytics={analytics} onEpisode={episodeId ? undefined : openEpisode} />
+            </View>
+          )}
+        </QueryView>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+export function AnalyticsScreen({ id }: { id: string }) {
+  const { t } = useTranslation();
+  const [subject, setSubject] = useState<Subject>({ podcastId: id });
+  const query = usePodcast(subject.podcastId);
+  if (query.data) return <PodcastAnalytics podcast={query.data} episodeId={subject.episodeId} onChoose={setSubject} />;
+  return (
+    <Screen title={t('analytics.title')} back="/create">
+      <QueryView query={query} skeleton={<Loading />}>
+        {() => null}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { maxWidth: layout.wide, gap: space.sm },
+  choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, rowGap: space.sm },
+  figures: { flexGrow: 1, gap: space.md },
+  old: { opacity: 0.5 },
+});
