@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
     paddingLeft: space.sm,
+    paddingRight: space.xs,
     paddingVertical: space.md,
     borderRadius: radius.lg,
     outlineOffset: -2,

@@ -53,10 +53,9 @@ export function SwipeToDelete({ label, onDelete, disabled, children }: Props) {
       restDisplacementThreshold={1}
       useNativeDriver={Platform.OS !== 'web'}
       swipeGestureBegan={() => setMoved(true)}
-      swipeGestureEnded={(_key, { event, gestureState }) => {
-        if (!moved || gestureState.dx > -FULL_SWIPE) return;
-        event.preventDefault();
-        remove();
+      swipeGestureEnded={(_key, { gestureState }) => {
+        // The library opens the row right after this call, so closing it has to wait.
+        if (moved && gestureState.dx < -FULL_SWIPE) queueMicrotask(remove);
       }}
       onRowDidClose={() => setMoved(false)}
     >
@@ -96,5 +95,5 @@ const useStyles = makeStyles((colors) => ({
   behind: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
   uncovered: { backgroundColor: colors.record },
   button: { width: BUTTON_WIDTH, alignItems: 'center', justifyContent: 'center', gap: space.xs },
-  face: { paddingHorizontal: space.lg, backgroundColor: colors.page, userSelect: 'none' },
+  face: { paddingHorizontal: space.lg, backgroundColor: colors.page, userSelect: 'none', touchAction: 'pan-y' },
 }));
