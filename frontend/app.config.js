@@ -1,9 +1,24 @@
 const path = require('node:path');
 const { version } = require('./package.json');
 
-const ID = 'app.mynah';
+const ID = process.env.APP_ID || 'app.mynah';
+const BUILD = process.env.BUILD_NUMBER || '1';
+const SERVER = process.env.EXPO_PUBLIC_API_URL;
 const PAGE = { light: '#ffffff', dark: '#081014' };
 const MICROPHONE = 'Mynah uses the microphone to record your episodes.';
+
+/** The screens whose links open in the Android app. iOS takes its list from backend/src/routes/app-links.ts. */
+const LINKED_PATHS = ['/show/', '/episode/'];
+
+/** Phones hand a server's links to an app only over https. */
+const LINKED_HOSTS = SERVER?.startsWith('https://') ? [new URL(SERVER).hostname] : [];
+
+const linksOf = (host) => ({
+  action: 'VIEW',
+  autoVerify: true,
+  category: ['BROWSABLE', 'DEFAULT'],
+  data: LINKED_PATHS.map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
+});
 
 module.exports = ({ projectRoot }) => {
   const image = (name) => path.relative(projectRoot, path.join(__dirname, 'assets/brand', name));
@@ -16,13 +31,22 @@ module.exports = ({ projectRoot }) => {
     platforms: ['ios', 'android', 'web'],
     userInterfaceStyle: 'automatic',
     icon: image('icon.png'),
-    ios: { bundleIdentifier: ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+    ios: {
+      bundleIdentifier: ID,
+      buildNumber: BUILD,
+      associatedDomains: LINKED_HOSTS.map((host) => `applinks:${host}`),
+      supportsTablet: true,
+      config: { usesNonExemptEncryption: false },
+    },
     android: {
       package: ID,
+      versionCode: Number(BUILD),
+      intentFilters: LINKED_HOSTS.map(linksOf),
+      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
       adaptiveIcon: { foregroundImage: image('adaptive-icon.png'), backgroundColor: '#10b981' },
     },
     web: { output: 'single' },
-    extra: { apiUrl: process.env.EXPO_PUBLIC_API_URL },
+    extra: { apiUrl: SERVER },
     plugins: [
       ['expo-router', { sitemap: false }],
       [

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { Shell } from '@/components/shell/Shell';
 import { useSessionUpkeep } from '@/hooks/useAccount';
+import { usePurchaseUpkeep } from '@/hooks/useBilling';
 import { useCoverUpkeep } from '@/hooks/useCoverUpkeep';
 import { useDraftUpkeep } from '@/hooks/useDraftUpkeep';
 import { useListeningUpkeep } from '@/hooks/useListeningUpkeep';
@@ -13,6 +14,7 @@ export default function RootLayout() {
   useSessionUpkeep();
   useDraftUpkeep();
   useCoverUpkeep();
+  usePurchaseUpkeep();
   useListeningUpkeep();
   return (
     <Shell>

@@ -1,4 +1,5 @@
 import { createContext, use } from 'react';
+import type { Billing } from './billing/billing';
 import type { Recorder } from './recorder/capture';
 
 export interface Sharing {
@@ -9,6 +10,8 @@ export interface Sharing {
 
 /** What the app needs from the world around it. The entry point hands these to the root. */
 export interface Services {
+  /** A browser has none. */
+  billing: Billing | undefined;
   recorder: Recorder;
   sharing: Sharing;
 }

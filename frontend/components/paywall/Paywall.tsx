@@ -1,36 +1,60 @@
 import { PLAN_LIMITS, type UpgradeReason } from '@mynah/core/plans';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/ui/Button';
+import { View } from 'react-native';
 import { Layer } from '@/components/ui/Layer';
 import { Mark } from '@/components/ui/Mark';
 import { SheetPanel } from '@/components/ui/SheetPanel';
 import { Text } from '@/components/ui/Text';
 import { closePaywall } from '@/stores/paywall';
-import { space } from '@/theme';
+import { isRefused, useSession, useUser } from '@/stores/session';
+import { makeStyles, space } from '@/theme';
 import { Benefits } from './Benefits';
+import { PaywallFooter } from './PaywallFooter';
+import { RenewalTerms } from './RenewalTerms';
 
-/** Shown by `openPaywall()`. */
+/** Shown by `openPaywall()`. To someone who has Pro, it shows their subscription. */
 export function Paywall({ reason }: { reason?: UpgradeReason }) {
+  const styles = useStyles();
   const { t } = useTranslation();
-  const footer = <Button label={t('plans.notNow')} variant="secondary" onPress={closePaywall} />;
+  const pro = useUser()?.plan === 'pro';
+  const signingIn = useSession(isRefused);
+  if (signingIn) return null;
+
+  const why = pro
+    ? t(reason ? 'billing.ownersPlan' : 'billing.startedHint')
+    : reason && t(`plans.reasons.${reason}`, { limits: PLAN_LIMITS });
+  const footer = (
+    <View style={styles.footer}>
+      <PaywallFooter />
+    </View>
+  );
   return (
     <Layer title={t('plans.pro')} open onClose={closePaywall}>
       <SheetPanel title={t('plans.pro')} onClose={closePaywall} footer={footer}>
-        <View style={styles.lead}>
+        <View style={styles.lead} tabIndex={0}>
           <Mark size={56} />
-          <View style={styles.words}>
-            <Text variant="heading">{t('plans.headline')}</Text>
-            {reason && <Text color="secondary">{t(`plans.reasons.${reason}`, { limits: PLAN_LIMITS })}</Text>}
+          <View style={styles.words} aria-live="polite">
+            <Text variant="heading">{t(pro ? 'billing.started' : 'plans.headline')}</Text>
+            {why && <Text color="secondary">{why}</Text>}
           </View>
         </View>
         <Benefits reason={reason} />
+        {!pro && <RenewalTerms />}
       </SheetPanel>
     </Layer>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((colors) => ({
   lead: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1, gap: space.xs },
-});
+  footer: {
+    gap: space.sm,
+    marginTop: -space.xs,
+    marginHorizontal: -space.lg,
+    paddingTop: space.md,
+    paddingHorizontal: space.lg,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+}));

@@ -7,12 +7,14 @@ import { Text } from '@/components/ui/Text';
 import { space } from '@/theme';
 import { AccountSettings } from './AccountSettings';
 import { AppearanceSettings } from './AppearanceSettings';
+import { PlanSettings } from './PlanSettings';
 import { PrivacySettings } from './PrivacySettings';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
   return (
     <Screen title={t('shell.settings')} back="/">
+      <PlanSettings />
       <AppearanceSettings />
       <AccountSettings />
       <PrivacySettings />

@@ -1,6 +1,7 @@
 import { account } from './account';
 import { accountDeletion } from './account-deletion';
 import { analytics } from './analytics';
+import { billing } from './billing';
 import { catalog } from './catalog';
 import { categories } from './categories';
 import { comments } from './comments';
@@ -38,6 +39,7 @@ export const en = {
   account,
   accountDeletion,
   analytics,
+  billing,
   catalog,
   categories,
   comments,

@@ -1,0 +1,37 @@
+import type { BillingStatus, StoreName } from '@mynah/core/api/billing';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { closePaywall } from '@/stores/paywall';
+import { toastError } from '@/stores/toast';
+import { needsAttention, standingOf } from './standing';
+
+const SUBSCRIPTION_PAGES: Record<StoreName, string> = {
+  apple: 'https://apps.apple.com/account/subscriptions',
+  google: 'https://play.google.com/store/account/subscriptions',
+};
+
+/** For someone who has Pro or a subscription. It is managed in the store that sold it, whichever device this is. */
+export function Membership({ status }: { status: BillingStatus }) {
+  const { t } = useTranslation();
+  const { purchase } = status;
+  const urgent = needsAttention(status);
+  return (
+    <>
+      <Notice message={standingOf(status)} {...(!urgent && { color: 'accent', icon: CircleCheck })} />
+      {purchase && (
+        <Button
+          role="link"
+          label={t('billing.manage')}
+          icon={ExternalLink}
+          variant={urgent ? 'primary' : 'secondary'}
+          onPress={() => void Linking.openURL(SUBSCRIPTION_PAGES[purchase.store]).catch(toastError)}
+        />
+      )}
+      {!urgent && <Button label={t('common.done')} onPress={closePaywall} />}
+    </>
+  );
+}

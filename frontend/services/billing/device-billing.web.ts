@@ -1,0 +1,2 @@
+/** A browser has no store. */
+export const billing = undefined;
