@@ -2,6 +2,7 @@ import type { Context } from '@mynah/backend/context';
 import { sql } from 'kysely';
 import { loadAccounts } from './accounts';
 import { loadPlaylists } from './playlists';
+import { loadPlays } from './plays';
 import { loadShows } from './shows/load';
 import { loadConversations } from './social/load';
 
@@ -9,6 +10,7 @@ import { loadConversations } from './social/load';
 const SAMPLES: Record<string, (ctx: Context, signal: AbortSignal) => Promise<void>> = {
   accounts: loadAccounts,
   shows: loadShows,
+  plays: loadPlays,
   playlists: loadPlaylists,
   conversations: loadConversations,
 };

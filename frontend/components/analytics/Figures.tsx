@@ -35,7 +35,7 @@ export function Figures({ podcast, analytics, onEpisode }: Props) {
       {totals.streams === 0 ? (
         <EmptyState icon={ChartColumn} title={t(`analytics.${lack}`)} message={t(`analytics.${lack}Message`)} />
       ) : (
-        <>
+        <View style={styles.cards}>
           <StatTiles totals={totals} dayCount={days.length} />
           <Chart
             key={from + to}
@@ -49,12 +49,13 @@ export function Figures({ podcast, analytics, onEpisode }: Props) {
           ) : (
             <LockedBreakdowns isOwner={podcast.role === 'owner'} />
           )}
-        </>
+        </View>
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  cards: { gap: space.md },
   when: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md, rowGap: 2 },
 });
