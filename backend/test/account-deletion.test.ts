@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { setPlan } from '../src/services/plans';
 import { DAY } from '../src/time';
 import { refusal } from './support/client';
 import { addMedia, arrange, segmentOf } from './support/media';
@@ -7,6 +8,7 @@ import { addPublishedEpisode, signInPro } from './support/publishing';
 import { useServer } from './support/server';
 import { addEpisode, addPodcast } from './support/shows';
 import { addAudience } from './support/social';
+import { addTeamMember } from './support/team';
 
 const server = useServer();
 
@@ -55,6 +57,8 @@ test('nothing of a person is left, and their podcasts go as deleted ones do', as
   const take = await addMedia(server, leaver);
   await arrange(leaver, (await addEpisode(leaver, { podcastId: podcast.id })).id, [segmentOf(take)]);
   const closed = await addPodcast(host, { visibility: 'private' });
+  await setPlan(server.ctx, host.user.id, 'pro');
+  await addTeamMember(server, host, episode.podcastId, 'editor', email);
   const { body: thread } = await leaver.post('/threads', { podcastId: episode.podcastId });
   const { body: comment } = await leaver.post(comments, { text: 'A pomegranate comment' });
   const deeds = await Promise.all([
@@ -70,6 +74,7 @@ test('nothing of a person is left, and their podcasts go as deleted ones do', as
     leaver.post('/reports', { kind: 'episode', subjectId: episode.id, reason: 'other' }),
     host.post('/reports', { kind: 'comment', subjectId: comment.id, reason: 'spam' }),
     host.post(`/podcasts/${closed.id}/listeners`, { email }),
+    host.post(`/podcasts/${closed.id}/team`, { email, role: 'viewer' }),
     server.guest.post('/auth/code', { email }),
   ]);
   expect(deeds.filter(({ status }) => status >= 300)).toEqual([]);

@@ -86,12 +86,7 @@ export function SwipeToDelete({ label, onDelete, disabled, children }: Props) {
 }
 
 const useStyles = makeStyles((colors) => ({
-  // A browser would take the sideways swipe for its own Forward.
-  frame: {
-    overflow: 'hidden',
-    marginHorizontal: -space.lg,
-    ...Platform.select<object>({ web: { touchAction: 'pan-y pinch-zoom' } }),
-  },
+  frame: { overflow: 'hidden', marginHorizontal: -space.lg },
   behind: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
   uncovered: { backgroundColor: colors.record },
   button: { width: BUTTON_WIDTH, alignItems: 'center', justifyContent: 'center', gap: space.xs },
