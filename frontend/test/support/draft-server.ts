@@ -15,8 +15,7 @@ const metadataOf = (header) =>
   );
 
 /** Answers the calls for one episode's draft and its uploads. The browser journeys make them of the real server. */
-export function serveDraft() {
-  const episode = anEpisode();
+export function serveDraft(episode = anEpisode()) {
   const server = {
     episode,
     revision: 0,
