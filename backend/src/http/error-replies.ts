@@ -2,6 +2,7 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { isLostConnection, isUnstorableValue } from '../db/faults';
 import { ApiError } from '../errors';
+import { isStorageOutage } from '../integrations/storage/storage';
 
 const invalid = (message: string) => new ApiError(400, 'invalid_input', message);
 
@@ -10,7 +11,7 @@ function explain(error: FastifyError, request: FastifyRequest): ApiError {
   const { statusCode = 500, message, validationContext } = error;
 
   if (isUnstorableValue(error)) return invalid('A value holds a character, number or date that cannot be stored.');
-  if (isLostConnection(error)) {
+  if (isLostConnection(error) || (statusCode >= 500 && isStorageOutage(error))) {
     return new ApiError(503, 'unavailable', 'Mynah is unavailable for a moment. Try again shortly.', {
       headers: { 'retry-after': '5' },
     });

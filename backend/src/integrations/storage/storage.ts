@@ -32,3 +32,10 @@ export function isMissingObject(error: unknown): boolean {
   const { code, name } = error as NodeJS.ErrnoException;
   return code === 'ENOENT' || name === 'NoSuchKey';
 }
+
+const FULL_OR_UNREACHABLE = /^E(NOSPC|DQUOT|FBIG|CONNRESET|PIPE|TIMEDOUT|HOSTUNREACH|NOTFOUND|AI_AGAIN)$/;
+
+/** Whether the disk or the store failed in a way that passes, so that the same call will work later. */
+export function isStorageOutage(error: NodeJS.ErrnoException & { $fault?: string }): boolean {
+  return FULL_OR_UNREACHABLE.test(error.code ?? '') || error.name === 'TimeoutError' || error.$fault === 'server';
+}
