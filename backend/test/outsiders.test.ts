@@ -11,15 +11,38 @@ import { addMergedEpisode, addPublishedEpisode, signInPro } from './support/publ
 import { collectRoutes, FIELDS, nameOf, requestFor, type Route } from './support/route-walk';
 import { useServer } from './support/server';
 import { addEpisode, addPodcast } from './support/shows';
+import { addTeamMember } from './support/team';
 
 /** What any listener may do to a public show and its published episodes. It is still tried on all the rest. */
 const LISTENER_ACTIONS: RegExp[] = [/\/subscription$/, /\/plays$/, /\/love$/, /\/comments$/];
+
+/** What either role opens: the dashboard, and being a listener of the private show. */
+const TEAM_ROUTES = [
+  ...LISTENER_ACTIONS,
+  /^(GET|HEAD) \/(podcasts(\/:id)?|shows\/:id(\/episodes)?|episodes\/:id(\/published|\/transcript)?)$/,
+  /^POST \/(threads|reports)$/,
+  /\/membership$/,
+];
+const EDITING_ROUTES = [/ \/episodes\//, / \/podcasts\/:id\/(episodes|theme)/, /^GET \/media\/:id$/, /\/cleaned$/];
+
+/** `hidden` are the targets that stay closed even on the routes which the role opens. */
+const TEAM = [
+  { who: 'an editor', role: 'editor', email: 'editor@example.com', may: [...TEAM_ROUTES, ...EDITING_ROUTES] },
+  {
+    who: 'a viewer',
+    role: 'viewer',
+    email: 'viewer@example.com',
+    may: [...TEAM_ROUTES, / \/analytics/],
+    hidden: /draft|scheduled|removed|take|sound/,
+  },
+];
 
 /** Someone with a role in the podcasts joins with `may`: the routes that their role opens. */
 const OUTSIDERS: { who: string; email?: string; may?: RegExp[] }[] = [
   { who: 'a stranger' },
   { who: 'another creator', email: 'rival@example.com' },
-  { who: 'a revoked listener', email: 'revoked@example.com' },
+  { who: 'a revoked listener and removed editor', email: 'revoked@example.com' },
+  ...TEAM,
 ];
 
 interface Target {
@@ -33,6 +56,8 @@ const server = useServer();
 const targets: Target[] = [];
 /** Everything private or unpublished has this word in its text. */
 const secrets = ['hushed'];
+/** Those that not even the team is told. */
+let ownersSecrets: string[];
 /** The rival's own podcast, with the owner's things named inside it. */
 let crossed: Target['fields'];
 
@@ -58,6 +83,13 @@ beforeAll(async () => {
   const { audioUrl } = (await (await server.signIn(revoked.email)).get(`/episodes/${members.id}`)).body;
   await owner.delete(`${listeners}/${revoked.id}`);
 
+  const former = await addTeamMember(server, owner, closed.id, 'editor', revoked.email);
+  await owner.delete(`/podcasts/${closed.id}/team/${former.memberId}`);
+  const { body: member } = await owner.post(`/podcasts/${open.id}/team`, { email: invited.email, role: 'viewer' });
+  for (const { role, email } of TEAM) {
+    for (const { id } of [open, closed]) await addTeamMember(server, owner, id, role, email);
+  }
+
   const rival = await server.signIn('rival@example.com');
   await setPlan(server.ctx, rival.user.id, 'pro');
   const rivals = await addPodcast(rival, { visibility: 'private' });
@@ -68,7 +100,7 @@ beforeAll(async () => {
   function aim(what: string, thing: any, episode = thing, isOpen = false) {
     const { podcastId, id: episodeId, audioUrl } = episode;
     const audioId = audioUrl?.match(/([\w-]{36})\.mp3/)?.[1];
-    const ids = { id: thing.id, podcastId, podcast: podcastId, episodeId, audioId };
+    const ids = { id: thing.id, podcastId, podcast: podcastId, episodeId, audioId, memberId: member.id };
     targets.push({ what, isOpen, fields: { ...lapsed, ...ids, name: `${thing.id}.wav`, title: open.title } });
     if (!isOpen) secrets.push(thing.id);
   }
@@ -81,8 +113,9 @@ beforeAll(async () => {
   aim('a removed episode', removed);
   aim('a take', take, draft);
   aim('a saved sound', sound, draft);
-  secrets.push(owner.user.email, tokenOf(closed), tokenOf(invited));
-  crossed = { id: rivals.id, episodeId: removed.id, listenerId: invited.id };
+  ownersSecrets = [owner.user.email, invited.email, tokenOf(closed), tokenOf(invited)];
+  secrets.push(...ownersSecrets);
+  crossed = { id: rivals.id, episodeId: removed.id, listenerId: invited.id, memberId: member.id };
 });
 
 /** The owner's rows in every table. Counts are left out, since listeners may move them. */
@@ -99,7 +132,7 @@ async function ownersRows(): Promise<string[]> {
   return rows.map(({ line }) => line);
 }
 
-async function faultOf(route: Route, { fields, isOpen }: Omit<Target, 'what'>, headers: object) {
+async function call(route: Route, fields: Target['fields'], headers: object) {
   await server.ctx.db.deleteFrom('rateLimits').execute();
   // Only in a path is a name that of the owner's file. In a body it is the outsider's own text.
   const name = route.url.includes(':name') ? fields.name : 'A name';
@@ -107,13 +140,19 @@ async function faultOf(route: Route, { fields, isOpen }: Omit<Target, 'what'>, h
   const sent = JSON.stringify(request).toLowerCase();
   const reply = await server.app.inject({ ...request, headers: { ...headers, ...TUS, 'upload-length': '1' } });
   const said = (reply.body + JSON.stringify(reply.headers)).toLowerCase();
+  return { request, sent, reply, said };
+}
 
+const isRead = ({ method }: Route) => ['GET', 'HEAD'].includes(method);
+
+async function faultOf(route: Route, { fields, isOpen }: Omit<Target, 'what'>, headers: object) {
+  const { request, sent, reply, said } = await call(route, fields, headers);
   const leak = secrets.find((secret) => said.includes(secret.toLowerCase()) && !sent.includes(secret.toLowerCase()));
   if (leak || /hushed[ @]/.test(said)) return `reveals ${leak ?? 'private text'}`;
   if (reply.statusCode === 500 || /"(invalid_input|rate_limited)"/.test(said)) return `was not judged: ${reply.body}`;
 
-  const isRead = ['GET', 'HEAD'].includes(route.method);
-  const isAllowed = isOpen && (isRead || LISTENER_ACTIONS.some((action) => action.test(nameOf(route))));
+  if (route.url.includes('/analytics') && reply.statusCode < 300) return 'gives analytics';
+  const isAllowed = isOpen && (isRead(route) || LISTENER_ACTIONS.some((action) => action.test(nameOf(route))));
   const isAimed = request.url.split('?')[0].includes(fields.id) && fields !== crossed;
   return isAimed && !isAllowed && reply.statusCode < 300 ? `answers ${reply.statusCode}` : undefined;
 }
@@ -142,6 +181,20 @@ test.each(OUTSIDERS)(
   },
   180_000,
 );
+
+test.each(TEAM)('what $who may read shows nothing beyond the role', async ({ email, may, hidden }) => {
+  const { headers } = await server.signIn(email);
+  for (const route of routes.filter((each) => isRead(each) && may.some((allowed) => allowed.test(nameOf(each))))) {
+    for (const target of targets) {
+      const { said } = await call(route, target.fields, headers);
+      const fault =
+        route.url.includes(':id') && hidden?.test(target.what)
+          ? await faultOf(route, target, headers)
+          : ownersSecrets.find((secret) => said.includes(secret.toLowerCase()));
+      expect.soft(fault, `${nameOf(route)}, for ${target.what}`).toBeUndefined();
+    }
+  }
+});
 
 test('the walk sees every route, and would notice what the owner is shown', async () => {
   const documented = Object.keys(server.app.swagger().paths!).map((path) => path.replace(/{(\w+)}/g, ':$1'));
