@@ -9,6 +9,8 @@ import { localAppStores } from './app-stores';
 import { LOCAL_ENVIRONMENT } from './environment';
 import { freePort } from './free-port';
 import { startInbox, type ReceivedMail } from './inbox/smtp';
+import { createPushTray } from './push/tray';
+import { startSignInProvider } from './sign-in/provider';
 
 interface Options {
   /** Settings by their variables; DATABASE_URL and DATA_DIR are enough. Without a PORT, a free one is taken. */
@@ -21,22 +23,24 @@ interface Options {
   onMail?: (mail: ReceivedMail) => void;
 }
 
-/** The real API and worker in this process, with their mail going to a local inbox. */
+/** The real API and worker in this process, with a local inbox, push tray and sign-in provider. */
 export async function startLocalServer({ env, webDir, integrations, now, onMail }: Options) {
   const inbox = await startInbox(onMail);
   const port = env.PORT || String(await freePort());
   const defaults = { ...LOCAL_ENVIRONMENT, PUBLIC_URL: `http://localhost:${port}`, LOG_LEVEL: 'warn' };
-  const settings = readSettings({ ...defaults, ...env, PORT: port, SMTP_URL: inbox.smtpUrl });
+  const signIn = await startSignInProvider(env.PUBLIC_URL || defaults.PUBLIC_URL);
+  const settings = readSettings({ ...defaults, ...signIn.env, ...env, PORT: port, SMTP_URL: inbox.smtpUrl });
 
   const log = createLog(settings.logLevel, pretty({ ignore: 'pid,hostname', sync: true }));
+  const tray = createPushTray();
   const ctx = createContext(
     settings,
-    { ...createIntegrations(settings), appStores: localAppStores, ...integrations },
+    { ...createIntegrations(settings), push: tray.senders, appStores: localAppStores, ...integrations },
     { log, now },
   );
   await prepare(ctx);
   await loadBuiltInPack(ctx, BUNDLED_PACK);
-  const mynah = await start(ctx, { api: true, worker: true, webDir });
+  const mynah = await start(ctx, { api: true, worker: true, webDir, routes: [tray.routes] });
 
   return {
     url: settings.publicUrl,
@@ -44,6 +48,7 @@ export async function startLocalServer({ env, webDir, integrations, now, onMail 
     inbox,
     stop: async () => {
       await mynah.stop();
+      signIn.close();
       await inbox.close();
     },
   };

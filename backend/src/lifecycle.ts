@@ -6,6 +6,7 @@ import type { Context } from './context';
 import { unreachableDatabase } from './db/faults';
 import { migrate } from './db/migrate';
 import { OperatorError } from './errors';
+import type { Routes } from './http/app';
 import { startWorker } from './jobs/worker';
 import { buildServer } from './server';
 import { SECOND } from './time';
@@ -17,6 +18,8 @@ interface Parts {
   api: boolean;
   worker: boolean;
   webDir?: string;
+  /** Served beside the API's own. */
+  routes?: Routes[];
 }
 
 interface Running {
@@ -44,9 +47,9 @@ export async function prepare(ctx: Context): Promise<void> {
   await migrate(ctx);
 }
 
-async function startApi(ctx: Context, webDir?: string): Promise<Running> {
+async function startApi(ctx: Context, { webDir, routes }: Parts): Promise<Running> {
   const { host, port } = ctx.settings;
-  const app = await buildServer(ctx, webDir);
+  const app = await buildServer(ctx, webDir, routes);
   await app.ready();
   await app.listen({ host, port }).catch((cause: NodeJS.ErrnoException) => {
     throw new OperatorError(`Cannot listen on ${host}:${port} (${cause.code}): set another HOST or PORT.`, { cause });
@@ -62,7 +65,7 @@ async function startApi(ctx: Context, webDir?: string): Promise<Running> {
 
 /** Starts the chosen parts on a prepared context. Stopping lets work in hand finish, then closes the database. */
 export async function start(ctx: Context, parts: Parts): Promise<Running> {
-  const api = parts.api ? await startApi(ctx, parts.webDir) : undefined;
+  const api = parts.api ? await startApi(ctx, parts) : undefined;
   const worker = parts.worker ? startWorker(ctx) : undefined;
   return {
     async stop() {

@@ -19,7 +19,7 @@ import { MINUTE } from './time';
  * The whole HTTP server, not yet listening. It reaches the outside only through the context's integrations.
  * `webDir` is the exported web app, if it is to be served too.
  */
-export async function buildServer(ctx: Context, webDir?: string): Promise<App> {
+export async function buildServer(ctx: Context, webDir?: string, moreRoutes: Routes[] = []): Promise<App> {
   const loggerInstance: FastifyBaseLogger = ctx.log;
   const app: App = Fastify({
     loggerInstance,
@@ -44,7 +44,7 @@ export async function buildServer(ctx: Context, webDir?: string): Promise<App> {
 
   const mount = (routes: Routes, prefix = '') =>
     void app.register(async (scope: App) => routes(scope, ctx), { prefix });
-  for (const routes of API_ROUTES) mount(routes, API_BASE);
+  for (const routes of [...API_ROUTES, ...moreRoutes]) mount(routes, API_BASE);
   for (const routes of PAGE_ROUTES) mount(routes);
   if (webDir) mount((scope) => serveWebApp(scope, webDir));
   return app;

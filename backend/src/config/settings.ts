@@ -75,6 +75,23 @@ const settingsSchema = z.object({
     .transform((list) => list.split(/\s*,\s*/).filter(Boolean))
     .pipe(z.string().regex(/[a-z]/i, 'names in Latin letters, with commas, such as Samsung, JioSaavn').array())
     .default([]),
+  apnsKeyFile: appleKeyFile.optional(),
+  apnsKeyId: z.string().optional(),
+  apnsUrl: address(/^https?$/, 'https://api.sandbox.push.apple.com').default('https://api.push.apple.com'),
+  fcmKeyFile: googleKeyFile.optional(),
+  fcmUrl: address(/^https?$/, 'https://fcm.googleapis.com').default('https://fcm.googleapis.com'),
+  appleSignInClientId: z.string().optional(),
+  appleSignInKeyFile: appleKeyFile.optional(),
+  appleSignInKeyId: z.string().optional(),
+  googleSignInClientId: z.string().optional(),
+  googleSignInClientSecret: z.string().optional(),
+  oidcIssuer: address(/^https?$/, 'https://id.example.com')
+    .regex(/^https:|^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?(\/|$)/, 'an address that starts with https://')
+    .optional(),
+  oidcName: z.string().optional(),
+  oidcClientId: z.string().optional(),
+  oidcClientSecret: z.string().optional(),
+  signInReturnUrls: list.pipe(z.url('addresses such as https://app.example.com/sign-in').array()).default([]),
   databaseConnections: whole(2, 500).default(10),
   heavyJobs: whole(1, 64).default(2),
   logLevel: z.enum(['silent', 'error', 'warn', 'info', 'debug'], 'silent, error, warn, info or debug').default('info'),
@@ -85,6 +102,19 @@ export type Settings = z.infer<typeof settingsSchema>;
 export type Environment = Record<string, string | undefined>;
 
 const variableOf = (key: string) => key.replace(/[A-Z]/g, '_$&').toUpperCase();
+
+/** The settings, if a feature is set up. Giving one of its `own` asks for all of them, and for the `shared` ones. */
+export function featureSettings<Key extends keyof Settings>(
+  settings: Settings,
+  own: readonly Key[],
+  shared: readonly Key[] = [],
+) {
+  const given = own.find((key) => settings[key] !== undefined);
+  if (!given) return undefined;
+  const missing = [...own, ...shared].filter((key) => settings[key] === undefined).map(variableOf);
+  if (missing.length > 0) throw new OperatorError(`Set ${missing.join(' and ')} to go with ${variableOf(given)}.`);
+  return settings as Settings & { [Each in Key]-?: NonNullable<Settings[Each]> };
+}
 
 export function readSettings(environment: Environment): Settings {
   const given = Object.keys(settingsSchema.shape).map((key) => [

@@ -7,6 +7,10 @@ import { appleSearch } from './directories/apple';
 import type { Directory } from './directories/directory';
 import { podcastIndex, type PodcastIndex } from './directories/podcast-index';
 import { smtpMail, type Mail } from './mail';
+import { createPushSenders } from './push/create-senders';
+import type { PushSenders } from './push/sender';
+import type { IdentityProvider } from './sign-in/openid';
+import { createIdentityProviders } from './sign-in/providers';
 import { createStorage } from './storage/create-storage';
 import type { Storage } from './storage/storage';
 
@@ -16,6 +20,8 @@ export interface Integrations {
   mail: Mail;
   storage: Storage;
   pcm: PcmCache;
+  push: PushSenders;
+  identityProviders: IdentityProvider[];
   podcastIndex?: PodcastIndex;
   appleSearch?: Directory;
 }
@@ -25,6 +31,8 @@ export const createIntegrations = (settings: Settings): Integrations => ({
   mail: smtpMail(settings),
   storage: createStorage(settings),
   pcm: new PcmCache(join(settings.dataDir, 'pcm'), settings.pcmCacheGb * 1024 ** 3),
+  push: createPushSenders(settings),
+  identityProviders: createIdentityProviders(settings),
   podcastIndex: podcastIndex(settings),
   appleSearch: appleSearch(settings),
 });

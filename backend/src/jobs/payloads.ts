@@ -15,6 +15,8 @@ export interface JobPayloads {
   mergeEpisode: { id: string };
   mergeLongEpisode: { id: string };
   publishDueEpisodes: object;
+  continueAnnouncement: { id: string };
+  sendPushes: object;
   purgeDeletedPodcasts: object;
   checkPurchase: PurchaseKey;
   checkDuePurchases: object;

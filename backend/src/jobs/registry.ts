@@ -1,3 +1,4 @@
+import { continueAnnouncement } from '../services/announcements';
 import { purgeDeletedEpisodes } from '../services/episodes';
 import { mailListenerInvitation } from '../services/listeners';
 import { mailTakedown } from '../services/takedowns';
@@ -15,6 +16,7 @@ import { purgeDeletedPodcasts } from './purge-deleted-podcasts';
 import type { Job } from './queue';
 import { recoverUpload } from './recover-upload';
 import { submitToPodcastIndex } from './submit-to-podcast-index';
+import { sendPushes } from './send-pushes';
 import { takeInUpload } from './take-in-upload';
 import { tallyPlays } from './tally-plays';
 
@@ -31,6 +33,8 @@ export const JOBS: { [Name in JobName]: Job<Name> } = {
   mergeEpisode: { run: mergeEpisode },
   mergeLongEpisode: { run: mergeEpisode, heavy: true },
   publishDueEpisodes: { run: publishDueEpisodes, cron: '* * * * *' },
+  continueAnnouncement: { run: continueAnnouncement },
+  sendPushes: { run: sendPushes, cron: '* * * * *' },
   purgeDeletedPodcasts: { run: purgeDeletedPodcasts, cron: '29 * * * *' },
   checkPurchase: { run: checkPurchase },
   checkDuePurchases: { run: checkDuePurchases, cron: '*/20 * * * *' },

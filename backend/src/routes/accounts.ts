@@ -6,6 +6,8 @@ import {
   userChangeSchema,
   userSchema,
 } from '@mynah/core/api/accounts';
+import { grantProofSchema } from '@mynah/core/api/social-sign-in';
+import { z } from 'zod';
 import type { Context } from '../context';
 import type { App } from '../http/app';
 import { bearerToken } from '../http/authentication';
@@ -14,12 +16,18 @@ import { deleteAccount } from '../services/account-deletion';
 import type { RateLimit } from '../services/rate-limits';
 import { endSession } from '../services/sessions';
 import { sendCode, signInWithCode } from '../services/sign-in-codes';
+import { signInWithGrant } from '../services/social-sign-in';
 import { changeUser, presentUser } from '../services/users';
 import { HOUR } from '../time';
 
 // A campus or a mobile network puts thousands of people behind one address. The tight limits are for each email.
 const CODES: RateLimit = { name: 'codes from this network', max: 1000, windowMs: HOUR };
 const SIGN_INS: RateLimit = { name: 'sign-ins from this network', max: 2000, windowMs: HOUR };
+
+const proofSchema = z.union(
+  [signInSchema, grantProofSchema],
+  'Give an email and its code, or a grant and its verifier.',
+);
 
 export function accountRoutes(app: App, ctx: Context): void {
   app.post(
@@ -38,9 +46,9 @@ export function accountRoutes(app: App, ctx: Context): void {
     '/auth/signin',
     {
       config: { auth: 'public', limit: SIGN_INS },
-      schema: { summary: 'Sign in with a code', body: signInSchema, response: { 200: sessionSchema } },
+      schema: { summary: 'Sign in with a code or a grant', body: proofSchema, response: { 200: sessionSchema } },
     },
-    ({ body }) => signInWithCode(ctx, body.email, body.code),
+    ({ body }) => ('grant' in body ? signInWithGrant(ctx, body) : signInWithCode(ctx, body.email, body.code)),
   );
 
   app.post(

@@ -7,6 +7,7 @@ import { billingRoutes } from './billing';
 import { catalogRoutes } from './catalog';
 import { cleaningRoutes } from './cleaning';
 import { coverRoutes } from './covers';
+import { deviceRoutes } from './devices';
 import { enclosureRoutes } from './enclosures';
 import { episodeRoutes } from './episodes';
 import { feedRoutes } from './feeds';
@@ -22,6 +23,7 @@ import { publishingRoutes } from './publishing';
 import { reactionRoutes } from './reactions';
 import { savedSoundRoutes } from './saved-sounds';
 import { segmentRoutes } from './segments';
+import { socialSignInRoutes } from './social-sign-in';
 import { subscriptionRoutes } from './subscriptions';
 import { membershipRoutes, teamRoutes } from './team';
 import { threadRoutes } from './threads';
@@ -30,6 +32,8 @@ import { uploadRoutes } from './uploads';
 /** Served under /api/v1. */
 export const API_ROUTES: Routes[] = [
   accountRoutes,
+  socialSignInRoutes,
+  deviceRoutes,
   billingRoutes,
   podcastRoutes,
   episodeRoutes,

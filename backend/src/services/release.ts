@@ -3,6 +3,7 @@ import type { Context } from '../context';
 import type { EpisodeRow } from '../db/tables/podcasts';
 import { isMissingObject } from '../integrations/storage/storage';
 import { SECOND } from '../time';
+import { announce } from './announcements';
 import { updateEpisode } from './episodes';
 import { mediaKey } from './media';
 
@@ -44,6 +45,8 @@ type ReleasableAudio = NonNullable<Awaited<ReturnType<typeof findReleasableAudio
 export async function release(tx: Context, episode: EpisodeRow, audio: ReleasableAudio, at: Date): Promise<EpisodeRow> {
   const change = { ...audio, status: 'published', publishedAt: at, scheduledAt: null } as const;
   const published = await updateEpisode(tx, episode.id, change);
-  tx.log.info({ episodeId: episode.id, isFirst: episode.publishedAt === null }, 'published an episode');
+  const isFirst = episode.publishedAt === null;
+  if (isFirst) await announce(tx, episode.id);
+  tx.log.info({ episodeId: episode.id, isFirst }, 'published an episode');
   return published;
 }

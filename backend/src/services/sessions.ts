@@ -6,20 +6,20 @@ import { keyedHash, randomToken } from './secrets';
 /** A session ends after this long without use. */
 const IDLE_LIFETIME = 90 * DAY;
 
-const hashOf = (ctx: Context, token: string) => keyedHash(ctx, 'session', token);
+export const sessionHashOf = (ctx: Context, token: string) => keyedHash(ctx, 'session', token);
 
 export async function startSession(ctx: Context, userId: string): Promise<string> {
   const token = randomToken();
   await ctx.db
     .insertInto('sessions')
-    .values({ tokenHash: hashOf(ctx, token), userId, expiresAt: later(ctx.now(), IDLE_LIFETIME) })
+    .values({ tokenHash: sessionHashOf(ctx, token), userId, expiresAt: later(ctx.now(), IDLE_LIFETIME) })
     .execute();
   return token;
 }
 
 /** The token's user, if its session is live. Use renews the session, at the cost of one write a day. */
 export async function resumeSession(ctx: Context, token: string): Promise<UserRow | null> {
-  const tokenHash = hashOf(ctx, token);
+  const tokenHash = sessionHashOf(ctx, token);
   const found = await ctx.db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
@@ -39,7 +39,7 @@ export async function resumeSession(ctx: Context, token: string): Promise<UserRo
 }
 
 export async function endSession(ctx: Context, token: string): Promise<void> {
-  await ctx.db.deleteFrom('sessions').where('tokenHash', '=', hashOf(ctx, token)).execute();
+  await ctx.db.deleteFrom('sessions').where('tokenHash', '=', sessionHashOf(ctx, token)).execute();
 }
 
 export async function endAllSessions(ctx: Context, userId: string): Promise<void> {

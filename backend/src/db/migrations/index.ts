@@ -13,6 +13,8 @@ import { social } from './070-social';
 import { plays } from './080-plays';
 import { teams } from './081-teams';
 import { purchases } from './100-purchases';
+import { push } from './090-push';
+import { socialSignIn } from './091-social-sign-in';
 
 /** SQL by name, run once each in the order of the names. A released migration is never edited. */
 export const MIGRATIONS: Record<string, string> = {
@@ -31,4 +33,6 @@ export const MIGRATIONS: Record<string, string> = {
   '080-plays': plays,
   '081-teams': teams,
   '100-purchases': purchases,
+  '090-push': push,
+  '091-social-sign-in': socialSignIn,
 };

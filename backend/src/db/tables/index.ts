@@ -9,6 +9,8 @@ import type { OperationTables } from './operations';
 import type { PlaylistTables } from './playlists';
 import type { PlayTables } from './plays';
 import type { PodcastTables } from './podcasts';
+import type { PushTables } from './push';
+import type { SocialSignInTables } from './social-sign-in';
 import type { PurchaseTables } from './purchases';
 import type { SocialTables } from './social';
 
@@ -24,5 +26,7 @@ export type Tables = AccountTables &
   PlaylistTables &
   PlayTables &
   PodcastTables &
+  PushTables &
+  SocialSignInTables &
   PurchaseTables &
   SocialTables;
