@@ -8,6 +8,8 @@ import { catalogRoutes } from './catalog';
 import { cleaningRoutes } from './cleaning';
 import { coverRoutes } from './covers';
 import { deviceRoutes } from './devices';
+import { distributionRoutes, partnerRoutes } from './distribution';
+import { embedRoutes } from './embed';
 import { enclosureRoutes } from './enclosures';
 import { episodeRoutes } from './episodes';
 import { feedRoutes } from './feeds';
@@ -16,6 +18,7 @@ import { libraryRoutes } from './library';
 import { listenerRoutes } from './listeners';
 import { mediaRoutes } from './media';
 import { mergeRoutes } from './merges';
+import { micrositeRoutes } from './microsite';
 import { moderationRoutes } from './moderation';
 import { playlistRoutes } from './playlists';
 import { podcastRoutes } from './podcasts';
@@ -39,6 +42,7 @@ export const API_ROUTES: Routes[] = [
   episodeRoutes,
   publishingRoutes,
   listenerRoutes,
+  distributionRoutes,
   teamRoutes,
   membershipRoutes,
   segmentRoutes,
@@ -59,4 +63,13 @@ export const API_ROUTES: Routes[] = [
 ];
 
 /** Served from the root: what podcast apps and browsers open, such as feeds, covers and audio. */
-export const PAGE_ROUTES: Routes[] = [feedRoutes, coverRoutes, audioRoutes, enclosureRoutes, appLinkRoutes];
+export const PAGE_ROUTES: Routes[] = [
+  feedRoutes,
+  coverRoutes,
+  audioRoutes,
+  enclosureRoutes,
+  micrositeRoutes,
+  embedRoutes,
+  partnerRoutes,
+  appLinkRoutes,
+];

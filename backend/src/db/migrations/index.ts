@@ -9,6 +9,7 @@ import { hosting } from './030-hosting';
 import { catalog } from './040-catalog';
 import { search } from './041-search';
 import { playlists } from './050-playlists';
+import { distribution } from './060-distribution';
 import { social } from './070-social';
 import { plays } from './080-plays';
 import { teams } from './081-teams';
@@ -29,6 +30,7 @@ export const MIGRATIONS: Record<string, string> = {
   '040-catalog': catalog,
   '041-search': search,
   '050-playlists': playlists,
+  '060-distribution': distribution,
   '070-social': social,
   '080-plays': plays,
   '081-teams': teams,
