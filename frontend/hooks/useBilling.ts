@@ -27,26 +27,25 @@ const useSignedIn = () => useSession(({ token }) => token !== null);
 
 const lookForUnfinished = () => void queryClient.invalidateQueries({ queryKey: billingKeys.unfinished });
 
-/** Returns whether Pro has just begun. Any screen may depend on the plan, so a change reloads them all. */
-function followPlan({ user }: BillingStatus) {
-  const before = useSession.getState().user;
-  storeUser(user);
-  if (before?.id !== user.id || before.plan === user.plan) return false;
-  void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'billing' });
-  return user.plan === 'pro';
-}
+/** Any screen may depend on the plan, so a change reloads them all, however the app came to hear of it. */
+const followPlan = () =>
+  useSession.subscribe(({ user }, { user: before }) => {
+    if (!user || before?.id !== user.id || before.plan === user.plan) return;
+    void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+    if (user.plan === 'pro' && !usePaywall.getState().open) toast(i18n.t('billing.started'));
+  });
 
 function takeClaimed(status: BillingStatus) {
   if (status.user.id !== useSession.getState().user?.id) return;
   void queryClient.cancelQueries({ queryKey: billingKeys.status });
   queryClient.setQueryData(billingKeys.status, status);
   usePaywall.setState({ reason: undefined });
-  if (followPlan(status) && !usePaywall.getState().open) toast(i18n.t('billing.started'));
+  storeUser(status.user);
 }
 
 async function loadStatus() {
   const status = await billingApi.status();
-  followPlan(status);
+  storeUser(status.user);
   return status;
 }
 
@@ -93,4 +92,5 @@ export function usePurchaseUpkeep() {
   });
 
   useEffect(() => billing?.onChange(lookForUnfinished), [billing]);
+  useEffect(() => followPlan(), []);
 }

@@ -1,4 +1,5 @@
 import { PLAN_LIMITS, type UpgradeReason } from '@mynah/core/plans';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Layer } from '@/components/ui/Layer';
@@ -17,11 +18,13 @@ export function Paywall({ reason }: { reason?: UpgradeReason }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const pro = useUser()?.plan === 'pro';
+  // Someone who has Pro meets a limit only in a podcast that is not theirs.
+  const [hadPro] = useState(pro);
   const signingIn = useSession(isRefused);
   if (signingIn) return null;
 
   const why = pro
-    ? t(reason ? 'billing.ownersPlan' : 'billing.startedHint')
+    ? t(reason && hadPro ? 'billing.ownersPlan' : 'billing.startedHint')
     : reason && t(`plans.reasons.${reason}`, { limits: PLAN_LIMITS });
   const footer = (
     <View style={styles.footer}>
