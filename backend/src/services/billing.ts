@@ -3,7 +3,7 @@ import type { Context } from '../context';
 import type { UserRow } from '../db/tables/accounts';
 import { ApiError } from '../errors';
 import { proEndOf } from './entitlements';
-import { queuePurchaseCheck, refreshPurchase, requireStore } from './purchases';
+import { isBarredTest, queuePurchaseCheck, refreshPurchase, requireStore } from './purchases';
 import { presentUser } from './users';
 
 export async function readBillingStatus(ctx: Context, userId: string): Promise<BillingStatus> {
@@ -33,7 +33,7 @@ export async function claimPurchase(ctx: Context, user: UserRow, { store, proof 
   const { purchase, record } = found;
   if (record.needsAcknowledging && purchase.activeUntil) await queuePurchaseCheck(ctx, purchase);
   if (purchase.userId !== user.id) throw new ApiError(409, 'purchase_taken', 'This purchase is another account’s.');
-  if (record.isTest && !ctx.settings.storeTesters.includes(user.email)) {
+  if (isBarredTest(ctx, record, user.email)) {
     throw new ApiError(409, 'purchase_test', 'Test purchases give this account no Pro.');
   }
   if (purchase.state === 'pending') throw new ApiError(409, 'purchase_pending', 'This purchase is not paid for yet.');

@@ -19,6 +19,10 @@ export function requireStore(ctx: Context, name: PurchaseKey['store']) {
 export const queuePurchaseCheck = (ctx: Context, { store, id }: PurchaseKey) =>
   enqueue(ctx, 'checkPurchase', { store, id }, { key: `${store}:${id}`, priority: 1 });
 
+/** Anyone with a test build can buy in a sandbox for nothing, so only the operator's testers may. */
+export const isBarredTest = (ctx: Context, { isTest }: StoreRecord, email: string) =>
+  isTest && !ctx.settings.storeTesters.includes(email);
+
 const findPurchase = (ctx: Context, { store, id }: PurchaseKey) =>
   ctx.db.selectFrom('purchases').selectAll().where('store', '=', store).where('id', '=', id).executeTakeFirst();
 
@@ -46,7 +50,7 @@ async function saveAnswer(tx: Context, key: PurchaseKey, { record, askedAt, clai
   const owner = await firstAccount(tx, [record.accountId, known?.userId, replaced?.userId, claimantId]);
   if (!owner) return undefined;
 
-  const state = record.isTest && !tx.settings.storeTesters.includes(owner.email) ? 'ended' : record.state;
+  const state = isBarredTest(tx, record, owner.email) ? 'ended' : record.state;
   const activeUntil = GIVES_PRO.includes(state) ? (record.endsAt ?? null) : null;
   const row: PurchaseRow = { store: key.store, id: key.id, userId: owner.id, state, activeUntil, checkedAt: askedAt };
   await changeEntitlements(tx, [owner.id, known?.userId ?? owner.id], ({ db }) =>

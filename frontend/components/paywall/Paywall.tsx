@@ -34,6 +34,7 @@ export function Paywall({ reason }: { reason?: UpgradeReason }) {
   return (
     <Layer title={t('plans.pro')} open onClose={closePaywall}>
       <SheetPanel title={t('plans.pro')} onClose={closePaywall} footer={footer}>
+        {/* A keyboard can scroll the sheet only from something in it that takes focus. */}
         <View style={styles.lead} tabIndex={0}>
           <Mark size={56} />
           <View style={styles.words} aria-live="polite">

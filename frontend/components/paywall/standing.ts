@@ -2,19 +2,20 @@ import type { BillingStatus } from '@mynah/core/api/billing';
 import { i18n } from '@/locales';
 import { formatDate } from '@/utils/format';
 
+/** A subscription that is waiting for the user. Buying again would risk paying twice. */
+export const needsAttention = ({ purchase }: BillingStatus) =>
+  purchase !== null && ['grace', 'on_hold', 'paused', 'pending'].includes(purchase.state);
+
 /** Where the user's Pro comes from and what happens next, unless they simply have none. */
-export function standingOf({ user, purchase }: BillingStatus): string | undefined {
+export function standingOf(status: BillingStatus): string | undefined {
+  const { user, purchase } = status;
+  if (user.plan === 'free' && !needsAttention(status)) return undefined;
   if (purchase) {
     return i18n.t(`billing.states.${purchase.state}`, {
       date: purchase.activeUntil && formatDate(purchase.activeUntil),
     });
   }
-  if (user.plan === 'free') return undefined;
   return user.proExpiresAt
     ? i18n.t('billing.grantedUntil', { date: formatDate(user.proExpiresAt) })
     : i18n.t('billing.granted');
 }
-
-/** A subscription that is waiting for the user. Buying again would risk paying twice. */
-export const needsAttention = ({ purchase }: BillingStatus) =>
-  purchase !== null && ['grace', 'on_hold', 'paused', 'pending'].includes(purchase.state);

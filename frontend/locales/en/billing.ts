@@ -3,7 +3,7 @@ export const billing = {
   upgrade: 'Upgrade to Pro',
   upgradeHint: 'More episodes, AI show notes, analytics and a team',
   started: 'You have Mynah Pro',
-  startedHint: 'All of this is yours, in every podcast that you own.',
+  startedHint: 'It covers every podcast that you own.',
   ownersPlan: 'A podcast has its owner’s plan. Ask the owner of this one to upgrade.',
   perMonth: 'a month',
   renews: 'Renews until you cancel',
