@@ -25,6 +25,7 @@ async function swipeFirstRow() {
 beforeEach(() => {
   jest.useFakeTimers();
   answer(`GET /episodes/${episode.id}/published`, episode);
+  answer(`GET /episodes/${episode.id}/comments`, aPage([]));
 });
 afterEach(() => jest.useRealTimers());
 
