@@ -40,6 +40,7 @@ module.exports = ({ projectRoot }) => {
     },
     android: {
       package: ID,
+      googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
       versionCode: Number(BUILD),
       intentFilters: LINKED_HOSTS.map(linksOf),
       blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
@@ -61,6 +62,7 @@ module.exports = ({ projectRoot }) => {
           microphonePermission: MICROPHONE,
         },
       ],
+      ['expo-notifications', { icon: image('notification-icon.png'), color: '#10b981' }],
       ['expo-secure-store', { faceIDPermission: false }],
       [
         'expo-splash-screen',

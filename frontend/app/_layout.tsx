@@ -5,6 +5,7 @@ import { usePurchaseUpkeep } from '@/hooks/useBilling';
 import { useCoverUpkeep } from '@/hooks/useCoverUpkeep';
 import { useDraftUpkeep } from '@/hooks/useDraftUpkeep';
 import { useListeningUpkeep } from '@/hooks/useListeningUpkeep';
+import { usePushUpkeep } from '@/hooks/usePush';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 
@@ -14,6 +15,7 @@ export default function RootLayout() {
   useSessionUpkeep();
   useDraftUpkeep();
   useCoverUpkeep();
+  usePushUpkeep();
   usePurchaseUpkeep();
   useListeningUpkeep();
   return (

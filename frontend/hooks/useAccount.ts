@@ -5,7 +5,7 @@ import { accountsApi } from '@/services/api/accounts';
 import { openSignIn } from '@/services/sign-in';
 import { isRefused, useSession } from '@/stores/session';
 
-export const accountKeys = { me: ['account', 'me'] as const };
+export const accountKeys = { me: ['account', 'me'] as const, providers: ['account', 'providers'] as const };
 
 /** Screens read the user from the session, so that is where a newer copy goes. */
 export function storeUser(user: User) {

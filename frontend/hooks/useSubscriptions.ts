@@ -1,6 +1,8 @@
 import type { ShowDetails, Subscription } from '@mynah/core/api/catalog';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { subscriptionsApi } from '@/services/api/catalog';
+import { useServices } from '@/services/context';
+import { offerNotifications } from '@/services/push/registration';
 import { withAccount } from '@/services/sign-in';
 import { useUser } from '@/stores/session';
 import { catalogKeys } from './useCatalog';
@@ -21,6 +23,7 @@ export function useSubscribedEpisodes() {
 /** Changes the subscription to a show. A change shows at once, and gives way to `saved` again if it fails. */
 export function useSubscription(showId: string, saved: Subscription | null) {
   const client = useQueryClient();
+  const { push } = useServices();
   const showKey = catalogKeys.show(showId);
   const outcomeOf = (wanted: Partial<Subscription> | null) => wanted && { notify: true, ...saved, ...wanted };
 
@@ -29,6 +32,7 @@ export function useSubscription(showId: string, saved: Subscription | null) {
       wanted ? subscriptionsApi.set(showId, wanted) : subscriptionsApi.end(showId),
     scope: { id: `subscription-${showId}` },
     async onSuccess(_reply, wanted) {
+      if (outcomeOf(wanted)?.notify) void offerNotifications(push);
       client.setQueryData<ShowDetails>(showKey, (show) => show && { ...show, subscription: outcomeOf(wanted) });
       // Signing in reloads the show, and that reply may be from before this change.
       await Promise.all([showKey, ALL].map((queryKey) => client.cancelQueries({ queryKey })));

@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 import type { Billing } from './billing/billing';
+import type { Push } from './push/interface';
 import type { Recorder } from './recorder/capture';
 
 export interface Sharing {
@@ -12,6 +13,7 @@ export interface Sharing {
 export interface Services {
   /** A browser has none. */
   billing: Billing | undefined;
+  push: Push;
   recorder: Recorder;
   sharing: Sharing;
 }

@@ -10,11 +10,16 @@ interface Preferences {
   language: string | null;
   /** The language that Home's shows are filtered by. */
   showLanguage?: string;
+  /** Whether this device wants notifications. */
+  notify: boolean;
+  notifyOffered?: boolean;
+  /** The push token that the server may hold. */
+  pushToken?: string;
 }
 
 /** Choices that belong to the device, whoever is signed in. */
 export const usePreferences = create<Preferences>()(
-  persist((): Preferences => ({ theme: 'system', language: null }), {
+  persist((): Preferences => ({ theme: 'system', language: null, notify: true }), {
     name: 'mynah.preferences',
     version: 1,
     storage: jsonStorage(AsyncStorage),

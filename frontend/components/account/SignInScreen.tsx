@@ -11,6 +11,7 @@ import { useSession } from '@/stores/session';
 import { space } from '@/theme';
 import { CodeForm } from './CodeForm';
 import { EmailForm } from './EmailForm';
+import { ProviderButtons } from './ProviderButtons';
 
 function Greeting({ title, message }: { title: string; message: string }) {
   return (
@@ -55,6 +56,7 @@ export function SignInScreen() {
             message={t(returning ? 'account.againMessage' : 'account.welcomeMessage')}
           />
           <EmailForm email={email} onSent={showCodeForm} />
+          <ProviderButtons />
           <Button variant="plain" label={t('account.notNow')} onPress={leaveSignIn} />
         </View>
       )}

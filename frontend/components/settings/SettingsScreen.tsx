@@ -8,6 +8,7 @@ import { space } from '@/theme';
 import { AccountSettings } from './AccountSettings';
 import { AppearanceSettings } from './AppearanceSettings';
 import { PlanSettings } from './PlanSettings';
+import { NotificationSettings } from './NotificationSettings';
 import { PrivacySettings } from './PrivacySettings';
 
 export function SettingsScreen() {
@@ -16,6 +17,7 @@ export function SettingsScreen() {
     <Screen title={t('shell.settings')} back="/">
       <PlanSettings />
       <AppearanceSettings />
+      <NotificationSettings />
       <AccountSettings />
       <PrivacySettings />
       <View style={styles.about}>

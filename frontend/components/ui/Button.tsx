@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { makeStyles, radius, space, tint, useColors, type ColorName } from '@/theme';
 import { Icon } from './Icon';
@@ -17,10 +18,12 @@ export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   variant?: keyof typeof INKS;
   icon?: LucideIcon;
+  /** A picture in place of an icon. */
+  leading?: ReactNode;
   loading?: boolean;
 }
 
-export function Button({ label, variant = 'primary', icon, loading, disabled, style, ...props }: ButtonProps) {
+export function Button({ label, variant = 'primary', icon, leading, loading, disabled, style, ...props }: ButtonProps) {
   const styles = useStyles();
   const colors = useColors();
   const ink = INKS[variant];
@@ -33,7 +36,7 @@ export function Button({ label, variant = 'primary', icon, loading, disabled, st
       {...props}
     >
       {loading && <ActivityIndicator color={colors[ink]} aria-hidden />}
-      {!loading && icon && <Icon icon={icon} size={17} color={ink} />}
+      {!loading && (icon ? <Icon icon={icon} size={17} color={ink} /> : leading)}
       <Text variant="strong" color={ink} align="center" style={styles.label}>
         {label}
       </Text>

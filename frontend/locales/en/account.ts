@@ -7,6 +7,8 @@ export const account = {
   again: 'Sign in again',
   againMessage: 'You were signed out. Your work is safe on this device.',
   notNow: 'Not now',
+  or: 'or',
+  continueWith: 'Continue with {{name}}',
   email: 'Email',
   emailExample: 'you@example.com',
   emailHint: 'We’ll send you a code. No password needed.',

@@ -17,6 +17,7 @@ import { library } from './library';
 import { listeners } from './listeners';
 import { merge } from './merge';
 import { messages } from './messages';
+import { notifications } from './notifications';
 import { plans } from './plans';
 import { player } from './player';
 import { playlists } from './playlists';
@@ -55,6 +56,7 @@ export const en = {
   listeners,
   merge,
   messages,
+  notifications,
   plans,
   player,
   playlists,

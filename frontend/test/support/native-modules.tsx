@@ -10,7 +10,11 @@ jest.mock('expo-constants', () => ({
   default: { executionEnvironment: 'bare', expoConfig: { scheme: 'mynah', extra: { apiUrl: 'https://mynah.test' } } },
 }));
 
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-crypto', () => ({
+  randomUUID: () => require('node:crypto').randomUUID(),
+  CryptoDigestAlgorithm: { SHA256: 'sha256' },
+  digestStringAsync: async (algorithm, text) => require('node:crypto').hash(algorithm, text),
+}));
 
 jest.mock('expo-audio', () => require('./expo-audio').expoAudio);
 

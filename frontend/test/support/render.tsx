@@ -18,7 +18,13 @@ import { aUser } from './samples';
 
 const APP = path.join(__dirname, '../../app');
 
-const standIns = () => ({ recorder, sharing: { canShareLinks: true, shareLink: jest.fn(async () => {}) } });
+const quietPush = { platform: process.env.EXPO_OS, getPermission: async () => 'askable', onOpen: () => () => {} };
+
+const standIns = () => ({
+  push: quietPush,
+  recorder,
+  sharing: { canShareLinks: true, shareLink: jest.fn(async () => {}) },
+});
 
 configure({ asyncUtilTimeout: 20_000 });
 notifyManager.setNotifyFunction((notify) => void act(notify));
@@ -36,7 +42,7 @@ afterEach(async () => {
   queryClient.clear();
   onlineManager.setOnline(true);
   useConfirm.setState({ question: undefined });
-  usePreferences.setState(usePreferences.getInitialState());
+  usePreferences.setState(usePreferences.getInitialState(), true);
   await AsyncStorage.clear();
 });
 
