@@ -61,7 +61,9 @@ test('nothing of a person is left, and their podcasts go as deleted ones do', as
   await addTeamMember(server, host, episode.podcastId, 'editor', email);
   const { body: thread } = await leaver.post('/threads', { podcastId: episode.podcastId });
   const { body: comment } = await leaver.post(comments, { text: 'A pomegranate comment' });
+  await server.ctx.db.insertInto('identities').values({ issuer: 'any', subject: 'zubeida', userId: id }).execute();
   const deeds = await Promise.all([
+    leaver.post('/devices', { token: 'pomegranate', platform: 'ios' }),
     leaver.post(love),
     fan.post(love),
     leaver.post(`/threads/${thread.id}/messages`, { text: 'A pomegranate message' }),
