@@ -2,6 +2,7 @@
 import path from 'node:path';
 import { OperatorError } from '@mynah/backend/errors';
 import { askedToStop, inBackground, runProcess } from '@mynah/backend/process';
+import { startAiServer } from './ai/server';
 import { DEV_DATABASE_URL, ensureDevDatabase } from './database';
 import { startExpo } from './expo';
 import { freePort } from './free-port';
@@ -33,7 +34,8 @@ await runProcess(async () => {
   const inboxPort = await choosePort('INBOX_PORT', 8025);
 
   await ensureDevDatabase();
-  const env = { DATA_DIR, ...process.env, DATABASE_URL: DEV_DATABASE_URL, PORT: String(apiPort) };
+  const ai = await startAiServer();
+  const env = { DATA_DIR, ...ai.env, ...process.env, DATABASE_URL: DEV_DATABASE_URL, PORT: String(apiPort) };
   const server = await startLocalServer({ env, onMail: announce });
   const inboxPage = await serveInboxPage(server.inbox, inboxPort);
   const samples = inBackground((signal) =>
@@ -61,4 +63,5 @@ await runProcess(async () => {
   inboxPage.close().closeAllConnections();
   await Promise.all([samples.stop(), sounds?.stop()]);
   await Promise.all([expo.stop(), server.stop()]);
+  ai.close();
 });

@@ -1,6 +1,8 @@
 import { join } from 'node:path';
 import { PcmCache } from '../audio/pcm-cache';
 import type { Settings } from '../config/settings';
+import { createTranscriber, type Transcriber } from './ai/transcriber';
+import { createWriter, type Writer } from './ai/writer';
 import type { AppStores } from './app-stores/app-store';
 import { createAppStores } from './app-stores/create-app-stores';
 import { appleSearch } from './directories/apple';
@@ -24,6 +26,8 @@ export interface Integrations {
   identityProviders: IdentityProvider[];
   podcastIndex?: PodcastIndex;
   appleSearch?: Directory;
+  transcriber?: Transcriber;
+  writer?: Writer;
 }
 
 export const createIntegrations = (settings: Settings): Integrations => ({
@@ -35,4 +39,6 @@ export const createIntegrations = (settings: Settings): Integrations => ({
   identityProviders: createIdentityProviders(settings),
   podcastIndex: podcastIndex(settings),
   appleSearch: appleSearch(settings),
+  transcriber: createTranscriber(settings),
+  writer: createWriter(settings),
 });

@@ -14,6 +14,8 @@ export interface JobPayloads {
   cleanLongTake: { id: string };
   mergeEpisode: { id: string };
   mergeLongEpisode: { id: string };
+  transcribePiece: { episodeId: string };
+  writeNotesPiece: { id: string };
   publishDueEpisodes: object;
   continueAnnouncement: { id: string };
   sendPushes: object;

@@ -19,6 +19,8 @@ import { submitToPodcastIndex } from './submit-to-podcast-index';
 import { sendPushes } from './send-pushes';
 import { takeInUpload } from './take-in-upload';
 import { tallyPlays } from './tally-plays';
+import { transcribePiece } from './transcribe-piece';
+import { writeNotesPiece } from './write-notes-piece';
 
 export const JOBS: { [Name in JobName]: Job<Name> } = {
   forgetExpired: { run: forgetExpired, cron: '17 * * * *' },
@@ -32,6 +34,8 @@ export const JOBS: { [Name in JobName]: Job<Name> } = {
   cleanLongTake: { run: cleanTake, heavy: true },
   mergeEpisode: { run: mergeEpisode },
   mergeLongEpisode: { run: mergeEpisode, heavy: true },
+  transcribePiece: { run: transcribePiece },
+  writeNotesPiece: { run: writeNotesPiece },
   publishDueEpisodes: { run: publishDueEpisodes, cron: '* * * * *' },
   continueAnnouncement: { run: continueAnnouncement },
   sendPushes: { run: sendPushes, cron: '* * * * *' },

@@ -16,9 +16,11 @@ export interface Item {
   pageUrl: string;
   audioUrl: string;
   chaptersUrl?: string;
+  transcriptUrl?: string;
 }
 
-function itemOf({ explicit, trackingPrefix }: PodcastRow, { episode, pageUrl, audioUrl, chaptersUrl }: Item) {
+function itemOf({ explicit, trackingPrefix }: PodcastRow, item: Item) {
+  const { episode, pageUrl, audioUrl, chaptersUrl, transcriptUrl } = item;
   const text = [episode.description, episode.showNotes].filter(Boolean).join('\n\n') || episode.title;
   return {
     title: episode.title,
@@ -36,6 +38,7 @@ function itemOf({ explicit, trackingPrefix }: PodcastRow, { episode, pageUrl, au
     'itunes:explicit': explicit,
     'itunes:episodeType': 'full',
     ...(chaptersUrl && { 'podcast:chapters': { '@url': chaptersUrl, '@type': 'application/json+chapters' } }),
+    ...(transcriptUrl && { 'podcast:transcript': { '@url': transcriptUrl, '@type': 'text/vtt', '@rel': 'captions' } }),
   };
 }
 

@@ -1,5 +1,6 @@
 import type { Routes } from '../http/app';
 import { accountRoutes } from './accounts';
+import { aiRoutes } from './ai';
 import { analyticsRoutes } from './analytics';
 import { appLinkRoutes } from './app-links';
 import { audioRoutes } from './audio';
@@ -30,6 +31,7 @@ import { socialSignInRoutes } from './social-sign-in';
 import { subscriptionRoutes } from './subscriptions';
 import { membershipRoutes, teamRoutes } from './team';
 import { threadRoutes } from './threads';
+import { transcriptRoutes, webVttRoutes } from './transcripts';
 import { uploadRoutes } from './uploads';
 
 /** Served under /api/v1. */
@@ -52,6 +54,8 @@ export const API_ROUTES: Routes[] = [
   savedSoundRoutes,
   cleaningRoutes,
   mergeRoutes,
+  aiRoutes,
+  transcriptRoutes,
   catalogRoutes,
   subscriptionRoutes,
   playlistRoutes,
@@ -71,5 +75,6 @@ export const PAGE_ROUTES: Routes[] = [
   micrositeRoutes,
   embedRoutes,
   partnerRoutes,
+  webVttRoutes,
   appLinkRoutes,
 ];

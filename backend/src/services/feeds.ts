@@ -3,7 +3,7 @@ import type { Context } from '../context';
 import { renderFeed, type Channel, type Item } from '../pages/feed';
 import { SECOND } from '../time';
 import type { FeedAccess } from './open-access';
-import { chaptersUrl, coverUrl, enclosureUrl, feedUrl, publicPageUrl } from './podcast-addresses';
+import { chaptersUrl, coverUrl, enclosureUrl, feedUrl, publicPageUrl, transcriptUrl } from './podcast-addresses';
 import { isEmailInFeed } from './podcasts';
 import { planOf } from './users';
 
@@ -35,6 +35,7 @@ async function itemsFor(ctx: Context, access: FeedAccess): Promise<Item[]> {
     pageUrl: publicPageUrl(ctx, access.podcast, episode.id),
     audioUrl: enclosureUrl(ctx, access, episode, 'feed'),
     chaptersUrl: episode.chapters.length > 0 ? chaptersUrl(ctx, access, episode.id) : undefined,
+    transcriptUrl: episode.transcriptId ? transcriptUrl(ctx, access, episode.id) : undefined,
   }));
 }
 

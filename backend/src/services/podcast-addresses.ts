@@ -81,3 +81,6 @@ export function enclosureUrl(
 
 export const chaptersUrl = (ctx: Context, audience: Audience, episodeId: string) =>
   withToken(`${ctx.settings.publicUrl}/chapters/${episodeId}.json`, passFor(ctx, audience, episodeId));
+
+export const transcriptUrl = (ctx: Context, audience: Audience, episodeId: string) =>
+  withToken(`${ctx.settings.publicUrl}/transcripts/${episodeId}.vtt`, passFor(ctx, audience, episodeId));

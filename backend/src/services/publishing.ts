@@ -18,13 +18,13 @@ const REFUSALS: Record<PublishingProblem, [status: number, message: string]> = {
   already_published: [409, 'This episode is already published.'],
 };
 
-function refusal(problem: PublishingProblem): ApiError {
+export function refusal(problem: PublishingProblem): ApiError {
   const [status, message] = REFUSALS[problem];
   return new ApiError(status, problem, message);
 }
 
 /** The episode as it is now, which stays so until the transaction ends. */
-const lockEpisode = (tx: Context, id: string): Promise<EpisodeRow> =>
+export const lockEpisode = (tx: Context, id: string): Promise<EpisodeRow> =>
   tx.db
     .selectFrom('episodes')
     .selectAll()

@@ -45,6 +45,16 @@ export async function spend(ctx: Context, limit: RateLimit, subject: string): Pr
   });
 }
 
+export async function usesLeft(ctx: Context, limit: RateLimit, subject: string): Promise<number> {
+  const used = await ctx.db
+    .selectFrom('rateLimits')
+    .select('count')
+    .where('key', '=', keyOf(ctx, limit, subject))
+    .where('resetsAt', '>', ctx.now())
+    .executeTakeFirst();
+  return Math.max(limit.max - (used?.count ?? 0), 0);
+}
+
 /** Gives back a use that should not count, such as one that failed through no fault of the subject. */
 export async function refund(ctx: Context, limit: RateLimit, subject: string): Promise<void> {
   await ctx.db

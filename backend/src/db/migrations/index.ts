@@ -16,6 +16,7 @@ import { teams } from './081-teams';
 import { purchases } from './100-purchases';
 import { push } from './090-push';
 import { socialSignIn } from './091-social-sign-in';
+import { transcripts } from './110-transcripts';
 
 /** SQL by name, run once each in the order of the names. A released migration is never edited. */
 export const MIGRATIONS: Record<string, string> = {
@@ -37,4 +38,5 @@ export const MIGRATIONS: Record<string, string> = {
   '100-purchases': purchases,
   '090-push': push,
   '091-social-sign-in': socialSignIn,
+  '110-transcripts': transcripts,
 };

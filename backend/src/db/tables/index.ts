@@ -13,6 +13,7 @@ import type { PushTables } from './push';
 import type { SocialSignInTables } from './social-sign-in';
 import type { PurchaseTables } from './purchases';
 import type { SocialTables } from './social';
+import type { TranscriptTables } from './transcripts';
 
 /** Every table. Names are camelCase here and snake_case in SQL. */
 export type Tables = AccountTables &
@@ -29,4 +30,5 @@ export type Tables = AccountTables &
   PushTables &
   SocialSignInTables &
   PurchaseTables &
-  SocialTables;
+  SocialTables &
+  TranscriptTables;
