@@ -1,10 +1,14 @@
 import type { PlayableEpisode } from '@mynah/core/api/catalog';
+import type { TranscriptLine } from '@mynah/core/api/transcripts';
+import { firstPassing } from '@mynah/core/numbers';
 import { useEffect, useState } from 'react';
 import { resumeMsOf, useListening } from '@/stores/listening';
 import { usePlayer, type PlayerState } from '@/stores/player';
 
 /** A wait shorter than this is not worth showing. */
 const NOTICEABLE_MS = 400;
+/** A player lands a hair before the place that it was sent to. */
+const LANDING_MS = 50;
 
 /** Part of the player's state, or undefined while it holds another episode. */
 const useIfCurrent = <Value>(episodeId: string, select: (state: PlayerState) => Value) =>
@@ -27,10 +31,16 @@ export function useProgressMs(episodeId: string) {
 
 export const useChapter = ({ id, chapters }: PlayableEpisode) =>
   useIfCurrent(id, ({ positionMs }) => {
-    // A player lands a hair before the place that it was sent to.
-    const atMs = positionMs + 50;
+    const atMs = positionMs + LANDING_MS;
     return chapters.find(({ startMs, endMs }) => startMs <= atMs && atMs < endMs);
   });
+
+/** Which of a transcript's lines has begun last, or -1. */
+export const useLineIndex = (episodeId: string, lines: readonly TranscriptLine[]) =>
+  useIfCurrent(
+    episodeId,
+    ({ positionMs }) => firstPassing(lines, ({ startMs }) => startMs > positionMs + LANDING_MS) - 1,
+  ) ?? -1;
 
 export function useIsBuffering(episodeId: string) {
   const isWaiting = useIfCurrent(episodeId, ({ status }) => status === 'buffering');

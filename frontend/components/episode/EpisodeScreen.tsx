@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { LinkedScreen } from '@/components/catalog/LinkedScreen';
 import { Comments } from '@/components/comments/Comments';
 import { ReportButton } from '@/components/social/ReportButton';
+import { ReadAlong } from '@/components/transcript/ReadAlong';
 import { Column } from '@/components/ui/Screen';
 import { useEpisodeDetails } from '@/hooks/useCatalog';
 import { Chapters } from './Chapters';
@@ -26,6 +27,7 @@ export function EpisodeScreen({ id }: { id: string }) {
           <EpisodeText title={t('catalog.about')} text={episode.description} />
           <Chapters episode={episode} />
           <EpisodeText title={t('catalog.showNotes')} text={episode.showNotes} />
+          <ReadAlong episode={episode} />
           <Comments episode={episode} />
         </Column>
       )}

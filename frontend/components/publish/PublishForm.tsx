@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { OwnTranscripts } from '@/components/transcript/OwnTranscripts';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
@@ -16,8 +17,7 @@ import { EpisodeAudio } from './EpisodeAudio';
 import { EpisodeStanding } from './EpisodeStanding';
 import { PublishActions, type PublishAction } from './PublishActions';
 import { ScheduleSheet } from './ScheduleSheet';
-
-const roomyNotes = { minHeight: 168 };
+import { ShowNotesField } from './ShowNotesField';
 
 export function PublishForm({ episode }: { episode: Episode }) {
   const { t } = useTranslation();
@@ -79,15 +79,8 @@ export function PublishForm({ episode }: { episode: Episode }) {
         optional
         multiline
       />
-      <TextField
-        control={form.control}
-        name="showNotes"
-        label={t('publish.showNotes')}
-        placeholder={t('publish.showNotesPrompt')}
-        style={roomyNotes}
-        optional
-        multiline
-      />
+      <ShowNotesField episode={episode} control={form.control} />
+      <OwnTranscripts episode={episode} />
       <ScheduleSheet
         episode={episode}
         open={isScheduling}

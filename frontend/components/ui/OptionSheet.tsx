@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { space } from '@/theme';
+import { folded } from '@/utils/folded';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { SearchInput } from './SearchInput';
@@ -28,13 +29,6 @@ export interface ChoiceProps<Value> {
 }
 
 type Props<Value> = ChoiceProps<Value> & { open: boolean; onClose: () => void };
-
-const folded = (text: string) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .trim();
 
 /** A sheet for choosing one option. A long list can be searched. */
 export function OptionSheet<Value extends string | number>({

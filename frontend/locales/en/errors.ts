@@ -48,6 +48,7 @@ export const errors = {
   nothing_to_merge: 'Record or import some audio first.',
   merge_failed: 'Something went wrong on our side. Nothing is lost, so you can merge again.',
   no_audio: 'This episode has no audio yet. Record something in the Studio, then choose Merge.',
+  language_unknown: 'The AI can’t transcribe this podcast’s language.',
   merge_running: 'This episode is still being merged.',
   merge_stale: 'You’ve edited since the last merge. Merge again in the Studio first.',
   too_soon: 'Choose a time at least 10 minutes from now.',

@@ -1,5 +1,6 @@
 import { account } from './account';
 import { accountDeletion } from './account-deletion';
+import { ai } from './ai';
 import { analytics } from './analytics';
 import { billing } from './billing';
 import { catalog } from './catalog';
@@ -34,11 +35,13 @@ import { social } from './social';
 import { studio } from './studio';
 import { sounds } from './sounds';
 import { team } from './team';
+import { transcript } from './transcript';
 import { units } from './units';
 
 export const en = {
   account,
   accountDeletion,
+  ai,
   analytics,
   billing,
   catalog,
@@ -73,5 +76,6 @@ export const en = {
   studio,
   sounds,
   team,
+  transcript,
   units,
 };

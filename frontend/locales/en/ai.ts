@@ -1,0 +1,23 @@
+export const ai = {
+  generate: 'Generate with AI',
+  transcribe: 'Transcribe',
+  transcribeAgain: 'Transcribe again',
+  steps: { transcribing: 'Transcribing', writing: 'Writing show notes' },
+  progress: '{{step}} · {{progress, number(style: percent)}}',
+  goesOn: 'It’s fine to close the app.',
+  stop: { transcribe: 'Stop transcribing', shownotes: 'Stop generating show notes' },
+  failed: "Couldn't generate, try again",
+  noSpeech: 'No speech was heard in this episode.',
+  unavailable: {
+    transcribe: 'Transcribing isn’t set up on this server.',
+    shownotes: 'AI show notes aren’t set up on this server.',
+  },
+  runsLeft: '{{left}} of {{most}} left today',
+  usedUp: 'You can do this {{most}} times a day for each episode. Try again tomorrow.',
+  notesReady: 'Notes added for you to check',
+  suggestion: 'Written by AI',
+  use: 'Use these notes',
+  replace: 'Replace mine',
+  addBelow: 'Add below',
+  discard: 'Discard these notes',
+};

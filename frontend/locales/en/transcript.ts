@@ -1,0 +1,23 @@
+export const transcript = {
+  title: 'Transcript',
+  invitation: 'Turn what you said into text, so that listeners can read along and jump to any line.',
+  standings: {
+    draft: { label: 'Not saved yet', detail: 'Listeners see it only after you save it.' },
+    waiting: { label: 'Saved', detail: 'Listeners get it together with this audio.' },
+    live: { label: 'Published', detail: 'Listeners can read along.' },
+    outdated: { label: 'Out of date', detail: 'The audio has changed since, so listeners don’t see it.' },
+  },
+  review: 'Review and save',
+  edit: 'Edit transcript',
+  delete: 'Delete transcript',
+  deleteTitle: 'Delete this transcript?',
+  deleteMessage: 'Any corrections go with it. This can’t be undone.',
+  saved: 'Transcript saved',
+  editHint: 'AI can mishear, above all with names. Choose a line to correct it, or empty it to leave it out.',
+  lineAt: 'Line at {{time}}',
+  leftOut: 'Left out',
+  search: 'Search the transcript',
+  readAll: 'Read all',
+  fromStart: 'Read from the start',
+  olderDownload: 'This episode has changed since you downloaded it. Remove the download to read along.',
+};
