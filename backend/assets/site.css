@@ -249,6 +249,19 @@ footer a {
 .reached:not(:has(+ .reached)) {
   color: var(--accent);
 }
+.transcript {
+  max-height: min(480px, 70vh);
+  overflow-y: auto;
+  padding: 4px 14px;
+  border: 1px solid var(--border);
+  border-radius: 14px;
+}
+.transcript li {
+  border: 0;
+}
+.transcript a {
+  font-weight: 400;
+}
 .none {
   padding: 32px 16px;
   border: 1px solid var(--border);

@@ -24,7 +24,7 @@ const inFeed = async (rssUrl: string) =>
 
 const heardText = async (id: string) => (await server.guest.get(`/episodes/${id}/transcript`)).body.text;
 
-test('a saved transcript keeps its times through editing, and is in the feed as WebVTT', async () => {
+test('a saved transcript keeps its times through editing, and is in the feed and on the microsite', async () => {
   const { creator, podcast, id, path } = await transcribed();
   expect(await inFeed(podcast.rssUrl)).toBeUndefined();
   await creator.patch(path, { edits: [{ index: 0, text: " The <b>lamp</b> & I\r\n\r\n--> it's out. " }] });
@@ -39,6 +39,8 @@ test('a saved transcript keeps its times through editing, and is in the feed as 
     "00:00:00.000 --> 00:00:05.000\nThe &lt;b&gt;lamp&lt;/b&gt; &amp; I --&gt; it's out.",
     '00:00:10.000 --> 00:00:15.000\nThen someone knocked.\n',
   ]);
+  const site = await server.guest.get(`${server.url}/shows/${podcast.id}/episodes/${id}`);
+  expect(site.body).toMatch(/The &lt;b&gt;lamp.*data-at="10".*Then someone knocked/s);
   expect((await creator.get(path)).body.lines[1]).toEqual({ startMs: 5000, endMs: 10_000, text: '' });
 
   await creator.delete(path);

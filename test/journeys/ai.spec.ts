@@ -100,7 +100,7 @@ test('check 6: Generate with AI opens the Paywall on Free, and gives notes to ed
 });
 
 test('a listener searches a six-hour transcript and plays from a line', async ({ page, account, server }) => {
-  const { id } = await account.addPublishedEpisode((await account.addPodcast()).id, { seconds: 900 });
+  const { id, podcastId } = await account.addPublishedEpisode((await account.addPodcast()).id, { seconds: 900 });
   const texts = Array.from({ length: 4320 }, (_, at) => (at === 122 ? 'It was the postman.' : SAID[at % SAID.length]));
   await account.patch(await addTranscript(server, id, texts), {});
 
@@ -120,4 +120,10 @@ test('a listener searches a six-hour transcript and plays from a line', async ({
   await expect(line(page, 'postman')).toBeVisible();
   await captureAt(page, 'read-along', line(page, 'postman'));
   await expectAccessible(page);
+
+  await page.goto(`/shows/${podcastId}/episodes/${id}`);
+  const link = page.getByText('It was the postman.');
+  await link.click();
+  await expect(page.locator('.elapsed')).toHaveText(/^1[01]:/);
+  await captureAt(page, 'microsite', link);
 });

@@ -11,6 +11,7 @@ import { showPage } from '../pages/site/show-page';
 import { listSiteEpisodes, requireSiteEpisode, requireSiteShow } from '../services/microsite';
 import { episodePageUrl, showPageUrl } from '../services/podcast-addresses';
 import { listLinks } from '../services/show-links';
+import { readHeardTranscript } from '../services/transcripts';
 import { DAY, SECOND } from '../time';
 
 const config = { auth: 'public' } as const;
@@ -39,7 +40,8 @@ export function micrositeRoutes(app: App, ctx: Context): void {
       const episode = await requireSiteEpisode(ctx, show, 'site', params.episodeId);
       const appUrl = episodePageUrl(ctx, episode.id);
       if (!show.micrositeEnabled) return reply.redirect(appUrl);
-      return sendPage(reply, episodePage({ show, links: await listLinks(ctx, show), appUrl }, episode));
+      const lines = episode.transcriptId ? (await readHeardTranscript(ctx, episode.id)).lines : [];
+      return sendPage(reply, episodePage({ show, links: await listLinks(ctx, show), appUrl }, episode, lines));
     },
   );
 

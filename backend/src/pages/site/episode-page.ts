@@ -1,3 +1,4 @@
+import type { TranscriptLine } from '@mynah/core/api/transcripts';
 import { formatClock } from '@mynah/core/clock';
 import html from 'escape-html-template-tag';
 import { SECOND } from '../../time';
@@ -27,13 +28,19 @@ const chaptersOf = (show: SiteShow, episode: SiteEpisode) =>
     ${episode.chapters.map(({ startMs, title }) => moment(show, episode, startMs, title))}
   </ol>`;
 
-export function episodePage(site: Site, episode: SiteEpisode): string {
+const transcriptOf = (show: SiteShow, episode: SiteEpisode, lines: TranscriptLine[]) =>
+  html`<ol class="moments transcript">
+    ${lines.map(({ startMs, text }) => moment(show, episode, startMs, text))}
+  </ol>`;
+
+export function episodePage(site: Site, episode: SiteEpisode, transcript: TranscriptLine[]): string {
   const { show } = site;
   const { description, showNotes, chapters } = episode;
   const sections = [
     description && section('About this episode', prose(show, description)),
     chapters.length > 0 ? section('Chapters', chaptersOf(show, episode)) : '',
     showNotes && section('Show notes', prose(show, showNotes)),
+    transcript.length > 0 ? section('Transcript', transcriptOf(show, episode, transcript)) : '',
   ];
   return renderSitePage(site, {
     title: episode.title,
