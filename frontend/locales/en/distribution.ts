@@ -25,7 +25,6 @@ export const distribution = {
     descriptionWhy: 'Platforms show this under the title, and search it.',
     author: 'Say who makes it',
     authorWhy: 'Without your name, they show the title twice.',
-    yourName: 'Your name',
     address: 'Platforms may refuse your feed',
     addressWhy: 'Its address doesn’t start with https. Ask whoever runs this Mynah server to change that.',
   },

@@ -1,7 +1,6 @@
 import { hash } from 'node:crypto';
 import { z } from 'zod';
-import type { Settings } from '../../config/settings';
-import { OperatorError } from '../../errors';
+import { featureSettings, type Settings } from '../../config/settings';
 import { SECOND } from '../../time';
 import { askDirectory, unusableReply, type Directory } from './directory';
 
@@ -21,11 +20,9 @@ const answerSchema = z.object({
 });
 
 export function podcastIndex(settings: Settings): PodcastIndex | undefined {
-  const { podcastIndexUrl: url, podcastIndexKey: key, podcastIndexSecret: secret } = settings;
-  if (!key && !secret) return undefined;
-  if (!url || !key || !secret) {
-    throw new OperatorError('Set PODCAST_INDEX_URL, PODCAST_INDEX_KEY and PODCAST_INDEX_SECRET together.');
-  }
+  const given = featureSettings(settings, ['podcastIndexKey', 'podcastIndexSecret'], ['podcastIndexUrl']);
+  if (!given) return undefined;
+  const { podcastIndexUrl: url, podcastIndexKey: key, podcastIndexSecret: secret } = given;
 
   const ask = async (call: string, feedUrl: string) => {
     const date = String(Math.floor(Date.now() / SECOND));
