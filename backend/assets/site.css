@@ -8,14 +8,14 @@ main {
   flex: 1;
 }
 h1 {
-  font-size: clamp(26px, 5vw, 46px);
+  font-size: clamp(22px, 6.4vw, 46px);
   font-weight: 900;
   letter-spacing: -0.025em;
   line-height: 1.12;
   text-wrap: balance;
 }
 .of-episode h1 {
-  font-size: clamp(24px, 4vw, 36px);
+  font-size: clamp(20px, 5.6vw, 36px);
 }
 .column {
   width: 100%;
@@ -63,21 +63,23 @@ h1 {
   background: var(--card);
 }
 .hero .column {
-  display: flex;
-  flex-direction: column;
+  display: grid;
+  grid-template-columns: auto 1fr;
   align-items: center;
-  gap: 20px;
+  column-gap: 16px;
   padding-block: 24px;
-  text-align: center;
 }
 .hero .cover {
-  max-width: 46vw;
+  max-width: 30vw;
   border-radius: 20px;
 }
 .hero .words {
   display: grid;
-  gap: 8px;
-  max-width: 680px;
+  gap: 6px;
+}
+.hero .prose {
+  grid-column: 1 / -1;
+  margin-top: 16px;
 }
 .byline {
   color: var(--accent);
@@ -304,13 +306,22 @@ footer.column {
     padding-inline: 32px;
   }
   .hero .column {
-    flex-direction: row;
-    gap: 36px;
+    column-gap: 36px;
     padding-block: 44px;
-    text-align: start;
   }
   .hero .cover {
     border-radius: 28px;
+  }
+  .hero .cover:has(~ .prose) {
+    grid-row: span 2;
+  }
+  .hero .words:has(+ .prose) {
+    align-self: end;
+  }
+  .hero .prose {
+    grid-column: 2;
+    align-self: start;
+    margin-top: 8px;
   }
   .panes {
     grid-template: 'content side' / 1fr 240px;

@@ -57,12 +57,14 @@ describe('with nothing set up', () => {
     for (const from of statuses) {
       for (const status of statuses) {
         await show.mark('spotify', from, SPOTIFY);
-        const { platforms, links } = (await show.mark('spotify', status, '')).body;
+        const { platforms, links } = (await show.mark('spotify', status)).body;
         const isListed = from === 'live' && status === 'live';
         expect(platforms[0]).toMatchObject({ platform: 'spotify', status, listingUrl: isListed ? SPOTIFY : null });
         expect(links).toHaveLength(isListed ? 1 : 0);
       }
     }
+    await show.paste(SPOTIFY);
+    expect((await show.mark('spotify', 'live', ' ')).body.links).toEqual([]);
     expect(await show.mark('apple', 'live', SPOTIFY)).toMatchObject(refusal(400, 'not_a_listing'));
   });
 
@@ -101,7 +103,7 @@ describe('with nothing set up', () => {
 
 describe('with a Podcast Index key and partners', () => {
   const server = useServer({
-    env: { ...directories.env, FIND_LISTINGS: 'true', PARTNERS: 'samsung, JioSaavn,Acme Cars,' },
+    env: { ...directories.env, FIND_LISTINGS: 'true', LOG_LEVEL: 'silent', PARTNERS: 'samsung, JioSaavn,Acme Cars,' },
   });
 
   async function catalogOf(partner: string) {

@@ -31,14 +31,14 @@ export const newLinkSchema = z.object({ url: pastedLinkSchema });
 const statusSchema = z.enum(['not_submitted', 'submitted', 'live', 'rejected']);
 export type DistributionStatus = z.infer<typeof statusSchema>;
 
-/** A `listingUrl` goes only with `live`, and may be left out or empty. */
+/** A `listingUrl` goes only with `live`, and an empty one removes the link. */
 export const markSchema = z.object({
   status: statusSchema,
   listingUrl: z
     .string()
-    .transform((text) => text.trim() || undefined)
-    .pipe(pastedLinkSchema.optional())
-    .optional(),
+    .transform((text) => text.trim() || null)
+    .pipe(pastedLinkSchema.nullable())
+    .nullish(),
 });
 export type Mark = z.infer<typeof markSchema>;
 

@@ -31,7 +31,7 @@ export function MarkForm({ distribution, isLast, onDone }: Props) {
 
   const options = markSchema.shape.status.options
     .filter((value) => value !== 'submitted' || method === 'form' || status === 'submitted')
-    .map((value) => ({ value, label: t(`distribution.status.${value}`) }));
+    .map((value) => ({ value, label: t(`distribution.status.${value === 'not_submitted' ? 'notYet' : value}`) }));
   return (
     <>
       <Field label={t('distribution.status.label')}>

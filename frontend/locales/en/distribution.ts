@@ -31,6 +31,7 @@ export const distribution = {
   status: {
     label: 'Status',
     not_submitted: 'Not submitted',
+    notYet: 'Not yet',
     sending: 'Sending…',
     failed: 'Couldn’t be sent',
     submitted: 'Submitted',

@@ -4,13 +4,13 @@ import html from 'escape-html-template-tag';
 import { SECOND } from '../../time';
 import type { Site, SiteEpisode, SiteShow } from './content';
 import { explicitBadge, renderSitePage, section } from './frame';
-import { cover, ICONS, prose, publishedOn, wordsIn } from './parts';
-import { lengthOf, player } from './player';
+import { cover, ICONS, minutesOf, prose, publishedOn, wordsIn } from './parts';
+import { player } from './player';
 
 const heroOf = (show: SiteShow, episode: SiteEpisode) =>
   html`${cover(show, 160)}
     <div class="words of-episode">
-      <p class="label">${publishedOn(episode)} · ${lengthOf(episode)} ${explicitBadge(show)}</p>
+      <p class="label">${publishedOn(episode)} · ${minutesOf(episode)} ${explicitBadge(show)}</p>
       <h1 ${wordsIn(show, episode.title)}>${episode.title}</h1>
       <p class="byline" ${wordsIn(show, show.title)}><a href="${show.pageUrl}">${show.title}</a></p>
     </div>`;

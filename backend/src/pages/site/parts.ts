@@ -43,3 +43,6 @@ const days = new Intl.DateTimeFormat('en', { dateStyle: 'medium', timeZone: 'UTC
 
 export const publishedOn = ({ publishedAt }: SiteEpisode) =>
   html`<time datetime="${publishedAt!.toISOString()}">${days.format(publishedAt!)}</time>`;
+
+/** Beside a date, a length such as 1:30 would read as the time of day. */
+export const minutesOf = ({ durationSec }: SiteEpisode) => `${Math.max(1, Math.round(durationSec / 60))} min`;

@@ -3,8 +3,8 @@ import html from 'escape-html-template-tag';
 import { summaryOf } from '../../services/summary';
 import type { Site, SiteEpisode, SiteShow } from './content';
 import { explicitBadge, renderSitePage, section } from './frame';
-import { cover, ICONS, prose, publishedOn, wordsIn } from './parts';
-import { lengthOf, nowPlaying, PLAY_OR_PAUSE, player, plays } from './player';
+import { cover, ICONS, minutesOf, prose, publishedOn, wordsIn } from './parts';
+import { nowPlaying, PLAY_OR_PAUSE, player, plays } from './player';
 
 const languages = new Intl.DisplayNames('en', { type: 'language' });
 
@@ -19,14 +19,14 @@ const heroOf = (show: SiteShow) =>
       <p class="label">${show.category} · ${languages.of(show.language)} ${explicitBadge(show)}</p>
       <h1 ${wordsIn(show, show.title)}>${show.title}</h1>
       ${show.author && html`<p class="byline" ${wordsIn(show, show.author)}>${show.author}</p>`}
-      ${show.description && prose(show, isLong(show) ? summaryOf(show.description) : show.description)}
-    </div>`;
+    </div>
+    ${show.description && prose(show, isLong(show) ? summaryOf(show.description) : show.description)} `;
 
 function rowOf(show: SiteShow, episode: SiteEpisode) {
   const summary = summaryOf(episode.description || episode.showNotes);
   return html`<li>
     <div class="words">
-      <p class="label">${publishedOn(episode)} · <span class="accent">${lengthOf(episode)}</span></p>
+      <p class="label">${publishedOn(episode)} · <span class="accent">${minutesOf(episode)}</span></p>
       <h3 ${wordsIn(show, episode.title)}><a href="${episode.pageUrl}">${episode.title}</a></h3>
       ${summary && html`<p class="summary" ${wordsIn(show, summary)}>${summary}</p>`}
     </div>
