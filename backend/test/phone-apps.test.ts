@@ -42,6 +42,6 @@ test('a store that is half set up stops the start', () => {
   const start = (env) => () => createAppStores(readSettings({ ...TEST_ENVIRONMENT, ...env }));
   const { file } = createAppleKey();
   const keys = { APP_STORE_ISSUER_ID: 'issuer', APP_STORE_KEY_ID: 'key', APP_STORE_KEY_FILE: file };
-  expect(start(keys)).toThrow('Set all of');
-  expect(start({ ...keys, APP_STORE_ROOT_FILE: file })).toThrow('Set APP_STORE_ROOT_FILE');
+  expect(start(keys)).toThrow('Set APP_STORE_ROOT_FILE to go with');
+  expect(start({ ...keys, APP_STORE_ROOT_FILE: file })).toThrow('AppleRootCA-G3.cer');
 });

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { X509Certificate } from '@peculiar/x509';
-import type { Settings } from '../../config/settings';
+import { featureSettings, type Settings } from '../../config/settings';
 import { OperatorError } from '../../errors';
 import type { AppStores } from './app-store';
 import { appleStore } from './apple';
@@ -15,15 +15,17 @@ function readRoot(file: string) {
 }
 
 function apple(settings: Settings) {
-  const { appId, appStoreUrl: url, appStoreSandboxUrl: sandboxUrl } = settings;
-  const { appStoreIssuerId: issuerId, appStoreKeyId: keyId, appStoreKeyFile: key, appStoreRootFile: root } = settings;
-  if (issuerId && keyId && key && root) {
-    return appleStore({ appId, issuerId, keyId, key, root: readRoot(root), url, sandboxUrl });
-  }
-  if (![issuerId, keyId, key, root].some(Boolean)) return undefined;
-  throw new OperatorError(
-    'Set all of APP_STORE_ISSUER_ID, APP_STORE_KEY_ID, APP_STORE_KEY_FILE and APP_STORE_ROOT_FILE, or none.',
-  );
+  const given = featureSettings(settings, ['appStoreIssuerId', 'appStoreKeyId', 'appStoreKeyFile', 'appStoreRootFile']);
+  if (!given) return undefined;
+  return appleStore({
+    appId: given.appId,
+    issuerId: given.appStoreIssuerId,
+    keyId: given.appStoreKeyId,
+    key: given.appStoreKeyFile,
+    root: readRoot(given.appStoreRootFile),
+    url: given.appStoreUrl,
+    sandboxUrl: given.appStoreSandboxUrl,
+  });
 }
 
 const google = ({ appId, playKeyFile, playNotificationToken, playUrl }: Settings) =>
