@@ -11,6 +11,7 @@ import type { ReceivedMail } from './inbox/smtp';
 import { startLocalServer } from './local-server';
 import { SAMPLE_CREATOR } from './samples/accounts';
 import { loadSamples } from './samples/load';
+import { PROVIDER_NAME } from './sign-in/page';
 import { renderSounds } from './sounds';
 
 const DATA_DIR = path.resolve(import.meta.dirname, '../.data');
@@ -35,7 +36,15 @@ await runProcess(async () => {
 
   await ensureDevDatabase();
   const ai = await startAiServer();
-  const env = { DATA_DIR, ...ai.env, ...process.env, DATABASE_URL: DEV_DATABASE_URL, PORT: String(apiPort) };
+  const SIGN_IN_RETURN_URLS = `http://localhost:${appPort}/sign-in`;
+  const env = {
+    DATA_DIR,
+    SIGN_IN_RETURN_URLS,
+    ...ai.env,
+    ...process.env,
+    DATABASE_URL: DEV_DATABASE_URL,
+    PORT: String(apiPort),
+  };
   const server = await startLocalServer({ env, onMail: announce });
   const inboxPage = await serveInboxPage(server.inbox, inboxPort);
   const samples = inBackground((signal) =>
@@ -56,6 +65,7 @@ await runProcess(async () => {
     API    ${server.url}/api/docs
 
   Sign in with any email address, or as ${SAMPLE_CREATOR}. The code appears here and in the inbox.
+  "Continue with ${PROVIDER_NAME}" tries social sign-in, through a provider on this machine.
 `);
 
   // Expo reads the keyboard, so Ctrl+C may reach it alone.

@@ -9,6 +9,7 @@ import { DAY, later } from '../../src/time';
 export const FIELDS: Record<string, unknown> = {
   email: 'someone@example.com',
   code: '123456',
+  challenge: '0'.repeat(64),
   language: 'en',
   q: 'Hushed',
   url: 'https://example.org/show',
