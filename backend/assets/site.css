@@ -63,23 +63,28 @@ h1 {
   background: var(--card);
 }
 .hero .column {
-  display: grid;
-  grid-template-columns: auto 1fr;
+  display: flex;
+  flex-wrap: wrap;
   align-items: center;
-  column-gap: 16px;
+  gap: 16px;
   padding-block: 24px;
 }
 .hero .cover {
   max-width: 30vw;
   border-radius: 20px;
 }
+/* A title with a word too long to stand beside the cover goes under it. */
 .hero .words {
-  display: grid;
+  display: flex;
+  flex: 1 1 0;
+  flex-direction: column;
   gap: 6px;
+  min-width: auto;
+  max-width: 100%;
+  overflow-wrap: break-word;
 }
 .hero .prose {
-  grid-column: 1 / -1;
-  margin-top: 16px;
+  width: 100%;
 }
 .byline {
   color: var(--accent);
@@ -306,7 +311,9 @@ footer.column {
     padding-inline: 32px;
   }
   .hero .column {
-    column-gap: 36px;
+    display: grid;
+    grid-template-columns: auto minmax(0, 1fr);
+    gap: 0 36px;
     padding-block: 44px;
   }
   .hero .cover {
