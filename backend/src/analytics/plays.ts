@@ -19,6 +19,8 @@ const LONGEST_OFFLINE_MS = 90 * DAY;
 
 const PHONE_SYSTEMS = { ios: 'iOS', android: 'Android' };
 
+export const SUMS = sql`sum(streams) as streams, sum(listens) as listens`;
+
 /** In a query from plays, makes a row of each thing by which a play is broken down. */
 export const EACH_FACET = sql`lateral (
   values ('country', country), ('device', device), ('os', os), ('platform', platform), ('episode', episode_id::text)

@@ -3,13 +3,11 @@ import { sql } from 'kysely';
 import type { Context } from '../context';
 import { DAY } from '../time';
 import { addDays, countDays, wallClock, type Span } from './calendar';
-import { EACH_FACET } from './plays';
+import { EACH_FACET, SUMS } from './plays';
 import { selectAired, selectPlays, type Scope } from './scope';
 
 const TOP_EPISODES = 10;
 const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
-
-const SUMS = sql`sum(streams) as streams, sum(listens) as listens`;
 
 const rolledUpIn = ({ podcastId, subjectId }: Scope, { start, end }: Span) =>
   sql`podcast_id = ${podcastId} and subject_id = ${subjectId} and starts_at >= ${start} and starts_at < ${end}`;

@@ -1,7 +1,6 @@
-import { setImmediate } from 'node:timers/promises';
 import { BROWSER_PLATFORM, UNKNOWN, type Device } from '@mynah/core/api/analytics';
 import { LRUCache } from 'lru-cache';
-import type DeviceDetector from 'node-device-detector';
+import { detect } from './detector';
 
 export interface Player {
   isBot: boolean;
@@ -40,26 +39,18 @@ const PLATFORMS: [RegExp, string][] = [
 /** Scripts, and an Apple Watch fetching its own copy of what its phone has. */
 const NOT_LISTENERS = /^(curl|wget|python|go-http-client|java|libwww|scrapy|atc\/)|bot\/|\bbot\b|crawler|spider|^$/i;
 
-let detector: Promise<DeviceDetector> | undefined;
-
-// Its rules take a second to load, which a process that serves no audio never needs to spend.
-const loadDetector = async () =>
-  new (await import('node-device-detector')).default({ deviceIndexes: true, clientIndexes: true, osIndexes: true });
-
-async function detect(userAgent: string): Promise<Player> {
-  const rules = await (detector ??= loadDetector());
-  // Each takes milliseconds, so requests get their turn between two.
-  await setImmediate();
-  const { client, device, os } = rules.detect(userAgent);
-  const app = client.type === 'browser' ? BROWSER_PLATFORM : client.type !== 'library' && client.name;
+async function describe(userAgent: string): Promise<Player> {
+  const { client, device, os, bot } = await detect(userAgent);
+  const app = client?.type === 'browser' ? BROWSER_PLATFORM : client?.type !== 'library' && client?.name;
+  const system = os?.family || UNKNOWN;
   return {
-    isBot: NOT_LISTENERS.test(userAgent) || Boolean(rules.parseBot(userAgent).name),
-    device: DEVICES[device.type] ?? UNKNOWN,
-    os: SYSTEMS[os.family] ?? (os.family || UNKNOWN),
+    isBot: NOT_LISTENERS.test(userAgent) || Boolean(bot?.name),
+    device: DEVICES[device?.type ?? ''] ?? UNKNOWN,
+    os: SYSTEMS[system] ?? system,
     platform: PLATFORMS.find(([pattern]) => pattern.test(userAgent))?.[1] ?? (app || UNKNOWN),
   };
 }
 
-const players = new LRUCache<string, Player>({ max: 20_000, fetchMethod: (userAgent) => detect(userAgent) });
+const players = new LRUCache<string, Player>({ max: 20_000, fetchMethod: (userAgent) => describe(userAgent) });
 
 export const playerOf = (userAgent: string) => players.forceFetch(userAgent);

@@ -1,38 +1,45 @@
 import { LISTEN_SEC } from '@mynah/core/api/analytics';
 import { sql } from 'kysely';
 import { forgetListeners } from '../analytics/deliveries';
-import { EACH_FACET } from '../analytics/plays';
+import { EACH_FACET, SUMS } from '../analytics/plays';
 import { transaction, type Context } from '../context';
 import { DAY, earlier } from '../time';
 import type { JobRun } from './queue';
 
-const BATCH = 100_000;
+const BATCH = 20_000;
 
 const IS_LISTEN = sql`seconds_played >= ${sql.lit(LISTEN_SEC)}`;
+
+const EACH_SUBJECT = sql`lateral (values (podcast_id), (episode_id)) subjects (subject_id)`;
 
 const ADD_COUNTS = sql`update set streams = counts.streams + excluded.streams, listens = counts.listens + excluded.listens`;
 
 /** One statement adds what plays still owe to the roll-ups and marks it on them, so nothing is counted twice. */
 function tallyBatch(ctx: Context): Promise<number> {
   return transaction(ctx, async ({ db }) => {
+    // Two runs take turns.
     await db.selectFrom('playTally').selectAll().forUpdate().execute();
     const { rows } = await sql<{ plays: number }>`
       with due as (
-        select id, podcast_id, episode_id, listened_at, country, device, os, platform,
-          1 - streams as streams, (${IS_LISTEN})::int - listens as listens
-        from plays where streams = 0 or (listens = 0 and ${IS_LISTEN})
-        order by listened_at limit ${BATCH} for no key update
-      ), marked as (
-        update plays set streams = 1, listens = plays.listens + due.listens from due where plays.id = due.id
+        update plays set streams = 1, listens = (${IS_LISTEN})::int
+        from (
+          select id, streams, listens from plays where streams = 0 or (listens = 0 and ${IS_LISTEN})
+          order by listened_at limit ${BATCH}
+        ) before where plays.id = before.id
+        returning podcast_id, episode_id, country, device, os, platform,
+          date_bin('15 minutes', listened_at, 'epoch') as quarter, date_bin('24 hours', listened_at, 'epoch') as day,
+          plays.streams - before.streams as streams, plays.listens - before.listens as listens
       ), quarters as (
         insert into play_quarters as counts (podcast_id, subject_id, starts_at, streams, listens)
-        select podcast_id, subject_id, date_bin('15 minutes', listened_at, 'epoch'), sum(streams), sum(listens)
-        from due, unnest(array[podcast_id, episode_id]) subject_id group by 1, 2, 3
+        select podcast_id, subject_id, quarter, ${SUMS} from due, ${EACH_SUBJECT} group by 1, 2, 3
+        order by 1, 2, 3
         on conflict (podcast_id, subject_id, starts_at) do ${ADD_COUNTS}
+      ), shares as (
+        select podcast_id, episode_id, day, facet, name, ${SUMS} from due, ${EACH_FACET} group by 1, 2, 3, 4, 5
       ), days as (
         insert into play_days as counts (podcast_id, subject_id, starts_at, facet, name, streams, listens)
-        select podcast_id, subject_id, date_bin('24 hours', listened_at, 'epoch'), facet, name, sum(streams), sum(listens)
-        from due, unnest(array[podcast_id, episode_id]) subject_id, ${EACH_FACET} group by 1, 2, 3, 4, 5
+        select podcast_id, subject_id, day, facet, name, ${SUMS} from shares, ${EACH_SUBJECT} group by 1, 2, 3, 4, 5
+        order by 1, 2, 3
         on conflict (podcast_id, subject_id, starts_at, facet, name) do ${ADD_COUNTS}
       )
       select count(*) as plays from due`.execute(db);
