@@ -50,7 +50,10 @@ function sampleOf(schema: any, known: Record<string, unknown>, isFull: boolean):
     const isWanted = ([name, field]: [string, any]) =>
       isFull || name in known || field.format === 'uuid' || schema.required?.includes(name);
     const fields = Object.entries(schema.properties ?? {}).filter(isWanted);
-    return Object.fromEntries(fields.map(([name, field]) => [name, known[name] ?? sampleOf(field, known, isFull)]));
+    const valueOf = (name: string, field: any) =>
+      name in known && (field.enum?.includes(known[name]) ?? true) ? known[name] : sampleOf(field, known, isFull);
+    const values = fields.map(([name, field]) => [name, valueOf(name, field)]);
+    return Object.fromEntries(values.filter(([, value]) => value !== undefined));
   }
   if (schema.type === 'array')
     return Array.from({ length: schema.minItems ?? Number(isFull) }, () => sampleOf(schema.items, known, isFull));
