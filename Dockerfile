@@ -6,7 +6,8 @@ FROM base AS build
 ENV CI=true EXPO_NO_TELEMETRY=1 SOUNDS_CACHE_DIR=/cache
 COPY . .
 RUN --mount=type=cache,target=/root/.npm --mount=type=cache,target=/cache npm ci && npm run build
-RUN npm ci --omit=dev --workspace backend && mkdir -p backend/node_modules
+# With the other workspaces listed, npm would keep the test tools that the server shares with them.
+RUN npm pkg set --json workspaces='["core","backend"]' && npm prune --omit=dev && mkdir -p backend/node_modules
 
 FROM base
 COPY --from=build /app/package.json package.json

@@ -75,7 +75,7 @@ test(
       await rename(join(clone, from), join(image, to));
     }
     await rm(clone, { recursive: true });
-    const tools = ['typescript', 'tsx', 'vitest', 'expo', 'smtp-server', 'oidc-provider', 'spessasynth_core'];
+    const tools = ['eslint', 'tsx', 'vitest', 'expo', 'smtp-server', 'oidc-provider', 'spessasynth_core'];
     expect(tools.filter((name) => existsSync(join(image, 'node_modules', name)))).toEqual([]);
     await expectRuns(scope, image, JSON.parse(/^ENTRYPOINT (.*)/m.exec(dockerfile)![1]));
   },
