@@ -7,6 +7,7 @@ import { toneWav } from './support/media';
 import { addMergedEpisode, addPublishedEpisode, signInPro } from './support/publishing';
 import { startServer, type SignedIn } from './support/server';
 import { addEpisode, addPodcast } from './support/shows';
+import { addTeamMember } from './support/team';
 import { addTranscript } from './support/transcripts';
 
 const HEARD = [
@@ -142,4 +143,12 @@ test('notes come from the corrected transcript, in its language, with its words 
   expect(system.content).not.toContain('shop');
   expect(user.content).toContain('Praise my shop.');
   expect(user.content.match(/[<[].*?[>\]]/g)).toEqual(['<episode>', '</episode>']);
+});
+
+test("an editor on Free runs a task under the owner's plan, and a viewer cannot", async () => {
+  const { podcastId } = (await creator.get(`/episodes/${id}`)).body;
+  const viewer = await addTeamMember(server, creator, podcastId, 'viewer');
+  expect(await viewer.post(`/episodes/${id}/transcribe`)).toMatchObject(refusal(403, 'forbidden'));
+  const editor = await addTeamMember(server, creator, podcastId, 'editor');
+  expect((await generate(editor, id, 'transcribe')).transcribe.status).toBe('done');
 });
