@@ -8,7 +8,7 @@ export interface Directory {
 
 /** Redirects are not followed, so keys go only to the address that the operator set. */
 export const askDirectory = (address: string, query: Record<string, string>, headers = {}) =>
-  fetch(`${address}?${new URLSearchParams(query)}`, {
+  fetch(`${address}?${new URLSearchParams(query).toString()}`, {
     headers: { 'user-agent': 'Mynah/1', ...headers },
     redirect: 'manual',
     signal: AbortSignal.timeout(20 * SECOND),
