@@ -1,26 +1,16 @@
-import type { Locale } from 'date-fns';
-import { enUS } from 'date-fns/locale/en-US';
+import { firstLocale } from '@mynah/core/locales';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { Platform } from 'react-native';
 import { en } from './en';
+import { loadPack } from './packs';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
     resources: { translation: typeof en };
   }
 }
-
-export interface LanguagePack {
-  strings: typeof en;
-  dates: Locale;
-}
-
-/** English is the fallback and ships with the app. Any other pack is listed as `() => import(…)`, and loads when chosen. */
-const PACKS: Record<string, () => Promise<LanguagePack>> = {
-  en: async () => ({ strings: en, dates: enUS }),
-};
 
 export const i18n = createInstance();
 void i18n.use(initReactI18next).init({
@@ -30,16 +20,31 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-let dates = enUS;
-export const dateLocale = () => dates;
+/** Every language writes 0 to 9, as the clocks and number pads do. Bengali would otherwise mix in digits of its own. */
+const DIGITS = { numberingSystem: 'latn' };
 
-/** Switches to a language or, given none, to the first of the device's languages that the app speaks. */
+/** The app's language, with the device's regional habits where it has some for that language. */
+const regionalTag = () =>
+  getLocales().find(({ languageCode }) => languageCode === i18n.language)?.languageTag ?? i18n.language;
+
+export const numberFormat = (options?: Intl.NumberFormatOptions) =>
+  new Intl.NumberFormat(regionalTag(), { ...options, ...DIGITS });
+
+export const dateFormat = (options: Intl.DateTimeFormatOptions) =>
+  new Intl.DateTimeFormat(regionalTag(), { ...options, ...DIGITS });
+
+i18n.services.formatter?.addCached('number', (_language, options: Intl.NumberFormatOptions) => {
+  const numbers = numberFormat(options);
+  return (value: number) => numbers.format(value);
+});
+
+/** The chosen language or, given none, the first of the device's languages that the app speaks. */
+export const languageFor = (chosen: string | null) =>
+  firstLocale(chosen, ...getLocales().map(({ languageCode }) => languageCode));
+
 export async function loadLanguage(chosen: string | null) {
-  const wanted = [chosen, ...getLocales().map(({ languageCode }) => languageCode)];
-  const language = wanted.find((code) => code && code in PACKS) ?? 'en';
-  const pack = await PACKS[language]!();
-  dates = pack.dates;
-  i18n.addResourceBundle(language, 'translation', pack.strings);
+  const language = languageFor(chosen);
+  if (language !== 'en') i18n.addResourceBundle(language, 'translation', await loadPack(language));
   await i18n.changeLanguage(language);
   if (Platform.OS === 'web') document.documentElement.lang = language;
 }

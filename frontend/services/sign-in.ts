@@ -4,6 +4,7 @@ import { usePreferences } from '@/stores/preferences';
 import { endSession, isRefused, useSession } from '@/stores/session';
 import { goBack } from '@/utils/navigation';
 import { accountsApi } from './api/accounts';
+import { agreeOnLanguage } from './language';
 
 let waiting: (() => void) | undefined;
 
@@ -25,6 +26,8 @@ export function completeSignIn(session: Session) {
   useSession.setState(session);
   // The account's theme is for a device on which none has been chosen.
   usePreferences.setState(({ theme }) => ({ theme: theme === 'system' ? session.user.theme : theme }));
+  // Signing in must not fail for the sake of a language, which Settings can still change.
+  agreeOnLanguage(session.user).catch(() => {});
   leaveSignIn();
   action?.();
 }

@@ -37,7 +37,7 @@ test('a newcomer signs in past a wrong code, starts a podcast in Tamil and share
   await press('Create podcast');
   await press('Share RSS address');
 
-  expect(sent.mock.calls[0][0].body).toEqual({ email: 'asha@example.com' });
+  expect(sent.mock.calls[0][0].body).toEqual({ email: 'asha@example.com', locale: 'en' });
   expect(created.mock.calls[0][0]).toMatchObject({ token: 'new', body: { category: 'Fiction', language: 'ta' } });
   expect(sharing.shareLink).toHaveBeenCalledWith(podcasts[0].rssUrl);
   expect(screen.getByText('இரவுக் கதைகள்')).toHaveStyle({ fontFamily: 'NotoSansTamil700' });

@@ -1,9 +1,9 @@
-import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
-import { getLocales } from 'expo-localization';
-import { dateLocale, i18n } from '@/locales';
+import { dateFormat, i18n, numberFormat } from '@/locales';
 
 const MINUTE_MS = 60_000;
-const WEEK_MS = 7 * 24 * 60 * MINUTE_MS;
+const HOUR_MS = 60 * MINUTE_MS;
+const DAY_MS = 24 * HOUR_MS;
+const WEEK_MS = 7 * DAY_MS;
 
 type Instant = string | number | Date;
 
@@ -25,15 +25,10 @@ export function formatBytes(bytes: number) {
   return i18n.t('units.kilobytes', { size: Math.ceil(bytes / 1024) });
 }
 
-/** The app's language, with the device's regional habits where it has some for that language. */
-const regionalTag = () =>
-  getLocales().find(({ languageCode }) => languageCode === i18n.language)?.languageTag ?? i18n.language;
-
-export const formatNumber = (value: number, options?: Intl.NumberFormatOptions) =>
-  new Intl.NumberFormat(regionalTag(), options).format(value);
+export const formatNumber = (value: number, options?: Intl.NumberFormatOptions) => numberFormat(options).format(value);
 
 export const formatDate = (instant: Instant, options: Intl.DateTimeFormatOptions = { dateStyle: 'medium' }) =>
-  new Intl.DateTimeFormat(regionalTag(), options).format(new Date(instant));
+  dateFormat(options).format(new Date(instant));
 
 export const formatDateTime = (instant: Instant) => formatDate(instant, { dateStyle: 'medium', timeStyle: 'short' });
 
@@ -41,6 +36,8 @@ export const formatDateTime = (instant: Instant) => formatDate(instant, { dateSt
 export function formatAgo(instant: Instant) {
   const age = Date.now() - new Date(instant).getTime();
   if (age < MINUTE_MS) return i18n.t('units.justNow');
-  if (age >= WEEK_MS) return formatDate(instant);
-  return formatDistanceToNowStrict(instant, { addSuffix: true, locale: dateLocale() });
+  if (age < HOUR_MS) return i18n.t('units.minutesAgo', { count: Math.floor(age / MINUTE_MS) });
+  if (age < DAY_MS) return i18n.t('units.hoursAgo', { count: Math.floor(age / HOUR_MS) });
+  if (age < WEEK_MS) return i18n.t('units.daysAgo', { count: Math.floor(age / DAY_MS) });
+  return formatDate(instant);
 }

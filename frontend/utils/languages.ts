@@ -9,7 +9,7 @@ const USUAL_NAMES: Record<string, string> = { or: 'Odia', pa: 'Punjabi' };
 /** A language's name in that language. */
 export const languageName = (code: string) => ISO6391.getNativeName(code) || code;
 
-function optionOf(value: string) {
+export function languageOption(value: string) {
   const label = languageName(value);
   const english = USUAL_NAMES[value] ?? ISO6391.getName(value);
   return { value, label, detail: english === label ? undefined : english };
@@ -20,4 +20,4 @@ const others = ISO6391.getAllCodes()
   .sort((a, b) => (ISO6391.getName(a) < ISO6391.getName(b) ? -1 : 1));
 
 /** Every language that a podcast can be in. */
-export const LANGUAGE_OPTIONS = [...FIRST, ...others].map(optionOf);
+export const LANGUAGE_OPTIONS = [...FIRST, ...others].map(languageOption);

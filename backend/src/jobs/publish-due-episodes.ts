@@ -1,5 +1,6 @@
 import { transaction, type Context } from '../context';
 import { publishingFailedMail } from '../mails/publishing-failed';
+import { readerAt } from '../mails/reader';
 import { updateEpisode } from '../services/episodes';
 import { mergesOf } from '../services/merge-status';
 import { findReleasableAudio, release } from '../services/release';
@@ -49,6 +50,9 @@ export async function mailPublishingFailure(ctx: Context, { id }: { id: string }
     .executeTakeFirst();
   if (!failure) return;
   await ctx.integrations.mail.send(
-    publishingFailedMail({ ...failure, url: `${ctx.settings.publicUrl}/publish/${id}` }),
+    publishingFailedMail(await readerAt(ctx, failure.to), {
+      ...failure,
+      url: `${ctx.settings.publicUrl}/publish/${id}`,
+    }),
   );
 }

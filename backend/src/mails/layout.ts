@@ -1,8 +1,8 @@
 import html, { type HtmlSafeString } from 'escape-html-template-tag';
 import type { MailMessage } from '../integrations/mail';
+import type { Reader } from './reader';
 
 interface MailContent {
-  to: string;
   subject: string;
   heading: string;
   lead: string;
@@ -40,12 +40,15 @@ const addressHtml = ({ label, url }: NonNullable<MailContent['address']>) =>
 const asText = (part: MailContent['focus']) => ('code' in part ? part.code : `${part.label}: ${part.url}`);
 
 /** Every mail has this one shape, as text and as HTML. Styles are inline because mail apps drop style sheets. */
-export const composeMail = ({ to, subject, heading, lead, focus, address, footnote }: MailContent): MailMessage => ({
+export const composeMail = (
+  { to, locale }: Reader,
+  { subject, heading, lead, focus, address, footnote }: MailContent,
+): MailMessage => ({
   to,
   subject,
   text: [heading, lead, asText(focus), ...(address ? [asText(address)] : []), footnote].join('\n\n'),
   html: html`<!doctype html>
-    <html lang="en">
+    <html lang="${locale}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width" />

@@ -1,13 +1,9 @@
 import { composeMail } from './layout';
+import type { Reader } from './reader';
 
-type Failure = Record<'to' | 'title' | 'podcastTitle' | 'url', string>;
+type Failure = Record<'title' | 'podcastTitle' | 'url', string>;
 
-export const publishingFailedMail = ({ to, title, podcastTitle, url }: Failure) =>
-  composeMail({
-    to,
-    subject: `“${title}” could not be published`,
-    heading: 'Your episode did not go out',
-    lead: `“${title}” was due in ${podcastTitle}, but it had no merged audio. Merge it in the Studio, then publish or schedule it again.`,
-    focus: { label: 'Open the episode', url },
-    footnote: 'Your recordings and notes are safe, and listeners have seen nothing.',
-  });
+export function publishingFailedMail(reader: Reader, { title, podcastTitle, url }: Failure) {
+  const { label, ...words } = reader.words.publishingFailed(title, podcastTitle);
+  return composeMail(reader, { ...words, focus: { label, url } });
+}

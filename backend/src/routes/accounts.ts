@@ -37,7 +37,7 @@ export function accountRoutes(app: App, ctx: Context): void {
       schema: { summary: 'Mail a six-digit sign-in code', body: codeRequestSchema, response: NO_CONTENT },
     },
     async ({ body }, reply) => {
-      await sendCode(ctx, body.email);
+      await sendCode(ctx, body.email, body.locale);
       return reply.status(204).send();
     },
   );

@@ -8,6 +8,7 @@ import type { InvitedListenerRow, PodcastRow } from '../db/tables/podcasts';
 import { ApiError } from '../errors';
 import { enqueue } from '../jobs/queue';
 import { listenerInvitationMail } from '../mails/listener-invitation';
+import { readerAt } from '../mails/reader';
 import { spendInvitation } from './invitation-limits';
 import { coverUrl, feedUrl, showPageUrl } from './podcast-addresses';
 import { randomToken } from './secrets';
@@ -88,5 +89,5 @@ export async function mailListenerInvitation(ctx: Context, { id }: { id: string 
     .executeTakeFirst();
   if (!show) return;
   const addresses = { showUrl: showPageUrl(ctx, show.id), feedUrl: feedUrl(ctx, show.id, show.token) };
-  await ctx.integrations.mail.send(listenerInvitationMail({ ...show, ...addresses }));
+  await ctx.integrations.mail.send(listenerInvitationMail(await readerAt(ctx, show.to), { ...show, ...addresses }));
 }

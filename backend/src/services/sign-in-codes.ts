@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import type { Session } from '@mynah/core/api/accounts';
 import { transaction, type Context } from '../context';
 import { ApiError } from '../errors';
+import { readerAt } from '../mails/reader';
 import { signInCodeMail } from '../mails/sign-in-code';
 import { DAY, later, MINUTE } from '../time';
 import { refund, spend, type RateLimit } from './rate-limits';
@@ -27,12 +28,13 @@ async function uncount(ctx: Context, email: string): Promise<void> {
 }
 
 /** Mails a new code, which replaces the last one only once it is sent. */
-export async function sendCode(ctx: Context, email: string): Promise<void> {
+export async function sendCode(ctx: Context, email: string, locale?: string): Promise<void> {
   for (const limit of UNUSED_CODES) await spend(ctx, limit, email);
 
+  const reader = await readerAt(ctx, email, locale);
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   try {
-    await ctx.integrations.mail.send(signInCodeMail(email, code, LIFETIME_MINUTES));
+    await ctx.integrations.mail.send(signInCodeMail(reader, code, LIFETIME_MINUTES));
   } catch (cause) {
     await uncount(ctx, email);
     throw new ApiError(503, 'mail_failed', 'The code could not be mailed. Check the address and try again.', { cause });

@@ -2,6 +2,7 @@ import type { ReportSubject } from '@mynah/core/api/moderation';
 import { transaction, type Context } from '../context';
 import { OperatorError } from '../errors';
 import { enqueue } from '../jobs/queue';
+import { readerAt } from '../mails/reader';
 import { takedownMail } from '../mails/takedown';
 import { eraseComment } from './comments';
 import { AS_DRAFT, updateEpisode } from './episodes';
@@ -53,5 +54,6 @@ export async function mailTakedown(ctx: Context, subject: ReportSubject): Promis
   const work = await findWork(ctx, subject);
   if (!work?.email) return;
   const url = `${ctx.settings.publicUrl}/create`;
-  await ctx.integrations.mail.send(takedownMail({ to: work.email, kind: subject.kind, title: work.title, url }));
+  const reader = await readerAt(ctx, work.email);
+  await ctx.integrations.mail.send(takedownMail(reader, { kind: subject.kind, title: work.title, url }));
 }

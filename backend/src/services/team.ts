@@ -5,6 +5,7 @@ import type { UserRow } from '../db/tables/accounts';
 import type { PodcastRow } from '../db/tables/podcasts';
 import { ApiError, notFound } from '../errors';
 import { enqueue } from '../jobs/queue';
+import { readerAt } from '../mails/reader';
 import { teamInvitationMail } from '../mails/team-invitation';
 import { spendInvitation } from './invitation-limits';
 import { requireFeature } from './plans';
@@ -103,6 +104,7 @@ export async function leaveTeam(ctx: Context, user: UserRow, podcastId: string):
 
 export async function mailTeamInvitation(ctx: Context, { id }: { id: string }): Promise<void> {
   const invitation = await selectUnanswered(ctx).where('teamMembers.id', '=', id).executeTakeFirst();
+  if (!invitation) return;
   const url = `${ctx.settings.publicUrl}/invitations`;
-  if (invitation) await ctx.integrations.mail.send(teamInvitationMail({ ...invitation, url }));
+  await ctx.integrations.mail.send(teamInvitationMail(await readerAt(ctx, invitation.to), { ...invitation, url }));
 }

@@ -6,6 +6,8 @@ export const THEMES = ['light', 'dark', 'system'] as const;
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 
+const localeSchema = line(35);
+
 export const userSchema = z.object({
   id: idSchema,
   email: z.string(),
@@ -20,16 +22,17 @@ export const userSchema = z.object({
 export type User = z.infer<typeof userSchema>;
 
 export const userChangeSchema = z
-  .object({ displayName: line(LIMITS.displayName), theme: z.enum(THEMES), locale: line(35) })
+  .object({ displayName: line(LIMITS.displayName), theme: z.enum(THEMES), locale: localeSchema })
   .partial();
 export type UserChange = z.infer<typeof userChangeSchema>;
 
 /** The account's own email, typed to confirm. */
 export const accountDeletionSchema = z.object({ email: emailSchema });
 
-export const codeRequestSchema = z.object({ email: emailSchema });
+export const codeRequestSchema = z.object({ email: emailSchema, locale: localeSchema.optional() });
 
-export const signInSchema = codeRequestSchema.extend({
+export const signInSchema = z.object({
+  email: emailSchema,
   code: z
     .string()
     .overwrite((code) => code.replace(/[\s-]/g, ''))

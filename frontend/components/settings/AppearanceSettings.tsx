@@ -11,6 +11,7 @@ import { useChangeAccount } from '@/hooks/useAccount';
 import { usePreferences } from '@/stores/preferences';
 import { useUser } from '@/stores/session';
 import { space } from '@/theme';
+import { LanguageRow } from './LanguageRow';
 
 const ICONS = { light: Sun, dark: Moon, system: Monitor };
 
@@ -36,6 +37,7 @@ export function AppearanceSettings() {
           onChange={choose}
         />
       </View>
+      <LanguageRow />
     </Section>
   );
 }

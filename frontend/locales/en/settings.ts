@@ -3,6 +3,8 @@ export const settings = {
   theme: 'Theme',
   themeHint: 'System follows this device’s own setting.',
   themes: { light: 'Light', dark: 'Dark', system: 'System' },
+  language: 'Language',
+  deviceLanguage: 'Same as this device',
   account: 'Account',
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',

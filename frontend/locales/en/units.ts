@@ -7,4 +7,10 @@ export const units = {
   megabytes: '{{size, number(maximumFractionDigits: 1)}} MB',
   gigabytes: '{{size, number(maximumFractionDigits: 1)}} GB',
   justNow: 'just now',
+  minutesAgo_one: '{{count}} minute ago',
+  minutesAgo_other: '{{count}} minutes ago',
+  hoursAgo_one: '{{count}} hour ago',
+  hoursAgo_other: '{{count}} hours ago',
+  daysAgo_one: '{{count}} day ago',
+  daysAgo_other: '{{count}} days ago',
 };

@@ -1,0 +1,16 @@
+export const units = {
+  seconds: '{{seconds, number}} সে.',
+  minutes: '{{minutes}} মি.',
+  hours: '{{hours}} ঘ.',
+  hoursAndMinutes: '{{hours}} ঘ. {{minutes}} মি.',
+  kilobytes: '{{size, number(maximumFractionDigits: 0)}} KB',
+  megabytes: '{{size, number(maximumFractionDigits: 1)}} MB',
+  gigabytes: '{{size, number(maximumFractionDigits: 1)}} GB',
+  justNow: 'এইমাত্র',
+  minutesAgo_one: '{{count}} মিনিট আগে',
+  minutesAgo_other: '{{count}} মিনিট আগে',
+  hoursAgo_one: '{{count}} ঘণ্টা আগে',
+  hoursAgo_other: '{{count}} ঘণ্টা আগে',
+  daysAgo_one: '{{count}} দিন আগে',
+  daysAgo_other: '{{count}} দিন আগে',
+};

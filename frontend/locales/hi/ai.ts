@@ -1,0 +1,23 @@
+export const ai = {
+  generate: 'AI से लिखवाएँ',
+  transcribe: 'ट्रांसक्रिप्ट बनाएँ',
+  transcribeAgain: 'ट्रांसक्रिप्ट फिर बनाएँ',
+  steps: { transcribing: 'ट्रांसक्रिप्ट बन रही है', writing: 'शो नोट्स लिखे जा रहे हैं' },
+  progress: '{{step}} · {{progress, number(style: percent)}}',
+  goesOn: 'आप ऐप बंद कर सकते हैं।',
+  stop: { transcribe: 'ट्रांसक्रिप्ट बनाना रोकें', shownotes: 'शो नोट्स लिखना रोकें' },
+  failed: 'नहीं बन पाया, फिर कोशिश करें',
+  noSpeech: 'इस एपिसोड में कोई बात सुनाई नहीं दी।',
+  unavailable: {
+    transcribe: 'इस सर्वर पर ट्रांसक्रिप्ट की सुविधा चालू नहीं है।',
+    shownotes: 'इस सर्वर पर AI शो नोट्स चालू नहीं हैं।',
+  },
+  runsLeft: 'आज {{most}} में से {{left}} बाकी',
+  usedUp: 'हर एपिसोड के लिए दिन में {{most}} बार ऐसा कर सकते हैं। कल फिर कोशिश करें।',
+  notesReady: 'नोट्स जुड़ गए, एक बार जाँच लें',
+  suggestion: 'AI का लिखा',
+  use: 'ये नोट्स रखें',
+  replace: 'मेरे नोट्स बदलें',
+  addBelow: 'नीचे जोड़ें',
+  discard: 'ये नोट्स छोड़ दें',
+};

@@ -1,0 +1,16 @@
+export const units = {
+  seconds: '{{seconds, number}} से.',
+  minutes: '{{minutes}} मि.',
+  hours: '{{hours}} घं.',
+  hoursAndMinutes: '{{hours}} घं. {{minutes}} मि.',
+  kilobytes: '{{size, number(maximumFractionDigits: 0)}} KB',
+  megabytes: '{{size, number(maximumFractionDigits: 1)}} MB',
+  gigabytes: '{{size, number(maximumFractionDigits: 1)}} GB',
+  justNow: 'अभी-अभी',
+  minutesAgo_one: '{{count}} मिनट पहले',
+  minutesAgo_other: '{{count}} मिनट पहले',
+  hoursAgo_one: '{{count}} घंटा पहले',
+  hoursAgo_other: '{{count}} घंटे पहले',
+  daysAgo_one: '{{count}} दिन पहले',
+  daysAgo_other: '{{count}} दिन पहले',
+};

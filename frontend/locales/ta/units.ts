@@ -1,0 +1,16 @@
+export const units = {
+  seconds: '{{seconds, number}} வி.',
+  minutes: '{{minutes}} நிமி.',
+  hours: '{{hours}} மணி',
+  hoursAndMinutes: '{{hours}} மணி {{minutes}} நிமி.',
+  kilobytes: '{{size, number(maximumFractionDigits: 0)}} KB',
+  megabytes: '{{size, number(maximumFractionDigits: 1)}} MB',
+  gigabytes: '{{size, number(maximumFractionDigits: 1)}} GB',
+  justNow: 'சற்றுமுன்',
+  minutesAgo_one: '{{count}} நிமிடம் முன்',
+  minutesAgo_other: '{{count}} நிமிடம் முன்',
+  hoursAgo_one: '{{count}} மணி நேரம் முன்',
+  hoursAgo_other: '{{count}} மணி நேரம் முன்',
+  daysAgo_one: '{{count}} நாள் முன்',
+  daysAgo_other: '{{count}} நாட்கள் முன்',
+};
