@@ -14,9 +14,6 @@ const LANDING_MS = 50;
 const useIfCurrent = <Value>(episodeId: string, select: (state: PlayerState) => Value) =>
   usePlayer((state) => (state.episode?.id === episodeId ? select(state) : undefined));
 
-/** In milliseconds. It changes several times a second, so use it in small components. */
-export const usePosition = (episodeId: string) => useIfCurrent(episodeId, ({ positionMs }) => positionMs);
-
 export const useIsPlaying = (episodeId: string) =>
   useIfCurrent(episodeId, ({ status }) => status !== 'paused') ?? false;
 

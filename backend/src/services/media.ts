@@ -117,12 +117,6 @@ export async function addMeasuredAudio(ctx: Context, audio: NewAudio, path: stri
   });
 }
 
-/** Measures and stores audio that is on this machine. Throws `AudioRejection` for a bad file. */
-export async function addAudio(ctx: Context, audio: NewAudio, path: string, signal?: AbortSignal): Promise<void> {
-  const local: Original = { ...originalOf(ctx, audio), withFile: (use) => use(path) };
-  await addMeasuredAudio(ctx, audio, path, await ctx.integrations.pcm.measure(local, signal));
-}
-
 /**
  * Fails, and keeps the files, if anything refers to the media. The row stays locked until they are gone, so nothing can
  * begin to use it meanwhile, and a store that is down leaves it for the next try.
