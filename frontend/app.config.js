@@ -1,4 +1,5 @@
 const path = require('node:path');
+const locales = require('./locales/permissions.json');
 const { version } = require('./package.json');
 
 const ID = process.env.APP_ID || 'app.mynah';
@@ -31,6 +32,7 @@ module.exports = ({ projectRoot }) => {
     platforms: ['ios', 'android', 'web'],
     userInterfaceStyle: 'automatic',
     icon: image('icon.png'),
+    locales,
     ios: {
       bundleIdentifier: ID,
       buildNumber: BUILD,
@@ -73,7 +75,7 @@ module.exports = ({ projectRoot }) => {
           dark: { backgroundColor: PAGE.dark },
         },
       ],
-      'expo-localization',
+      ['expo-localization', { supportedLocales: ['en', ...Object.keys(locales)] }],
     ],
   };
 };
