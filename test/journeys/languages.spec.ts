@@ -1,0 +1,36 @@
+import { expect, test } from '../support/fixtures';
+import { reopenOffline } from '../support/player';
+import { capture, expectAccessible } from '../support/screens';
+import { button } from '../support/studio';
+
+test.use({ locale: 'hi-IN', serviceWorkers: 'allow' });
+
+test('the language follows the device until one is chosen, which outlasts a reload and changes offline', async ({
+  page,
+  context,
+  account,
+  allowErrors,
+}) => {
+  allowErrors(/ERR_INTERNET_DISCONNECTED/);
+  const heading = (name: string) => page.getByRole('heading', { name, exact: true });
+  await page.goto('/settings');
+  await expect(heading('सेटिंग')).toBeVisible();
+  await button(page, /^भाषा/).click();
+  await expect(page.getByRole('radio', { name: /^डिवाइस की भाषा/ })).toBeChecked();
+  await capture(page, 'languages');
+  await page.getByRole('radio', { name: /^தமிழ்/ }).click();
+  await expect(heading('அமைப்புகள்')).toBeVisible();
+  await expect.poll(async () => (await account.get('/me')).body.locale).toBe('ta');
+
+  await page.reload();
+  await expect(page).toHaveTitle('அமைப்புகள் · Mynah');
+  await expect(page.locator('html')).toHaveAttribute('lang', 'ta');
+  await expectAccessible(page);
+
+  await page.waitForFunction(() => navigator.serviceWorker.controller, undefined, { timeout: 90_000 });
+  await context.setOffline(true);
+  await reopenOffline(page, '/settings');
+  await button(page, /^மொழி/).click();
+  await page.getByRole('radio', { name: /^বাংলা/ }).click();
+  await expect(heading('সেটিংস')).toBeVisible();
+});
