@@ -74,6 +74,7 @@ test('the app starts in the first language of the device that it speaks, and Set
   const user = signIn();
   const saved = [];
   answer('PATCH /me', ({ body }) => saved.push(body.locale) && { ...user, ...body });
+  await loadLanguage(null);
   await renderApp('/settings');
 
   await press(/^भाषा/);

@@ -24,7 +24,7 @@ export const editor = {
   zoom: 'ज़ूम',
   zoomOut: 'ज़ूम आउट',
   shownPart: 'दिख रहा हिस्सा',
-  duplicate: 'कॉपी बनाएँ',
+  duplicate: 'कॉपी',
   duplicated: 'इसके बाद एक कॉपी जोड़ी गई',
   volume: 'वॉल्यूम',
   percent: '{{share, number(style: percent)}}',

@@ -1,6 +1,6 @@
 export const analytics = {
-  title: 'புள்ளிவிவரம்',
-  export: 'CSV ஆகச் சேமி',
+  title: 'அறிக்கை',
+  export: 'CSV சேமி',
   episode: 'எபிசோடு',
   allEpisodes: 'எல்லா எபிசோடுகளும்',
   range: 'காலம்',
@@ -19,7 +19,7 @@ export const analytics = {
   streamsHint: 'இயக்கிய எல்லாம்',
   daily: 'நாள் சராசரி',
   dailyHint: 'ஒரு நாளில் கேட்டவை',
-  stayed: 'தொடர்ந்தவை',
+  stayed: 'நீடித்தவை',
   stayedHint: 'ஒரு நிமிடம் தாண்டி',
   listenCount_one: '{{count, number}} முறை கேட்டனர்',
   listenCount_other: '{{count, number}} முறை கேட்டனர்',

@@ -1,6 +1,6 @@
 export const distribution = {
   title: 'விநியோகம்',
-  tabs: { platforms: 'தளங்கள்', links: 'லிங்க்', website: 'இணையதளம்' },
+  tabs: { platforms: 'தளங்கள்', links: 'லிங்க்', website: 'வலை' },
   private: 'இது தனிப்பட்ட பாட்காஸ்ட்',
   privateMessage: 'நீங்கள் அழைப்பவர்கள் மட்டுமே கேட்கலாம். எனவே இதற்குத் தளங்களோ வலைப்பக்கமோ பிளேயரோ இல்லை.',
   makePublic: 'கேட்பவர்களை மாற்று',

@@ -1,6 +1,6 @@
 export const player = {
   player: 'பிளேயர்',
-  nowPlaying: 'இப்போது ஒலிப்பது',
+  nowPlaying: 'பிளேயர்',
   open: 'பிளேயரைத் திற: {{title}}',
   close: 'நிறுத்தி பிளேயரை மூடு',
   play: 'இயக்கு: {{title}}',

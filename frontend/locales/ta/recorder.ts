@@ -13,7 +13,7 @@ export const recorder = {
   startNow: 'தொடங்கு',
   wait: 'பொறு',
   stop: 'முடி',
-  pause: 'இடைநிறுத்து',
+  pause: 'நிறுத்து',
   resume: 'தொடர்',
   mark: 'குறி',
   marked: 'குறித்த நேரம்: {{time}}',

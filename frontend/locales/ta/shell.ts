@@ -1,5 +1,5 @@
 export const shell = {
-  create: 'உருவாக்கு',
+  create: 'தயாரி',
   settings: 'அமைப்புகள்',
   notFound: 'கிடைக்கவில்லை',
   notFoundTitle: 'இந்த முகவரியில் எதுவும் இல்லை',

@@ -6,7 +6,7 @@ export const units = {
   kilobytes: '{{size, number(maximumFractionDigits: 0)}} KB',
   megabytes: '{{size, number(maximumFractionDigits: 1)}} MB',
   gigabytes: '{{size, number(maximumFractionDigits: 1)}} GB',
-  justNow: 'சற்றுமுன்',
+  justNow: 'இப்போது',
   minutesAgo_one: '{{count}} நிமிடம் முன்',
   minutesAgo_other: '{{count}} நிமிடம் முன்',
   hoursAgo_one: '{{count}} மணி நேரம் முன்',
