@@ -27,7 +27,10 @@ export const episodeChangeSchema = episodeTextSchema.partial();
 export type EpisodeChange = z.infer<typeof episodeChangeSchema>;
 
 /** With an `id`, the call can be repeated safely. */
-export const newEpisodeSchema = episodeChangeSchema.required({ title: true }).extend({ id: idSchema.optional() });
+export const newEpisodeSchema = episodeChangeSchema.extend({
+  title: episodeTextSchema.shape.title,
+  id: idSchema.optional(),
+});
 export type NewEpisode = z.infer<typeof newEpisodeSchema>;
 
 export const scheduleSchema = z.object({ scheduledAt: instantSchema });

@@ -52,7 +52,9 @@ const detailsSchema = z.object({
 export const podcastChangeSchema = detailsSchema.extend({ emailInFeed: z.boolean() }).partial();
 export type PodcastChange = z.infer<typeof podcastChangeSchema>;
 
-export const newPodcastSchema = detailsSchema.partial().required({ title: true, category: true, language: true });
+export const newPodcastSchema = detailsSchema
+  .partial()
+  .extend(detailsSchema.pick({ title: true, category: true, language: true }).shape);
 export type NewPodcast = z.input<typeof newPodcastSchema>;
 
 export const podcastSchema = z.object({
