@@ -21,7 +21,7 @@ import '../../core/test/seed';
 import { segmentOf, sourceWith } from '../../core/test/support';
 import { answer } from './support/api';
 import { openDraft, restart } from './support/drafts';
-import { signIn } from './support/render';
+import { signIn } from './support/session';
 
 const labelsOf = ({ segments }) => segments.map(({ label }) => label);
 

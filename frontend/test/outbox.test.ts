@@ -3,7 +3,7 @@ import { keepSending } from '@/services/outbox/sending';
 import { queueAction, useOutbox } from '@/stores/outbox';
 import { endSession, useSession } from '@/stores/session';
 import { answer, refusal } from './support/api';
-import { signIn } from './support/render';
+import { signIn } from './support/session';
 
 const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
 const queue = (id, secondsPlayed = 0) => queueAction('play', id, { id, episodeId: 'e', secondsPlayed });

@@ -11,7 +11,7 @@ import { answer, refusal } from './support/api';
 import { players, playersOf, soundingPlayers } from './support/audio-players';
 import { phone } from './support/audio-recorders';
 import { addDownload } from './support/downloads';
-import { signIn } from './support/render';
+import { signIn } from './support/session';
 import { aPlayableEpisode } from './support/samples';
 
 const [first, second, third] = ['First', 'Second', 'Third'].map((title) =>

@@ -10,7 +10,7 @@ import { whenOnServer } from '@/services/drafts/sync';
 import { lookAfterDrafts } from '@/services/drafts/upkeep';
 import { draftOf } from '@/services/drafts/workspace';
 import { serveDraft } from './support/draft-server';
-import { signIn } from './support/render';
+import { signIn } from './support/session';
 
 const SNAPSHOTS = readdirSync(`${__dirname}/snapshots`).filter((name) => /^\d/.test(name));
 

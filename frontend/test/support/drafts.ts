@@ -8,7 +8,7 @@ import { lookAfterDrafts } from '@/services/drafts/upkeep';
 import { currentWorkspace } from '@/services/drafts/workspace';
 import { endSession, useSession } from '@/stores/session';
 import { serveDraft } from './draft-server';
-import { signIn } from './render';
+import { signIn } from './session';
 
 /** Signs in, and puts an empty episode of the server's on the device. */
 export async function openDraft() {

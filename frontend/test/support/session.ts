@@ -1,0 +1,42 @@
+/** The account and the connection, reset after each test. Tests that draw nothing import this, which is quick to load. */
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { notifyManager, onlineManager } from '@tanstack/react-query';
+import { act, cleanupAsync, configure } from '@testing-library/react-native';
+import { queryClient } from '@/services/query-client';
+import { useConfirm } from '@/stores/confirm';
+import { closePaywall } from '@/stores/paywall';
+import { usePreferences } from '@/stores/preferences';
+import { endSession, useSession } from '@/stores/session';
+import { hideToast } from '@/stores/toast';
+import { answer } from './api';
+import { aUser } from './samples';
+
+configure({ asyncUtilTimeout: 20_000 });
+notifyManager.setNotifyFunction((notify) => void act(notify));
+const defaults = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...defaults.queries, retry: false, gcTime: Infinity },
+  mutations: { ...defaults.mutations, gcTime: Infinity },
+});
+
+afterEach(async () => {
+  await cleanupAsync();
+  endSession();
+  hideToast();
+  closePaywall();
+  queryClient.clear();
+  onlineManager.setOnline(true);
+  useConfirm.setState({ question: undefined });
+  usePreferences.setState(usePreferences.getInitialState(), true);
+  await AsyncStorage.clear();
+});
+
+/** Call before rendering. Each test gets a new account, and so empty account stores. */
+export function signIn(changes = {}) {
+  const user = aUser(changes);
+  useSession.setState({ token: 'first-token', user });
+  answer('GET /me', user);
+  return user;
+}
+
+export const setOnline = (online) => act(async () => onlineManager.setOnline(online));
