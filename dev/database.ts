@@ -3,6 +3,8 @@ import pg from 'pg';
 
 export const DEV_DATABASE_URL = process.env.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432/mynah_dev';
 
+const DROPS_AT_ONCE = 16;
+
 /** The address of another database on the same server. */
 export function databaseUrlOf(name: string): string {
   const url = new URL(DEV_DATABASE_URL);
@@ -24,11 +26,6 @@ export async function query(url: string, statement: string, values?: string[]) {
 
 const onServer = (statement: string, values?: string[]) => query(databaseUrlOf('postgres'), statement, values);
 
-export async function databasesStartingWith(prefix: string): Promise<string[]> {
-  const { rows } = await onServer('select datname as name from pg_database where starts_with(datname, $1)', [prefix]);
-  return rows.map(({ name }) => name);
-}
-
 /** Returns the new database's address. */
 export async function createDatabase(name: string, template = 'template0'): Promise<string> {
   await onServer(
@@ -39,6 +36,12 @@ export async function createDatabase(name: string, template = 'template0'): Prom
 
 export async function dropDatabase(name: string): Promise<void> {
   await onServer(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`);
+}
+
+export async function dropDatabasesStartingWith(prefix: string): Promise<void> {
+  const { rows } = await onServer('select datname as name from pg_database where starts_with(datname, $1)', [prefix]);
+  // Drops that run together share a checkpoint, but each takes one of the server's connections.
+  while (rows.length > 0) await Promise.all(rows.splice(0, DROPS_AT_ONCE).map(({ name }) => dropDatabase(name)));
 }
 
 export async function ensureDevDatabase(): Promise<void> {

@@ -1,18 +1,14 @@
 /** Keys as Apple and Google hand them out, made here and known only to the tests' own servers. */
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { jwtVerify } from 'jose';
-import { afterAll } from 'vitest';
+import { inject } from 'vitest';
 
 const PEM = { type: 'pkcs8', format: 'pem' } as const;
 
-const folder = mkdtempSync(path.join(tmpdir(), 'mynah-keys-'));
-afterAll(() => rmSync(folder, { recursive: true }));
-
 function save(text: string | Buffer) {
-  const file = path.join(folder, randomUUID());
+  const file = path.join(inject('scratchDir'), randomUUID());
   writeFileSync(file, text);
   return file;
 }

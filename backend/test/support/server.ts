@@ -8,7 +8,7 @@ import { startInbox } from '@mynah/dev/inbox/smtp';
 import { runOnce } from 'graphile-worker';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, inject } from 'vitest';
-import type { Log } from '../../src/config/log';
+import { createLog, type Log } from '../../src/config/log';
 import { readSettings, type Environment } from '../../src/config/settings';
 import { createContext } from '../../src/context';
 import { createIntegrations, type Integrations } from '../../src/integrations/integrations';
@@ -62,7 +62,9 @@ export async function startServer(options: Options = {}) {
   const clock = createClock();
   const settings = readSettings(env);
   const integrations = { ...createIntegrations(settings), ...options.integrations };
-  const ctx = createContext(settings, integrations, { now: clock.now, log: options.log });
+  // Through the console, so that a test's log is shown with it when it fails.
+  const log = options.log ?? createLog(settings.logLevel, { write: (line) => console.error(line) });
+  const ctx = createContext(settings, integrations, { now: clock.now, log });
   const app = await buildServer(ctx);
   await app.listen({ host: '127.0.0.1', port });
   const worker = options.worker ? startWorker(ctx) : undefined;

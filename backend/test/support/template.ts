@@ -1,5 +1,8 @@
 import { randomBytes } from 'node:crypto';
-import { createDatabase, databasesStartingWith, dropDatabase } from '@mynah/dev/database';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { createDatabase, dropDatabasesStartingWith } from '@mynah/dev/database';
 import type { TestProject } from 'vitest/node';
 import { createLog } from '../../src/config/log';
 import { readSettings } from '../../src/config/settings';
@@ -10,7 +13,7 @@ import { TEST_ENVIRONMENT } from './environment';
 /** Migrates one database for the run, which each test server copies. Its name is random, so runs can overlap. */
 export default async function setup(project: TestProject) {
   const template = `mynah_test_${randomBytes(4).toString('hex')}`;
-  const dropAll = async () => void (await Promise.all((await databasesStartingWith(template)).map(dropDatabase)));
+  const dropAll = () => dropDatabasesStartingWith(template);
 
   const settings = readSettings({ ...TEST_ENVIRONMENT, DATABASE_URL: await createDatabase(template) });
   const log = createLog('error');
@@ -22,6 +25,8 @@ export default async function setup(project: TestProject) {
     throw error;
   }
 
+  const scratchDir = await mkdtemp(path.join(tmpdir(), 'mynah-test-'));
   project.provide('templateDatabase', template);
-  return dropAll;
+  project.provide('scratchDir', scratchDir);
+  return async () => void (await Promise.all([dropAll(), rm(scratchDir, { recursive: true })]));
 }
