@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { spawn, type IOType } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import path from 'node:path';
@@ -6,7 +6,7 @@ import path from 'node:path';
 const CLIENT_DIR = path.join(import.meta.dirname, 'client');
 
 /** Runs an Expo command on the app with its stand-ins. With no API address, the web app calls its own origin. */
-export function runExpo(command: string[], apiUrl = '') {
+export function runExpo(command: string[], apiUrl = '', output: IOType = 'inherit') {
   const cli = createRequire(path.join(CLIENT_DIR, 'package.json')).resolve('expo/bin/cli');
   const defaults = {
     // Nothing here needs an Expo account or the network.
@@ -16,7 +16,7 @@ export function runExpo(command: string[], apiUrl = '') {
   };
   const child = spawn(process.execPath, [cli, ...command], {
     cwd: CLIENT_DIR,
-    stdio: 'inherit',
+    stdio: ['inherit', output, 'inherit'],
     env: { ...defaults, ...process.env, EXPO_PUBLIC_API_URL: apiUrl },
   });
   process.once('exit', () => child.kill());

@@ -1,17 +1,17 @@
 import { defineConfig } from '@playwright/test';
-import { chromiumOptions } from './support/chromium';
 import { PHONE } from './support/screens';
 
 export default defineConfig({
   testDir: 'journeys',
-  globalSetup: './support/web-export.ts',
-  workers: 2,
+  globalSetup: ['./support/web-export.ts', './support/template.ts'],
+  fullyParallel: true,
+  // More than two cores would suggest, since journeys often wait while audio plays or records.
+  workers: 3,
   timeout: 180_000,
   expect: { timeout: 30_000 },
   forbidOnly: !!process.env.CI,
   reporter: 'list',
   use: {
-    launchOptions: chromiumOptions(),
     viewport: PHONE,
     locale: 'en-US',
     colorScheme: 'dark',

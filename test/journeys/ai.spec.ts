@@ -1,10 +1,8 @@
 import { startAiServer } from '@mynah/dev/ai/server';
 import type { Locator, Page } from '@playwright/test';
-import { createTranscriber } from '../../backend/src/integrations/ai/transcriber';
-import { createWriter } from '../../backend/src/integrations/ai/writer';
 import { tone, writeAudio } from '../../backend/test/support/signals';
 import { addTranscript } from '../../backend/test/support/transcripts';
-import { expect, test } from '../support/fixtures';
+import { test as base, expect } from '../support/fixtures';
 import { capture, DESKTOP, expectAccessible, PHONE, SMALL_PHONE } from '../support/screens';
 import { button, importAudio, mergeEpisode, openStudio } from '../support/studio';
 
@@ -30,22 +28,20 @@ async function captureAt(page: Page, name: string, subject: Locator) {
   }
 }
 
-let ai: Awaited<ReturnType<typeof startAiServer>>;
-
-test.beforeAll(async ({ server: { ctx } }) => {
-  ai = await startAiServer();
-  const settings = { ...ctx.settings, transcriptionUrl: ai.env.TRANSCRIPTION_URL, notesUrl: ai.env.NOTES_URL };
-  Object.assign(ctx.integrations, { transcriber: createTranscriber(settings), writer: createWriter(settings) });
-});
-
-test.afterAll(({ server: { ctx } }) => {
-  Object.assign(ctx.integrations, { transcriber: undefined, writer: undefined });
-  ai.close();
+const test = base.extend<{ ai: Awaited<ReturnType<typeof startAiServer>> }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads the fixtures that are needed from this pattern.
+  ai: async ({}, use) => {
+    const ai = await startAiServer();
+    await use(ai);
+    ai.close();
+  },
+  serverEnv: ({ ai }, use) => use(ai.env),
 });
 
 test('check 6: Generate with AI opens the Paywall on Free, and gives notes to edit on Pro', async ({
   page,
   account,
+  ai,
   allowErrors,
 }) => {
   allowErrors(/status of 402/);

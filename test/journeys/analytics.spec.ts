@@ -29,7 +29,7 @@ test('check 10: analytics with data export a CSV with the six columns', async ({
   await capture(page, 'analytics-free', [{ ...PHONE, height: 1300 }]);
   await page.getByRole('radio', { name: '90 days' }).click();
   await expect(page.getByText('The Free plan shows the last 30 days.')).toBeVisible();
-  await button(page, 'Not now').click();
+  await button(page.getByRole('dialog', { name: 'Mynah Pro' }), 'Close').click();
   await button(page, 'Podcast: Night Tales').click();
   await page.getByRole('radio', { name: 'Morning Pages' }).click();
   await expect(page.getByText('No plays yet')).toBeVisible();

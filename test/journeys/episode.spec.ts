@@ -1,11 +1,7 @@
-import { rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { SAMPLE_RATE } from '@mynah/core/audio/loudness';
 import { between, decodeAddress, decodeAudio, loudnessOfFile, rmsDb } from '../../backend/test/support/listening';
 import { joined, signal, silence, speech, writeAudio } from '../../backend/test/support/signals';
 import { signInByCode } from '../support/accounts';
-import { chromiumOptions } from '../support/chromium';
 import { expect, test } from '../support/fixtures';
 import { expectAccessible } from '../support/screens';
 import {
@@ -20,19 +16,12 @@ import {
   typeTime,
 } from '../support/studio';
 
-const MICROPHONE = path.join(tmpdir(), `mynah-microphone-${process.pid}.wav`);
 const RISE_HZ_PER_SECOND = 40;
 
-test.use({ launchOptions: chromiumOptions(MICROPHONE) });
-
 // The microphone hears a tone that keeps rising, so its pitch tells which moment of a take is playing.
-test.beforeAll(() =>
-  writeAudio(
-    MICROPHONE,
-    signal(90, (at) => 0.2 * Math.sin(2 * Math.PI * (300 + (RISE_HZ_PER_SECOND * at) / 2) * at)),
-  ),
+test.beforeEach(({ setMicrophone }) =>
+  setMicrophone(signal(90, (at) => 0.2 * Math.sin(2 * Math.PI * (300 + (RISE_HZ_PER_SECOND * at) / 2) * at))),
 );
-test.afterAll(() => rmSync(MICROPHONE));
 
 const pitchAt = (samples: Float32Array, second: number) =>
   between(samples, second, second + 1).filter((sample, at, all) => sample >= 0 && all[at - 1] < 0).length;

@@ -1,31 +1,11 @@
-import { rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { SAMPLE_RATE } from '@mynah/core/audio/loudness';
 import type { Page } from '@playwright/test';
 import { decodeAddress, rmsDb } from '../../backend/test/support/listening';
-import { joined, noise, speech, writeAudio } from '../../backend/test/support/signals';
-import { chromiumOptions } from '../support/chromium';
 import { importTone, storedSegments } from '../support/drafts';
 import { expect, test } from '../support/fixtures';
 import { capture, expectAccessible } from '../support/screens';
 import { tapSpeakers } from '../support/speakers';
 import { button, expectCards, expectSaved, openStudio } from '../support/studio';
-
-const VOICE = path.join(tmpdir(), `mynah-voice-${process.pid}.wav`);
-
-test.use({
-  launchOptions: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads the fixtures that are needed from this pattern.
-    async ({}, use) => {
-      await use(
-        chromiumOptions(await writeAudio(VOICE, joined(speech(1.4), noise(0.9, 0.001)), ['-c:a', 'pcm_s16le'])),
-      );
-      await rm(VOICE);
-    },
-    { scope: 'worker' },
-  ],
-});
 
 const secondsShown = async (page: Page) => {
   const [minutes, seconds] = (await page.getByRole('timer').innerText()).split(':').map(Number);

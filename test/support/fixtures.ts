@@ -1,38 +1,50 @@
-import { randomBytes } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { createDatabase, dropDatabase } from '@mynah/dev/database';
 import { startLocalServer } from '@mynah/dev/local-server';
 import { test as base, expect } from '@playwright/test';
+import { joined, noise, speech, writeAudio } from '../../backend/test/support/signals';
 import { createAccount, signInBrowser, type Account, type LocalServer } from './accounts';
+import { chromiumOptions } from './chromium';
+import { copyTemplate, scratchPath } from './template';
 import { WEB_DIR } from './web-export';
 
+const MICROPHONE = scratchPath(`microphone-${process.pid}.wav`);
+
+const setMicrophone = (sound = joined(speech(1.4), noise(0.9, 0.001))) =>
+  writeAudio(MICROPHONE, sound, ['-c:a', 'pcm_s16le']);
+
 interface TestFixtures {
+  /** The real server and worker, with a database that no other test sees. */
+  server: LocalServer;
+  /** More settings for it, by their variables. */
+  serverEnv: Record<string, string>;
+  /** Sets what the microphone hears from its next use on. Otherwise it repeats a phrase and a pause. */
+  setMicrophone: typeof setMicrophone;
   /** A new account that the page is signed in to, and that calls the API. A test that does not ask for it is a guest. */
   account: Account;
   /** An error in the browser's console fails the test, unless it is allowed here. */
   allowErrors: (pattern: RegExp) => void;
 }
 
-export const test = base.extend<TestFixtures, { server: LocalServer; serverEnv: Record<string, string> }>({
-  serverEnv: [{}, { scope: 'worker', option: true }],
-
-  server: [
-    async ({ serverEnv }, use) => {
-      const database = `mynah_journeys_${randomBytes(4).toString('hex')}`;
-      const dataDir = await mkdtemp(path.join(tmpdir(), 'mynah-journeys-'));
-      const env = { DATABASE_URL: await createDatabase(database), DATA_DIR: dataDir, ...serverEnv };
-      try {
-        const server = await startLocalServer({ env, webDir: WEB_DIR });
-        await use(server);
-        await server.stop();
-      } finally {
-        await Promise.all([dropDatabase(database), rm(dataDir, { recursive: true, force: true })]);
-      }
-    },
-    { scope: 'worker', timeout: 180_000 },
+export const test = base.extend<TestFixtures>({
+  launchOptions: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads the fixtures that are needed from this pattern.
+    async ({}, use) => use(chromiumOptions(await setMicrophone())),
+    { scope: 'worker' },
   ],
+
+  // eslint-disable-next-line no-empty-pattern -- As above.
+  setMicrophone: async ({}, use) => {
+    await use(setMicrophone);
+    await setMicrophone();
+  },
+
+  serverEnv: [{}, { option: true }],
+
+  server: async ({ serverEnv }, use) => {
+    const env = { ...(await copyTemplate()), DATABASE_CONNECTIONS: '5', ...serverEnv };
+    const server = await startLocalServer({ env, webDir: WEB_DIR });
+    await use(server);
+    await server.stop();
+  },
 
   baseURL: ({ server }, use) => use(server.url),
 

@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { text } from 'node:stream/consumers';
 import { runExpo } from '@mynah/dev/expo';
 
 const ROOT = path.join(import.meta.dirname, '../..');
@@ -33,8 +34,10 @@ export default async function exportWebApp() {
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === wanted) return;
 
   rmSync(STAMP, { force: true });
-  const [code] = await once(runExpo(['export', '--platform', 'web', '--output-dir', WEB_DIR]), 'exit');
-  if (code !== 0) throw new Error('The web app could not be exported.');
+  console.log('Exporting the web app.');
+  const expo = runExpo(['export', '--platform', 'web', '--output-dir', WEB_DIR], '', 'pipe');
+  const [output, [code]] = await Promise.all([text(expo.stdout!), once(expo, 'exit')]);
+  if (code !== 0) throw new Error(`The web app could not be exported.\n${output}`);
   execFileSync(process.execPath, [path.join(ROOT, 'frontend/scripts/add-service-worker.js'), WEB_DIR]);
   writeFileSync(STAMP, wanted);
 }
