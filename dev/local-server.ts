@@ -7,7 +7,7 @@ import { prepare, start } from '@mynah/backend/lifecycle';
 import pretty from 'pino-pretty';
 import { localAppStores } from './app-stores';
 import { LOCAL_ENVIRONMENT } from './environment';
-import { freePort } from './free-port';
+import { reservePort } from './free-port';
 import { startInbox, type ReceivedMail } from './inbox/smtp';
 import { createPushTray } from './push/tray';
 import { startSignInProvider } from './sign-in/provider';
@@ -26,7 +26,8 @@ interface Options {
 /** The real API and worker in this process, with a local inbox, push tray and sign-in provider. */
 export async function startLocalServer({ env, webDir, integrations, now, onMail }: Options) {
   const inbox = await startInbox(onMail);
-  const port = env.PORT || String(await freePort());
+  const spare = await reservePort();
+  const port = env.PORT || String(spare.port);
   const defaults = { ...LOCAL_ENVIRONMENT, PUBLIC_URL: `http://localhost:${port}`, LOG_LEVEL: 'warn' };
   const signIn = await startSignInProvider(env.PUBLIC_URL || defaults.PUBLIC_URL);
   const settings = readSettings({ ...defaults, ...signIn.env, ...env, PORT: port, SMTP_URL: inbox.smtpUrl });
@@ -40,6 +41,7 @@ export async function startLocalServer({ env, webDir, integrations, now, onMail 
   );
   await prepare(ctx);
   await loadBuiltInPack(ctx, BUNDLED_PACK);
+  await spare.release();
   const mynah = await start(ctx, { api: true, worker: true, webDir, routes: [tray.routes] });
 
   return {

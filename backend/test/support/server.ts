@@ -3,7 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createDatabase } from '@mynah/dev/database';
-import { freePort } from '@mynah/dev/free-port';
+import { reservePort } from '@mynah/dev/free-port';
 import { startInbox } from '@mynah/dev/inbox/smtp';
 import { runOnce } from 'graphile-worker';
 import { sql } from 'kysely';
@@ -54,7 +54,7 @@ export async function startServer(options: Options = {}) {
   const inbox = await startInbox();
   const dataDir = await mkdtemp(path.join(tmpdir(), 'mynah-test-'));
   const databaseUrl = options.env?.DATABASE_URL ?? (await createTestDatabase());
-  const port = await freePort();
+  const { port, release } = await reservePort();
   const url = `http://127.0.0.1:${port}`;
   const own = { DATABASE_URL: databaseUrl, PUBLIC_URL: url, SMTP_URL: inbox.smtpUrl, DATA_DIR: dataDir };
   const env = { ...TEST_ENVIRONMENT, ...own, ...options.env };
@@ -66,6 +66,8 @@ export async function startServer(options: Options = {}) {
   const log = options.log ?? createLog(settings.logLevel, { write: (line) => console.error(line) });
   const ctx = createContext(settings, integrations, { now: clock.now, log });
   const app = await buildServer(ctx);
+  await app.ready();
+  await release();
   await app.listen({ host: '127.0.0.1', port });
   const worker = options.worker ? startWorker(ctx) : undefined;
 
