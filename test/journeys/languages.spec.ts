@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { reopenOffline } from '../support/player';
+import { reopenOffline, waitForServiceWorker } from '../support/player';
 import { capture, expectAccessible } from '../support/screens';
 import { button } from '../support/studio';
 
@@ -22,12 +22,12 @@ test('the language follows the device until one is chosen, which outlasts a relo
   await expect(heading('அமைப்புகள்')).toBeVisible();
   await expect.poll(async () => (await account.get('/me')).body.locale).toBe('ta');
 
+  await waitForServiceWorker(page);
   await page.reload();
   await expect(page).toHaveTitle('அமைப்புகள் · Mynah');
   await expect(page.locator('html')).toHaveAttribute('lang', 'ta');
   await expectAccessible(page);
 
-  await page.waitForFunction(() => navigator.serviceWorker.controller, undefined, { timeout: 90_000 });
   // A script first shown offline is drawn in the system's font.
   allowErrors(/ERR_FAILED.*NotoSans/);
   await context.setOffline(true);

@@ -7,6 +7,7 @@ import { noise, writeAudio } from '../../backend/test/support/signals';
 import { signInBrowser, signInByCode } from '../support/accounts';
 import { importTone, removeCard, storedLabels, storedSegments } from '../support/drafts';
 import { expect, test } from '../support/fixtures';
+import { waitForServiceWorker } from '../support/player';
 import { capture, PHONE } from '../support/screens';
 import { expectSound, tapSpeakers } from '../support/speakers';
 import {
@@ -55,7 +56,7 @@ test.describe('with the service worker', () => {
     const earlier = await account.addEpisode(podcast.id);
     await tapSpeakers(page);
     await page.goto(`/podcasts/${podcast.id}`);
-    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    await waitForServiceWorker(page);
     expect(await keptSounds(page), 'the first load fetches no sounds').toEqual([]);
     await page.getByRole('link', { name: earlier.title }).click();
     await expect.poll(() => keptSounds(page)).toHaveLength(bundled.clips.length);

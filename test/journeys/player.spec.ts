@@ -1,6 +1,6 @@
 import { createAccount, signInByCode } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
-import { audioOf, expectPlaying, reopenOffline, swipeLeft, watchPlayer } from '../support/player';
+import { audioOf, expectPlaying, reopenOffline, swipeLeft, waitForServiceWorker, watchPlayer } from '../support/player';
 import { capture, DESKTOP, expectAccessible, PHONE, SMALL_PHONE } from '../support/screens';
 import { button, drag } from '../support/studio';
 
@@ -95,8 +95,8 @@ test.describe('with the service worker', () => {
     await button(page, `Download ${LIGHTHOUSE}`).click();
     await signInByCode(page, server);
     await expect(button(page, /^Downloaded/)).toBeVisible();
+    await waitForServiceWorker(page);
     await page.goto(`/episode/${other.id}`);
-    await page.waitForFunction(() => navigator.serviceWorker.controller);
     await button(page, 'Play Not downloaded').waitFor();
 
     await (await context.newCDPSession(page)).send('Network.clearBrowserCache');

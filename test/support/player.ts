@@ -24,6 +24,9 @@ export async function expectPlaying(page: Page, title: string) {
   await expect.poll(async () => (await audioOf(page)).currentTime).toBeGreaterThan(currentTime + 0.5);
 }
 
+/** Call before leaving the first page: one that loads while the service worker activates is not taken over. */
+export const waitForServiceWorker = (page: Page) => page.waitForFunction(() => navigator.serviceWorker.controller);
+
 /** Chromium's emulation cuts off a page that the service worker opened, but leaves `navigator.onLine` true there. */
 export async function reopenOffline(page: Page, path: string) {
   await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false, configurable: true }));
