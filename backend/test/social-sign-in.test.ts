@@ -87,6 +87,20 @@ test('Apple posts its answer, and has its own word for cancelling', async () => 
   expect(await bringBack({ path, method, body })).toBe(`${APP}?error=sign_in_cancelled`);
 });
 
+test('deleting an account revokes its latest Apple token', async () => {
+  const email = 'leaving@example.com';
+  const issued: string[] = [];
+  providers.apple.on('refresh_token.saved', ({ jti }) => issued.push(jti));
+  await signIn('apple', email);
+  const { body } = await signIn('apple', email);
+  const latest = () => providers.apple.RefreshToken.find(issued.at(-1)!);
+  expect(await latest()).toMatchObject({ accountId: email });
+
+  expect((await createClient(server.url, body.token).delete('/me', { email })).status).toBe(204);
+  await server.runJobs();
+  expect(await latest()).toBeUndefined();
+});
+
 test('a grant works once, for the app that began the sign-in, for two minutes', async () => {
   const expired = refusal(401, 'sign_in_expired');
   const grant = await grantFor('oidc', 'once@example.com');

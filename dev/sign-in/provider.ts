@@ -17,7 +17,10 @@ const configurationFor = (callbackUrl: string): Configuration => ({
   claims: { email: ['email', 'email_verified'] },
   pkce: { required: () => true },
   ttl: Object.fromEntries(
-    ['AccessToken', 'Grant', 'IdToken', 'Interaction', 'Session'].map((kind) => [kind, LIFETIME_SECONDS]),
+    ['AccessToken', 'Grant', 'IdToken', 'Interaction', 'RefreshToken', 'Session'].map((kind) => [
+      kind,
+      LIFETIME_SECONDS,
+    ]),
   ),
   findAccount: (_request, sub) => ({ accountId: sub, claims: () => ({ sub, email: sub, email_verified: true }) }),
   // The library's own pages fetch a font from the internet.

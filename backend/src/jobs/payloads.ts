@@ -29,6 +29,8 @@ export interface JobPayloads {
   mailTakedown: ReportSubject;
   submitToPodcastIndex: { id: string };
   findListings: object;
+  /** Its row went with the account. */
+  revokeSignIn: { issuer: string; refreshToken: string };
 }
 
 export type JobName = keyof JobPayloads;

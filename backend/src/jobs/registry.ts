@@ -15,6 +15,7 @@ import { mailPublishingFailure, publishDueEpisodes } from './publish-due-episode
 import { purgeDeletedPodcasts } from './purge-deleted-podcasts';
 import type { Job } from './queue';
 import { recoverUpload } from './recover-upload';
+import { revokeSignIn } from './revoke-sign-in';
 import { submitToPodcastIndex } from './submit-to-podcast-index';
 import { sendPushes } from './send-pushes';
 import { takeInUpload } from './take-in-upload';
@@ -49,4 +50,5 @@ export const JOBS: { [Name in JobName]: Job<Name> } = {
   mailTakedown: { run: mailTakedown },
   submitToPodcastIndex: { run: submitToPodcastIndex },
   findListings: { run: findListings, cron: '*/5 * * * *' },
+  revokeSignIn: { run: revokeSignIn },
 };

@@ -4,6 +4,7 @@ import type { UserRow } from '../db/tables/accounts';
 import { ApiError } from '../errors';
 import { softDeletePodcast } from './podcast-changes';
 import { indexShow } from './search-entries';
+import { revokeIdentities } from './social-sign-in';
 import { userWithEmail } from './users';
 
 /** An account with no email, which cannot sign in, owns deleted accounts' podcasts so that their feeds answer 410. */
@@ -55,6 +56,7 @@ export async function deleteAccount(ctx: Context, user: UserRow, typedEmail: str
     await tx.db.selectFrom('users').select('id').where('id', '=', user.id).forUpdate().execute();
 
     await giveUpPodcasts(tx, user.id, keeper.id);
+    await revokeIdentities(tx, user.id);
     for (const { relation, column, holds } of await personalColumns(tx)) {
       await sql`delete from ${sql.raw(relation)} where ${sql.raw(column)} = ${user[holds]}`.execute(tx.db);
     }

@@ -7,6 +7,7 @@ import type { UserRow } from '../db/tables/accounts';
 import type { Identity } from '../db/tables/social-sign-in';
 import { ApiError, notFound } from '../errors';
 import type { Attempt, IdentityProvider } from '../integrations/sign-in/openid';
+import { enqueue } from '../jobs/queue';
 import { later, MINUTE } from '../time';
 import { keyedHash, randomToken } from './secrets';
 import { startSession } from './sessions';
@@ -109,14 +110,23 @@ async function userOf(tx: Context, { issuer, subject, verifiedEmail }: Identity)
   if (!verifiedEmail) {
     throw new ApiError(403, 'email_unverified', 'The provider does not vouch for this email. Sign in with a code.');
   }
+  return userWithEmail(tx, verifiedEmail);
+}
 
-  const user = await userWithEmail(tx, verifiedEmail);
+async function keepIdentity(tx: Context, userId: string, { issuer, subject, refreshToken }: Identity): Promise<void> {
   await tx.db
     .insertInto('identities')
-    .values({ issuer, subject, userId: user.id })
-    .onConflict((conflict) => conflict.doNothing())
+    .values({ issuer, subject, userId, refreshToken })
+    .onConflict((conflict) => conflict.columns(['issuer', 'subject']).doUpdateSet({ refreshToken }))
     .execute();
-  return user;
+}
+
+/** In the background, so that a provider which is down does not hold up deleting the account. */
+export async function revokeIdentities(tx: Context, userId: string): Promise<void> {
+  const identities = await tx.db.selectFrom('identities').selectAll().where('userId', '=', userId).execute();
+  for (const { issuer, refreshToken } of identities) {
+    if (refreshToken) await enqueue(tx, 'revokeSignIn', { issuer, refreshToken });
+  }
 }
 
 /** A grant works once, and only with the verifier whose hash began the sign-in. */
@@ -131,6 +141,7 @@ export function signInWithGrant(ctx: Context, { grant, verifier }: GrantProof): 
     if (!identity) throw new ApiError(401, 'sign_in_expired', 'This sign-in no longer works. Start it again.');
 
     const user = await userOf(tx, identity);
+    await keepIdentity(tx, user.id, identity);
     return { token: await startSession(tx, user.id), user: presentUser(tx, user) };
   });
 }

@@ -25,6 +25,8 @@ export async function startProviders(publicUrl: string) {
   });
   const apple = await startSignInProvider(publicUrl, 'apple', {
     ...inIdToken,
+    features: { ...inIdToken.features, revocation: { enabled: true } },
+    issueRefreshToken: () => true,
     clientAuthMethods: ['client_secret_post'],
     clientDefaults: { token_endpoint_auth_method: 'client_secret_post' },
   });
@@ -46,6 +48,7 @@ export async function startProviders(publicUrl: string) {
   });
   return {
     claims,
+    apple: apple.provider(),
     forServer: () => createIdentityProviders(settings, { apple: apple.issuer, google: google.issuer }),
     close: () => [oidc, google, apple].forEach(({ close }) => close()),
   };

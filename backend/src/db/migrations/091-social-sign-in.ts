@@ -3,6 +3,7 @@ export const socialSignIn = `
     issuer text not null,
     subject text not null,
     user_id uuid not null references users on delete cascade,
+    refresh_token text,
     primary key (issuer, subject)
   );
   create index on identities (user_id);
@@ -19,6 +20,7 @@ export const socialSignIn = `
     issuer text not null,
     subject text not null,
     verified_email text,
+    refresh_token text,
     expires_at timestamptz not null
   );
 `;

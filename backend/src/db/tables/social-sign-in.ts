@@ -4,10 +4,12 @@ export interface Identity {
   subject: string;
   /** Null unless the provider vouches that it is theirs. */
   verifiedEmail: string | null;
+  /** Kept only to be revoked with the account, as Apple requires. It is of no use without the client's secret. */
+  refreshToken: string | null;
 }
 
 export interface SocialSignInTables {
-  identities: { issuer: string; subject: string; userId: string };
+  identities: Omit<Identity, 'verifiedEmail'> & { userId: string };
   /** Someone is away at their provider. */
   signInAttempts: { stateHash: string; challenge: string; returnTo: string; expiresAt: Date };
   /** They are on their way back to the app. */

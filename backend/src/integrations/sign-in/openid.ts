@@ -16,10 +16,13 @@ export interface Attempt {
 }
 
 export interface IdentityProvider extends SignInProvider {
+  issuer: string;
   /** The provider's page, on which the user signs in. */
   pageFor(attempt: Attempt): Promise<string>;
   /** Trades the code in the provider's answer, and rejects unless every check holds. */
   identify(attempt: Attempt, answer: URLSearchParams): Promise<Identity>;
+  /** Takes Mynah off the list of apps that the user signs in to there. */
+  revoke(refreshToken: string): Promise<void>;
 }
 
 interface Options extends SignInProvider {
@@ -49,11 +52,12 @@ function connector({ issuer, clientId, clientSecret }: Options) {
 }
 
 export function openIdProvider(options: Options): IdentityProvider {
-  const { id, name, parameters, vouchesForEmail } = options;
+  const { id, name, issuer, parameters, vouchesForEmail } = options;
   const connect = connector(options);
   return {
     id,
     name,
+    issuer,
 
     async pageFor({ callbackUrl, state, nonce, codeVerifier }) {
       const page = openid.buildAuthorizationUrl(await connect(), {
@@ -80,7 +84,12 @@ export function openIdProvider(options: Options): IdentityProvider {
         issuer: idToken.iss,
         subject: idToken.sub,
         verifiedEmail: email && vouchesForEmail(claims) ? email : null,
+        refreshToken: client.serverMetadata().revocation_endpoint ? (tokens.refresh_token ?? null) : null,
       };
+    },
+
+    async revoke(refreshToken) {
+      await openid.tokenRevocation(await connect(), refreshToken, { token_type_hint: 'refresh_token' });
     },
   };
 }
