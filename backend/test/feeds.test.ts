@@ -157,7 +157,7 @@ test('Pro has its website and a plain cover in the feed, until the moment it lap
   expect([...ground]).toEqual([0x10, 0xb9, 0x81].map((value) => expect.closeTo(value, -1)));
 });
 
-test('the owner’s email is in the feed for seven days once switched on', async () => {
+test('the owner’s email is in the feed, and other hosts may import it, for seven days once switched on', async () => {
   const { creator, podcast } = await addShow();
   const shown = async () => (await channelAt(podcast.rssUrl))['itunes:owner']?.['itunes:email'];
   const set = (emailInFeed: boolean) => creator.patch(`/podcasts/${podcast.id}`, { emailInFeed });
@@ -168,7 +168,9 @@ test('the owner’s email is in the feed for seven days once switched on', async
   await set(true);
   server.clock.advance(7 * DAY - HOUR);
   expect(await shown()).toBe(creator.user.email);
+  expect(await channelAt(podcast.rssUrl)).toMatchObject({ 'podcast:locked': 'no' });
   server.clock.advance(HOUR);
+  expect(await channelAt(podcast.rssUrl)).toMatchObject({ 'podcast:locked': 'yes' });
   expect(await shown()).toBeUndefined();
   expect((await creator.get(`/podcasts/${podcast.id}`)).body.emailInFeedUntil).toBeNull();
 });

@@ -62,7 +62,8 @@ function channelOf({ podcast, author, ownerEmail, feedUrl, pageUrl, coverUrl }: 
     'itunes:type': 'episodic',
     ...(ownerEmail && { 'itunes:owner': { 'itunes:name': author, 'itunes:email': ownerEmail } }),
     ...(podcast.visibility === 'private' && { 'itunes:block': 'Yes', 'podcast:block': 'yes' }),
-    'podcast:locked': 'yes',
+    // Another host mails the owner before it imports a show, so the one switch opens both.
+    'podcast:locked': ownerEmail ? 'no' : 'yes',
     'podcast:guid': podcast.feedGuid,
     item: items.map((item) => itemOf(podcast, item)),
   };

@@ -7,18 +7,22 @@ import { useUser } from '@/stores/session';
 import { toastError } from '@/stores/toast';
 import { formatDateTime } from '@/utils/format';
 
-/** `name` is the platform that wants to mail the owner. */
+/** `name` is the platform that wants to mail the owner. Without one, it is a new host. */
 export function EmailSwitch({ podcast: { id, emailInFeedUntil }, name }: { podcast: Podcast; name?: string }) {
   const { t } = useTranslation();
   const email = useUser()?.email;
   const change = useChangePodcast(id);
   return (
     <SwitchRow
-      label={t('distribution.form.email')}
+      label={t(name ? 'distribution.form.email' : 'distribution.movingAllow')}
       subtitle={
         emailInFeedUntil
           ? t('distribution.form.emailUntil', { email, when: formatDateTime(emailInFeedUntil) })
-          : t('distribution.form.emailWhy', { name, email, days: LIMITS.emailInFeedDays })
+          : t(name ? 'distribution.form.emailWhy' : 'distribution.movingWhy', {
+              name,
+              email,
+              days: LIMITS.emailInFeedDays,
+            })
       }
       value={emailInFeedUntil !== null}
       onChange={(emailInFeed) => void change.mutateAsync({ emailInFeed }).catch(toastError)}

@@ -17,7 +17,6 @@ export function PlatformsTab({ podcast, reach }: TabProps) {
       <Everywhere podcast={podcast} reach={reach} onFormsLeft={setChecklist} />
       <Readiness podcast={podcast} />
       <AddressField label={t('podcast.rss')} hint={t('podcast.rssHint.public')} url={podcast.rssUrl} />
-      {podcast.emailInFeedUntil !== null && <EmailSwitch podcast={podcast} />}
       <Section title={t('distribution.tabs.platforms')}>
         {reach.platforms.map((distribution, index) => (
           <PlatformRow
@@ -27,6 +26,9 @@ export function PlatformsTab({ podcast, reach }: TabProps) {
             onOpen={() => setChecklist([distribution.platform])}
           />
         ))}
+      </Section>
+      <Section title={t('distribution.moving')}>
+        <EmailSwitch podcast={podcast} />
       </Section>
       {checklist.length > 0 && (
         <PlatformSheet podcast={podcast} reach={reach} checklist={checklist} onClose={() => setChecklist([])} />

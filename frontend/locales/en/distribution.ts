@@ -48,6 +48,9 @@ export const distribution = {
     live: 'People can find your show on {{name}}.',
     rejected: '{{name}} turned your show down. Fix what it asked for, then submit again.',
   },
+  moving: 'Moving to another host',
+  movingAllow: 'Let another host import my show',
+  movingWhy: 'This lasts {{days}} days. Meanwhile anyone can read {{email}} in the feed.',
   form: {
     step: '{{name}} · {{step}} of {{steps}}',
     email: 'Show my email in the feed',
