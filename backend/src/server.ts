@@ -6,6 +6,7 @@ import { notFound } from './errors';
 import { serveApiDocs } from './http/api-docs';
 import type { App, Routes } from './http/app';
 import { authenticate } from './http/authentication';
+import { ignoreBlankParameters } from './http/blank-parameters';
 import { setBrowserRules } from './http/browser-rules';
 import { replyWithError } from './http/error-replies';
 import { acceptEmptyJson } from './http/json-bodies';
@@ -37,6 +38,7 @@ export async function buildServer(ctx: Context, webDir?: string, moreRoutes: Rou
     throw notFound('address');
   });
   acceptEmptyJson(app);
+  ignoreBlankParameters(app);
   await setBrowserRules(app, ctx.settings);
   authenticate(app, ctx);
   throttle(app, ctx);

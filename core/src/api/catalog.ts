@@ -5,12 +5,9 @@ import { idSchema, instantSchema, pageQuerySchema } from './common';
 import { episodeSchema } from './episodes';
 import { languageSchema, podcastSchema } from './podcasts';
 
-/** A filter that is left empty, as in `?category=&language=hi`, filters nothing. */
-const filter = <Value extends z.ZodType>(value: Value) => z.preprocess((given) => given || undefined, value.optional());
-
 export const showsQuerySchema = pageQuerySchema.extend({
-  category: filter(z.enum(CATEGORIES)),
-  language: filter(languageSchema),
+  category: z.enum(CATEGORIES).optional(),
+  language: languageSchema.optional(),
 });
 export type ShowsQuery = z.infer<typeof showsQuerySchema>;
 
