@@ -2,12 +2,14 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { loadLanguage } from '@/locales';
 import { watchConnection } from '@/services/connection';
+import { keepListsGrowing } from '@/services/list-pace';
 import { keepQueriesOnDevice } from '@/services/query-storage';
 import { usePreferences } from '@/stores/preferences';
 import { useSession } from '@/stores/session';
 import { loadFonts } from '@/theme/fonts';
 
 void SplashScreen.preventAutoHideAsync();
+keepListsGrowing();
 
 async function loadPreferences() {
   await usePreferences.persist.rehydrate();

@@ -15,11 +15,14 @@ test('a guest browses by language and category, and subscribing completes after 
   const other = await creator.addPodcast({ title: 'Weekend Knots', category: 'Leisure' });
   for (const { id } of [treks, other]) await creator.addPublishedEpisode(id, { title: 'The first climb' });
 
+  // A busy browser is never idle, and its lists must still grow past their first rows.
+  await page.addInitScript(() => (window.requestIdleCallback = () => 1));
   await page.goto('/');
   await expect(link(page, 'The first climb, from Weekend Knots')).toBeVisible();
   await capture(page, 'home');
   await expectAccessible(page);
   await page.getByRole('button', { name: /^Language of shows/ }).click();
+  await expect(page.getByRole('dialog').getByRole('radio').nth(30)).toBeAttached();
   await page.getByRole('radio', { name: /Marathi/ }).click();
   await page.reload();
   await page.getByRole('radio', { name: 'Leisure' }).click();

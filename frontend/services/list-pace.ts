@@ -1,0 +1,2 @@
+/** On a phone, lists draw their further rows on a timer already. */
+export function keepListsGrowing() {}
