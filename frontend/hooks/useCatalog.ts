@@ -2,9 +2,12 @@ import type { Category } from '@mynah/core/categories';
 import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
+import { isGone } from '@/services/api/api-error';
 import { catalogApi } from '@/services/api/catalog';
 import { useUser } from '@/stores/session';
 import { usePagedQuery } from './usePagedQuery';
+
+const ASK_AGAIN_MS = 10 * 60 * 1000;
 
 interface Filters {
   category?: Category;
@@ -66,5 +69,12 @@ export const useNewEpisodes = (language?: string) =>
     fetchPage: (page) => catalogApi.newEpisodes({ language, page }),
   });
 
-export const useEpisodeDetails = (id: string) =>
-  useQuery({ queryKey: catalogKeys.episode(id), queryFn: () => catalogApi.episode(id) });
+const episodeQuery = (id: string) => ({ queryKey: catalogKeys.episode(id), queryFn: () => catalogApi.episode(id) });
+
+export const useEpisodeDetails = (id: string) => useQuery(episodeQuery(id));
+
+/** Whether an episode that the device remembers has since been removed, or closed to this listener. */
+export function useIsEpisodeGone(id: string) {
+  const { error, fetchStatus } = useQuery({ ...episodeQuery(id), staleTime: ASK_AGAIN_MS });
+  return isGone(error) && fetchStatus === 'idle';
+}

@@ -1,5 +1,6 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { completeSignIn } from '@/services/sign-in';
+import { savePosition, useListening } from '@/stores/listening';
 import { usePreferences } from '@/stores/preferences';
 import { useSearchText } from '@/stores/search';
 import { fill, press } from './support/actions';
@@ -31,6 +32,16 @@ test('a guest goes from Home to a show and an episode, and shares it', async () 
   await findLink('https://example.org/map');
   await press('Share The last lighthouse');
   expect(sharing.shareLink).toHaveBeenCalledWith(expect.stringMatching(`^https?://.+/episode/${episode.id}$`));
+});
+
+test('Continue listening drops an episode that is gone, and keeps one that cannot be reached', async () => {
+  const [gone, unreached] = ['Gone', 'Unreached'].map((title) => aPlayableEpisode({ title }));
+  const asked = answer(`GET /episodes/${gone.id}/published`, refusal(404, 'not_found'));
+  await renderApp('/');
+  await act(async () => [gone, unreached].forEach((begun) => savePosition(begun, 5000)));
+  await findLink(/^Unreached/);
+  await waitFor(() => expect(useListening.getState().unfinished).toMatchObject([{ id: unreached.id }]));
+  expect(asked).toHaveBeenCalledTimes(1);
 });
 
 test('Home lists a category in the chosen language, and offers a way out when there is nothing', async () => {

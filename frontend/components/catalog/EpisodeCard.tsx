@@ -1,12 +1,11 @@
 import type { PlayableEpisode } from '@mynah/core/api/catalog';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PlayDisc } from '@/components/player/PlayDisc';
 import { CoverCard } from './CoverCard';
 import { EpisodeTime } from './EpisodeTime';
 
-/** An episode on a shelf. Children take the place of its time. */
-export function EpisodeCard({ episode, children }: { episode: PlayableEpisode; children?: ReactNode }) {
+/** An episode on a shelf. */
+export function EpisodeCard({ episode }: { episode: PlayableEpisode }) {
   const { t } = useTranslation();
   return (
     <CoverCard
@@ -18,7 +17,7 @@ export function EpisodeCard({ episode, children }: { episode: PlayableEpisode; c
       label={t('catalog.episodeOf', { title: episode.title, show: episode.showTitle })}
       width={184}
     >
-      {children ?? <EpisodeTime episode={episode} />}
+      <EpisodeTime episode={episode} />
     </CoverCard>
   );
 }
