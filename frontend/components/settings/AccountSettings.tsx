@@ -2,7 +2,6 @@ import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
-import { PlanBadge } from '@/components/account/PlanBadge';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { openSignIn, signOut } from '@/services/sign-in';
@@ -24,7 +23,7 @@ export function AccountSettings() {
       {user ? (
         <>
           <DisplayNameRow name={user.displayName} />
-          <ListRow icon={Mail} divided title={t('account.email')} subtitle={user.email} trailing={<PlanBadge />} />
+          <ListRow icon={Mail} divided title={t('account.email')} subtitle={user.email} />
           <ListRow icon={LogOut} title={t('settings.signOut')} divided onPress={() => void askToSignOut()} />
         </>
       ) : (

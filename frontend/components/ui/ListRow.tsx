@@ -22,15 +22,22 @@ export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'>
   divided?: boolean;
 }
 
+/** An email address that is too long is shortened, since wrapping would break it at any letter. */
+const fitEmail = (text: string) => /^\S+@\S+$/.test(text) && ({ numberOfLines: 1, ellipsizeMode: 'middle' } as const);
+
 export function ListRow({ title, subtitle, icon, color, leading, trailing, actions, divided, ...press }: ListRowProps) {
   const content = (
     <>
       {icon ? <Icon icon={icon} color={color} /> : leading}
       <View style={styles.words}>
-        <Text variant="label" color={color} align="left" numberOfLines={2}>
+        <Text variant="label" color={color} align="left" numberOfLines={2} {...fitEmail(title)}>
           {title}
         </Text>
-        {!!subtitle && <Text variant="caption">{subtitle}</Text>}
+        {!!subtitle && (
+          <Text variant="caption" {...fitEmail(subtitle)}>
+            {subtitle}
+          </Text>
+        )}
       </View>
       {trailing}
       {press.role === 'link' && <Icon icon={ChevronRight} size={18} color="faint" />}
