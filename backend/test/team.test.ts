@@ -67,7 +67,9 @@ test("an editor works under the owner's plan, and the team outlasts Pro", async 
 
   await setPlan(server.ctx, owner.user.id, 'free');
   await setPlan(server.ctx, editor.user.id, 'pro');
-  expect(await schedule()).toMatchObject(refusal(402, 'plan_scheduled_episodes'));
+  expect(await schedule()).toMatchObject(refusal(402, 'owners_plan_scheduled_episodes'));
+  const { id } = await addMergedEpisode(server, editor, { podcastId: podcast.id });
+  expect(await editor.post(`/episodes/${id}/transcribe`)).toMatchObject(refusal(402, 'owners_plan_ai'));
   expect(await owner.post(team, { email: 'new@example.com', role: 'viewer' })).toMatchObject(refusal(402, 'plan_team'));
   expect((await owner.delete(`${team}/${editor.memberId}`)).status).toBe(204);
 });

@@ -30,6 +30,11 @@ export const upgradeCode = <Reason extends UpgradeReason>(reason: Reason) => `pl
 
 export const upgradeReasonOf = (code: unknown) => REASONS.find((reason) => upgradeCode(reason) === code);
 
+/** The error code of the same 402 for a team member, whose own Pro would not have helped. */
+export const ownersPlanCode = (reason: UpgradeReason) => `owners_${upgradeCode(reason)}`;
+
+export const ownersReasonOf = (code: unknown) => REASONS.find((reason) => ownersPlanCode(reason) === code);
+
 /** The calendar month, in UTC, that an episode of this moment counts in. `end` is the next month's start. */
 export function monthOf(moment: Date): { start: Date; end: Date } {
   const startOf = (months: number) => new Date(Date.UTC(moment.getUTCFullYear(), moment.getUTCMonth() + months));

@@ -46,6 +46,16 @@ async function pickMoment(moment) {
   }
 }
 
+test('an editor who meets the owner’s limit is told whose plan it is, and is offered no purchase', async () => {
+  const { episode } = serve({}, { role: 'editor' });
+  answer(`POST /episodes/${episode.id}/schedule`, refusal(402, 'owners_plan_scheduled_episodes'));
+  await renderApp(`/publish/${episode.id}`);
+  await press('Schedule');
+  await press('Schedule episode');
+  expect(await screen.findByText(/holds 3 scheduled episodes.+Ask the owner/)).toBeVisible();
+  expect(screen.queryByText('Unlimited scheduling')).toBeNull();
+});
+
 test('an episode is scheduled past a time that is too soon and past the Paywall, losing nothing', async () => {
   const { episode, saved } = serve();
   const path = `POST /episodes/${episode.id}/schedule`;

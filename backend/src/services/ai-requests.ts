@@ -7,7 +7,7 @@ import { ApiError } from '../errors';
 import type { EpisodeAccess } from './access';
 import { beginWriting, DAILY_RUNS, queueTranscribing, requireModel } from './ai-runs';
 import { mergesOf } from './merge-status';
-import { requireFeature } from './plans';
+import { nameOwnersPlan, requireFeature } from './plans';
 import { lockEpisode, refusal } from './publishing';
 import { spend, usesLeft } from './rate-limits';
 import { findWords, listTranscripts } from './transcripts';
@@ -75,7 +75,7 @@ export async function dismissRun(ctx: Context, episodeId: string, task: AiTask):
 export async function requestRun(ctx: Context, access: EpisodeAccess, task: AiTask): Promise<void> {
   const { ownerId, language } = access.podcast;
   const episodeId = access.episode.id;
-  await requireFeature(ctx, ownerId, 'ai');
+  await requireFeature(ctx, ownerId, 'ai').catch(nameOwnersPlan(access));
   requireModel(ctx, 'transcriber');
   if (task === 'shownotes') requireModel(ctx, 'writer');
 

@@ -1,7 +1,9 @@
 import {
   hasFeature,
+  ownersPlanCode,
   PLAN_LIMITS,
   upgradeCode,
+  upgradeReasonOf,
   type Plan,
   type PlanLimit,
   type ProFeature,
@@ -51,6 +53,15 @@ export function requireWithin(plan: Plan, limit: PlanLimit, wanted: number): voi
   if (wanted <= most) return;
   if (plan === 'pro') throw new ApiError(402, 'pro_limit', `The Pro plan allows ${most} ${NAMES[limit]}.`);
   throw new ApiError(402, upgradeCode(limit), `The Free plan allows ${most} ${NAMES[limit]}.`);
+}
+
+/** For `catch`: a team member who meets a limit is told whose plan it is, and is offered no upgrade. */
+export function nameOwnersPlan({ role }: { role: string | null }) {
+  return (error: ApiError): never => {
+    const reason = role !== 'owner' && upgradeReasonOf(error.code);
+    if (!reason) throw error;
+    throw new ApiError(402, ownersPlanCode(reason), `${error.message} Only the podcast's owner can upgrade it.`);
+  };
 }
 
 /** A transaction in which to count towards a limit and then add. Those of one owner run in turn, on any process. */

@@ -7,7 +7,7 @@ import { enqueue } from '../jobs/queue';
 import type { EpisodeAccess } from './access';
 import { AS_DRAFT, updateEpisode } from './episodes';
 import { mergesOf } from './merge-status';
-import { requireWithin, withPlan } from './plans';
+import { nameOwnersPlan, requireWithin, withPlan } from './plans';
 import { findReleasableAudio, release } from './release';
 
 const REFUSALS: Record<PublishingProblem, [status: number, message: string]> = {
@@ -75,7 +75,7 @@ export function publishEpisode(ctx: Context, access: EpisodeAccess): Promise<Epi
     const now = tx.now();
     await requireRoomInMonth(tx, plan, episode, now);
     return release(tx, episode, await requireCurrentAudio(tx, episode), now);
-  });
+  }).catch(nameOwnersPlan(access));
 }
 
 /** Also reschedules. An episode keeps the room that it already has, so a lapsed Pro can still move it. */
@@ -91,7 +91,7 @@ export function scheduleEpisode(ctx: Context, access: EpisodeAccess, at: Date): 
 
     await enqueue(tx, 'publishDueEpisodes', {}, { key: episode.id, runAt: at, priority: -2 });
     return updateEpisode(tx, episode.id, { status: 'scheduled', scheduledAt: at });
-  });
+  }).catch(nameOwnersPlan(access));
 }
 
 /** Cancels a schedule, dismisses a failure, or takes a published episode away from listeners. */

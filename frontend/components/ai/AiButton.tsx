@@ -1,4 +1,5 @@
 import { AI_RUNS_A_DAY, type AiRun, type AiTask } from '@mynah/core/api/ai';
+import { upgradeReasonOf } from '@mynah/core/plans';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useAiAction } from '@/hooks/useAi';
 import { i18n } from '@/locales';
-import { hasStatus, isTemporary } from '@/services/api/api-error';
+import { ApiError, hasStatus, isTemporary } from '@/services/api/api-error';
 import { space } from '@/theme';
 import { errorMessage } from '@/utils/errors';
 import { AiProgress } from './AiProgress';
@@ -23,7 +24,7 @@ interface Props {
 
 function whyNotStarted(error: unknown) {
   // The Paywall has opened, and says it.
-  if (hasStatus(error, 402)) return undefined;
+  if (error instanceof ApiError && upgradeReasonOf(error.code)) return undefined;
   if (hasStatus(error, 429)) return i18n.t('ai.usedUp', { most: AI_RUNS_A_DAY });
   return isTemporary(error) ? i18n.t('ai.failed') : errorMessage(error);
 }

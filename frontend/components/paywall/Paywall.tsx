@@ -1,5 +1,4 @@
-import { PLAN_LIMITS, type UpgradeReason } from '@mynah/core/plans';
-import { useState } from 'react';
+import type { UpgradeReason } from '@mynah/core/plans';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Layer } from '@/components/ui/Layer';
@@ -9,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { closePaywall } from '@/stores/paywall';
 import { isRefused, useSession, useUser } from '@/stores/session';
 import { makeStyles, space } from '@/theme';
+import { explainLimit } from '@/utils/errors';
 import { Benefits } from './Benefits';
 import { PaywallFooter } from './PaywallFooter';
 import { RenewalTerms } from './RenewalTerms';
@@ -18,14 +18,10 @@ export function Paywall({ reason }: { reason?: UpgradeReason }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const pro = useUser()?.plan === 'pro';
-  // Someone who has Pro meets a limit only in a podcast that is not theirs.
-  const [hadPro] = useState(pro);
   const signingIn = useSession(isRefused);
   if (signingIn) return null;
 
-  const why = pro
-    ? t(reason && hadPro ? 'billing.ownersPlan' : 'billing.startedHint')
-    : reason && t(`plans.reasons.${reason}`, { limits: PLAN_LIMITS });
+  const why = pro ? t('billing.startedHint') : reason && explainLimit(reason);
   const footer = (
     <View style={styles.footer}>
       <PaywallFooter />
