@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -19,6 +20,7 @@ interface Props {
 
 export function Tile({ label, artwork, selected, onPress }: Props) {
   const styles = useStyles();
+  const hasLongWords = useTranslation().i18n.language === 'ta';
   return (
     <Touchable
       role="radio"
@@ -28,7 +30,7 @@ export function Tile({ label, artwork, selected, onPress }: Props) {
       style={styles.target}
       onPress={onPress}
     >
-      <Gradient artwork={artwork} style={styles.tile}>
+      <Gradient artwork={artwork} style={[styles.tile, hasLongWords && styles.wide]}>
         <View style={styles.picture}>
           <Icon icon={artwork.icon} size={label.length > LONGEST_LINE ? 38 : 50} color="onRecord" />
         </View>
@@ -50,6 +52,7 @@ export function Tile({ label, artwork, selected, onPress }: Props) {
 const useStyles = makeStyles((colors) => ({
   target: { borderRadius: radius.lg, outlineOffset: -2 },
   tile: { flexGrow: 1, width: 112, minHeight: 76, padding: 10, borderRadius: radius.lg, overflow: 'hidden' },
+  wide: { width: 140 },
   picture: { position: 'absolute', right: 0, bottom: -6, opacity: 0.35 },
   ring: {
     position: 'absolute',
