@@ -163,6 +163,20 @@ describe('a take in parts', () => {
     expect(await isStored(server.ctx.integrations.storage, `media/${partIds[1]}`)).toBe(false);
   });
 
+  test.each(['the same', 'new'])('is joined again from %s parts after a failure on our side', async (which) => {
+    const id = randomUUID();
+    const halves = () => uploadParts(TAKE.subarray(0, 30_000), TAKE.subarray(30_000));
+    const first = await halves();
+    await join(first, id);
+    vi.spyOn(server.ctx.integrations.storage, 'put').mockRejectedValueOnce(new Error('The store is down.'));
+    await expect(server.runJob('takeInUpload', { id })).rejects.toThrow('The store is down.');
+    expect(await mediaOf(id)).toMatchObject({ reasonCode: 'processing_failed' });
+
+    expect(await join(which === 'new' ? await halves() : first, id)).toMatchObject({ status: 202 });
+    await server.runJobs();
+    expect(await mediaOf(id)).toMatchObject({ status: 'ready', durationMs: 2000 });
+  });
+
   test("takes only the caller's own finished parts, each once", async () => {
     const [part, used] = await uploadParts(TAKE, TAKE);
     await join([used]);

@@ -14,6 +14,8 @@ import { claimId, queueIntake } from './uploads';
 export function requestJoin(ctx: Context, ownerId: string, { id, partIds }: JoinedTake): Promise<void> {
   return transaction(ctx, async (tx) => {
     if (!(await claimId(tx, { id, ownerId, kind: 'audio', status: 'processing', bytes: 0 }))) return;
+    // A join that failed on our side still holds its parts.
+    await tx.db.updateTable('media').set({ wholeId: null }).where('wholeId', '=', id).execute();
     const parts = await tx.db
       .updateTable('media')
       .set({ wholeId: id, partNumber: sql`array_position(${partIds}::uuid[], id)`, unusedSince: tx.now() })
