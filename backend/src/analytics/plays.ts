@@ -4,7 +4,6 @@ import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { NewPlay } from '../db/tables/plays';
 import type { EpisodeRow } from '../db/tables/podcasts';
-import { notFound } from '../errors';
 import { DAY, earlier } from '../time';
 import { countryOf } from './countries';
 import { playerOf } from './user-agents';
@@ -46,7 +45,6 @@ const believable = (moment: Date, now: Date) =>
   moment <= now && moment >= earlier(now, LONGEST_OFFLINE_MS) ? moment : now;
 
 export async function recordAppPlay(ctx: Context, episode: EpisodeRow, play: Play, origin: Origin): Promise<void> {
-  if (episode.status !== 'published') throw notFound('episode');
   const { device, os } =
     play.device && play.os ? { device: play.device, os: PHONE_SYSTEMS[play.os] } : await playerOf(origin.userAgent);
   await savePlays(ctx, [

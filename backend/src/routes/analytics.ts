@@ -18,7 +18,7 @@ import type { App } from '../http/app';
 import { originOf } from '../http/origin';
 import { savedAs } from '../http/saved-as';
 import { NO_CONTENT } from '../http/schemas';
-import { requireEpisode, requirePodcast, type Caller } from '../services/access';
+import { requireHeardEpisode, requirePodcast, type Caller } from '../services/access';
 import { holderOf, makePass } from '../services/passes';
 import { MINUTE, SECOND } from '../time';
 
@@ -43,7 +43,7 @@ export function analyticsRoutes(app: App, ctx: Context): void {
     },
     async (request, reply) => {
       const origin = originOf(request);
-      const { episode } = await requireEpisode(ctx, request.caller, request.params.id, 'listen');
+      const { episode } = await requireHeardEpisode(ctx, request.caller, request.params.id);
       await recordAppPlay(ctx, episode, request.body, origin);
       return reply.status(204).send();
     },

@@ -2,6 +2,7 @@ import type { Page } from '@mynah/core/api/common';
 import type { InvitedShow, Listener } from '@mynah/core/api/listeners';
 import { LIMITS } from '@mynah/core/limits';
 import { transaction, type Context } from '../context';
+import { lockRow } from '../db/lock-row';
 import { readPage } from '../db/paging';
 import type { UserRow } from '../db/tables/accounts';
 import type { InvitedListenerRow, PodcastRow } from '../db/tables/podcasts';
@@ -30,7 +31,7 @@ export async function listListeners(ctx: Context, podcast: PodcastRow, page: num
 }
 
 async function requireRoom(tx: Context, podcast: PodcastRow, email: string): Promise<void> {
-  await tx.db.selectFrom('podcasts').select('id').where('id', '=', podcast.id).forNoKeyUpdate().execute();
+  await lockRow(tx, 'podcasts', podcast.id);
   const { others } = await selectListeners(tx, podcast)
     .select(({ fn }) => fn.countAll<number>().as('others'))
     .where('email', '<>', email)

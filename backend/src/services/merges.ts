@@ -6,6 +6,7 @@ import { sum } from '@mynah/core/numbers';
 import { fingerprintOf } from '../audio/fingerprint';
 import { transaction, type Context } from '../context';
 import { anyOf } from '../db/any-of';
+import { lockRow } from '../db/lock-row';
 import type { MergeRunRow } from '../db/tables/merges';
 import { ApiError } from '../errors';
 import { enqueue } from '../jobs/queue';
@@ -17,10 +18,6 @@ import { readArrangement } from './segments';
 
 /** Up to this much audio merges in seconds, and takes the lane of quick jobs, where no long merge is ahead of it. */
 const LONGEST_QUICK_MERGE_MS = 45 * MINUTE;
-
-/** Requests and finishing merges take turns. */
-const lockEpisode = (tx: Context, id: string) =>
-  tx.db.selectFrom('episodes').select('id').where('id', '=', id).forNoKeyUpdate().execute();
 
 async function requireMergeable(ctx: Context, segments: Arrangement): Promise<void> {
   if (!segments.some(isInSequence)) {
@@ -50,7 +47,7 @@ async function queueRun(tx: Context, userId: string, id: string, segments: Arran
 /** Queues a merge of the arrangement as it is now, in place of any other, unless just that is merged or being merged. */
 export function requestMerge(ctx: Context, userId: string, episodeId: string): Promise<void> {
   return transaction(ctx, async (tx) => {
-    await lockEpisode(tx, episodeId);
+    await lockRow(tx, 'episodes', episodeId);
     const { revision, segments } = await readArrangement(tx, episodeId);
     await requireMergeable(tx, segments);
     const same = { episodeId, fingerprint: fingerprintOf(segments) };
@@ -79,7 +76,7 @@ export function requestMerge(ctx: Context, userId: string, episodeId: string): P
 export function finishMerge(ctx: Context, run: MergeRunRow, mediaId: string): Promise<boolean> {
   const { id, episodeId, revision, fingerprint } = run;
   return transaction(ctx, async (tx) => {
-    await lockEpisode(tx, episodeId);
+    await lockRow(tx, 'episodes', episodeId);
     if (!(await tx.db.deleteFrom('mergeRuns').where('id', '=', id).returning('id').executeTakeFirst())) return false;
     const { durationMs } = await tx.db
       .updateTable('media')

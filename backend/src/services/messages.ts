@@ -3,6 +3,7 @@ import type { Page } from '@mynah/core/api/common';
 import type { Message, NewMessage, Thread } from '@mynah/core/api/messages';
 import { transaction, type Context } from '../context';
 import { anyOf } from '../db/any-of';
+import { lockRow } from '../db/lock-row';
 import { readPage } from '../db/paging';
 import type { MessageRow } from '../db/tables/social';
 import { ApiError, notFound } from '../errors';
@@ -66,7 +67,7 @@ export async function sendMessage(
   await requireOpen(ctx, thread);
   const message = await transaction(ctx, async (tx) => {
     // One at a time, so that no message can appear behind one that has already been read.
-    await tx.db.selectFrom('threads').select('id').where('id', '=', thread.id).forNoKeyUpdate().execute();
+    await lockRow(tx, 'threads', thread.id);
     const added = await tx.db
       .insertInto('messages')
       .values({ id, threadId: thread.id, senderId, text, sentAt: tx.now() })

@@ -3,6 +3,7 @@ import { LIMITS } from '@mynah/core/limits';
 import { sum } from '@mynah/core/numbers';
 import { sql } from 'kysely';
 import { transaction, type Context } from '../context';
+import { lockRow } from '../db/lock-row';
 import type { UserRow } from '../db/tables/accounts';
 import { ApiError, notFound } from '../errors';
 import { presentPlayable, selectPlayable } from './playable-episodes';
@@ -68,7 +69,7 @@ export async function readPlaylist(ctx: Context, user: UserRow, id: string): Pro
 
 export const createPlaylist = (ctx: Context, user: UserRow, name: string): Promise<Playlist> =>
   transaction(ctx, async (tx) => {
-    await tx.db.selectFrom('users').select('id').where('id', '=', user.id).forNoKeyUpdate().execute();
+    await lockRow(tx, 'users', user.id);
     if ((await playlistsOf(tx, user).execute()).length >= LIMITS.playlists) {
       throw new ApiError(409, 'too_many_playlists', `You can keep ${LIMITS.playlists} playlists. Delete one first.`);
     }

@@ -1,5 +1,6 @@
 import type { Reach } from '@mynah/core/api/distribution';
 import { transaction, type Context } from '../context';
+import { lockRow } from '../db/lock-row';
 import type { PodcastRow } from '../db/tables/podcasts';
 import { ApiError } from '../errors';
 import { requirePodcast, type Caller } from './access';
@@ -31,7 +32,7 @@ export async function changeReach(
 ): Promise<Reach> {
   const podcast = await requireDistributable(ctx, caller, id);
   return transaction(ctx, async (tx) => {
-    await tx.db.selectFrom('podcasts').select('id').where('id', '=', id).forNoKeyUpdate().execute();
+    await lockRow(tx, 'podcasts', id);
     await change(tx, podcast);
     return readReach(tx, podcast);
   });
