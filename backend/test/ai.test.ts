@@ -40,6 +40,16 @@ test.each(['transcribe', 'shownotes'])('%s needs Pro before anything else, and t
   expect(await creator.post(`/episodes/${empty.id}/${task}`)).toMatchObject(refusal(400, 'no_audio'));
 });
 
+test.each(['episode', 'podcast'])('nothing more of a deleted %s goes to the AI server', async (kind) => {
+  const episode = await addMergedEpisode(server, creator, { audio: toneWav() });
+  models.recognise = vi.fn(async () => HEARD);
+  await creator.post(`/episodes/${episode.id}/transcribe`);
+  if (kind === 'episode') await creator.delete(`/episodes/${episode.id}`);
+  else await creator.delete(`/podcasts/${episode.podcastId}`, { title: 'Night Tales' });
+  await server.runJobs();
+  expect(models.recognise).not.toHaveBeenCalled();
+});
+
 test('a server with no AI says so', async () => {
   const plain = await startServer({ env: { DATABASE_URL: server.env.DATABASE_URL, LOG_LEVEL: 'silent' } });
   onTestFinished(plain.close);

@@ -86,7 +86,8 @@ export function episodeRoutes(app: App, ctx: Context): void {
     '/episodes/:id',
     { schema: { summary: 'Delete it; it can be restored for 30 days', params: idParamsSchema, response: NO_CONTENT } },
     async ({ user, params }, reply) => {
-      await deleteEpisode(ctx, await requireEpisode(ctx, user, params.id, 'edit'));
+      await requireEpisode(ctx, user, params.id, 'edit');
+      await deleteEpisode(ctx, params.id);
       return reply.status(204).send();
     },
   );

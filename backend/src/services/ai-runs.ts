@@ -30,6 +30,15 @@ type RunFilter = Partial<Pick<AiRunRow, 'id' | 'episodeId' | 'task' | 'stage'>>;
 export const updateRuns = (ctx: Context, filter: RunFilter) =>
   ctx.db.updateTable('aiRuns').where((where) => where.and(filter));
 
+/** For a deleted episode or podcast, so that no more of it goes to an AI server. */
+export async function stopRuns({ db }: Context, of: { id: string } | { podcastId: string }): Promise<void> {
+  const episodes = db
+    .selectFrom('episodes')
+    .select('id')
+    .where((episode) => episode.and(of));
+  await db.deleteFrom('aiRuns').where('episodeId', 'in', episodes).execute();
+}
+
 /** Hands a transcript's words to the show notes that wait for them, if any do. */
 export async function beginWriting(tx: Context, episodeId: string, words: string[]): Promise<void> {
   const run = await updateRuns(tx, { episodeId, task: 'shownotes', stage: 'transcribing' })

@@ -3,12 +3,14 @@ import type { Page } from '@mynah/core/api/common';
 import type { Episode, EpisodeChange, NewEpisode } from '@mynah/core/api/episodes';
 import { LIMITS } from '@mynah/core/limits';
 import { can } from '@mynah/core/roles';
+import { sql } from 'kysely';
 import { transaction, type Context } from '../context';
 import { readPage } from '../db/paging';
 import type { EpisodeRow, EpisodeUpdate } from '../db/tables/podcasts';
 import { ApiError, notFound } from '../errors';
 import { DAY, earlier } from '../time';
 import type { EpisodeAccess, PodcastAccess } from './access';
+import { stopRuns } from './ai-runs';
 import { mergesOf, NO_MERGE } from './merge-status';
 import { enclosureUrl } from './podcast-addresses';
 import { indexEpisode } from './search-entries';
@@ -89,11 +91,21 @@ export async function changeEpisode(ctx: Context, access: EpisodeAccess, change:
   return presentEpisode(ctx, access, await updateEpisode(ctx, access.episode.id, change));
 }
 
-export const AS_DRAFT: EpisodeUpdate = { status: 'draft', scheduledAt: null, audioId: null };
+const MERGED_SECONDS = sql<number>`coalesce((
+  select round(duration_ms / 1000.0) from merges join media on media.id = media_id where episode_id = episodes.id
+), 0)`;
+
+export const AS_DRAFT: EpisodeUpdate = {
+  status: 'draft',
+  scheduledAt: null,
+  audioId: null,
+  durationSec: MERGED_SECONDS,
+};
 
 /** Its takes stay until the purge. It also becomes a draft, so no query for published or scheduled episodes finds it. */
-export async function deleteEpisode(ctx: Context, { episode }: EpisodeAccess): Promise<void> {
-  await updateEpisode(ctx, episode.id, { ...AS_DRAFT, deletedAt: ctx.now() });
+export async function deleteEpisode(ctx: Context, id: string): Promise<void> {
+  await updateEpisode(ctx, id, { ...AS_DRAFT, deletedAt: ctx.now() });
+  await stopRuns(ctx, { id });
 }
 
 export const restoreEpisode = (ctx: Context, access: PodcastAccess, id: string): Promise<Episode> =>

@@ -8,6 +8,7 @@ import type { PodcastRow, PodcastUpdate } from '../db/tables/podcasts';
 import { ApiError } from '../errors';
 import { DAY, later } from '../time';
 import type { PodcastAccess } from './access';
+import { stopRuns } from './ai-runs';
 import { requireOwnCover } from './covers';
 import { requireFeature, requireWithin, withPlan } from './plans';
 import { feedUrl } from './podcast-addresses';
@@ -81,7 +82,10 @@ export function changePodcast(ctx: Context, access: PodcastAccess, change: Podca
 }
 
 /** Nothing brings it back. Its feed answers 410 until it is purged. */
-export const softDeletePodcast = (ctx: Context, id: string) => updatePodcast(ctx, id, { deletedAt: ctx.now() });
+export async function softDeletePodcast(ctx: Context, id: string): Promise<void> {
+  await updatePodcast(ctx, id, { deletedAt: ctx.now() });
+  await stopRuns(ctx, { podcastId: id });
+}
 
 export async function deletePodcast(ctx: Context, { podcast }: PodcastAccess, typedTitle: string): Promise<void> {
   if (!isSameTitle(typedTitle, podcast.title)) {

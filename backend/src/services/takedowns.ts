@@ -5,7 +5,7 @@ import { enqueue } from '../jobs/queue';
 import { readerAt } from '../mails/reader';
 import { takedownMail } from '../mails/takedown';
 import { eraseComment } from './comments';
-import { AS_DRAFT, updateEpisode } from './episodes';
+import { deleteEpisode } from './episodes';
 import { softDeletePodcast } from './podcast-changes';
 import { closeReports } from './reports';
 
@@ -32,7 +32,7 @@ async function remove(tx: Context, subject: ReportSubject): Promise<boolean> {
   if (!(await findWork(tx, subject))) return false;
   if (kind === 'show') await softDeletePodcast(tx, id);
   else {
-    await updateEpisode(tx, id, { ...AS_DRAFT, deletedAt: tx.now() });
+    await deleteEpisode(tx, id);
     await tx.db
       .insertInto('episodeTakedowns')
       .values({ episodeId: id })

@@ -3,7 +3,7 @@ import type { Podcast } from '@mynah/core/api/podcasts';
 import type { TeamRole } from '@mynah/core/api/team';
 import type { Chapter } from '@mynah/core/arrangement/chapters';
 import type { Category } from '@mynah/core/categories';
-import type { Generated, JSONColumnType, Selectable, Updateable } from 'kysely';
+import type { Generated, JSONColumnType, Selectable, Updateable, UpdateObject } from 'kysely';
 
 interface PodcastsTable {
   id: Generated<string>;
@@ -63,7 +63,7 @@ interface EpisodesTable {
   deletedAt: Date | null;
 }
 export type EpisodeRow = Selectable<EpisodesTable>;
-export type EpisodeUpdate = Updateable<EpisodesTable>;
+export type EpisodeUpdate = UpdateObject<{ episodes: EpisodesTable }, 'episodes'>;
 
 /** Someone who may hear a private show, with or without an account. Revoking deletes the row. */
 interface InvitedListenersTable {
