@@ -15,6 +15,6 @@ export function requireAccount(ctx: Context, email: string): Promise<UserRow> {
   return ctx.db
     .selectFrom('users')
     .selectAll()
-    .where('email', '=', emailSchema.catch('').parse(email))
+    .where('email', '=', emailSchema.safeParse(email).data ?? null)
     .executeTakeFirstOrThrow(() => new OperatorError(`No account has the email ${email}.`));
 }
