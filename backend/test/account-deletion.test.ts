@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { signOut } from '../src/admin/sign-out';
 import { setPlan } from '../src/services/plans';
 import { DAY } from '../src/time';
 import { refusal } from './support/client';
@@ -29,6 +30,15 @@ test('only the account’s own email confirms its deletion', async () => {
   expect(await person.delete('/me', { email: 'other@example.com' })).toMatchObject(refusal(400, 'wrong_email'));
   expect(await person.get('/me')).toMatchObject({ status: 200 });
   expect(await person.delete('/me', { email: ` ${person.user.email.toUpperCase()} ` })).toMatchObject({ status: 204 });
+});
+
+test('the keeper of deleted accounts’ podcasts is not mailed, nor taken for a mistyped email', async () => {
+  const leaver = await server.signIn();
+  const { id } = await addEpisode(leaver);
+  await server.ctx.db.updateTable('episodes').set({ status: 'failed' }).where('id', '=', id).execute();
+  await leaver.delete('/me', leaver.user);
+  await expect.soft(server.runJob('mailPublishingFailure', { id })).resolves.toBeUndefined();
+  await expect(signOut.run(server.ctx, 'asha.example.com')).rejects.toThrow('No account has the email');
 });
 
 test('a table that deletion has never heard of is erased too', async () => {

@@ -64,6 +64,30 @@ test('Free has ten episodes in a UTC month, and a scheduled one counts when it i
   expect((await creator.post(`/episodes/${due.id}/publish`)).status).toBe(200);
 });
 
+test.each([
+  ['POST', '/draft'],
+  ['DELETE', ''],
+])('an episode that has been out still counts in its month after %s /episodes/:id%s', async (method, path) => {
+  const creator = await server.signIn();
+  const podcastId = await podcastWithPublished(creator, 9);
+  const [tenth, eleventh] = await several(2, () => addMergedEpisode(server, creator, { podcastId }));
+  await creator.post(`/episodes/${tenth.id}/publish`);
+  await creator.call(method, `/episodes/${tenth.id}${path}`);
+  expect(await creator.post(`/episodes/${eleventh.id}/publish`)).toMatchObject(refusal(402, 'plan_monthly_episodes'));
+});
+
+test('when Pro lapses in a full month, its episodes can still go out early, or again', async () => {
+  const creator = await signInPro(server);
+  const podcastId = await podcastWithPublished(creator, 12);
+  const [due, out] = await several(2, () => addMergedEpisode(server, creator, { podcastId }));
+  await schedule(creator, due);
+  await creator.post(`/episodes/${out.id}/publish`);
+  await endPro.run(server.ctx, creator.user.email);
+
+  await creator.post(`/episodes/${out.id}/draft`);
+  for (const { id } of [due, out]) expect((await creator.post(`/episodes/${id}/publish`)).status).toBe(200);
+});
+
 test('Pro’s own hundred is explained, with no upgrade to offer', async () => {
   const creator = await signInPro(server);
   const podcastId = await podcastWithPublished(creator, 99);

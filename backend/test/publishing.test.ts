@@ -1,3 +1,4 @@
+import { sourceIdOf } from '@mynah/core/arrangement/source-url';
 import { parseBuffer } from 'music-metadata';
 import { describe, expect, test, vi } from 'vitest';
 import { mediaKey } from '../src/services/media';
@@ -89,6 +90,36 @@ describe('publishing now', () => {
     expect(updated).toMatchObject({ publishedAt, durationSec: 4, hasNewerMerge: false });
     expect(updated.audioUrl).not.toBe(audioUrl);
     expect(await fetch(audioUrl, { method: 'HEAD' })).toMatchObject({ status: 200, url: updated.audioUrl });
+  });
+
+  test('has the length of its newest merge once it is a draft again', async () => {
+    const creator = await server.signIn();
+    const { id } = await addPublishedEpisode(server, creator, { seconds: 2 });
+    await attachMerge(server, id, { seconds: 5 });
+    expect((await creator.post(`/episodes/${id}/draft`)).body.durationSec).toBe(5);
+  });
+
+  test('asks for a new merge if the file is lost, and the same arrangement gives one', async () => {
+    const creator = await server.signIn();
+    const { id } = await addMergedEpisode(server, creator, { audio: toneWav() });
+    await server.ctx.integrations.storage.remove(mediaKey(sourceIdOf((await read(creator, id)).merge.url)!));
+    expect(await creator.post(`/episodes/${id}/publish`)).toMatchObject(refusal(400, 'no_audio'));
+    expect((await read(creator, id)).merge.status).toBe('none');
+
+    await mergeEpisode(server, creator, id);
+    expect(await creator.post(`/episodes/${id}/publish`)).toMatchObject({ status: 200 });
+  });
+
+  test('holds up nothing else of the owner’s while the store is slow', async () => {
+    const creator = await server.signIn();
+    const { id } = await addMergedEpisode(server, creator);
+    const { storage } = server.ctx.integrations;
+    const owner = server.ctx.db.selectFrom('users').select('id').where('id', '=', creator.user.id);
+    vi.spyOn(storage, 'read').mockImplementationOnce(async (...asked) => {
+      await owner.forUpdate().noWait().execute();
+      return storage.read(...asked);
+    });
+    expect(await creator.post(`/episodes/${id}/publish`)).toMatchObject({ status: 200 });
   });
 
   test.each([

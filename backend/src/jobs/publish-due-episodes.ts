@@ -3,7 +3,7 @@ import { publishingFailedMail } from '../mails/publishing-failed';
 import { readerAt } from '../mails/reader';
 import { updateEpisode } from '../services/episodes';
 import { mergesOf } from '../services/merge-status';
-import { findReleasableAudio, release } from '../services/release';
+import { findReleasableAudio, forgetLostMerge, release } from '../services/release';
 import { enqueue } from './queue';
 
 const selectDue = (ctx: Context) =>
@@ -33,9 +33,12 @@ async function publishIfDue(tx: Context, id: string): Promise<void> {
 /** Queued for each episode's time, and also run every minute, so that none depends on its own job or on clocks agreeing. */
 export async function publishDueEpisodes(ctx: Context): Promise<void> {
   for (const { id } of await selectDue(ctx).select('episodes.id').orderBy('scheduledAt').execute()) {
-    await transaction(ctx, (tx) => publishIfDue(tx, id)).catch((err: unknown) =>
-      ctx.log.error({ err, episodeId: id }, 'could not publish an episode; trying again in a minute'),
-    );
+    try {
+      await forgetLostMerge(ctx, id);
+      await transaction(ctx, (tx) => publishIfDue(tx, id));
+    } catch (err) {
+      ctx.log.error({ err, episodeId: id }, 'could not publish an episode; trying again in a minute');
+    }
   }
 }
 
@@ -47,6 +50,7 @@ export async function mailPublishingFailure(ctx: Context, { id }: { id: string }
     .select(['users.email as to', 'episodes.title', 'podcasts.title as podcastTitle'])
     .where('episodes.id', '=', id)
     .where('episodes.status', '=', 'failed')
+    .where('podcasts.deletedAt', 'is', null)
     .executeTakeFirst();
   if (!failure) return;
   await ctx.integrations.mail.send(

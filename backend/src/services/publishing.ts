@@ -8,7 +8,7 @@ import type { EpisodeAccess } from './access';
 import { AS_DRAFT, updateEpisode } from './episodes';
 import { mergesOf } from './merge-status';
 import { nameOwnersPlan, requireWithin, withPlan } from './plans';
-import { findReleasableAudio, release } from './release';
+import { findReleasableAudio, forgetLostMerge, release } from './release';
 
 const REFUSALS: Record<PublishingProblem, [status: number, message: string]> = {
   no_audio: [400, 'This episode has no audio yet. Merge it first.'],
@@ -33,26 +33,26 @@ export const lockEpisode = (tx: Context, id: string): Promise<EpisodeRow> =>
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => notFound('episode'));
 
-const countOthers = (tx: Context, { id }: EpisodeRow) =>
-  tx.db
-    .selectFrom('episodes')
-    .select(({ fn }) => fn.countAll<number>().as('count'))
-    .where('episodes.id', '<>', id);
-
+/** An episode has a place in the month that it is due. It keeps one in the month that it came out, even if taken back. */
 async function requireRoomInMonth(tx: Context, plan: Plan, episode: EpisodeRow, moment: Date): Promise<void> {
   const { start, end } = monthOf(moment);
-  const { count } = await countOthers(tx, episode)
+  const placed = await tx.db
+    .selectFrom('episodes')
+    .select('id')
     .where('podcastId', '=', episode.podcastId)
-    .where('status', 'in', ['scheduled', 'published'])
-    .where(({ fn }) => fn.coalesce('scheduledAt', 'publishedAt'), '>=', start)
-    .where(({ fn }) => fn.coalesce('scheduledAt', 'publishedAt'), '<', end)
-    .executeTakeFirstOrThrow();
-  requireWithin(plan, 'monthly_episodes', count + 1);
+    .where((is) => {
+      const inMonth = (date: 'scheduledAt' | 'publishedAt') => is(date, '>=', start).and(date, '<', end);
+      return is.or([inMonth('publishedAt'), inMonth('scheduledAt').and('status', '=', 'scheduled')]);
+    })
+    .execute();
+  if (!placed.some(({ id }) => id === episode.id)) requireWithin(plan, 'monthly_episodes', placed.length + 1);
 }
 
-async function requireRoomInSchedule(tx: Context, plan: Plan, episode: EpisodeRow, ownerId: string): Promise<void> {
-  const { count } = await countOthers(tx, episode)
+async function requireRoomInSchedule(tx: Context, plan: Plan, ownerId: string): Promise<void> {
+  const { count } = await tx.db
+    .selectFrom('episodes')
     .innerJoin('podcasts', 'podcasts.id', 'episodes.podcastId')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
     .where('podcasts.ownerId', '=', ownerId)
     .where('podcasts.deletedAt', 'is', null)
     .where('episodes.status', '=', 'scheduled')
@@ -68,7 +68,8 @@ async function requireCurrentAudio(tx: Context, episode: EpisodeRow) {
 }
 
 /** Repeated, it changes nothing. */
-export function publishEpisode(ctx: Context, access: EpisodeAccess): Promise<EpisodeRow> {
+export async function publishEpisode(ctx: Context, access: EpisodeAccess): Promise<EpisodeRow> {
+  await forgetLostMerge(ctx, access.episode.id);
   return withPlan(ctx, access.podcast.ownerId, async (tx, plan) => {
     const episode = await lockEpisode(tx, access.episode.id);
     if (episode.status === 'published') return episode;
@@ -83,9 +84,8 @@ export function scheduleEpisode(ctx: Context, access: EpisodeAccess, at: Date): 
   const { ownerId } = access.podcast;
   return withPlan(ctx, ownerId, async (tx, plan) => {
     const episode = await lockEpisode(tx, access.episode.id);
-    const dueMonth = episode.status === 'scheduled' && monthOf(episode.scheduledAt!);
-    if (!dueMonth) await requireRoomInSchedule(tx, plan, episode, ownerId);
-    if (!dueMonth || at < dueMonth.start || at >= dueMonth.end) await requireRoomInMonth(tx, plan, episode, at);
+    if (episode.status !== 'scheduled') await requireRoomInSchedule(tx, plan, ownerId);
+    await requireRoomInMonth(tx, plan, episode, at);
     const problem = scheduleProblem(episode.status, at, tx.now());
     if (problem) throw refusal(problem);
 
@@ -98,7 +98,8 @@ export function scheduleEpisode(ctx: Context, access: EpisodeAccess, at: Date): 
 export const returnToDraft = (ctx: Context, { episode }: EpisodeAccess) => updateEpisode(ctx, episode.id, AS_DRAFT);
 
 /** Gives listeners a published episode's newest merge. Its guid and date stay, and its enclosure's address changes. */
-export function updatePublishedAudio(ctx: Context, access: EpisodeAccess): Promise<EpisodeRow> {
+export async function updatePublishedAudio(ctx: Context, access: EpisodeAccess): Promise<EpisodeRow> {
+  await forgetLostMerge(ctx, access.episode.id);
   return transaction(ctx, async (tx) => {
     const episode = await lockEpisode(tx, access.episode.id);
     if (episode.status !== 'published') throw new ApiError(409, 'not_published', 'This episode is not published.');

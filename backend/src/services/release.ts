@@ -17,6 +17,21 @@ async function isStored({ integrations: { storage } }: Context, mediaId: string)
   }
 }
 
+/**
+ * Drops a merge whose file is gone from the store, so that the episode can be merged again. Call it before releasing
+ * audio, outside the transaction: a slow store must hold no lock and no connection.
+ */
+export async function forgetLostMerge(ctx: Context, episodeId: string): Promise<void> {
+  const merge = await ctx.db
+    .selectFrom('merges')
+    .select('mediaId')
+    .where('episodeId', '=', episodeId)
+    .executeTakeFirst();
+  if (!merge || (await isStored(ctx, merge.mediaId))) return;
+  ctx.log.warn({ episodeId, ...merge }, 'a merge is missing from the store');
+  await ctx.db.deleteFrom('merges').where('mediaId', '=', merge.mediaId).execute();
+}
+
 /** The last finished merge, as the columns that pin it to an episode. An episode that was emptied since has none. */
 export async function findReleasableAudio(ctx: Context, episodeId: string) {
   const merge = await ctx.db
@@ -27,7 +42,7 @@ export async function findReleasableAudio(ctx: Context, episodeId: string) {
     .where('merges.episodeId', '=', episodeId)
     .where(sql`jsonb_array_length(arrangements.segments)`, '>', 0)
     .executeTakeFirst();
-  if (!merge || !(await isStored(ctx, merge.id))) return undefined;
+  if (!merge) return undefined;
   return {
     audioId: merge.id,
     audioBytes: merge.bytes,
