@@ -152,8 +152,9 @@ test('an import saved as a sound is renamed, used in another episode and deleted
   await button(page, 'Save').click();
   await page.getByText('Catchphrase is in Sounds, under Mine').waitFor();
 
-  await page.setViewportSize(DESKTOP);
+  // Widening first would have the open editor go back in the history, just as the next page loads.
   await openStudio(page, account);
+  await page.setViewportSize(DESKTOP);
   await choose(page, 'tab', 'Mine');
   await expect(rows(page)).toHaveText([/Catchphrase.*0:05/]);
   await button(page, 'Hear Catchphrase').click();

@@ -1,7 +1,8 @@
 /** Makes a valid request for any route from its schemas alone, so that a test can try them all. */
 import { randomUUID } from 'node:crypto';
-import { subscribe } from 'node:diagnostics_channel';
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { API_BASE } from '@mynah/core/api/common';
+import { afterAll } from 'vitest';
 import { z } from 'zod';
 import { DAY, later } from '../../src/time';
 
@@ -30,14 +31,15 @@ export type Inputs = Record<'params' | 'query' | 'payload', any>;
 
 export const nameOf = ({ method, url }: Route) => `${method} ${url.replace(API_BASE, '')}`;
 
-/** Fills with every route of the servers that are built from now on. */
+/** Fills with every route of the servers that this test file builds from now on. */
 export function collectRoutes(): Route[] {
   const routes: Route[] = [];
-  subscribe('fastify.initialization', ({ fastify }: any) =>
+  const watch = ({ fastify }: any) =>
     fastify.addHook('onRoute', ({ method, url, schema }: any) => {
       routes.push(...[method].flat().map((each) => ({ method: each, url, schema })));
-    }),
-  );
+    });
+  subscribe('fastify.initialization', watch);
+  afterAll(() => void unsubscribe('fastify.initialization', watch));
   return routes;
 }
 
