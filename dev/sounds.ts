@@ -9,6 +9,8 @@ import { pause, SECOND } from '@mynah/backend/time';
 import { MANIFEST_FILE } from '@mynah/core/library/pack';
 
 const LOOK_EVERY_MS = 3 * SECOND;
+/** A piece of each genre, in its four cuts. */
+const CLIPS_PER_LOAD = 48;
 
 const manifestTime = () => statSync(path.join(BUILT_PACK, MANIFEST_FILE), { throwIfNoEntry: false })?.mtimeMs;
 
@@ -19,6 +21,14 @@ function startRenderer(signal: AbortSignal) {
   signal.addEventListener('abort', () => child.kill());
   process.once('exit', () => child.kill());
   return { hasEnded: () => child.exitCode !== null || child.signalCode !== null };
+}
+
+/** A few at a time, so that the first sounds do not wait until a whole library is measured. */
+async function loadRendered(ctx: Context, signal: AbortSignal): Promise<number> {
+  const { clips, newFiles } = await loadPack(ctx, BUILT_PACK, { builtIn: true, mostNewFiles: CLIPS_PER_LOAD, signal });
+  if (newFiles < CLIPS_PER_LOAD) return clips;
+  console.log(`Loading sounds into the app: ${clips} so far`);
+  return loadRendered(ctx, signal);
 }
 
 /** Renders what has changed of the library, and loads the clips as they arrive. */
@@ -33,7 +43,7 @@ export async function renderSounds(ctx: Context, signal: AbortSignal): Promise<v
     if (time === loadedTime) continue;
     loadedTime = time;
     try {
-      ({ clips } = await loadPack(ctx, BUILT_PACK, { builtIn: true, signal }));
+      clips = await loadRendered(ctx, signal);
     } catch (err) {
       if (!signal.aborted) ctx.log.warn({ err }, 'could not load the rendered sounds');
     }

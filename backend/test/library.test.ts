@@ -81,6 +81,16 @@ describe('the library', () => {
     await expect(loadSounds.run(server.ctx, built)).rejects.toThrow('"library" belongs to the built-in sounds');
   });
 
+  test('can take a large pack in stages', async () => {
+    const files = { 'knock.wav': toneWav(0.25, 210), 'theme.wav': toneWav(2.6, 340) };
+    const folder = await writePack(server, { name: 'ours', clips: [knock, theme] }, files);
+
+    await loadPack(server.ctx, folder, { mostNewFiles: 1 });
+    expect(await library()).toMatchObject([{ id: 'knock' }]);
+    await loadPack(server.ctx, folder, { mostNewFiles: 1 });
+    expect(await library()).toMatchObject([{ id: 'knock' }, { id: 'theme' }]);
+  });
+
   test('can read the committed bundled pack', async () => {
     const { name, clips } = await readManifest(BUNDLED_PACK);
 

@@ -17,6 +17,8 @@ const CLIPS_PER_INSERT = 1000;
 
 interface LoadOptions {
   builtIn?: boolean;
+  /** Measures only this many new files. The clips of the others are left out, for a later load. */
+  mostNewFiles?: number;
   signal?: AbortSignal;
 }
 
@@ -76,7 +78,7 @@ async function replaceClips({ db }: Context, name: string, files: ClipFile[]): P
 }
 
 /** Replaces the pack of the same name with the one in this folder, wholly or not at all. Only new audio is measured. */
-export async function loadPack(ctx: Context, folder: string, { builtIn, signal }: LoadOptions = {}) {
+export async function loadPack(ctx: Context, folder: string, { builtIn, mostNewFiles, signal }: LoadOptions = {}) {
   const { name, clips } = await readManifest(folder);
   if (BUILT_IN.includes(name) && !builtIn) {
     throw badPack(folder, [`The name "${name}" belongs to the built-in sounds. Give the pack another.`]);
@@ -84,7 +86,9 @@ export async function loadPack(ctx: Context, folder: string, { builtIn, signal }
   const files = await withOwnTimings(ctx, await findClipFiles(folder, clips, signal));
   const stored = await storedTimings(ctx, files);
   const fresh = new Map(files.filter(({ audioId }) => !stored.has(audioId)).map((file) => [file.audioId, file]));
-  await eachClip(folder, [...fresh.values()], (file) => addClipAudio(ctx, file, signal));
-  await transaction(ctx, (tx) => replaceClips(tx, name, files));
-  return { name, clips: clips.length, newFiles: fresh.size };
+  const added = new Map([...fresh].slice(0, mostNewFiles));
+  await eachClip(folder, [...added.values()], (file) => addClipAudio(ctx, file, signal));
+  const ready = files.filter(({ audioId }) => stored.has(audioId) || added.has(audioId));
+  await transaction(ctx, (tx) => replaceClips(tx, name, ready));
+  return { name, clips: ready.length, newFiles: added.size };
 }
