@@ -57,6 +57,12 @@ describe('refusals', () => {
     expect(problemWith(withExactEnds([{ ...effect, trimEndMs: 1000 }], sources), sources)).toBeUndefined();
   });
 
+  test('an effect under a second can be cropped to the length of a word', () => {
+    const cropped = crop([effect], effect.id, { startMs: 0, endMs: 200 }, ding);
+    expect(lengthMs(cropped)).toBe(200);
+    expect(problemWith(cropped, sources)).toBeUndefined();
+  });
+
   test('an edit that would keep under a second says so', () => {
     expect(() => crop([first], first.id, { startMs: 5000, endMs: 5900 }, voice)).toThrow('at least 1 second');
   });

@@ -1,4 +1,4 @@
-import type { Sources } from '../audio/source';
+import type { Measurement, Sources } from '../audio/source';
 import { LIMITS } from '../limits';
 import { isInSequence, type Arrangement, type Segment } from './segment';
 import { sourceOf } from './source-url';
@@ -42,12 +42,18 @@ export function withExactEnds(segments: Arrangement, sources: Sources): Segment[
   });
 }
 
+const SHORTEST_BRIEF_CROP_MS = 100;
+
+/** Audio that is under a second as a whole can be cropped further, so that a bleep covers just one word. */
+export const shortestCropOf = ({ durationMs }: Measurement) =>
+  durationMs < LIMITS.shortestCropMs ? Math.min(SHORTEST_BRIEF_CROP_MS, durationMs) : LIMITS.shortestCropMs;
+
 function cropProblem(segment: Segment, sources: Sources): ProblemCode | undefined {
   const source = sourceOf(segment, sources);
   if (!source) return 'unknown_source';
   if (segment.trimEndMs <= segment.trimStartMs) return 'crop_backwards';
   if (segment.trimEndMs > source.durationMs) return 'crop_outside';
-  return keptMs(segment) < Math.min(LIMITS.shortestCropMs, source.durationMs) ? 'crop_too_short' : undefined;
+  return keptMs(segment) < shortestCropOf(source) ? 'crop_too_short' : undefined;
 }
 
 function hostProblem({ under, bed }: Segment, hosts: ReadonlySet<string>): ProblemCode | undefined {

@@ -4,7 +4,7 @@ import { overlap, unite, within, type Stretch } from '../audio/stretch';
 import { LIMITS } from '../limits';
 import { clamp } from '../numbers';
 import { assemble, patch, segmentById, shareBeds, type NewId } from './list';
-import { ArrangementProblem } from './problems';
+import { ArrangementProblem, shortestCropOf } from './problems';
 import { layersOf, sequenceOf, type Arrangement, type Cut, type Segment } from './segment';
 import { sourceIdOf } from './source-url';
 import { cropOf, keptMs, timelineOf } from './timeline';
@@ -15,9 +15,14 @@ export const ownCuts = (segment: Segment) => segment.cuts?.filter((cut) => !cut.
 
 export const pauseCuts = (segment: Segment) => segment.cuts?.filter((cut) => cut.pause) ?? [];
 
-function reshape(segments: Arrangement, id: string, fields: Partial<Segment>): Segment[] {
+function reshape(
+  segments: Arrangement,
+  id: string,
+  fields: Partial<Segment>,
+  shortestMs: number = LIMITS.shortestCropMs,
+): Segment[] {
   const before = segmentById(segments, id);
-  const shortest = Math.min(LIMITS.shortestCropMs, keptMs(before));
+  const shortest = Math.min(shortestMs, keptMs(before));
   if (keptMs({ ...before, ...fields }) < shortest) throw new ArrangementProblem('crop_too_short', id);
   return patch(segments, id, fields);
 }
@@ -26,7 +31,7 @@ export function crop(segments: Arrangement, id: string, kept: Stretch, source: M
   const { startMs, endMs } = rounded(kept);
   if (endMs <= startMs) throw new ArrangementProblem('crop_backwards', id);
   if (startMs < 0 || endMs > source.durationMs) throw new ArrangementProblem('crop_outside', id);
-  return reshape(segments, id, { trimStartMs: startMs, trimEndMs: endMs });
+  return reshape(segments, id, { trimStartMs: startMs, trimEndMs: endMs }, shortestCropOf(source));
 }
 
 /** Skips a stretch of the source. The segment stays one card. */
