@@ -30,13 +30,13 @@ afterEach(() => Date.now.mockRestore?.());
 test('a file goes up in chunks through its handle, and on from the server’s offset after a cut', async () => {
   const { server, id } = await openDraft();
   const wholeReads = ['bytes', 'bytesSync', 'slice'].map((read) => jest.spyOn(File.prototype, read));
-  const bytes = randomBytes(6 * MB);
+  const bytes = randomBytes(2 * MB);
   server.cutAfter = 1000;
   server.verdict = 'audio_too_long';
   const sourceId = await importFile(id, 'TAKE 1.MP3', bytes);
   await expect(whenOnServer(id)).rejects.toMatchObject({ code: 'audio_too_long' });
 
-  expect(server.requests).toEqual(['POST', 'PATCH 0', 'HEAD', 'PATCH 1000', `PATCH ${1000 + 5 * MB}`]);
+  expect(server.requests).toEqual(['POST', 'PATCH 0', 'HEAD', 'PATCH 1000', `PATCH ${1000 + MB}`]);
   expect(server.uploads.get(sourceId).bytes.equals(bytes)).toBe(true);
   for (const read of wholeReads) expect(read).not.toHaveBeenCalled();
 });

@@ -5,8 +5,8 @@ import { refuseToken, useSession } from '@/stores/session';
 import type { OpenFile } from '../files/file-store';
 import { ApiError, hasStatus } from './api-error';
 import { apiUrl } from './server-url';
+import { uploadTransport } from './upload-transport';
 
-const CHUNK_BYTES = 5 * 1024 * 1024;
 const LONGEST_SILENCE_MS = 60_000;
 
 export interface Transfer extends Required<UploadMetadata> {
@@ -50,7 +50,7 @@ function attempt({ id, kind, file, start, end, begun, signal, onProgress }: Tran
       ...(begun ? { uploadUrl: apiUrl(`/media/${id}`) } : { endpoint: apiUrl('/media') }),
       metadata: { id, kind },
       headers: { authorization: `Bearer ${token}` },
-      chunkSize: CHUNK_BYTES,
+      ...uploadTransport,
       retryDelays: [0, 1000],
       fileReader: { openFile: async () => source },
       fingerprint: async () => id,

@@ -65,18 +65,12 @@ export function serveDraft(episode = anEpisode()) {
     return { status: 200, 'Upload-Offset': upload.bytes.length, 'Upload-Length': upload.length };
   }
 
-  globalThis.XMLHttpRequest = class {
-    headers = {};
-    open = (method, url) => Object.assign(this, { method, url });
-    setRequestHeader = (name, value) => (this.headers[name] = value);
-    getResponseHeader = (name) => this.reply[name];
-    abort() {}
-    send(body) {
-      this.reply = tus(this.method, this.url, this.headers, body);
-      this.status = this.reply?.status;
-      if (this.reply) this.onload();
-      else this.onerror(new Error('The connection was lost.'));
-    }
+  const { fetch } = globalThis;
+  globalThis.fetch = async (url, request) => {
+    if (!request?.headers?.['Tus-Resumable']) return fetch(url, request);
+    const reply = tus(request.method, url, request.headers, request.body);
+    if (!reply) throw new Error('The connection was lost.');
+    return { status: reply.status, headers: new Map(Object.entries(reply)), text: async () => '' };
   };
 
   const stored = () => ({ revision: server.revision, segments: server.segments });

@@ -1,0 +1,1 @@
+export const uploadTransport = { chunkSize: 5 * 1024 * 1024 };
