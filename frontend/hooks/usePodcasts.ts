@@ -1,6 +1,7 @@
 import { skipToken, useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import type { Podcast, PodcastChange } from '@mynah/core/api/podcasts';
 import { podcastsApi } from '@/services/api/podcasts';
+import { discardDraftsOf } from '@/services/drafts/editing';
 import { useUser } from '@/stores/session';
 import { outdateCatalog } from './useCatalog';
 
@@ -55,24 +56,10 @@ export function useDeletePodcast(id: string) {
     mutationFn: (title: string) => podcastsApi.delete(id, title),
     meta: { quiet: true },
     onSuccess() {
+      discardDraftsOf(id);
       client.setQueryData<Podcast[]>(podcastKeys.mine, (podcasts) => podcasts?.filter((other) => other.id !== id));
       // Any list may hold it. Its own screens are about to close, so nothing is fetched now.
       return client.invalidateQueries({ refetchType: 'none' });
     },
-  });
-}
-
-export function useSetPodcastTheme(id: string) {
-  const client = useQueryClient();
-  return useMutation({
-    mutationFn: (piece: string | null) => podcastsApi.setTheme(id, piece),
-    // A theme can be chosen offline, and is sent when the connection returns.
-    networkMode: 'online',
-    // In turn, so that a quick Undo is not overtaken by what it undoes.
-    scope: { id: `theme-${id}` },
-    onMutate(themePiece) {
-      client.setQueryData<Podcast>(podcastKeys.one(id), (podcast) => podcast && { ...podcast, themePiece });
-    },
-    onSettled: () => client.invalidateQueries({ queryKey: podcastKeys.all }),
   });
 }

@@ -2,7 +2,7 @@ import type { RemovedTake } from '@mynah/core/api/segments';
 import { restoreTake } from '@mynah/core/arrangement/removed';
 import { useQuery } from '@tanstack/react-query';
 import { segmentsApi } from '@/services/api/segments';
-import { isUnsent, mediaIdOf, segmentsOfTakes, stillRemoved } from '@/services/drafts/draft';
+import { isUnsent, keyOfTake, mediaIdOf, segmentsOfTakes, stillRemoved } from '@/services/drafts/draft';
 import { editDraft, newId } from '@/services/drafts/editing';
 import { fetchSources } from '@/services/drafts/sources';
 import { useWorkspace, useWorkspaceState } from '@/services/drafts/workspace';
@@ -32,6 +32,8 @@ export function useRemovedTakes(episodeId: string) {
     return editDraft(episodeId, (segments) => restoreTake(segments, take, newId));
   }
 
-  const takes = draft ? stillRemoved([...draft.removed, ...onServer], draft.segments) : [];
+  // The server has a take as it was last saved, which can be some edits before this device removed it.
+  const elsewhere = onServer.filter((take) => !draft?.removed.some((own) => keyOfTake(own) === keyOfTake(take)));
+  const takes = draft ? stillRemoved([...draft.removed, ...elsewhere], draft.segments) : [];
   return { takes, isLoading: isLoading && takes.length === 0, restore };
 }

@@ -1,11 +1,13 @@
 import { sourceOfClip } from '@mynah/core/api/library';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { useEffect } from 'react';
 import { EffectChooser } from '@/components/sounds/EffectChooser';
 import { SaveSoundSheet } from '@/components/sounds/SaveSoundSheet';
 import { SoundsPanel } from '@/components/sounds/SoundsPanel';
 import { usePodcastTheme } from '@/hooks/usePodcastTheme';
 import { editDraft, undo } from '@/services/drafts/editing';
 import { draftOf } from '@/services/drafts/workspace';
+import { keepSending } from '@/services/outbox/sending';
 import { queryClient } from '@/services/query-client';
 import { place } from '@/services/sounds/placement';
 import { stingOf } from '@/services/sounds/theme';
@@ -31,6 +33,7 @@ const takes = inOrder(segmentOf(voices[0], { label: 'Welcome' }), segmentOf(voic
 
 function ThemedPanel(props) {
   usePodcastTheme(props.episodeId);
+  useEffect(() => keepSending(), []);
   return <SoundsPanel playheadMs={() => 4000} onClose={() => {}} {...props} />;
 }
 
@@ -86,6 +89,9 @@ test('suggests, filters by tile, mood and length, and searches every shelf', asy
   expect(listed()).toEqual(['Café Corner']);
   await fill('Search sounds', 'rain');
   expect(listed()).toEqual(['Soft Rain', 'Monsoon Letters']);
+  await fill('Search sounds', 'tabla intro');
+  await press('Add Monsoon Letters');
+  expect(added()[0]).toMatchObject({ clipId: 'monsoon-letters-intro', order: 0 });
   await fill('Search sounds', 'xqzzy');
   await press('Clear search');
   expect(listed()).toEqual(['Café Corner']);
@@ -161,6 +167,18 @@ test('undoing a theme takes it from the episode and gives the podcast back its o
   await press('Undo');
   expect(added()).toEqual([]);
   await waitFor(() => expect(podcast.themePiece).toBe('monsoon-letters'));
+});
+
+test('a theme chosen offline reaches the podcast after the app has been closed', async () => {
+  const { podcast } = await openSounds();
+  await press('Hear Porch Light');
+  await setOnline(false);
+  await press('Use as theme');
+  await screen.unmountAsync();
+  queryClient.clear();
+  await setOnline(true);
+  const stop = keepSending();
+  await waitFor(() => expect(podcast.themePiece).toBe('porch-light')).finally(stop);
 });
 
 test("a new episode gets its podcast's theme once", async () => {

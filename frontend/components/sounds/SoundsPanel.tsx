@@ -18,6 +18,7 @@ import { usePodcast } from '@/hooks/usePodcasts';
 import type { Clip } from '@/services/sounds/clips';
 import { entriesOf, ownEntriesOf, SHELVES, shelfOf, type Entry } from '@/services/sounds/entries';
 import { offeredClip } from '@/services/sounds/filters';
+import { cutNamedIn } from '@/services/sounds/search';
 import { LibraryTrouble } from './LibraryTrouble';
 import { MySoundMenu } from './MySoundMenu';
 import { PlaceSheet } from './PlaceSheet';
@@ -55,11 +56,12 @@ export function SoundsPanel({ onClose, ...destination }: Destination & { onClose
   const theming = useTheming({ episodeId, podcastId, podcast, segments, clips, onAdded: placing.finish });
   const [asking, setAsking] = useState<{ clip: Clip; playheadMs: number }>();
   const shelf = browsing.query ? undefined : browsing.shelf;
+  const wantedCut = cutNamedIn(browsing.query) ?? cut;
 
   function renderEntry(entry: Entry, divided: boolean) {
     const row = { entry, divided, swapping: swapped !== undefined, onAdd: placing.add };
     if (auditioning.tried?.entry !== entry) {
-      return <SoundRow {...row} clip={offeredClip(entry, browsing.filters.length, cut)} onPress={placing.hear} />;
+      return <SoundRow {...row} clip={offeredClip(entry, browsing.filters.length, wantedCut)} onPress={placing.hear} />;
     }
     const { clip } = auditioning.tried;
     const ask = () => {

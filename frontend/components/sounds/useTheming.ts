@@ -5,12 +5,13 @@ import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import type { ButtonProps } from '@/components/ui/Button';
-import { useSetPodcastTheme } from '@/hooks/usePodcasts';
 import { editDraft } from '@/services/drafts/editing';
 import { toastEdit } from '@/services/sounds/adding';
 import type { Clip } from '@/services/sounds/clips';
 import type { Entry } from '@/services/sounds/entries';
+import { showTheme } from '@/services/sounds/podcast-theme';
 import { addTheme, themeClipsOf, themePieceOf, type ThemeClips } from '@/services/sounds/theme';
+import { queueAction } from '@/stores/outbox';
 import { noteRecent } from '@/stores/sound-choices';
 import { toast } from '@/stores/toast';
 
@@ -26,9 +27,14 @@ interface Options {
 /** The episode's theme, and the one that its podcast remembers for new episodes. */
 export function useTheming({ episodeId, podcastId, podcast, segments, clips, onAdded }: Options) {
   const { t } = useTranslation();
-  const { mutate: remember } = useSetPodcastTheme(podcastId);
   const remembered = podcast?.themePiece ?? null;
   const restore = () => remember(remembered);
+
+  function remember(themePiece: string | null) {
+    const choice = { id: podcastId, themePiece };
+    showTheme(choice);
+    void queueAction('theme', podcastId, choice);
+  }
 
   function add({ key, main }: Entry, theme: ThemeClips) {
     if (!addTheme(episodeId, theme)) return;

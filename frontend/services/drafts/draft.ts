@@ -72,10 +72,12 @@ export const hasEditsToSend = perObject(
 
 export const isOnServer = (draft: Draft) => unsentMediaIds(draft).length === 0 && !hasEditsToSend(draft);
 
+export const keyOfTake = ({ segment }: RemovedTake) => segment.id + segment.sourceUrl;
+
 /** The latest first, each once, leaving out those that are back among the segments. */
 export function stillRemoved(takes: readonly RemovedTake[], segments: Arrangement): RemovedTake[] {
   const oldestFirst = [...takes].sort((a, b) => a.removedAt.localeCompare(b.removedAt));
-  const latest = new Set(new Map(oldestFirst.map((take) => [take.segment.id + take.segment.sourceUrl, take])).values());
+  const latest = new Set(new Map(oldestFirst.map((take) => [keyOfTake(take), take])).values());
   return oldestFirst.filter((take) => latest.has(take) && !isStillIn(segments, take.segment)).reverse();
 }
 

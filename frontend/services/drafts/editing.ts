@@ -8,7 +8,7 @@ import { toastError } from '@/stores/toast';
 import { emptyDraft, refit, withSegments, type Draft } from './draft';
 import { addSource } from './sources';
 import { changeDraft, putDraft } from './storage';
-import { currentWorkspace, draftIn, setEntry, type Step, type Workspace } from './workspace';
+import { currentWorkspace, draftIn, draftsOf, setEntry, type Step, type Workspace } from './workspace';
 
 const MOST_STEPS = 200;
 /** After this long, the same control begins a new step. */
@@ -105,4 +105,10 @@ export function startDraft(episode: Pick<Draft, 'id' | 'podcastId' | 'title'>) {
 /** A discarded draft is neither listed nor sent, and stays on the device for as long as a removed take does. */
 export function setDiscarded(episodeId: string, discarded: boolean) {
   changeDraft(currentWorkspace(), episodeId, (draft) => ({ ...draft, discarded, touchedAt: Date.now() }));
+}
+
+export function discardDraftsOf(podcastId: string) {
+  for (const draft of draftsOf(currentWorkspace().getState())) {
+    if (draft.podcastId === podcastId) setDiscarded(draft.id, true);
+  }
 }

@@ -1,5 +1,6 @@
 import { playsApi } from '../api/plays';
 import { SOCIAL_DELIVERIES } from '../social/deliveries';
+import { sendTheme } from '../sounds/podcast-theme';
 
 export interface Delivery<Payload> {
   /** It runs again when a reply is lost, so the payload carries an id of its own, or states a result and not a step. */
@@ -12,6 +13,7 @@ export interface Delivery<Payload> {
 export const DELIVERIES = {
   // The listener did not ask for a play to be counted, and can do nothing about one that is not.
   play: { send: playsApi.record, onRefused() {} },
+  theme: { send: sendTheme },
   ...SOCIAL_DELIVERIES,
 } satisfies Record<string, Delivery<never>>;
 

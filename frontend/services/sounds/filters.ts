@@ -41,7 +41,7 @@ export function filtered(entries: readonly Entry[], filters: Filters, collection
   );
 }
 
-/** The cut that a row plays and adds: one of the length asked for, or else of the kind that is being swapped. */
+/** The cut that a row plays and adds: one of the length asked for, or else of the kind that is searched for or swapped. */
 export const offeredClip = ({ clips, main }: Entry, length?: Length, cut?: MusicCut) =>
   clips.find(length ? lasts(length) : (clip) => clip.cut === cut) ?? main;
 

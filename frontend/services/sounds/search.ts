@@ -1,3 +1,4 @@
+import { MUSIC_CUTS } from '@mynah/core/library/vocabulary';
 import MiniSearch, { type SearchOptions } from 'minisearch';
 import { i18n } from '@/locales';
 import type { Entry } from './entries';
@@ -31,20 +32,30 @@ const termsOf = (text: string) =>
     .filter(Boolean)
     .map(singular);
 
-/** "lo-fi" is also found as "lofi", and "Drum Roll" as "drumroll". */
-const withJoined = (phrases: readonly string[]) =>
-  [...new Set(phrases.flatMap((phrase) => [phrase, phrase.replace(/[\s-]/g, '')]))].join(' ');
+/** The tag "lo-fi" is also found as "lofi", and the name "Drum Roll" as "drumroll". "In trouble" is no "intro". */
+const withJoined = (phrases: readonly string[], gaps: RegExp) =>
+  [...new Set(phrases.flatMap((phrase) => [phrase, phrase.replace(gaps, '')]))].join(' ');
+
+/** The cut that a search such as "calm intro" asks for. */
+export function cutNamedIn(text: string) {
+  const terms = termsOf(text);
+  const isNamed = (name: string) => termsOf(name).every((term) => terms.includes(term));
+  return MUSIC_CUTS.find((cut) => isNamed(cut) || isNamed(i18n.t(`sounds.cuts.${cut}`)));
+}
 
 function documentOf({ main, shelf, clips }: Entry, id: number, synonyms: readonly string[][]) {
   const { name, tags, category, moods = [], instruments = [] } = main;
   const own = new Set(termsOf([name, category, ...tags, ...moods, ...instruments].join(' ')));
   return {
     id,
-    name: withJoined([name]),
-    words: withJoined([...tags, ...instruments, ...moods, ...moods.map(moodName), category, categoryName(category)]),
+    name: withJoined([name], /[\s-]/g),
+    words: withJoined(
+      [...tags, ...instruments, ...moods, ...moods.map(moodName), category, categoryName(category)],
+      /-/g,
+    ),
     related: [
       ...synonyms.filter((group) => group.some((term) => own.has(term))).flat(),
-      ...clips.flatMap(({ cut }) => (cut ? i18n.t(`sounds.cuts.${cut}`) : [])),
+      ...clips.flatMap(({ cut }) => (cut ? [cut, i18n.t(`sounds.cuts.${cut}`)] : [])),
       i18n.t(`sounds.search.shelfWords.${shelf}`),
     ].join(' '),
   };
