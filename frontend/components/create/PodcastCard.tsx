@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { episodeCountOf } from '@/components/podcast/episode-count';
 import { MainAction } from '@/components/podcast/MainAction';
 import { PodcastSummary } from '@/components/podcast/PodcastSummary';
 import { AddressField } from '@/components/ui/AddressField';
@@ -16,6 +17,7 @@ import { radius, space } from '@/theme';
 export function PodcastCard({ podcast }: { podcast: Podcast }) {
   const { t } = useTranslation();
   const open = () => router.push(`/podcasts/${podcast.id}`);
+  const isEmpty = episodeCountOf(podcast) === 0;
   return (
     <Card style={styles.card}>
       <Touchable role="link" feedback="fade" style={styles.link} onPress={open}>
@@ -34,7 +36,7 @@ export function PodcastCard({ podcast }: { podcast: Podcast }) {
             <AddressField label={t('podcast.rss')} url={podcast.rssUrl} />
           </View>
         )}
-        <MainAction podcast={podcast} variant="secondary" style={styles.button} />
+        <MainAction podcast={podcast} variant={isEmpty ? 'primary' : 'secondary'} style={styles.button} />
       </View>
     </Card>
   );

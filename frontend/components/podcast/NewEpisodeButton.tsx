@@ -6,14 +6,14 @@ import { useStudioCode } from '@/components/studio/on-demand';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { useLocalEpisodes } from '@/hooks/useLocalEpisodes';
 import { useStartEpisode } from '@/hooks/useStartEpisode';
+import { episodeCountOf } from './episode-count';
 
 /** Starts a draft under a working title, and goes straight into its Studio. */
 export function NewEpisodeButton({ podcast, ...look }: { podcast: Podcast } & Pick<ButtonProps, 'variant' | 'style'>) {
   const { t } = useTranslation();
   const create = useStartEpisode(podcast.id);
   useStudioCode();
-  const { publishedCount, scheduledCount, failedCount, draftCount } = podcast;
-  const number = publishedCount + scheduledCount + failedCount + draftCount + useLocalEpisodes(podcast.id).length + 1;
+  const number = episodeCountOf(podcast) + useLocalEpisodes(podcast.id).length + 1;
 
   function start() {
     create.mutate(t('podcast.workingTitle', { number }), { onSuccess: (id) => router.push(`/studio/${id}`) });

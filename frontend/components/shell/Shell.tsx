@@ -14,6 +14,7 @@ import { makeStyles } from '@/theme';
 import { BottomBar } from './BottomBar';
 import { Sidebar } from './Sidebar';
 
+const WITH_CONTROLS_ON_TOP = ['studio'];
 const WITHOUT_SIDEBAR = ['sign-in'];
 const WITHOUT_BAR = ['sign-in', 'studio', 'publish', 'now-playing', 'thread'];
 
@@ -36,7 +37,7 @@ export function Shell({ children }: { children: ReactNode }) {
           {hasPlayer && <MiniPlayer episode={episode} bottom={bottom} />}
         </View>
         {hasBar && <BottomBar />}
-        <Overlays />
+        <Overlays lowToast={WITH_CONTROLS_ON_TOP.includes(section)} />
         <PlaylistChoice />
         <SocialPrompts />
       </View>

@@ -10,7 +10,7 @@ import { ToastView } from './ToastView';
 const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
 
 /** Draws the toast, the confirm dialog and the Paywall. The app and each open sheet have one, and only the topmost draws. */
-export function Overlays() {
+export function Overlays({ lowToast }: { lowToast?: boolean }) {
   const id = useId();
   const topmost = useHosts(({ ids }) => ids.at(-1) === id);
   const toast = useToast(({ shown }) => shown);
@@ -25,7 +25,7 @@ export function Overlays() {
   if (!topmost) return null;
   return (
     <>
-      {toast && <ToastView toast={toast} />}
+      {toast && <ToastView toast={toast} low={lowToast} />}
       {question && <ConfirmDialog key={question.title} question={question} />}
       {paywall.open && <Paywall reason={paywall.reason} />}
     </>

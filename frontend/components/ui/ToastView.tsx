@@ -12,12 +12,14 @@ import { Text } from './Text';
 
 const BRIEF_MS = 3000;
 const LONG_MS = 7000;
+const ABOVE_BUTTONS = 96;
 
-/** Shown by `toast()`. It sits under the header, where neither a keyboard nor a screen's main buttons are. */
-export function ToastView({ toast }: { toast: Toast }) {
+/** Shown by `toast()`. Unless `low`, it sits under the header, where neither a keyboard nor a screen's main buttons are. */
+export function ToastView({ toast, low }: { toast: Toast; low?: boolean }) {
   const { message, failed, action } = toast;
   const styles = useStyles();
-  const top = useSafeAreaInsets().top + layout.header + space.sm;
+  const { top, bottom } = useSafeAreaInsets();
+  const place = low ? { bottom: bottom + ABOVE_BUTTONS } : { top: top + layout.header + space.sm };
   const opacity = useGlide(1, { from: 0 });
 
   useEffect(() => {
@@ -27,7 +29,7 @@ export function ToastView({ toast }: { toast: Toast }) {
   }, [toast]);
 
   return (
-    <Animated.View style={[styles.lane, { top, opacity }]}>
+    <Animated.View style={[styles.lane, place, { opacity }]}>
       <View role="alert" style={styles.toast}>
         <View style={styles.words}>
           <Icon icon={failed ? CircleAlert : CircleCheck} size={18} color={failed ? 'danger' : 'accent'} />

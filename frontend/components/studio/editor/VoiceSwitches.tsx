@@ -29,6 +29,12 @@ export function VoiceSwitches({ segments, segment, source }: Props) {
     return cleaning.state === 'failed' ? errorMessage(cleaning.error) : t(`editor.cleaning.${cleaning.state}`);
   }
 
+  function pausesHint() {
+    if (cuts.length > 0) return t('editor.longPauses', { count: cuts.length, saved: formatLength(savedMs) });
+    // An import's pauses are not known until the server has measured it.
+    return source.levels ? t('editor.noPauses') : undefined;
+  }
+
   return (
     <>
       <SwitchRow
@@ -41,11 +47,7 @@ export function VoiceSwitches({ segments, segment, source }: Props) {
       <SwitchRow
         divided
         label={t('editor.shortenPauses')}
-        subtitle={
-          cuts.length > 0
-            ? t('editor.longPauses', { count: cuts.length, saved: formatLength(savedMs) })
-            : t('editor.noPauses')
-        }
+        subtitle={pausesHint()}
         value={shortened}
         disabled={!shortened && cuts.length === 0}
         onChange={(on) => edit((all) => (on ? shortenPauses(all, id, source) : restorePauses(all, id)))}

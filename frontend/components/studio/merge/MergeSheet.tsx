@@ -1,5 +1,4 @@
 import type { Arrangement } from '@mynah/core/arrangement/segment';
-import { sourceIdOf } from '@mynah/core/arrangement/source-url';
 import { router } from 'expo-router';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,9 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { Merging } from '@/hooks/useMerge';
 import { useOnline } from '@/hooks/useOnline';
+import { mediaIdOf } from '@/services/drafts/draft';
+import { uploadRefusal } from '@/services/drafts/uploads';
+import { useWorkspaceState } from '@/services/drafts/workspace';
 import { space } from '@/theme';
 import { errorMessage } from '@/utils/errors';
 import { UploadStatus } from '../UploadStatus';
@@ -19,9 +21,12 @@ import { STAGE_LOOKS } from './stage-looks';
 
 const OFFLINE_LOOK = { icon: WifiOff, color: 'effects' } as const;
 
-function Summary({ merging: { stage, progress, error } }: { merging: Merging }) {
+function Summary({ merging: { stage, progress, error }, segments }: Pick<Props, 'merging' | 'segments'>) {
   const { t } = useTranslation();
   const online = useOnline();
+  const isToldBelow = useWorkspaceState((state) =>
+    segments.some((segment) => uploadRefusal(state, mediaIdOf(segment)) === error),
+  );
   if (stage === 'none') return null;
   const cutOff = !online && (stage === 'waiting' || stage === 'running');
   const message = stage === 'failed' ? errorMessage(error) : t(`merge.${stage}Message`);
@@ -31,15 +36,17 @@ function Summary({ merging: { stage, progress, error } }: { merging: Merging }) 
       <Text variant="heading" role="heading" aria-level={3} align="center" tabular style={styles.title}>
         {cutOff ? t('common.offline') : t(`merge.${stage}`, { progress })}
       </Text>
-      <Text color="secondary" align="center" role="status">
-        {cutOff ? t(`merge.offline.${stage}`) : message}
-      </Text>
+      {!isToldBelow && (
+        <Text color="secondary" align="center" role="status">
+          {cutOff ? t(`merge.offline.${stage}`) : message}
+        </Text>
+      )}
     </View>
   );
 }
 
 function Uploads({ segments }: { segments: Arrangement }) {
-  const bySource = new Map(segments.map((segment) => [sourceIdOf(segment.sourceUrl)!, segment]));
+  const bySource = new Map(segments.map((segment) => [mediaIdOf(segment), segment]));
   return [...bySource].map(([sourceId, segment]) => (
     <UploadStatus key={sourceId} segment={segment} sourceId={sourceId} titled />
   ));
@@ -76,7 +83,7 @@ export function MergeSheet({ title, segments, merging, open, onClose }: Props) {
   const again = <Button label={t('merge.again')} onPress={merging.start} />;
   return (
     <Sheet title={title} open={open && stage !== 'none'} onClose={close}>
-      <Summary merging={merging} />
+      <Summary merging={merging} segments={segments} />
       {stage === 'running' && <ProgressBar label={t('merge.progress')} value={progress} height={8} />}
       {(stage === 'waiting' || stage === 'failed') && <Uploads segments={segments} />}
       {(stage === 'waiting' || stage === 'running') && (
