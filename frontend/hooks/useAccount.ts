@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { accountsApi } from '@/services/api/accounts';
 import { openSignIn } from '@/services/sign-in';
 import { isRefused, useSession } from '@/stores/session';
+import { useSignInDue } from './useSignInDue';
 
 export const accountKeys = { me: ['account', 'me'] as const, providers: ['account', 'providers'] as const };
 
@@ -18,6 +19,7 @@ export function useSessionUpkeep() {
   const client = useQueryClient();
   const token = useSession((session) => session.token);
   const refused = useSession(isRefused);
+  const signInDue = useSignInDue();
 
   useQuery({
     queryKey: accountKeys.me,
@@ -28,8 +30,11 @@ export function useSessionUpkeep() {
   });
 
   useEffect(() => {
-    if (refused) openSignIn();
-    else void client.invalidateQueries(undefined, { cancelRefetch: false });
+    if (signInDue) openSignIn();
+  }, [signInDue]);
+
+  useEffect(() => {
+    if (!refused) void client.invalidateQueries(undefined, { cancelRefetch: false });
   }, [client, refused, token]);
 }
 

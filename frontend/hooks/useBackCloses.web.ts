@@ -5,6 +5,9 @@ const isOnOwnEntry = () => (history.state as { covering?: true } | null)?.coveri
 /** Going back takes a moment, and the next entry must not be added until it is done. */
 let settled = Promise.resolve();
 
+/** Also waits for whatever closes in the same render. */
+export const whenHistorySettles = () => Promise.resolve().then(() => settled);
+
 /** While open, the browser's history has a second entry for the same screen, which its Back takes away. */
 export function useBackCloses(open: boolean, close: () => void) {
   // Closing can uncover something else that Back should close, which then needs an entry of its own.

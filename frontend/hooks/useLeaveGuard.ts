@@ -4,21 +4,17 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { confirm } from '@/stores/confirm';
+import { holdBrowserBack } from '@/utils/browser-back';
 
 /** The router cannot hold up the browser's own Back button or a closing tab, so the browser is asked to. */
 function guardBrowser(ask: (leave: () => void) => void) {
-  const guard = new AbortController();
-  const { signal } = guard;
-  window.addEventListener('beforeunload', (event) => event.preventDefault(), { signal });
-
-  function holdBack(event: NavigateEvent) {
-    if (event.navigationType !== 'traverse' || !event.userInitiated || !event.cancelable) return;
-    event.preventDefault();
-    const { key } = event.destination;
-    ask(() => window.navigation.traverseTo(key));
-  }
-  if ('navigation' in window) window.navigation.addEventListener('navigate', holdBack, { signal });
-  return () => guard.abort();
+  const holdTab = (event: Event) => event.preventDefault();
+  window.addEventListener('beforeunload', holdTab);
+  const releaseBack = holdBrowserBack(ask);
+  return () => {
+    window.removeEventListener('beforeunload', holdTab);
+    releaseBack?.();
+  };
 }
 
 /** Asks before the screen is left with something unsaved. */

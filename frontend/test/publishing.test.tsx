@@ -6,6 +6,9 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { transfer } from '@/services/api/tus';
 import { files } from '@/services/files';
+import { startDraft } from '@/services/drafts/editing';
+import { draftOf } from '@/services/drafts/workspace';
+import { useSession } from '@/stores/session';
 import { fill, press } from './support/actions';
 import { answer, refusal } from './support/api';
 import { renderApp, setOnline, signIn } from './support/render';
@@ -134,8 +137,9 @@ test('a cover chosen offline is sent later, and the editor saves only what was c
   expect(bodiesOf(edited)).toEqual([{ coverId }, { description: 'Stories for the night', visibility: 'private' }]);
 });
 
-test('a podcast is deleted only once its title is typed', async () => {
+test('a podcast is deleted only once its title is typed, and its drafts are sent no more', async () => {
   const { podcast } = serve();
+  startDraft({ id: 'unsent', podcastId: podcast.id, title: 'Episode 2' });
   const deleted = answer(`DELETE /podcasts/${podcast.id}`, () => void answer('GET /podcasts', []));
   await renderApp(`/podcasts/${podcast.id}/edit`);
   await press('Delete podcast');
@@ -144,6 +148,21 @@ test('a podcast is deleted only once its title is typed', async () => {
   await press('Delete for good');
   expect(await screen.findByRole('button', { name: 'Start a podcast' })).toBeVisible();
   expect(deleted).toHaveBeenCalledTimes(1);
+  expect(draftOf('unsent').discarded).toBe(true);
+});
+
+test('a sheet makes way for Sign in when the token is refused, and returns after it', async () => {
+  const { podcast } = serve();
+  answer(`DELETE /podcasts/${podcast.id}`, refusal(401, 'unauthorized'));
+  const sheet = () => screen.queryByText('Delete for good', { includeHiddenElements: true });
+  await renderApp(`/podcasts/${podcast.id}/edit`);
+  await press('Delete podcast');
+  await fill('Title of the podcast', 'Night Tales');
+  await press('Delete for good');
+  await screen.findByText('Sign in again');
+  expect(sheet() === null).toBe(true);
+  await act(async () => useSession.setState({ token: 'second-token' }));
+  expect(sheet()).not.toBeNull();
 });
 
 test('a listener is invited and removed', async () => {

@@ -114,6 +114,16 @@ test('a take goes in at the playhead, and in a themed episode after a sting', as
   expect(cards).toEqual(['intro', 'Take 1', 'Take 3', 'Take 1', 'sting', 'Take 2', 'outro']);
 });
 
+test('a double tap on Start now does not stop the take', async () => {
+  const { id } = await openDraft();
+  await startRecording(id);
+  await press('Stop');
+  await hear(1500, -12);
+  await press('Stop');
+  await closed();
+  expect(draftOf(id).segments).toMatchObject([{ trimEndMs: 1500 }]);
+});
+
 test('through a call, a muted microphone and a failure, the screen tells the truth and the take is kept', async () => {
   const { id } = await openDraft();
   await startRecording(id);

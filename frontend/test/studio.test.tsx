@@ -1,5 +1,5 @@
 import { sequenceOf } from '@mynah/core/arrangement/segment';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { files } from '@/services/files';
 import { inOrder } from '../../core/test/support';
 import { fill, press } from './support/actions';
@@ -41,14 +41,30 @@ test('cards are reordered without a drag, the edit is undone and redone, and the
   expect(episode.title).toBe('आख़िरी दीपस्तंभ'.normalize());
 });
 
-test('a removed take comes back from Recently removed', async () => {
-  const { segments } = await openStudio([aTake('Welcome')]);
+test('a removed take comes back from Recently removed, with edits that the server never saw', async () => {
+  const { segments, path } = await openStudio([aTake('Welcome')]);
+  const lastSaved = { ...segments()[0], label: 'Take 1' };
+  answer(`GET ${path}/removed`, [{ segment: lastSaved, layers: [], removedAt: '2999-01-01T00:00:00.000Z' }]);
   await press('Edit Welcome');
   await press('Remove from episode');
   expect(screen.getByLabelText('Merge')).toBeDisabled();
   await press('Recently removed');
   await press('Restore Welcome');
   await waitFor(() => expect(labelsOf(segments())).toEqual(['Welcome']));
+});
+
+test('a double tap on Done does not press Merge, which lies under it', async () => {
+  await openStudio(twoTakes());
+  const tap = (name, timestamp) =>
+    fireEventAsync.press(screen.getByLabelText(name), { nativeEvent: { pageX: 350, pageY: 28, timestamp } });
+  await setOnline(false);
+  await press('Edit Welcome');
+  await tap('Done', 1000);
+  await tap('Merge', 1150);
+  expect(screen.queryByText(/merging starts once/) === null).toBe(true);
+  await tap('Merge', 2000);
+  await screen.findByText(/merging starts once/);
+  await press(/^Cancel/);
 });
 
 test('a merge asked for offline waits for the edits, shows progress, plays, is shared, and goes stale', async () => {

@@ -1,5 +1,6 @@
 import { signInByCode } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
+import { pressBack } from '../support/screens';
 
 test('a refused token leads to Sign in, and back to the form as it was left', async ({
   page,
@@ -74,10 +75,7 @@ test('a guest signs in to start a podcast, and is asked before losing what they 
 
   await page.getByRole('button', { name: 'Start a podcast' }).click();
   await page.getByRole('textbox', { name: 'Title' }).pressSequentially('Another');
-  // Playwright's goBack would wait for the navigation that the app holds up.
-  const browser = await page.context().newCDPSession(page);
-  const { entries, currentIndex } = await browser.send('Page.getNavigationHistory');
-  await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+  await pressBack(page);
   await page.getByRole('button', { name: 'Discard' }).click();
   await expect(page).toHaveTitle('Create · Mynah');
 });

@@ -1,9 +1,11 @@
+import { writeFile } from 'node:fs/promises';
 import { SAMPLE_RATE } from '@mynah/core/audio/loudness';
 import type { Page } from '@playwright/test';
-import { decodeAddress, rmsDb } from '../../backend/test/support/listening';
+import { between, decodeAddress, loudnessOfFile, rmsDb } from '../../backend/test/support/listening';
+import { signInByCode } from '../support/accounts';
 import { importTone, storedSegments } from '../support/drafts';
 import { expect, test } from '../support/fixtures';
-import { capture, expectAccessible } from '../support/screens';
+import { capture, expectAccessible, pressBack } from '../support/screens';
 import { tapSpeakers } from '../support/speakers';
 import { button, expectCards, expectSaved, openStudio } from '../support/studio';
 
@@ -19,6 +21,76 @@ async function speakFor(page: Page, seconds: number) {
 }
 
 const secondsOf = (samples: Float32Array) => samples.length / SAMPLE_RATE;
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('a beginner publishes an episode with a theme within 15 taps of signing in', async ({ page, server }) => {
+    async function tapEach(...names: string[]) {
+      for (const name of names) {
+        // Any sooner, a tap on the same spot would be half of a double tap.
+        await page.waitForTimeout(300);
+        await button(page, name).tap({ timeout: 120_000 });
+      }
+    }
+    await page.goto('/create');
+    await button(page, 'Start a podcast').tap();
+    await signInByCode(page, server);
+    await page.evaluate(() => {
+      window.taps = 0;
+      addEventListener('pointerdown', () => window.taps++, true);
+    });
+    await page.getByRole('textbox', { name: 'Title' }).tap();
+    await page.keyboard.insertText('Night Tales');
+    await button(page, /^Category/).tap();
+    await page.getByRole('radio', { name: 'Fiction' }).tap();
+    const created = page.waitForResponse((reply) => reply.status() === 201);
+    await tapEach('Create podcast', 'New episode', 'Record');
+    await speakFor(page, 4);
+    await tapEach('Stop', 'Sounds', 'Hear Porch Light', 'Use as theme');
+    await expectCards(page, ['Porch Light · Intro', 'Take 1', 'Porch Light · Outro']);
+    await tapEach('Merge', 'Next: publish', 'Publish now');
+    await expect(page.getByRole('link', { name: /Episode 1 Published/ })).toBeVisible();
+    expect(await page.evaluate(() => window.taps)).toBeLessThanOrEqual(15);
+
+    const feed = await (await fetch((await (await created).json()).rssUrl)).text();
+    const [, enclosure] = /<enclosure[^>]* url="([^"]+)"/.exec(feed)!;
+    const file = test.info().outputPath('episode.mp3');
+    await writeFile(file, Buffer.from(await (await fetch(enclosure)).arrayBuffer()));
+    expect(Math.abs((await loudnessOfFile(file)).lufs + 16)).toBeLessThanOrEqual(2);
+    const [heard] = await decodeAddress(enclosure, 1);
+    expect(secondsOf(heard)).toBeGreaterThan(20);
+    expect(rmsDb(between(heard, 1, 5)), 'the intro').toBeGreaterThan(-30);
+  });
+});
+
+test('Back closes a sheet, then ends the take, which a refused token does not interrupt', async ({
+  page,
+  server,
+  account,
+  allowErrors,
+}) => {
+  allowErrors(/status of 401/);
+  const id = await openStudio(page, account);
+  await button(page, 'Record').click();
+  await button(page, /^Microphone/).click();
+  await page.getByRole('radio').first().waitFor();
+  await pressBack(page);
+  await expect(page.getByRole('radio')).toHaveCount(0);
+  await button(page.getByRole('dialog'), 'Record').click();
+  await speakFor(page, 1);
+
+  await account.post('/auth/signout');
+  const refused = page.waitForResponse((reply) => reply.status() === 401);
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange', { bubbles: true })));
+  await refused;
+  await speakFor(page, 2);
+  await expect(page).toHaveURL(/studio/);
+  await pressBack(page);
+  await signInByCode(page, server, account.user.email);
+  await expectSaved(page);
+  expect((await storedSegments(account, id))[0].trimEndMs).toBeGreaterThan(2500);
+});
 
 test('a take survives a killed tab, with its mark, its cut and its pad', async ({ page, context, account }) => {
   await tapSpeakers(page);

@@ -40,3 +40,10 @@ export async function capture(page: Page, name: string, sizes = [SMALL_PHONE, PH
   }
   await page.setViewportSize(before);
 }
+
+/** Presses the browser's Back. Playwright's `goBack` would wait for a navigation that the app holds up. */
+export async function pressBack(page: Page) {
+  const browser = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await browser.send('Page.getNavigationHistory');
+  await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+}

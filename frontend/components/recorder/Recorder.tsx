@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Header } from '@/components/ui/Header';
 import { useRecordingSession } from '@/hooks/useRecordingSession';
+import { usePutOffSignIn } from '@/hooks/useSignInDue';
 import { importFiles } from '@/services/drafts/importing';
 import { useWorkspaceState } from '@/services/drafts/workspace';
 import { toastError, useToast } from '@/stores/toast';
@@ -27,7 +28,9 @@ function OpenRecorder({ episodeId, atMs, onAdded, onClose }: Props) {
   const title = useWorkspaceState(({ drafts }) => drafts[episodeId]?.title);
   const isBlocked = useStore(session.store, ({ phase }) => phase === 'blocked');
   const outcome = useStore(session.store, (state) => state.outcome);
+  const stop = () => session.stop();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  usePutOffSignIn();
 
   const leave = useEffectEvent(({ segmentId, cause }: NonNullable<typeof outcome>) => {
     onClose();
@@ -45,7 +48,6 @@ function OpenRecorder({ episodeId, atMs, onAdded, onClose }: Props) {
     if (added.length > 0) onClose();
   }
 
-  const stop = () => session.stop();
   return (
     <RecorderWindow title={t('recorder.title')} onClose={stop}>
       <Header

@@ -3,9 +3,11 @@ import Flag from 'lucide-react-native/icons/flag';
 import Mic from 'lucide-react-native/icons/mic';
 import Pause from 'lucide-react-native/icons/pause';
 import Square from 'lucide-react-native/icons/square';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { DOUBLE_TAP_MS } from '@/components/ui/double-tap';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -81,6 +83,15 @@ export function RecorderControls({ session, compact, onMark }: Props) {
   const { t } = useTranslation();
   const [main, side] = useStore(session.store, ({ phase }) => BUTTONS[phase]);
   const size = compact ? 44 : 56;
+  const begunAt = useRef(0);
+
+  /** "Start now" turns into Stop, which the second of two taps must not press. */
+  function pressMain() {
+    if (!main.does || Date.now() - begunAt.current < DOUBLE_TAP_MS) return;
+    if (main.does === 'begin') begunAt.current = Date.now();
+    session[main.does]();
+  }
+
   return (
     <View style={[styles.controls, !compact && styles.roomy]}>
       <SideButton icon={Flag} label={t('recorder.mark')} size={size} onPress={main.does === 'stop' ? onMark : null} />
@@ -92,7 +103,7 @@ export function RecorderControls({ session, compact, onMark }: Props) {
           filled={main.icon === Square}
           size={compact ? 64 : 88}
           disabled={!main.does}
-          onPress={() => main.does && session[main.does]()}
+          onPress={pressMain}
         />
       </View>
       <SideButton

@@ -16,7 +16,7 @@ export function RecorderWindow({ children, ...layer }: Omit<LayerProps, 'open'>)
   const { top, bottom } = useSafeAreaInsets();
   const opacity = useGlide(1, { from: 0 });
   return (
-    <Layer open {...layer}>
+    <Layer open inHistory {...layer}>
       <Animated.View
         style={[styles.stage, desktop && styles.dimmed, { opacity, paddingTop: top, paddingBottom: bottom }]}
       >

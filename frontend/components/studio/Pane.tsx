@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SoundsPanel } from '@/components/sounds/SoundsPanel';
 import { FullSheet } from '@/components/ui/FullSheet';
-import { useBackCloses } from '@/hooks/useBackCloses';
 import { useIsDesktop } from '@/hooks/useIsDesktop';
 import { makeStyles } from '@/theme';
 import { Editor } from './editor/Editor';
@@ -29,8 +28,6 @@ export function Pane({ pane: { shows, segment, close }, ...draft }: Props) {
   const edited = shows === 'editor' ? segment : undefined;
   const title = edited ? titleOf(edited) : t('studio.sounds');
 
-  useBackCloses(!desktop && !!shows, close);
-
   const content = edited ? (
     <Editor key={edited.id} segment={edited} {...draft} onClose={close} />
   ) : (
@@ -48,7 +45,7 @@ export function Pane({ pane: { shows, segment, close }, ...draft }: Props) {
 
   if (!desktop) {
     return (
-      <FullSheet title={title} open={!!shows} onClose={close}>
+      <FullSheet title={title} open={!!shows} inHistory onClose={close}>
         {content}
       </FullSheet>
     );

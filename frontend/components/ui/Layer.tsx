@@ -1,20 +1,25 @@
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, StyleSheet } from 'react-native';
+import { useBackCloses } from '@/hooks/useBackCloses';
 import { BottomInsetContext } from '@/hooks/useBottomInset';
+import { useSignInDue } from '@/hooks/useSignInDue';
+import { holdBrowserBack } from '@/utils/browser-back';
 import { GestureRoot } from './GestureRoot';
 
 export interface LayerProps {
   title: string;
   open: boolean;
-  /** The user asked to leave: by a button, the backdrop, Escape or Android's Back. */
+  /** The user asked to leave: by a button, the backdrop, Escape or Back. */
   onClose: () => void;
   /** The layer has gone. iOS can present the next sheet or picker only from then on. */
   onClosed?: () => void;
+  /** It has an entry in the browser's history, as a screen does. Not for one that leads to another screen. */
+  inHistory?: boolean;
   children: ReactNode;
 }
 
 /** What sheets and dialogs are built on: a window above the app that holds the focus and avoids the keyboard. */
-export function Layer({ title, open, onClose, onClosed, children }: LayerProps) {
+export function Layer({ title, open, onClose, onClosed, inHistory = false, children }: LayerProps) {
   const wasOpen = useRef(open);
   const reportClosed = useEffectEvent(() => onClosed?.());
   // Android's modal has no dismiss event.
@@ -23,10 +28,17 @@ export function Layer({ title, open, onClose, onClosed, children }: LayerProps) 
     wasOpen.current = open;
   }, [open]);
 
+  // Sign in is a screen, and so lies under every layer. They make way, and return after it.
+  const shown = !useSignInDue() && open;
+  const close = useEffectEvent(onClose);
+  const holdsBack = shown && !inHistory;
+  useEffect(() => (holdsBack ? holdBrowserBack(() => close()) : undefined), [holdsBack]);
+  useBackCloses(open && inHistory, onClose);
+
   return (
     <Modal
       aria-label={title}
-      visible={open}
+      visible={shown}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

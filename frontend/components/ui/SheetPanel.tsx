@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGlide } from '@/hooks/useGlide';
 import { useIsDesktop } from '@/hooks/useIsDesktop';
 import { layout, makeStyles, motion, radius, space } from '@/theme';
+import { isStrayTap, type Press } from './double-tap';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -22,10 +23,12 @@ export interface SheetPanelProps {
 }
 
 /** The backdrop is no `Touchable`, which would take the sheet's first focus. */
-const onBackdropPress = (press: () => void): object =>
-  Platform.OS === 'web'
-    ? { onClick: () => press() }
-    : { onStartShouldSetResponder: () => true, onResponderRelease: () => press() };
+function onBackdropPress(close: () => void): object {
+  const onPress = (press: Press) => isStrayTap('backdrop', press) || close();
+  return Platform.OS === 'web'
+    ? { onClick: onPress }
+    : { onStartShouldSetResponder: () => true, onResponderRelease: onPress };
+}
 
 export function SheetPanel({ title, onClose, tall, step, footer, children }: SheetPanelProps) {
   const styles = useStyles();

@@ -1,4 +1,4 @@
-import type { KeyboardEvent, ReactNode, Ref } from 'react';
+import { useId, type KeyboardEvent, type ReactNode, type Ref } from 'react';
 import {
   Platform,
   Pressable,
@@ -9,6 +9,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { layout, makeStyles, tint } from '@/theme';
+import { isStrayTap } from './double-tap';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress?: () => void;
@@ -31,12 +32,13 @@ const pressedByKey = (key: string, onPress?: () => void) => ({
 /** The base of all that can be pressed: at least 44 points each way, with hover, pressed and disabled looks. */
 export function Touchable({ role = 'button', feedback, style, onPress, ...props }: TouchableProps) {
   const styles = useStyles();
+  const id = useId();
   const fades = feedback ? feedback === 'fade' : StyleSheet.flatten(style)?.backgroundColor !== undefined;
   const needsKey = Platform.OS === 'web' && role !== 'button' && !props.disabled;
   return (
     <Pressable
       role={role}
-      onPress={onPress && (() => onPress())}
+      onPress={onPress && ((press) => isStrayTap(id, press) || onPress())}
       {...(needsKey && (pressedByKey(role === 'link' ? 'Enter' : ' ', onPress) as object))}
       {...props}
       style={({ pressed, hovered }) => [
