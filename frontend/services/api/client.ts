@@ -1,7 +1,7 @@
 import { errorSchema } from '@mynah/core/api/common';
 import { upgradeReasonOf } from '@mynah/core/plans';
 import { openPaywall } from '@/stores/paywall';
-import { refuseToken, useSession } from '@/stores/session';
+import { isRefused, refuseToken, useSession } from '@/stores/session';
 import { ApiError } from './api-error';
 import { apiUrl } from './server-url';
 
@@ -34,7 +34,10 @@ async function exchange(url: string, init: RequestInit, timeLimitMs = TIME_LIMIT
 }
 
 async function request<Reply>(method: string, path: string, body: unknown, options: Options = {}) {
-  const { token } = useSession.getState();
+  const session = useSession.getState();
+  const { token } = session;
+  // Asked as a guest, the server would say that the user's own things do not exist, and their screens would close.
+  if (isRefused(session) && !path.startsWith('/auth/')) throw new ApiError(401, 'unauthorized');
   const headers = {
     ...(token && { authorization: `Bearer ${token}` }),
     ...(body !== undefined && { 'content-type': 'application/json' }),
