@@ -51,6 +51,7 @@ test('adding, moving and removing are safe to repeat, also at the same moment', 
   await listener.delete(`${path}/episodes/${b.id}`);
   expect(titlesOf(await listener.delete(`${path}/episodes/${b.id}`))).toBe('CA');
   expect(titlesOf(await place(b, 1))).toBe('CBA');
+  expect((await listener.get(path)).body.items).toEqual([c, b, a].map(({ id }, order) => ({ episodeId: id, order })));
 });
 
 test('what the listener may no longer hear is left out, and takes its place again if it comes back', async () => {

@@ -64,7 +64,12 @@ const requirePlaylist = (playlists: ReturnType<typeof playlistsOf>, id: string) 
 export async function readPlaylist(ctx: Context, user: UserRow, id: string): Promise<Playlist> {
   const playlist = await requirePlaylist(playlistsOf(ctx, user), id);
   const rows = await itemsIn(ctx, user, id).execute();
-  return { ...playlist, episodes: rows.map((row) => presentPlayable(ctx, user, row)) };
+  return {
+    ...playlist,
+    userId: user.id,
+    items: rows.map((row, order) => ({ episodeId: row.id, order })),
+    episodes: rows.map((row) => presentPlayable(ctx, user, row)),
+  };
 }
 
 export const createPlaylist = (ctx: Context, user: UserRow, name: string): Promise<Playlist> =>
@@ -73,12 +78,12 @@ export const createPlaylist = (ctx: Context, user: UserRow, name: string): Promi
     if ((await playlistsOf(tx, user).execute()).length >= LIMITS.playlists) {
       throw new ApiError(409, 'too_many_playlists', `You can keep ${LIMITS.playlists} playlists. Delete one first.`);
     }
-    const playlist = await tx.db
+    const { id } = await tx.db
       .insertInto('playlists')
       .values({ userId: user.id, name, createdAt: ctx.now() })
-      .returning(['id', 'name'])
+      .returning('id')
       .executeTakeFirstOrThrow();
-    return { ...playlist, episodes: [] };
+    return readPlaylist(tx, user, id);
   });
 
 /** Makes one change at a time to a playlist of the user's, and returns the result. */

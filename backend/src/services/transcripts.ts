@@ -7,11 +7,11 @@ import { ApiError, notFound } from '../errors';
 import { updateEpisode } from './episodes';
 import { lockEpisode } from './publishing';
 
-type Stored = Omit<Transcript, 'text'>;
+type Stored = Omit<Transcript, 'status' | 'text'>;
 
 const COLUMNS = ['transcripts.id', 'transcripts.episodeId', 'transcripts.language', 'transcripts.lines'] as const;
 
-const present = (stored: Stored): Transcript => ({ ...stored, text: wordsOf(stored.lines).join('\n') });
+const present = (stored: Stored): Transcript => ({ ...stored, status: 'done', text: wordsOf(stored.lines).join('\n') });
 
 const missing = () => notFound('transcript');
 

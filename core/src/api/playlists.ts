@@ -22,5 +22,9 @@ export const playlistSummarySchema = named.extend({
 });
 export type PlaylistSummary = z.infer<typeof playlistSummarySchema>;
 
-export const playlistSchema = named.extend({ episodes: z.array(playableEpisodeSchema) });
+export const playlistSchema = named.extend({
+  userId: idSchema,
+  items: z.array(z.object({ episodeId: idSchema, order: z.int() })),
+  episodes: z.array(playableEpisodeSchema),
+});
 export type Playlist = z.infer<typeof playlistSchema>;

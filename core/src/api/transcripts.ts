@@ -11,6 +11,8 @@ export type TranscriptLine = z.infer<typeof transcriptLineSchema>;
 export const transcriptSchema = z.object({
   id: idSchema,
   episodeId: idSchema,
+  /** Until then there is only the run, which says `pending` or `error`. */
+  status: z.literal('done'),
   language: z.string(),
   text: z.string(),
   /** In order, and never overlapping. Those who edit also get the lines that were emptied. */
