@@ -39,8 +39,8 @@ test('Continue listening drops an episode that is gone, and keeps one that canno
   const asked = answer(`GET /episodes/${gone.id}/published`, refusal(404, 'not_found'));
   await renderApp('/');
   await act(async () => [gone, unreached].forEach((begun) => savePosition(begun, 5000)));
-  await findLink(/^Unreached/);
   await waitFor(() => expect(useListening.getState().unfinished).toMatchObject([{ id: unreached.id }]));
+  expect(await findLink(/^Unreached/)).toBeVisible();
   expect(asked).toHaveBeenCalledTimes(1);
 });
 

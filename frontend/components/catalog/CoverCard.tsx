@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Cover } from '@/components/ui/Cover';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { layout, makeStyles, radius, space } from '@/theme';
+import { makeStyles, radius, space } from '@/theme';
 
 export const CARD_WIDTH = 156;
 
@@ -17,7 +17,7 @@ interface Props {
   /** What a screen reader says, where the title is not enough. */
   label?: string;
   width?: number;
-  /** A button at the cover's corner. */
+  /** A button at the cover's top corner, clear of a drawn cover's title. */
   corner?: ReactNode;
   /** A last line. */
   children?: ReactNode;
@@ -41,7 +41,7 @@ export function CoverCard(props: Props) {
           {children && <View style={styles.last}>{children}</View>}
         </View>
       </Touchable>
-      {corner && <View style={[styles.corner, { top: width - layout.target - space.sm }]}>{corner}</View>}
+      {corner && <View style={styles.corner}>{corner}</View>}
     </View>
   );
 }
@@ -57,5 +57,5 @@ const useStyles = makeStyles((colors) => ({
   },
   words: { flexGrow: 1, gap: 2, padding: space.md, paddingTop: 10 },
   last: { marginTop: 'auto', paddingTop: space.xs },
-  corner: { position: 'absolute', right: space.sm },
+  corner: { position: 'absolute', top: space.sm, right: space.sm },
 }));

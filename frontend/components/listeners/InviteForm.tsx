@@ -60,4 +60,4 @@ export function InviteForm({ hint, invite, children }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ form: { gap: space.md }, snug: { alignSelf: 'flex-start' } });
+const styles = StyleSheet.create({ form: { gap: space.lg }, snug: { alignSelf: 'flex-start' } });

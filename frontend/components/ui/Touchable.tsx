@@ -54,7 +54,8 @@ export function Touchable({ role = 'button', feedback, style, onPress, ...props 
 
 const useStyles = makeStyles((colors) => ({
   target: { minWidth: layout.target, minHeight: layout.target, userSelect: 'none' },
-  hoverFade: { opacity: 0.92 },
+  // Any fainter, and a label on the light theme's accent falls under AA contrast.
+  hoverFade: { opacity: 0.95 },
   pressFade: { opacity: 0.7 },
   hoverWash: { backgroundColor: tint(colors.text, 0.04) },
   pressWash: { backgroundColor: tint(colors.text, 0.1) },

@@ -1,7 +1,7 @@
 export const notifications = {
   title: 'Notifications',
   newEpisodes: 'New episodes',
-  hint: 'From subscriptions that have the bell on.',
+  hint: 'From shows that have “Notify me” on.',
   onPhones: 'Notifications arrive in the Mynah app for iPhone and Android, not in a browser.',
   noSender: 'This Mynah server isn’t set up to send notifications to this device.',
   denied: 'Notifications are blocked. Allow them for Mynah in this device’s settings.',
