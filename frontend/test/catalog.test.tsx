@@ -36,12 +36,16 @@ test('a guest goes from Home to a show and an episode, and shares it', async () 
 
 test('Continue listening drops an episode that is gone, and keeps one that cannot be reached', async () => {
   const [gone, unreached] = ['Gone', 'Unreached'].map((title) => aPlayableEpisode({ title }));
-  const asked = answer(`GET /episodes/${gone.id}/published`, refusal(404, 'not_found'));
+  let reply;
+  const asked = answer(`GET /episodes/${gone.id}/published`, () => new Promise((resolve) => (reply = resolve)));
   await renderApp('/');
   await act(async () => [gone, unreached].forEach((begun) => savePosition(begun, 5000)));
+  await findLink(/^Gone/);
+  await waitFor(() => expect(asked).toHaveBeenCalledTimes(1));
+
+  reply(refusal(404, 'not_found'));
   await waitFor(() => expect(useListening.getState().unfinished).toMatchObject([{ id: unreached.id }]));
   expect(await findLink(/^Unreached/)).toBeVisible();
-  expect(asked).toHaveBeenCalledTimes(1);
 });
 
 test('Home lists a category in the chosen language, and offers a way out when there is nothing', async () => {
