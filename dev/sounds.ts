@@ -4,7 +4,7 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { BUILT_PACK } from '@mynah/backend/built-in-sounds';
 import type { Context } from '@mynah/backend/context';
-import { loadPack } from '@mynah/backend/services/packs';
+import { loadPack } from '@mynah/backend/services/library/packs';
 import { pause, SECOND } from '@mynah/backend/time';
 import { MANIFEST_FILE } from '@mynah/core/library/pack';
 

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { MANIFEST_FILE } from '@mynah/core/library/pack';
 import type { Context } from './context';
-import { loadPack } from './services/packs';
+import { loadPack } from './services/library/packs';
 
 const SOUNDS_DIR = path.resolve(import.meta.dirname, '../../sounds');
 

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { signOut } from '../src/admin/sign-out';
-import { setPlan } from '../src/services/plans';
+import { setPlan } from '../src/services/pro/plans';
 import { DAY } from '../src/time';
 import { refusal } from './support/client';
 import { addMedia, arrange, segmentOf } from './support/media';

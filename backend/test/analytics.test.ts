@@ -1,6 +1,6 @@
 import { FACETS } from '@mynah/core/api/analytics';
 import { beforeEach, expect, test } from 'vitest';
-import { setPlan } from '../src/services/plans';
+import { setPlan } from '../src/services/pro/plans';
 import { DAY, earlier, MINUTE } from '../src/time';
 import { refusal } from './support/client';
 import { addPlays } from './support/plays';

@@ -1,5 +1,5 @@
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { findPlayable } from '../src/services/playable-episodes';
+import { findPlayable } from '../src/services/listening/playable-episodes';
 import { refusal, type Client } from './support/client';
 import { addMergedEpisode, addPublishedEpisode, signInPro } from './support/publishing';
 import { useServer, type SignedIn } from './support/server';

@@ -3,7 +3,7 @@ import { parseFeed } from 'podcast-partytime';
 import sharp from 'sharp';
 import { expect, onTestFinished, test } from 'vitest';
 import { fitDescription, withTrackingPrefix } from '../src/pages/feed-text';
-import { podcastGuid } from '../src/services/podcast-changes';
+import { podcastGuid } from '../src/services/hosting/podcast-changes';
 import { DAY, HOUR, later } from '../src/time';
 import { addMergedEpisode, addPublishedEpisode, signInPro } from './support/publishing';
 import { startServer, useServer } from './support/server';

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { beforeEach, expect, test, vi } from 'vitest';
-import { findMedia, mediaKey } from '../src/services/media';
-import { loadPack } from '../src/services/packs';
+import { findMedia, mediaKey } from '../src/services/media/media';
+import { loadPack } from '../src/services/library/packs';
 import { DAY } from '../src/time';
 import { addMedia, arrange, createUpload, segmentOf, sendChunk, toneWav, upload } from './support/media';
 import { clipEntry, writePack } from './support/packs';

@@ -2,7 +2,7 @@ import { colord } from 'colord';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { legiblePalette } from '../src/pages/site/palette';
-import { setPlan } from '../src/services/plans';
+import { setPlan } from '../src/services/pro/plans';
 import { refusal } from './support/client';
 import { addPublishedEpisode, signInPro } from './support/publishing';
 import { useServer } from './support/server';

@@ -4,7 +4,7 @@
  */
 import { sql } from 'kysely';
 import { beforeAll, expect, test } from 'vitest';
-import { setPlan } from '../src/services/plans';
+import { setPlan } from '../src/services/pro/plans';
 import { DAY, later } from '../src/time';
 import { addMedia, arrange, segmentOf, TUS } from './support/media';
 import { addMergedEpisode, addPublishedEpisode, signInPro } from './support/publishing';

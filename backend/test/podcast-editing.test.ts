@@ -1,7 +1,7 @@
 import { LIMITS } from '@mynah/core/limits';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
-import { mediaKey } from '../src/services/media';
+import { mediaKey } from '../src/services/media/media';
 import { DAY, HOUR, later } from '../src/time';
 import { refusal, type Client } from './support/client';
 import { addMedia, arrange, createUpload, segmentOf, toneWav, upload } from './support/media';

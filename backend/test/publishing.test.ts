@@ -1,7 +1,7 @@
 import { sourceIdOf } from '@mynah/core/arrangement/source-url';
 import { parseBuffer } from 'music-metadata';
 import { describe, expect, test, vi } from 'vitest';
-import { mediaKey } from '../src/services/media';
+import { mediaKey } from '../src/services/media/media';
 import { DAY, HOUR, later, MINUTE } from '../src/time';
 import { refusal, type Client } from './support/client';
 import { decodeAddress } from './support/listening';

@@ -4,7 +4,7 @@ import { createServer, request } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { mediaKey } from '../src/services/media';
+import { mediaKey } from '../src/services/media/media';
 import { createUpload, offsetOf, sendChunk, TUS } from './support/media';
 import { startServer, type SignedIn, type TestServer } from './support/server';
 import { s3Environment } from './support/stores';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
-import { setPlan } from '../src/services/plans';
+import { setPlan } from '../src/services/pro/plans';
 import { DAY, later } from '../src/time';
 import { refusal } from './support/client';
 import { addMedia, arrange, segmentOf } from './support/media';

@@ -1,5 +1,5 @@
 import type { Context } from '@mynah/backend/context';
-import { changeUser, userWithEmail } from '@mynah/backend/services/users';
+import { changeUser, userWithEmail } from '@mynah/backend/services/accounts/users';
 
 export const SAMPLE_CREATOR = 'asha@example.com';
 

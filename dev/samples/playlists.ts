@@ -1,6 +1,6 @@
 import type { Context } from '@mynah/backend/context';
-import { createPlaylist, listPlaylists, placeEpisode } from '@mynah/backend/services/playlists';
-import { userWithEmail } from '@mynah/backend/services/users';
+import { createPlaylist, listPlaylists, placeEpisode } from '@mynah/backend/services/listening/playlists';
+import { userWithEmail } from '@mynah/backend/services/accounts/users';
 import { SAMPLE_CREATOR } from './accounts';
 import { SAMPLE_SHOWS } from './shows/catalog';
 

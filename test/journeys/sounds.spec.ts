@@ -1,5 +1,5 @@
 import { writeFile } from 'node:fs/promises';
-import { loadPack } from '@mynah/backend/services/packs';
+import { loadPack } from '@mynah/backend/services/library/packs';
 import type { Page } from '@playwright/test';
 import { speech, tone, writeAudio } from '../../backend/test/support/signals';
 import type { Account } from '../support/accounts';

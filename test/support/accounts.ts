@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { startLocalServer } from '@mynah/dev/local-server';
 import { expect, type BrowserContext, type Page } from '@playwright/test';
-import { setPlan } from '../../backend/src/services/plans';
+import { setPlan } from '../../backend/src/services/pro/plans';
 import { createClient } from '../../backend/test/support/client';
 import { attachMerge } from '../../backend/test/support/silent-merge';
 

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { BUILT_PACK, BUNDLED_PACK } from '../built-in-sounds';
-import { loadPack } from '../services/packs';
+import { loadPack } from '../services/library/packs';
 import type { Command } from './command';
 
 export const loadSounds: Command = {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { OperatorError } from '../errors';
-import { readPlan, setPlan } from '../services/plans';
+import { readPlan, setPlan } from '../services/pro/plans';
 import { DAY, later } from '../time';
 import { requireAccount, type Command } from './command';
 

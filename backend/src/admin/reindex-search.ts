@@ -1,4 +1,4 @@
-import { indexEverything } from '../services/search-entries';
+import { indexEverything } from '../services/listening/search-entries';
 import type { Command } from './command';
 
 export const reindexSearch: Command = {

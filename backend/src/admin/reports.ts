@@ -1,7 +1,7 @@
 import { REPORT_KINDS, reportSubjectSchema } from '@mynah/core/api/moderation';
 import { OperatorError } from '../errors';
-import { closeReports, listReported } from '../services/reports';
-import { takeDown } from '../services/takedowns';
+import { closeReports, listReported } from '../services/social/reports';
+import { takeDown } from '../services/social/takedowns';
 import type { Command } from './command';
 
 function subjectOf(kind: string, subjectId: string) {

@@ -1,4 +1,4 @@
-import { endAllSessions } from '../services/sessions';
+import { endAllSessions } from '../services/accounts/sessions';
 import { requireAccount, type Command } from './command';
 
 export const signOut: Command = {

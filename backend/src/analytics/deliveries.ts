@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { EPISODE_KBPS } from '../audio/mp3/frames';
 import { transaction, type Context } from '../context';
 import type { ByteRange } from '../integrations/storage/storage';
-import type { Outlet } from '../services/podcast-addresses';
+import type { Outlet } from '../services/hosting/podcast-addresses';
 import { keyedHash } from '../services/secrets';
 import { DAY, earlier } from '../time';
 import { countryOf } from './countries';

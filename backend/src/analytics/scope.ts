@@ -3,7 +3,7 @@ import { hasFeature } from '@mynah/core/plans';
 import type { Context } from '../context';
 import type { PodcastRow } from '../db/tables/podcasts';
 import { ApiError, notFound } from '../errors';
-import { readPlan, requireWithin } from '../services/plans';
+import { readPlan, requireWithin } from '../services/pro/plans';
 import { addDays, countDays, dayOf, spanOf, type Span } from './calendar';
 
 /** Which plays a report is about, once the owner's plan has allowed it. */

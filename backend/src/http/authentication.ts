@@ -2,7 +2,7 @@ import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import type { UserRow } from '../db/tables/accounts';
 import { signInRequired } from '../errors';
-import { resumeSession } from '../services/sessions';
+import { resumeSession } from '../services/accounts/sessions';
 import type { App } from './app';
 
 declare module 'fastify' {

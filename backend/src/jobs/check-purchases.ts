@@ -1,6 +1,6 @@
 import type { Context } from '../context';
 import type { PurchaseKey } from '../db/tables/purchases';
-import { queuePurchaseCheck, refreshPurchase, requireStore } from '../services/purchases';
+import { queuePurchaseCheck, refreshPurchase, requireStore } from '../services/pro/purchases';
 import { DAY, earlier } from '../time';
 
 /** A wrong setting also makes a store deny a purchase, so the time already paid for is left to run out. */

@@ -1,5 +1,5 @@
 import type { Context } from '../context';
-import { giveUpCleaning, makeCleaned } from '../services/cleaning';
+import { giveUpCleaning, makeCleaned } from '../services/media/cleaning';
 import type { JobRun } from './queue';
 
 export async function cleanTake(

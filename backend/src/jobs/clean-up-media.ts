@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { transaction, type Context } from '../context';
-import { deleteMedia } from '../services/media';
-import { forgetRemovedTakes } from '../services/removed-takes';
-import { forgetExpiredLocks } from '../services/upload-locks';
+import { deleteMedia } from '../services/media/media';
+import { forgetRemovedTakes } from '../services/studio/removed-takes';
+import { forgetExpiredLocks } from '../services/media/upload-locks';
 import { DAY, earlier } from '../time';
 import type { JobRun } from './queue';
 

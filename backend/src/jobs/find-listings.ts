@@ -1,8 +1,8 @@
 import { APPLE, PODCAST_INDEX } from '@mynah/core/platforms';
 import type { Context } from '../context';
 import type { Directory } from '../integrations/directories/directory';
-import { selectDistributed } from '../services/distribution';
-import { feedUrl } from '../services/podcast-addresses';
+import { selectDistributed } from '../services/distribution/distribution';
+import { feedUrl } from '../services/hosting/podcast-addresses';
 import { DAY, earlier, HOUR } from '../time';
 
 /** Apple allows about 20 searches a minute. */

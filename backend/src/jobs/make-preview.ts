@@ -1,7 +1,7 @@
 import { writePreview } from '../audio/preview';
 import type { Context } from '../context';
 import { withScratchFile } from '../scratch';
-import { findMedia, originalOf, previewKey, storeFile } from '../services/media';
+import { findMedia, originalOf, previewKey, storeFile } from '../services/media/media';
 import type { JobRun } from './queue';
 
 export async function makePreview(ctx: Context, { id }: { id: string }, { signal }: JobRun): Promise<void> {

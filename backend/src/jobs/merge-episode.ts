@@ -1,8 +1,8 @@
 import type { Work } from '../audio/work';
 import type { Context } from '../context';
-import { deleteMedia } from '../services/media';
-import { storeMergedAudio } from '../services/merged-audio';
-import { finishMerge } from '../services/merges';
+import { deleteMedia } from '../services/media/media';
+import { storeMergedAudio } from '../services/studio/merged-audio';
+import { finishMerge } from '../services/studio/merges';
 import { pause } from '../time';
 import type { JobRun } from './queue';
 

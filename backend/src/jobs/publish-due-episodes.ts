@@ -1,9 +1,9 @@
 import { transaction, type Context } from '../context';
 import { publishingFailedMail } from '../mails/publishing-failed';
 import { readerAt } from '../mails/reader';
-import { updateEpisode } from '../services/episodes';
-import { mergesOf } from '../services/merge-status';
-import { findReleasableAudio, forgetLostMerge, release } from '../services/release';
+import { updateEpisode } from '../services/hosting/episodes';
+import { mergesOf } from '../services/studio/merge-status';
+import { findReleasableAudio, forgetLostMerge, release } from '../services/hosting/release';
 import { enqueue } from './queue';
 
 const selectDue = (ctx: Context) =>

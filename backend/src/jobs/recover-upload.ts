@@ -1,8 +1,8 @@
 import type { Context } from '../context';
 import { isLostUpload } from '../integrations/storage/storage';
-import { findMedia, mediaKey } from '../services/media';
-import { isUploadLocked, withUploadLock } from '../services/upload-locks';
-import { finishUpload, lookAgainLater } from '../services/uploads';
+import { findMedia, mediaKey } from '../services/media/media';
+import { isUploadLocked, withUploadLock } from '../services/media/upload-locks';
+import { finishUpload, lookAgainLater } from '../services/media/uploads';
 
 /** Finishes an upload whose server died after storing its last byte. */
 export async function recoverUpload(ctx: Context, { id }: { id: string }): Promise<void> {

@@ -1,8 +1,8 @@
-import { continueAnnouncement } from '../services/announcements';
-import { purgeDeletedEpisodes } from '../services/episodes';
-import { mailListenerInvitation } from '../services/listeners';
-import { mailTakedown } from '../services/takedowns';
-import { mailTeamInvitation } from '../services/team';
+import { continueAnnouncement } from '../services/listening/announcements';
+import { purgeDeletedEpisodes } from '../services/hosting/episodes';
+import { mailListenerInvitation } from '../services/hosting/listeners';
+import { mailTakedown } from '../services/social/takedowns';
+import { mailTeamInvitation } from '../services/hosting/team';
 import { checkDuePurchases, checkPurchase } from './check-purchases';
 import { cleanTake } from './clean-take';
 import { cleanUpMedia } from './clean-up-media';

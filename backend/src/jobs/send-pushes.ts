@@ -3,7 +3,7 @@ import type { Context } from '../context';
 import { anyOf } from '../db/any-of';
 import type { PushResult } from '../integrations/push/sender';
 import { roleIn } from '../services/access';
-import { PUSH_JOB } from '../services/announcements';
+import { PUSH_JOB } from '../services/listening/announcements';
 import { enqueue } from './queue';
 
 const PUSHES_AT_ONCE = 200;

@@ -1,9 +1,9 @@
 import { PODCAST_INDEX } from '@mynah/core/platforms';
 import type { Context } from '../context';
 import type { DistributionRow } from '../db/tables/distribution';
-import { selectDistributed } from '../services/distribution';
-import { feedUrl } from '../services/podcast-addresses';
-import { summaryOf } from '../services/summary';
+import { selectDistributed } from '../services/distribution/distribution';
+import { feedUrl } from '../services/hosting/podcast-addresses';
+import { summaryOf } from '../services/listening/summary';
 import type { JobRun } from './queue';
 
 /** What the creator has marked in the meantime stands. */

@@ -2,9 +2,9 @@ import { AudioRejection } from '../audio/rejection';
 import { transaction, type Context } from '../context';
 import { CoverRejection } from '../covers/photo';
 import type { MediaRow } from '../db/tables/media';
-import { takeInCover } from '../services/covers';
-import { joinParts } from '../services/joined-takes';
-import { findMedia, measuredColumns, mediaKey, originalOf, queuePreview } from '../services/media';
+import { takeInCover } from '../services/hosting/covers';
+import { joinParts } from '../services/media/joined-takes';
+import { findMedia, measuredColumns, mediaKey, originalOf, queuePreview } from '../services/media/media';
 import type { JobRun } from './queue';
 
 const OUR_FAULT = { code: 'processing_failed', message: 'This file could not be read on our side. Upload it again.' };

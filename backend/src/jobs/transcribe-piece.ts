@@ -3,9 +3,9 @@ import { readPiece } from '../ai/audio-pieces';
 import { appendLines, wordsOf } from '../ai/lines';
 import { transaction, type Context } from '../context';
 import type { TranscriptionRow } from '../db/tables/transcripts';
-import { beginWriting, failRuns, queueTranscribing, requireModel, updateRuns } from '../services/ai-runs';
-import { mediaKey } from '../services/media';
-import { lockEpisode } from '../services/publishing';
+import { beginWriting, failRuns, queueTranscribing, requireModel, updateRuns } from '../services/ai/ai-runs';
+import { mediaKey } from '../services/media/media';
+import { lockEpisode } from '../services/hosting/publishing';
 import { attemptPiece } from './ai-attempts';
 import type { JobRun } from './queue';
 

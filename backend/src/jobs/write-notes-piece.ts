@@ -1,7 +1,7 @@
 import { advanceDigest, progressOf } from '../ai/digest';
 import { transaction, type Context } from '../context';
 import type { AiRunRow } from '../db/tables/transcripts';
-import { failRuns, queueWriting, requireModel, updateRuns } from '../services/ai-runs';
+import { failRuns, queueWriting, requireModel, updateRuns } from '../services/ai/ai-runs';
 import { attemptPiece } from './ai-attempts';
 import type { JobRun } from './queue';
 

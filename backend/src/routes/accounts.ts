@@ -12,12 +12,12 @@ import type { Context } from '../context';
 import type { App } from '../http/app';
 import { bearerToken } from '../http/authentication';
 import { NO_CONTENT } from '../http/schemas';
-import { deleteAccount } from '../services/account-deletion';
+import { deleteAccount } from '../services/accounts/account-deletion';
 import type { RateLimit } from '../services/rate-limits';
-import { endSession } from '../services/sessions';
-import { sendCode, signInWithCode } from '../services/sign-in-codes';
-import { signInWithGrant } from '../services/social-sign-in';
-import { changeUser, presentUser } from '../services/users';
+import { endSession } from '../services/accounts/sessions';
+import { sendCode, signInWithCode } from '../services/accounts/sign-in-codes';
+import { signInWithGrant } from '../services/accounts/social-sign-in';
+import { changeUser, presentUser } from '../services/accounts/users';
 import { HOUR } from '../time';
 
 // A campus or a mobile network puts thousands of people behind one address. The tight limits are for each email.

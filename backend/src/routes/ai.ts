@@ -3,7 +3,7 @@ import { idParamsSchema as params } from '@mynah/core/api/common';
 import type { Context } from '../context';
 import type { App } from '../http/app';
 import { requireEpisode } from '../services/access';
-import { describeAi, dismissRun, requestRun } from '../services/ai-requests';
+import { describeAi, dismissRun, requestRun } from '../services/ai/ai-requests';
 
 const SUMMARIES: Record<AiTask, { start: string; dismiss: string }> = {
   transcribe: { start: 'Start transcribing an episode', dismiss: 'Stop transcribing' },

@@ -8,9 +8,9 @@ import { ApiError, notFound } from '../errors';
 import type { App } from '../http/app';
 import { savedAs } from '../http/saved-as';
 import { sendStored } from '../http/stored-reply';
-import { findMedia, mediaKey, previewKey } from '../services/media';
-import { requireMedia } from '../services/media-access';
-import { fileNameOf, isPublic, isSignedFor, previewNameOf, type Signed } from '../services/media-addresses';
+import { findMedia, mediaKey, previewKey } from '../services/media/media';
+import { requireMedia } from '../services/media/media-access';
+import { fileNameOf, isPublic, isSignedFor, previewNameOf, type Signed } from '../services/media/media-addresses';
 import { SECOND } from '../time';
 
 /** Refuses an address that is not, or no longer, good for this audio. */

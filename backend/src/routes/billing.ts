@@ -4,8 +4,8 @@ import type { Context } from '../context';
 import { ApiError } from '../errors';
 import type { App } from '../http/app';
 import { NO_CONTENT } from '../http/schemas';
-import { claimPurchase, readBillingStatus } from '../services/billing';
-import { queuePurchaseCheck, requireStore } from '../services/purchases';
+import { claimPurchase, readBillingStatus } from '../services/pro/billing';
+import { queuePurchaseCheck, requireStore } from '../services/pro/purchases';
 import type { RateLimit } from '../services/rate-limits';
 import { HOUR } from '../time';
 

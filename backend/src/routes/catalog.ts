@@ -10,9 +10,9 @@ import { searchHitSchema, searchQuerySchema } from '@mynah/core/api/search';
 import type { Context } from '../context';
 import type { App } from '../http/app';
 import { requireHeardEpisode, requirePodcast } from '../services/access';
-import { listNewEpisodes, listShowEpisodes, presentDetails } from '../services/playable-episodes';
-import { search } from '../services/search';
-import { listShows, readShow } from '../services/shows';
+import { listNewEpisodes, listShowEpisodes, presentDetails } from '../services/listening/playable-episodes';
+import { search } from '../services/listening/search';
+import { listShows, readShow } from '../services/listening/shows';
 import { MINUTE } from '../time';
 
 const SEARCHES = { name: 'searches', max: 1000, windowMs: 10 * MINUTE };

@@ -2,9 +2,9 @@ import { idParamsSchema } from '@mynah/core/api/common';
 import { mediaSchema } from '@mynah/core/api/media';
 import type { Context } from '../context';
 import type { App } from '../http/app';
-import { requestCleaned } from '../services/cleaning';
-import { describeMedia } from '../services/media';
-import { requireMedia } from '../services/media-access';
+import { requestCleaned } from '../services/media/cleaning';
+import { describeMedia } from '../services/media/media';
+import { requireMedia } from '../services/media/media-access';
 
 export function cleaningRoutes(app: App, ctx: Context): void {
   app.post(

@@ -4,9 +4,9 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import type { App } from '../http/app';
 import { callerHas } from '../http/etags';
-import { coverOf } from '../services/covers';
+import { coverOf } from '../services/hosting/covers';
 import { requireCover } from '../services/open-access';
-import { coverVersion, WATERMARK_SUFFIX } from '../services/podcast-addresses';
+import { coverVersion, WATERMARK_SUFFIX } from '../services/hosting/podcast-addresses';
 
 export function coverRoutes(app: App, ctx: Context): void {
   app.get(

@@ -3,7 +3,7 @@ import type { Context } from '../context';
 import type { App } from '../http/app';
 import { bearerToken } from '../http/authentication';
 import { NO_CONTENT } from '../http/schemas';
-import { forgetDevice, pushPlatforms, registerDevice } from '../services/devices';
+import { forgetDevice, pushPlatforms, registerDevice } from '../services/listening/devices';
 
 export function deviceRoutes(app: App, ctx: Context): void {
   app.get(

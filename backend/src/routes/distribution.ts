@@ -4,10 +4,10 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import type { App } from '../http/app';
 import { prepare, sendPrepared } from '../http/prepared';
-import { markPlatform, partnerCatalog, submitEverywhere, submitTo } from '../services/distribution';
-import { resetPlayerColors, setPlayerColors } from '../services/player-colors';
-import { changeReach, readReach, requireDistributable } from '../services/reach';
-import { addLink, removeLink } from '../services/show-links';
+import { markPlatform, partnerCatalog, submitEverywhere, submitTo } from '../services/distribution/distribution';
+import { resetPlayerColors, setPlayerColors } from '../services/distribution/player-colors';
+import { changeReach, readReach, requireDistributable } from '../services/distribution/reach';
+import { addLink, removeLink } from '../services/distribution/show-links';
 import { HOUR } from '../time';
 
 const SUBMISSIONS = { limit: { name: 'submissions', max: 120, windowMs: HOUR } };

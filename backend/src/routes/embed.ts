@@ -7,8 +7,8 @@ import { answerWithPages, sendPage } from '../http/page-replies';
 import type { SiteShow } from '../pages/site/content';
 import { embedPage } from '../pages/site/embed-page';
 import { legiblePalette } from '../pages/site/palette';
-import { listSiteEpisodes, requireSiteEpisode, requireSiteShow } from '../services/microsite';
-import { playerColorsOf } from '../services/player-colors';
+import { listSiteEpisodes, requireSiteEpisode, requireSiteShow } from '../services/distribution/microsite';
+import { playerColorsOf } from '../services/distribution/player-colors';
 
 const config = { auth: 'public' } as const;
 const querystring = z.object({ theme: z.enum(['auto', 'light', 'dark']).catch('auto') });

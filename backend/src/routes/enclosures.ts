@@ -8,9 +8,9 @@ import type { App } from '../http/app';
 import { originOf } from '../http/origin';
 import { sendStored } from '../http/stored-reply';
 import type { ByteRange } from '../integrations/storage/storage';
-import { mediaKey } from '../services/media';
+import { mediaKey } from '../services/media/media';
 import { requirePublished } from '../services/open-access';
-import { OUTLETS } from '../services/podcast-addresses';
+import { OUTLETS } from '../services/hosting/podcast-addresses';
 
 /** Players ask for this much to learn whether ranges work. */
 const PROBE_BYTES = 2;

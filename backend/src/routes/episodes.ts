@@ -12,7 +12,7 @@ import {
   listEpisodes,
   presentEpisode,
   restoreEpisode,
-} from '../services/episodes';
+} from '../services/hosting/episodes';
 
 export function episodeRoutes(app: App, ctx: Context): void {
   app.get(

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import type { App } from '../http/app';
 import { prepare, sendPrepared, type Prepared } from '../http/prepared';
-import { chaptersDocument, feedOf, feedState } from '../services/feeds';
+import { chaptersDocument, feedOf, feedState } from '../services/hosting/feeds';
 import { requireFeed, requirePublished, type FeedAccess } from '../services/open-access';
 
 const config = { auth: 'public' } as const;

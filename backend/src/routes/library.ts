@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import type { App } from '../http/app';
 import { prepareJson, sendPrepared, type Prepared } from '../http/prepared';
-import { libraryVersion, listClips } from '../services/library';
+import { libraryVersion, listClips } from '../services/library/library';
 import { MINUTE } from '../time';
 
 export function libraryRoutes(app: App, ctx: Context): void {

@@ -4,8 +4,8 @@ import type { Context } from '../context';
 import type { App } from '../http/app';
 import { NO_CONTENT } from '../http/schemas';
 import { requirePodcast, type Caller } from '../services/access';
-import { INVITATIONS } from '../services/invitation-limits';
-import { inviteListener, listInvitedShows, listListeners, revokeListener } from '../services/listeners';
+import { INVITATIONS } from '../services/hosting/invitation-limits';
+import { inviteListener, listInvitedShows, listListeners, revokeListener } from '../services/hosting/listeners';
 
 export function listenerRoutes(app: App, ctx: Context): void {
   const managed = async (user: Caller, id: string) => (await requirePodcast(ctx, user, id, 'manage')).podcast;

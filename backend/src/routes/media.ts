@@ -2,10 +2,10 @@ import { idParamsSchema } from '@mynah/core/api/common';
 import { joinedTakeSchema, mediaSchema } from '@mynah/core/api/media';
 import type { Context } from '../context';
 import type { App } from '../http/app';
-import { requestJoin } from '../services/joined-takes';
-import { describeMedia } from '../services/media';
-import { requireFreeOrOwnId, requireMedia, requireOwnMedia } from '../services/media-access';
-import { withUploadLock } from '../services/upload-locks';
+import { requestJoin } from '../services/media/joined-takes';
+import { describeMedia } from '../services/media/media';
+import { requireFreeOrOwnId, requireMedia, requireOwnMedia } from '../services/media/media-access';
+import { withUploadLock } from '../services/media/upload-locks';
 
 export function mediaRoutes(app: App, ctx: Context): void {
   app.get(

@@ -4,8 +4,8 @@ import type { Context } from '../context';
 import type { App } from '../http/app';
 import { NO_CONTENT } from '../http/schemas';
 import { requireEpisode } from '../services/access';
-import { presentEpisode } from '../services/episodes';
-import { cancelMerge, requestMerge } from '../services/merges';
+import { presentEpisode } from '../services/hosting/episodes';
+import { cancelMerge, requestMerge } from '../services/studio/merges';
 import type { RateLimit } from '../services/rate-limits';
 import { HOUR } from '../time';
 

@@ -8,10 +8,10 @@ import { answerWithPages, sendPage } from '../http/page-replies';
 import { episodePage } from '../pages/site/episode-page';
 import { fontFile } from '../pages/site/fonts';
 import { showPage } from '../pages/site/show-page';
-import { listSiteEpisodes, requireSiteEpisode, requireSiteShow } from '../services/microsite';
-import { episodePageUrl, showPageUrl } from '../services/podcast-addresses';
-import { listLinks } from '../services/show-links';
-import { readHeardTranscript } from '../services/transcripts';
+import { listSiteEpisodes, requireSiteEpisode, requireSiteShow } from '../services/distribution/microsite';
+import { episodePageUrl, showPageUrl } from '../services/hosting/podcast-addresses';
+import { listLinks } from '../services/distribution/show-links';
+import { readHeardTranscript } from '../services/ai/transcripts';
 import { DAY, SECOND } from '../time';
 
 const config = { auth: 'public' } as const;

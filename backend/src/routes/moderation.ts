@@ -3,9 +3,9 @@ import { personSchema, reportSchema } from '@mynah/core/api/moderation';
 import type { Context } from '../context';
 import type { App } from '../http/app';
 import { NO_CONTENT } from '../http/schemas';
-import { block, listBlocked, unblock } from '../services/blocks';
+import { block, listBlocked, unblock } from '../services/social/blocks';
 import type { RateLimit } from '../services/rate-limits';
-import { fileReport } from '../services/reports';
+import { fileReport } from '../services/social/reports';
 import { HOUR } from '../time';
 
 const REPORTS: RateLimit = { name: 'reports', max: 30, windowMs: HOUR };

@@ -17,7 +17,7 @@ import {
   readPlaylist,
   removeEpisode,
   renamePlaylist,
-} from '../services/playlists';
+} from '../services/listening/playlists';
 
 const itemParamsSchema = idParamsSchema.extend({ episodeId: idSchema });
 const response = { 200: playlistSchema };

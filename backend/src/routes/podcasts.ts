@@ -10,8 +10,8 @@ import type { Context } from '../context';
 import type { App } from '../http/app';
 import { NO_CONTENT } from '../http/schemas';
 import { requirePodcast } from '../services/access';
-import { changePodcast, createPodcast, deletePodcast } from '../services/podcast-changes';
-import { listOwnPodcasts, readPodcast, setTheme } from '../services/podcasts';
+import { changePodcast, createPodcast, deletePodcast } from '../services/hosting/podcast-changes';
+import { listOwnPodcasts, readPodcast, setTheme } from '../services/hosting/podcasts';
 
 export function podcastRoutes(app: App, ctx: Context): void {
   app.get(

@@ -4,8 +4,8 @@ import type { Context } from '../context';
 import type { EpisodeRow } from '../db/tables/podcasts';
 import type { App } from '../http/app';
 import { requireEpisode, type Caller, type EpisodeAccess } from '../services/access';
-import { presentEpisode } from '../services/episodes';
-import { publishEpisode, returnToDraft, scheduleEpisode, updatePublishedAudio } from '../services/publishing';
+import { presentEpisode } from '../services/hosting/episodes';
+import { publishEpisode, returnToDraft, scheduleEpisode, updatePublishedAudio } from '../services/hosting/publishing';
 
 const schema = { params: idParamsSchema, response: { 200: episodeSchema } };
 

@@ -4,8 +4,8 @@ import type { Context } from '../context';
 import type { App } from '../http/app';
 import { NO_CONTENT } from '../http/schemas';
 import { requireHeardEpisode } from '../services/access';
-import { addComment, deleteComment, listComments } from '../services/comments';
-import { addLove, readLove, removeLove } from '../services/loves';
+import { addComment, deleteComment, listComments } from '../services/social/comments';
+import { addLove, readLove, removeLove } from '../services/social/loves';
 import type { RateLimit } from '../services/rate-limits';
 import { HOUR } from '../time';
 

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import type { App } from '../http/app';
 import { NO_CONTENT } from '../http/schemas';
-import { changeSound, deleteSound, listSounds, saveSound } from '../services/saved-sounds';
+import { changeSound, deleteSound, listSounds, saveSound } from '../services/library/saved-sounds';
 
 export function savedSoundRoutes(app: App, ctx: Context): void {
   app.get(

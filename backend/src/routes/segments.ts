@@ -4,8 +4,8 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import type { App } from '../http/app';
 import { requireEpisode } from '../services/access';
-import { listRemovedTakes } from '../services/removed-takes';
-import { describeArrangement, readArrangement, saveArrangement } from '../services/segments';
+import { listRemovedTakes } from '../services/studio/removed-takes';
+import { describeArrangement, readArrangement, saveArrangement } from '../services/studio/segments';
 
 /** Room for the most segments that an episode can have, with a cut in every second of six hours. */
 const BODY_LIMIT = 4 * 1024 * 1024;

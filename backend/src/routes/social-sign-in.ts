@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import type { App } from '../http/app';
 import type { RateLimit } from '../services/rate-limits';
-import { leaveForProvider, requireProvider, returnFromProvider } from '../services/social-sign-in';
+import { leaveForProvider, requireProvider, returnFromProvider } from '../services/accounts/social-sign-in';
 import { HOUR } from '../time';
 
 /** Leaving and returning count as one each. */

@@ -4,8 +4,8 @@ import type { Context } from '../context';
 import type { App } from '../http/app';
 import { NO_CONTENT } from '../http/schemas';
 import { requirePodcast } from '../services/access';
-import { listSubscribedEpisodes } from '../services/playable-episodes';
-import { listSubscriptions, subscribe, unsubscribe } from '../services/subscriptions';
+import { listSubscribedEpisodes } from '../services/listening/playable-episodes';
+import { listSubscriptions, subscribe, unsubscribe } from '../services/listening/subscriptions';
 
 export function subscriptionRoutes(app: App, ctx: Context): void {
   app.put(

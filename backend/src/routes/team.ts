@@ -5,8 +5,8 @@ import type { Context } from '../context';
 import type { App } from '../http/app';
 import { NO_CONTENT } from '../http/schemas';
 import { requirePodcast, type Caller } from '../services/access';
-import { INVITATIONS } from '../services/invitation-limits';
-import { readPodcast } from '../services/podcasts';
+import { INVITATIONS } from '../services/hosting/invitation-limits';
+import { readPodcast } from '../services/hosting/podcasts';
 import {
   changeRole,
   inviteMember,
@@ -15,7 +15,7 @@ import {
   listTeam,
   listTeamInvitations,
   removeMember,
-} from '../services/team';
+} from '../services/hosting/team';
 
 const memberParams = idParamsSchema.extend({ memberId: idSchema });
 

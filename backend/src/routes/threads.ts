@@ -4,9 +4,9 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import type { App } from '../http/app';
 import { requirePodcast } from '../services/access';
-import { listMessages, markRead, sendMessage } from '../services/messages';
+import { listMessages, markRead, sendMessage } from '../services/social/messages';
 import type { RateLimit } from '../services/rate-limits';
-import { countUnread, listThreads, openThread, readThread, requireThread } from '../services/threads';
+import { countUnread, listThreads, openThread, readThread, requireThread } from '../services/social/threads';
 import { HOUR } from '../time';
 
 const THREADS: RateLimit = { name: 'conversations', max: 60, windowMs: HOUR };

@@ -9,7 +9,7 @@ import { NO_CONTENT } from '../http/schemas';
 import { renderWebVtt } from '../pages/web-vtt';
 import { requireEpisode, requireHeardEpisode } from '../services/access';
 import { requirePublished } from '../services/open-access';
-import { deleteTranscript, readHeardTranscript, readTranscript, saveTranscript } from '../services/transcripts';
+import { deleteTranscript, readHeardTranscript, readTranscript, saveTranscript } from '../services/ai/transcripts';
 
 const send = async (reply: FastifyReply, transcript: Transcript) =>
   sendPrepared(reply, await prepareJson(transcript), 'private');

@@ -9,10 +9,10 @@ import { ApiError } from '../errors';
 import type { App } from '../http/app';
 import { NO_CONTENT } from '../http/schemas';
 import { exchangeTus, wrongOffset } from '../http/tus';
-import { mediaKey } from '../services/media';
-import { requireFreeOrOwnId, requireOwnMedia } from '../services/media-access';
-import { withUploadLock } from '../services/upload-locks';
-import { beginUpload, expectBytes, finishUpload } from '../services/uploads';
+import { mediaKey } from '../services/media/media';
+import { requireFreeOrOwnId, requireOwnMedia } from '../services/media/media-access';
+import { withUploadLock } from '../services/media/upload-locks';
+import { beginUpload, expectBytes, finishUpload } from '../services/media/uploads';
 import { HOUR, MINUTE } from '../time';
 
 const UPLOADS = { name: 'uploads', max: 2000, windowMs: HOUR };

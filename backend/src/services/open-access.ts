@@ -5,7 +5,7 @@ import type { EpisodeRow, PodcastRow } from '../db/tables/podcasts';
 import { ApiError, notFound } from '../errors';
 import { roleIn } from './access';
 import { holderOf } from './passes';
-import { feedSubject } from './podcast-addresses';
+import { feedSubject } from './hosting/podcast-addresses';
 import { isSameSecret } from './secrets';
 
 type Guarded = Pick<PodcastRow, 'id' | 'ownerId' | 'visibility' | 'deletedAt'>;

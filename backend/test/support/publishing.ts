@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import { setPlan } from '../../src/services/plans';
+import { setPlan } from '../../src/services/pro/plans';
 import type { Client } from './client';
 import { addMedia, arrange, segmentOf } from './media';
 import { mergeEpisode } from './merges';

@@ -17,8 +17,8 @@ import type { JobName } from '../../src/jobs/payloads';
 import { JOBS } from '../../src/jobs/registry';
 import { startWorker, taskList } from '../../src/jobs/worker';
 import { buildServer } from '../../src/server';
-import { startSession } from '../../src/services/sessions';
-import { userWithEmail } from '../../src/services/users';
+import { startSession } from '../../src/services/accounts/sessions';
+import { userWithEmail } from '../../src/services/accounts/users';
 import { createClient } from './client';
 import { TEST_ENVIRONMENT } from './environment';
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { segmentInputSchema } from '@mynah/core/arrangement/segment';
 import { id3Tag } from '../../src/audio/mp3/tags';
 import type { Context } from '../../src/context';
-import { mediaKey } from '../../src/services/media';
+import { mediaKey } from '../../src/services/media/media';
 
 /** A silent MP3 at 128 kbps and 44.1 kHz: frames with a header and nothing in them. */
 export function silentMp3(seconds: number): Buffer {

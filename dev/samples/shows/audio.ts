@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '@mynah/backend/context';
 import type { EpisodeAccess } from '@mynah/backend/services/access';
-import { listClips } from '@mynah/backend/services/library';
-import { mergesOf } from '@mynah/backend/services/merge-status';
-import { requestMerge } from '@mynah/backend/services/merges';
-import { readArrangement, saveArrangement } from '@mynah/backend/services/segments';
+import { listClips } from '@mynah/backend/services/library/library';
+import { mergesOf } from '@mynah/backend/services/studio/merge-status';
+import { requestMerge } from '@mynah/backend/services/studio/merges';
+import { readArrangement, saveArrangement } from '@mynah/backend/services/studio/segments';
 import { pause } from '@mynah/backend/time';
 import { segmentInputSchema, type Segment } from '@mynah/core/arrangement/segment';
 import { sourceUrlOf } from '@mynah/core/arrangement/source-url';

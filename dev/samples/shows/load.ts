@@ -1,11 +1,11 @@
 import type { Context } from '@mynah/backend/context';
 import { findAccess, requireEpisode, requirePodcast } from '@mynah/backend/services/access';
-import { createEpisode } from '@mynah/backend/services/episodes';
-import { inviteListener } from '@mynah/backend/services/listeners';
-import { createPodcast } from '@mynah/backend/services/podcast-changes';
-import { publishEpisode } from '@mynah/backend/services/publishing';
-import { subscribe } from '@mynah/backend/services/subscriptions';
-import { changeUser, userWithEmail } from '@mynah/backend/services/users';
+import { createEpisode } from '@mynah/backend/services/hosting/episodes';
+import { inviteListener } from '@mynah/backend/services/hosting/listeners';
+import { createPodcast } from '@mynah/backend/services/hosting/podcast-changes';
+import { publishEpisode } from '@mynah/backend/services/hosting/publishing';
+import { subscribe } from '@mynah/backend/services/listening/subscriptions';
+import { changeUser, userWithEmail } from '@mynah/backend/services/accounts/users';
 import { DAY, earlier } from '@mynah/backend/time';
 import { SAMPLE_CREATOR } from '../accounts';
 import { createProducer } from './audio';

@@ -1,10 +1,10 @@
 import type { Context } from '@mynah/backend/context';
 import { requireEpisode, requirePodcast } from '@mynah/backend/services/access';
-import { addComment } from '@mynah/backend/services/comments';
-import { addLove } from '@mynah/backend/services/loves';
-import { markRead, sendMessage } from '@mynah/backend/services/messages';
-import { openThread } from '@mynah/backend/services/threads';
-import { changeUser, userWithEmail } from '@mynah/backend/services/users';
+import { addComment } from '@mynah/backend/services/social/comments';
+import { addLove } from '@mynah/backend/services/social/loves';
+import { markRead, sendMessage } from '@mynah/backend/services/social/messages';
+import { openThread } from '@mynah/backend/services/social/threads';
+import { changeUser, userWithEmail } from '@mynah/backend/services/accounts/users';
 import { HOUR, MINUTE } from '@mynah/backend/time';
 import { idOf, SAMPLE_SHOWS, type SampleShow } from '../shows/catalog';
 import { backThen } from '../shows/load';

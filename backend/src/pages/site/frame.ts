@@ -1,7 +1,7 @@
 /** What the show's page and an episode's page share. */
 import { coverAt } from '@mynah/core/covers';
 import html, { type HtmlSafeString } from 'escape-html-template-tag';
-import { summaryOf } from '../../services/summary';
+import { summaryOf } from '../../services/listening/summary';
 import type { Site, SiteShow } from './content';
 import { renderDocument } from './document';
 import { ICONS, mark } from './parts';

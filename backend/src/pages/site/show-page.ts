@@ -1,6 +1,6 @@
 import type { Page } from '@mynah/core/api/common';
 import html from 'escape-html-template-tag';
-import { summaryOf } from '../../services/summary';
+import { summaryOf } from '../../services/listening/summary';
 import type { Site, SiteEpisode, SiteShow } from './content';
 import { explicitBadge, renderSitePage, section } from './frame';
 import { cover, ICONS, minutesOf, prose, publishedOn, wordsIn } from './parts';
