@@ -622,7 +622,8 @@ CREATE TABLE public.episodes (
 CREATE TABLE public.identities (
     issuer text NOT NULL,
     subject text NOT NULL,
-    user_id uuid NOT NULL
+    user_id uuid NOT NULL,
+    refresh_token text
 );
 
 
@@ -937,6 +938,7 @@ CREATE TABLE public.sign_in_grants (
     issuer text NOT NULL,
     subject text NOT NULL,
     verified_email text,
+    refresh_token text,
     expires_at timestamp with time zone NOT NULL
 );
 
@@ -1028,11 +1030,11 @@ CREATE TABLE public.workers (
 );
 
 
-INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES (1, NULL, 1, '{"id":"eba4dfc0-01ca-4bac-88c8-46e4e0463285"}', 0, '2027-01-08 15:20:45.521+00', 0, 25, NULL, '2027-01-08 15:19:45.134261+00', '2027-01-08 15:19:45.529477+00', 'recoverUpload:eba4dfc0-01ca-4bac-88c8-46e4e0463285', NULL, NULL, 1, NULL, DEFAULT);
-INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES (5, NULL, 1, '{"id":"15aa6b89-9786-4913-af10-b1d8cfd9a243"}', 0, '2027-01-08 15:20:48.066+00', 0, 25, NULL, '2027-01-08 15:19:47.848946+00', '2027-01-08 15:19:48.075877+00', 'recoverUpload:15aa6b89-9786-4913-af10-b1d8cfd9a243', NULL, NULL, 1, NULL, DEFAULT);
-INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES (8, NULL, 21, '{}', -2, '2027-01-09 15:19:54.346+00', 0, 10, NULL, '2027-01-08 15:19:54.364067+00', '2027-01-08 15:19:54.364067+00', 'publishDueEpisodes:a90b950e-1415-4197-b599-67d03b3d6873', NULL, NULL, 0, NULL, DEFAULT);
-INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES (11, NULL, 1, '{"id":"cdb8f5cd-a44c-45a2-9439-a64edd3a5176"}', 0, '2027-01-08 15:20:57.622+00', 0, 25, NULL, '2027-01-08 15:19:57.406053+00', '2027-01-08 15:19:57.623308+00', 'recoverUpload:cdb8f5cd-a44c-45a2-9439-a64edd3a5176', NULL, NULL, 1, NULL, DEFAULT);
-INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES (14, NULL, 17, '{"id":"1f706a79-52d6-4e50-9b26-6a2ab8718008"}', 0, '2027-01-08 15:20:06.775366+00', 0, 10, NULL, '2027-01-08 15:20:06.775366+00', '2027-01-08 15:20:06.775366+00', NULL, NULL, NULL, 0, NULL, DEFAULT);
+INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES (1, NULL, 1, '{"id":"024c814d-4404-4ebf-8678-86cae3a61484"}', 0, '2027-01-08 15:39:01.651+00', 0, 25, NULL, '2027-01-08 15:38:01.600773+00', '2027-01-08 15:38:01.652191+00', 'recoverUpload:024c814d-4404-4ebf-8678-86cae3a61484', NULL, NULL, 1, NULL, DEFAULT);
+INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES (5, NULL, 1, '{"id":"fb48becf-ec9f-4bb5-b86f-3162d0a699bb"}', 0, '2027-01-08 15:39:01.801+00', 0, 25, NULL, '2027-01-08 15:38:01.786477+00', '2027-01-08 15:38:01.80174+00', 'recoverUpload:fb48becf-ec9f-4bb5-b86f-3162d0a699bb', NULL, NULL, 1, NULL, DEFAULT);
+INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES (8, NULL, 21, '{}', -2, '2027-01-09 15:38:02.469+00', 0, 10, NULL, '2027-01-08 15:38:02.476092+00', '2027-01-08 15:38:02.476092+00', 'publishDueEpisodes:afe8a1a0-391e-4c1e-8b45-7681434acb8c', NULL, NULL, 0, NULL, DEFAULT);
+INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES (11, NULL, 1, '{"id":"e45754dd-8be8-46e2-a0f7-6e382b144964"}', 0, '2027-01-08 15:39:02.713+00', 0, 25, NULL, '2027-01-08 15:38:02.696114+00', '2027-01-08 15:38:02.713956+00', 'recoverUpload:e45754dd-8be8-46e2-a0f7-6e382b144964', NULL, NULL, 1, NULL, DEFAULT);
+INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES (14, NULL, 17, '{"id":"f530187e-d1e1-4bce-87ab-faacff008e58"}', 0, '2027-01-08 15:38:05.22191+00', 0, 10, NULL, '2027-01-08 15:38:05.22191+00', '2027-01-08 15:38:05.22191+00', NULL, NULL, NULL, 0, NULL, DEFAULT);
 
 
 INSERT INTO graphile_worker._private_tasks OVERRIDING SYSTEM VALUE VALUES (1, 'recoverUpload');
@@ -1061,242 +1063,243 @@ INSERT INTO graphile_worker._private_tasks OVERRIDING SYSTEM VALUE VALUES (30, '
 INSERT INTO graphile_worker._private_tasks OVERRIDING SYSTEM VALUE VALUES (31, 'mailTakedown');
 INSERT INTO graphile_worker._private_tasks OVERRIDING SYSTEM VALUE VALUES (32, 'submitToPodcastIndex');
 INSERT INTO graphile_worker._private_tasks OVERRIDING SYSTEM VALUE VALUES (33, 'findListings');
+INSERT INTO graphile_worker._private_tasks OVERRIDING SYSTEM VALUE VALUES (34, 'revokeSignIn');
 
 
-INSERT INTO graphile_worker.migrations VALUES (1, '2027-01-08 15:19:18.20428+00', true);
-INSERT INTO graphile_worker.migrations VALUES (2, '2027-01-08 15:19:18.235424+00', false);
-INSERT INTO graphile_worker.migrations VALUES (3, '2027-01-08 15:19:18.249585+00', true);
-INSERT INTO graphile_worker.migrations VALUES (4, '2027-01-08 15:19:18.253531+00', false);
-INSERT INTO graphile_worker.migrations VALUES (5, '2027-01-08 15:19:18.261324+00', false);
-INSERT INTO graphile_worker.migrations VALUES (6, '2027-01-08 15:19:18.265255+00', false);
-INSERT INTO graphile_worker.migrations VALUES (7, '2027-01-08 15:19:18.281706+00', false);
-INSERT INTO graphile_worker.migrations VALUES (8, '2027-01-08 15:19:18.284568+00', false);
-INSERT INTO graphile_worker.migrations VALUES (9, '2027-01-08 15:19:18.309605+00', false);
-INSERT INTO graphile_worker.migrations VALUES (10, '2027-01-08 15:19:18.322161+00', false);
-INSERT INTO graphile_worker.migrations VALUES (11, '2027-01-08 15:19:18.326811+00', true);
-INSERT INTO graphile_worker.migrations VALUES (12, '2027-01-08 15:19:18.428867+00', false);
-INSERT INTO graphile_worker.migrations VALUES (13, '2027-01-08 15:19:18.432213+00', true);
-INSERT INTO graphile_worker.migrations VALUES (14, '2027-01-08 15:19:18.437532+00', true);
-INSERT INTO graphile_worker.migrations VALUES (15, '2027-01-08 15:19:18.44152+00', false);
-INSERT INTO graphile_worker.migrations VALUES (16, '2027-01-08 15:19:18.443734+00', true);
-INSERT INTO graphile_worker.migrations VALUES (17, '2027-01-08 15:19:18.452705+00', false);
-INSERT INTO graphile_worker.migrations VALUES (18, '2027-01-08 15:19:18.459088+00', false);
-INSERT INTO graphile_worker.migrations VALUES (19, '2027-01-08 15:19:18.462978+00', true);
+INSERT INTO graphile_worker.migrations VALUES (1, '2027-01-08 15:37:55.05161+00', true);
+INSERT INTO graphile_worker.migrations VALUES (2, '2027-01-08 15:37:55.072414+00', false);
+INSERT INTO graphile_worker.migrations VALUES (3, '2027-01-08 15:37:55.121874+00', true);
+INSERT INTO graphile_worker.migrations VALUES (4, '2027-01-08 15:37:55.128707+00', false);
+INSERT INTO graphile_worker.migrations VALUES (5, '2027-01-08 15:37:55.131633+00', false);
+INSERT INTO graphile_worker.migrations VALUES (6, '2027-01-08 15:37:55.140671+00', false);
+INSERT INTO graphile_worker.migrations VALUES (7, '2027-01-08 15:37:55.148975+00', false);
+INSERT INTO graphile_worker.migrations VALUES (8, '2027-01-08 15:37:55.155427+00', false);
+INSERT INTO graphile_worker.migrations VALUES (9, '2027-01-08 15:37:55.165554+00', false);
+INSERT INTO graphile_worker.migrations VALUES (10, '2027-01-08 15:37:55.167748+00', false);
+INSERT INTO graphile_worker.migrations VALUES (11, '2027-01-08 15:37:55.171411+00', true);
+INSERT INTO graphile_worker.migrations VALUES (12, '2027-01-08 15:37:55.237367+00', false);
+INSERT INTO graphile_worker.migrations VALUES (13, '2027-01-08 15:37:55.240739+00', true);
+INSERT INTO graphile_worker.migrations VALUES (14, '2027-01-08 15:37:55.24357+00', true);
+INSERT INTO graphile_worker.migrations VALUES (15, '2027-01-08 15:37:55.245623+00', false);
+INSERT INTO graphile_worker.migrations VALUES (16, '2027-01-08 15:37:55.247327+00', true);
+INSERT INTO graphile_worker.migrations VALUES (17, '2027-01-08 15:37:55.250922+00', false);
+INSERT INTO graphile_worker.migrations VALUES (18, '2027-01-08 15:37:55.25888+00', false);
+INSERT INTO graphile_worker.migrations VALUES (19, '2027-01-08 15:37:55.261612+00', true);
 
 
-INSERT INTO public.ai_runs VALUES ('054c8821-8b76-4f1d-9a38-e143777ec0aa', '4c82190b-ebec-45be-bf33-f91669b21c17', 'shownotes', 'done', 'en', 0, 0, NULL, NULL, 'A lamp goes out.');
+INSERT INTO public.ai_runs VALUES ('6e4e465d-79dc-4e6a-8634-589865df44af', '2531442c-d923-4584-994b-83987d5d315f', 'shownotes', 'done', 'en', 0, 0, NULL, NULL, 'A lamp goes out.');
 
 
-INSERT INTO public.arrangements VALUES ('4c82190b-ebec-45be-bf33-f91669b21c17', 1, '[{"id": "15bc5f2f-5600-4a67-a057-1ae836e97dd6", "kind": "recording", "order": 0, "volume": 1, "fadeInMs": 0, "fadeOutMs": 0, "sourceUrl": "media:15bc5f2f-5600-4a67-a057-1ae836e97dd6", "trimEndMs": 2000, "trimStartMs": 0}]');
-INSERT INTO public.arrangements VALUES ('a90b950e-1415-4197-b599-67d03b3d6873', 1, '[{"id": "850ae1f8-cb37-48d1-8d02-413ee9c5523f", "kind": "recording", "order": 0, "volume": 1, "fadeInMs": 0, "fadeOutMs": 0, "sourceUrl": "media:850ae1f8-cb37-48d1-8d02-413ee9c5523f", "trimEndMs": 2000, "trimStartMs": 0}]');
-INSERT INTO public.arrangements VALUES ('a73d8e03-6e59-4229-8ab6-b925659e8643', 1, '[{"id": "fc617a84-cc23-446e-a516-6a315bfe259d", "kind": "recording", "order": 0, "volume": 1, "fadeInMs": 0, "fadeOutMs": 0, "sourceUrl": "media:fc617a84-cc23-446e-a516-6a315bfe259d", "trimEndMs": 2000, "trimStartMs": 0}]');
-INSERT INTO public.arrangements VALUES ('b127798b-67a1-4db7-9c5c-1289739a6149', 2, '[]');
-INSERT INTO public.arrangements VALUES ('9688a8a3-69c1-425e-ba1d-ff2d8f95032c', 1, '[{"id": "26834c85-d76b-457b-8941-c027846f6f92", "cuts": [{"endMs": 1000, "startMs": 500}], "kind": "recording", "name": "Opening", "marks": [40], "order": 0, "volume": 1, "fadeInMs": 100, "fadeOutMs": 0, "sourceUrl": "media:15aa6b89-9786-4913-af10-b1d8cfd9a243", "trimEndMs": 3000, "trimStartMs": 0}, {"id": "aee7b35e-4ef3-4ce5-93b3-1e4a3671b2af", "kind": "sfx", "order": 0, "under": {"atMs": 1200, "segmentId": "26834c85-d76b-457b-8941-c027846f6f92"}, "volume": 1, "fadeInMs": 0, "fadeOutMs": 0, "sourceUrl": "media:15aa6b89-9786-4913-af10-b1d8cfd9a243", "trimEndMs": 1000, "trimStartMs": 0}, {"id": "f541e1ce-c57b-4692-b4a5-459ebeeac4cd", "bed": {"segmentIds": "all"}, "kind": "music", "order": 0, "volume": 0.5, "fadeInMs": 0, "fadeOutMs": 0, "sourceUrl": "media:15aa6b89-9786-4913-af10-b1d8cfd9a243", "trimEndMs": 3000, "trimStartMs": 0}]');
-INSERT INTO public.arrangements VALUES ('fd9d5b9e-b453-415d-ac8e-40d1333f2813', 1, '[{"id": "9b413f13-441c-4ba7-9986-5e7e78a9dafa", "kind": "recording", "order": 0, "volume": 1, "fadeInMs": 0, "fadeOutMs": 0, "sourceUrl": "media:9b413f13-441c-4ba7-9986-5e7e78a9dafa", "trimEndMs": 2000, "trimStartMs": 0}]');
+INSERT INTO public.arrangements VALUES ('2531442c-d923-4584-994b-83987d5d315f', 1, '[{"id": "4dbe6db1-2c31-475d-a887-162449ff86d1", "kind": "recording", "order": 0, "volume": 1, "fadeInMs": 0, "fadeOutMs": 0, "sourceUrl": "media:4dbe6db1-2c31-475d-a887-162449ff86d1", "trimEndMs": 2000, "trimStartMs": 0}]');
+INSERT INTO public.arrangements VALUES ('afe8a1a0-391e-4c1e-8b45-7681434acb8c', 1, '[{"id": "fc8d318a-d1e4-4fe8-9fa9-50450749d86d", "kind": "recording", "order": 0, "volume": 1, "fadeInMs": 0, "fadeOutMs": 0, "sourceUrl": "media:fc8d318a-d1e4-4fe8-9fa9-50450749d86d", "trimEndMs": 2000, "trimStartMs": 0}]');
+INSERT INTO public.arrangements VALUES ('5ecde0a6-b321-42e5-9dec-6409a58048d9', 1, '[{"id": "323b931d-992b-4996-86d6-1979052aeabc", "kind": "recording", "order": 0, "volume": 1, "fadeInMs": 0, "fadeOutMs": 0, "sourceUrl": "media:323b931d-992b-4996-86d6-1979052aeabc", "trimEndMs": 2000, "trimStartMs": 0}]');
+INSERT INTO public.arrangements VALUES ('58703402-84c6-47c7-8b6c-438336e39a61', 2, '[]');
+INSERT INTO public.arrangements VALUES ('99b40ca7-0740-46de-9c29-bd8e6dbf1848', 1, '[{"id": "cfb05682-0a4d-4984-9f8b-0bcf439964d3", "cuts": [{"endMs": 1000, "startMs": 500}], "kind": "recording", "name": "Opening", "marks": [40], "order": 0, "volume": 1, "fadeInMs": 100, "fadeOutMs": 0, "sourceUrl": "media:fb48becf-ec9f-4bb5-b86f-3162d0a699bb", "trimEndMs": 3000, "trimStartMs": 0}, {"id": "929037ea-1301-4af4-a1ca-30abc1f71290", "kind": "sfx", "order": 0, "under": {"atMs": 1200, "segmentId": "cfb05682-0a4d-4984-9f8b-0bcf439964d3"}, "volume": 1, "fadeInMs": 0, "fadeOutMs": 0, "sourceUrl": "media:fb48becf-ec9f-4bb5-b86f-3162d0a699bb", "trimEndMs": 1000, "trimStartMs": 0}, {"id": "d4c40976-1b2e-4dbe-8e14-d9bbf880e878", "bed": {"segmentIds": "all"}, "kind": "music", "order": 0, "volume": 0.5, "fadeInMs": 0, "fadeOutMs": 0, "sourceUrl": "media:fb48becf-ec9f-4bb5-b86f-3162d0a699bb", "trimEndMs": 3000, "trimStartMs": 0}]');
+INSERT INTO public.arrangements VALUES ('f2da45e8-411f-4af4-9cea-01034c5cc3fa', 1, '[{"id": "19a452fa-fe68-420b-89ca-8bbf777d4a75", "kind": "recording", "order": 0, "volume": 1, "fadeInMs": 0, "fadeOutMs": 0, "sourceUrl": "media:19a452fa-fe68-420b-89ca-8bbf777d4a75", "trimEndMs": 2000, "trimStartMs": 0}]');
 
 
-INSERT INTO public.blocks VALUES ('91ba5f54-966f-428a-8192-f71713536997', 'ef8e9519-dc65-404c-831f-2cf8eb309988', '2027-01-08 15:20:02.245+00');
+INSERT INTO public.blocks VALUES ('4f98a71a-e3c0-4bfa-97de-41d78a3d7bde', '40cc9798-afe0-458c-9ebb-0d1ab1ebc191', '2027-01-08 15:38:04.297+00');
 
 
 INSERT INTO public.clips VALUES ('house', 'bell', 0, '85acf431-8967-5903-ac76-803478ada824', '{"id": "bell", "kind": "sfx", "loop": false, "name": "bell", "tags": [], "licence": "CC0", "category": "everyday"}');
 
 
-INSERT INTO public.comments OVERRIDING SYSTEM VALUE VALUES ('787756b0-17a1-454d-b457-a9557ff7de58', 1, 'a55044c9-0c9c-42e7-b33a-456f7633c771', '4c82190b-ebec-45be-bf33-f91669b21c17', 'Lovely 🌊', '2027-01-08 15:20:01.849+00', false);
+INSERT INTO public.comments OVERRIDING SYSTEM VALUE VALUES ('8bd5bef0-a4a3-48cb-a0f1-db21353f7cd1', 1, 'c14c4a2a-4da7-4fb2-814c-9c107c74a085', '2531442c-d923-4584-994b-83987d5d315f', 'Lovely 🌊', '2027-01-08 15:38:04.189+00', false);
 
 
-INSERT INTO public.devices VALUES ('9e763828-be3f-4518-abf6-889f4308690c', 'ed3c972f-653f-4f52-a034-33af74eebad6', 'android', '6kPhXTEyryyKWI3XCL_nNLEb9_w0zydXOCEMOScXxbc');
+INSERT INTO public.devices VALUES ('8e9372a3-80d4-4f06-9a19-9024f3fbcd58', 'b8b97958-e9fd-4bcc-9db4-9667ed81bd94', 'android', 'OGeTzWTnmz_75Qo8kagdayoUg37fRBi_KmI6r7euWds');
 
 
-INSERT INTO public.distributions VALUES ('0e459d53-9f20-5119-8d9b-eb073283b89a', '4342ef39-a11e-45ee-8282-4580af68c067', 'spotify', 'submitted', 'form', NULL, NULL, NULL, NULL, '2027-01-08 15:20:02.778+00');
+INSERT INTO public.distributions VALUES ('d574574f-3c3b-5eb6-b531-e0765f3d3470', '9eaeaccd-4d29-45b9-ae60-165318d0ee29', 'spotify', 'submitted', 'form', NULL, NULL, NULL, NULL, '2027-01-08 15:38:04.344+00');
 
 
-INSERT INTO public.episode_entries VALUES ('4c82190b-ebec-45be-bf33-f91669b21c17', 1799421594039, true, 'the lighthouse', '''lighthouse'':2A ''the'':1A', '''chips'':6 ''fish'':5 ''lighthouse'':4A ''night'':1C ''tales'':2C ''the'':3A');
-INSERT INTO public.episode_entries VALUES ('a73d8e03-6e59-4229-8ab6-b925659e8643', 1799421595125, false, 'the lighthouse', '''lighthouse'':2A ''the'':1A', '''lighthouse'':4A ''night'':1C ''tales'':2C ''the'':3A');
+INSERT INTO public.episode_entries VALUES ('2531442c-d923-4584-994b-83987d5d315f', 1799422682418, true, 'the lighthouse', '''lighthouse'':2A ''the'':1A', '''chips'':6 ''fish'':5 ''lighthouse'':4A ''night'':1C ''tales'':2C ''the'':3A');
+INSERT INTO public.episode_entries VALUES ('5ecde0a6-b321-42e5-9dec-6409a58048d9', 1799422682538, false, 'the lighthouse', '''lighthouse'':2A ''the'':1A', '''lighthouse'':4A ''night'':1C ''tales'':2C ''the'':3A');
 
 
-INSERT INTO public.episode_media VALUES ('b127798b-67a1-4db7-9c5c-1289739a6149', '15aa6b89-9786-4913-af10-b1d8cfd9a243', '2027-01-08 15:19:57.076+00');
-INSERT INTO public.episode_media VALUES ('9688a8a3-69c1-425e-ba1d-ff2d8f95032c', '15aa6b89-9786-4913-af10-b1d8cfd9a243', NULL);
+INSERT INTO public.episode_media VALUES ('58703402-84c6-47c7-8b6c-438336e39a61', 'fb48becf-ec9f-4bb5-b86f-3162d0a699bb', '2027-01-08 15:38:02.657+00');
+INSERT INTO public.episode_media VALUES ('99b40ca7-0740-46de-9c29-bd8e6dbf1848', 'fb48becf-ec9f-4bb5-b86f-3162d0a699bb', NULL);
 
 
-INSERT INTO public.episode_takedowns VALUES ('fd9d5b9e-b453-415d-ac8e-40d1333f2813');
+INSERT INTO public.episode_takedowns VALUES ('f2da45e8-411f-4af4-9cea-01034c5cc3fa');
 
 
-INSERT INTO public.episodes VALUES ('a90b950e-1415-4197-b599-67d03b3d6873', '4342ef39-a11e-45ee-8282-4580af68c067', 'The Lighthouse', '', '', 2, 'scheduled', '2027-01-09 15:19:54.346+00', NULL, NULL, 0, 0, '2027-01-08 15:19:54.217+00', '2027-01-08 15:19:54.408+00', NULL, NULL, 0, '[]');
-INSERT INTO public.episodes VALUES ('a73d8e03-6e59-4229-8ab6-b925659e8643', '4b9736ad-4c9a-47b7-b99b-790fb1d1de6e', 'The Lighthouse', '', '', 2, 'published', NULL, '2027-01-08 15:19:55.125+00', NULL, 0, 0, '2027-01-08 15:19:54.871+00', '2027-01-08 15:19:55.185+00', NULL, 'fc617a84-cc23-446e-a516-6a315bfe259d', 34271, '[]');
-INSERT INTO public.episodes VALUES ('b127798b-67a1-4db7-9c5c-1289739a6149', '4342ef39-a11e-45ee-8282-4580af68c067', 'The Lighthouse', '', '', 0, 'draft', NULL, NULL, NULL, 0, 0, '2027-01-08 15:19:56.389+00', '2027-01-08 15:19:57.065+00', NULL, NULL, 0, '[]');
-INSERT INTO public.episodes VALUES ('9688a8a3-69c1-425e-ba1d-ff2d8f95032c', '4342ef39-a11e-45ee-8282-4580af68c067', 'अगली कड़ी', '', '', 0, 'draft', NULL, NULL, NULL, 0, 0, '2027-01-08 15:19:56.169+00', '2027-01-08 15:19:57.23+00', NULL, NULL, 0, '[]');
-INSERT INTO public.episodes VALUES ('4c82190b-ebec-45be-bf33-f91669b21c17', '4342ef39-a11e-45ee-8282-4580af68c067', 'The Lighthouse', 'Fish & <chips>', '', 2, 'published', NULL, '2027-01-08 15:19:54.039+00', '88c07a65-8bca-4313-b53e-0dd4cf7034ad', 1, 1, '2027-01-08 15:19:53.784+00', '2027-01-08 15:19:54.589+00', NULL, '15bc5f2f-5600-4a67-a057-1ae836e97dd6', 34271, '[{"endMs": 2000, "title": "Opening", "startMs": 0}]');
-INSERT INTO public.episodes VALUES ('fd9d5b9e-b453-415d-ac8e-40d1333f2813', '4342ef39-a11e-45ee-8282-4580af68c067', 'The Lighthouse', '', '', 2, 'draft', NULL, '2027-01-08 15:20:03.262+00', NULL, 0, 0, '2027-01-08 15:20:03.094+00', '2027-01-08 15:20:03.317+00', '2027-01-08 15:20:03.317+00', NULL, 34271, '[]');
+INSERT INTO public.episodes VALUES ('afe8a1a0-391e-4c1e-8b45-7681434acb8c', '9eaeaccd-4d29-45b9-ae60-165318d0ee29', 'The Lighthouse', '', '', 2, 'scheduled', '2027-01-09 15:38:02.469+00', NULL, NULL, 0, 0, '2027-01-08 15:38:02.435+00', '2027-01-08 15:38:02.479+00', NULL, NULL, 0, '[]');
+INSERT INTO public.episodes VALUES ('5ecde0a6-b321-42e5-9dec-6409a58048d9', 'dfcc1518-2baa-4b2f-99bf-cf91cd7bc943', 'The Lighthouse', '', '', 2, 'published', NULL, '2027-01-08 15:38:02.538+00', NULL, 0, 0, '2027-01-08 15:38:02.518+00', '2027-01-08 15:38:02.541+00', NULL, '323b931d-992b-4996-86d6-1979052aeabc', 34271, '[]');
+INSERT INTO public.episodes VALUES ('58703402-84c6-47c7-8b6c-438336e39a61', '9eaeaccd-4d29-45b9-ae60-165318d0ee29', 'The Lighthouse', '', '', 0, 'draft', NULL, NULL, NULL, 0, 0, '2027-01-08 15:38:02.609+00', '2027-01-08 15:38:02.652+00', NULL, NULL, 0, '[]');
+INSERT INTO public.episodes VALUES ('99b40ca7-0740-46de-9c29-bd8e6dbf1848', '9eaeaccd-4d29-45b9-ae60-165318d0ee29', 'अगली कड़ी', '', '', 0, 'draft', NULL, NULL, NULL, 0, 0, '2027-01-08 15:38:02.595+00', '2027-01-08 15:38:02.677+00', NULL, NULL, 0, '[]');
+INSERT INTO public.episodes VALUES ('2531442c-d923-4584-994b-83987d5d315f', '9eaeaccd-4d29-45b9-ae60-165318d0ee29', 'The Lighthouse', 'Fish & <chips>', '', 2, 'published', NULL, '2027-01-08 15:38:02.418+00', 'a4e774f0-aecf-415c-9fdb-cb1906455979', 1, 1, '2027-01-08 15:38:02.371+00', '2027-01-08 15:38:02.497+00', NULL, '4dbe6db1-2c31-475d-a887-162449ff86d1', 34271, '[{"endMs": 2000, "title": "Opening", "startMs": 0}]');
+INSERT INTO public.episodes VALUES ('f2da45e8-411f-4af4-9cea-01034c5cc3fa', '9eaeaccd-4d29-45b9-ae60-165318d0ee29', 'The Lighthouse', '', '', 2, 'draft', NULL, '2027-01-08 15:38:04.427+00', NULL, 0, 0, '2027-01-08 15:38:04.396+00', '2027-01-08 15:38:04.445+00', '2027-01-08 15:38:04.445+00', NULL, 34271, '[]');
 
 
-INSERT INTO public.identities VALUES ('https://example.org', '1', '91ba5f54-966f-428a-8192-f71713536997');
+INSERT INTO public.identities VALUES ('https://example.org', '1', '4f98a71a-e3c0-4bfa-97de-41d78a3d7bde', NULL);
 
 
-INSERT INTO public.invited_listeners VALUES ('beb88de6-f11f-48ce-a8b2-f976cf74d70d', '4b9736ad-4c9a-47b7-b99b-790fb1d1de6e', 'member@example.com', '42wiz953y1j3XkXs7JRWbRr_MVq33WHCOgZaHbWrY78', '2027-01-08 15:19:55.521+00');
+INSERT INTO public.invited_listeners VALUES ('3ca846f4-9892-4a90-9e6f-1d213f053864', 'dfcc1518-2baa-4b2f-99bf-cf91cd7bc943', 'member@example.com', '_Uk2jO9GimwuGG2PAUd_Sj3tMEypJk2YeYFAyJq8h7s', '2027-01-08 15:38:02.558+00');
 
 
-INSERT INTO public.kysely_migration VALUES ('001-accounts', '2027-01-08T15:19:18.557Z');
-INSERT INTO public.kysely_migration VALUES ('002-podcasts', '2027-01-08T15:19:18.600Z');
-INSERT INTO public.kysely_migration VALUES ('003-operations', '2027-01-08T15:19:18.624Z');
-INSERT INTO public.kysely_migration VALUES ('010-media', '2027-01-08T15:19:18.657Z');
-INSERT INTO public.kysely_migration VALUES ('011-arrangements', '2027-01-08T15:19:18.685Z');
-INSERT INTO public.kysely_migration VALUES ('012-library', '2027-01-08T15:19:18.737Z');
-INSERT INTO public.kysely_migration VALUES ('020-merges', '2027-01-08T15:19:18.771Z');
-INSERT INTO public.kysely_migration VALUES ('030-hosting', '2027-01-08T15:19:18.821Z');
-INSERT INTO public.kysely_migration VALUES ('040-catalog', '2027-01-08T15:19:18.854Z');
-INSERT INTO public.kysely_migration VALUES ('041-search', '2027-01-08T15:19:18.899Z');
-INSERT INTO public.kysely_migration VALUES ('050-playlists', '2027-01-08T15:19:18.933Z');
-INSERT INTO public.kysely_migration VALUES ('060-distribution', '2027-01-08T15:19:18.976Z');
-INSERT INTO public.kysely_migration VALUES ('070-social', '2027-01-08T15:19:19.113Z');
-INSERT INTO public.kysely_migration VALUES ('080-plays', '2027-01-08T15:19:19.165Z');
-INSERT INTO public.kysely_migration VALUES ('081-teams', '2027-01-08T15:19:19.184Z');
-INSERT INTO public.kysely_migration VALUES ('090-push', '2027-01-08T15:19:19.254Z');
-INSERT INTO public.kysely_migration VALUES ('091-social-sign-in', '2027-01-08T15:19:19.289Z');
-INSERT INTO public.kysely_migration VALUES ('100-purchases', '2027-01-08T15:19:19.311Z');
-INSERT INTO public.kysely_migration VALUES ('110-transcripts', '2027-01-08T15:19:19.345Z');
+INSERT INTO public.kysely_migration VALUES ('001-accounts', '2027-01-08T15:37:55.403Z');
+INSERT INTO public.kysely_migration VALUES ('002-podcasts', '2027-01-08T15:37:55.425Z');
+INSERT INTO public.kysely_migration VALUES ('003-operations', '2027-01-08T15:37:55.445Z');
+INSERT INTO public.kysely_migration VALUES ('010-media', '2027-01-08T15:37:55.461Z');
+INSERT INTO public.kysely_migration VALUES ('011-arrangements', '2027-01-08T15:37:55.486Z');
+INSERT INTO public.kysely_migration VALUES ('012-library', '2027-01-08T15:37:55.509Z');
+INSERT INTO public.kysely_migration VALUES ('020-merges', '2027-01-08T15:37:55.533Z');
+INSERT INTO public.kysely_migration VALUES ('030-hosting', '2027-01-08T15:37:55.549Z');
+INSERT INTO public.kysely_migration VALUES ('040-catalog', '2027-01-08T15:37:55.565Z');
+INSERT INTO public.kysely_migration VALUES ('041-search', '2027-01-08T15:37:55.588Z');
+INSERT INTO public.kysely_migration VALUES ('050-playlists', '2027-01-08T15:37:55.604Z');
+INSERT INTO public.kysely_migration VALUES ('060-distribution', '2027-01-08T15:37:55.626Z');
+INSERT INTO public.kysely_migration VALUES ('070-social', '2027-01-08T15:37:55.703Z');
+INSERT INTO public.kysely_migration VALUES ('080-plays', '2027-01-08T15:37:55.725Z');
+INSERT INTO public.kysely_migration VALUES ('081-teams', '2027-01-08T15:37:55.737Z');
+INSERT INTO public.kysely_migration VALUES ('090-push', '2027-01-08T15:37:55.761Z');
+INSERT INTO public.kysely_migration VALUES ('091-social-sign-in', '2027-01-08T15:37:55.791Z');
+INSERT INTO public.kysely_migration VALUES ('100-purchases', '2027-01-08T15:37:55.808Z');
+INSERT INTO public.kysely_migration VALUES ('110-transcripts', '2027-01-08T15:37:55.834Z');
 
 
 INSERT INTO public.kysely_migration_lock VALUES ('migration_lock', 0);
 
 
-INSERT INTO public.loves VALUES ('a55044c9-0c9c-42e7-b33a-456f7633c771', '4c82190b-ebec-45be-bf33-f91669b21c17');
+INSERT INTO public.loves VALUES ('c14c4a2a-4da7-4fb2-814c-9c107c74a085', '2531442c-d923-4584-994b-83987d5d315f');
 
 
-INSERT INTO public.media VALUES ('eba4dfc0-01ca-4bac-88c8-46e4e0463285', 'cover', '91ba5f54-966f-428a-8192-f71713536997', 'ready', NULL, NULL, 1981, 'image/jpeg', 'jpg', 0, NULL, 0, '', '', '', NULL, NULL, false, NULL, NULL, NULL, NULL, false, '2027-01-08 15:19:45.442+00', NULL);
-INSERT INTO public.media VALUES ('15aa6b89-9786-4913-af10-b1d8cfd9a243', 'audio', '91ba5f54-966f-428a-8192-f71713536997', 'ready', NULL, NULL, 48044, 'audio/wav', 'wav', 3000, -12.92705820898902, -11.207618082845126, 'wsLCwsLCwsLCwsLCwsLCwsLCwsLCwsLCwsLCwsLC', '/+Li4uLi4uLi4uLi4uLi4uLi4uLi4uLi4uLi4uLi4uLi4uLi4uLi4uLi4uLi4uLi4uLi4uLi4uLi4uLi', '/+Li4uLi4uLi4uLi4uLi4uLi4uLi4uLi4uLi4uLi4uLi4uLi4uLi4uLi4uLi4uLi', NULL, NULL, false, NULL, NULL, NULL, NULL, false, '2027-01-08 15:19:48.047+00', NULL);
-INSERT INTO public.media VALUES ('15bc5f2f-5600-4a67-a057-1ae836e97dd6', 'merge', NULL, 'ready', NULL, NULL, 34271, 'audio/mpeg', 'mp3', 2000, NULL, 0, '', '', '', NULL, NULL, false, NULL, NULL, NULL, NULL, false, '2027-01-08 15:19:53.914571+00', '[{"endMs": 2000, "title": "Opening", "startMs": 0}]');
-INSERT INTO public.media VALUES ('850ae1f8-cb37-48d1-8d02-413ee9c5523f', 'merge', NULL, 'ready', NULL, NULL, 34271, 'audio/mpeg', 'mp3', 2000, NULL, 0, '', '', '', NULL, NULL, false, NULL, NULL, NULL, NULL, false, '2027-01-08 15:19:54.322044+00', '[]');
-INSERT INTO public.media VALUES ('fc617a84-cc23-446e-a516-6a315bfe259d', 'merge', NULL, 'ready', NULL, NULL, 34271, 'audio/mpeg', 'mp3', 2000, NULL, 0, '', '', '', NULL, NULL, false, NULL, NULL, NULL, NULL, false, '2027-01-08 15:19:54.941215+00', '[]');
-INSERT INTO public.media VALUES ('cdb8f5cd-a44c-45a2-9439-a64edd3a5176', 'audio', '91ba5f54-966f-428a-8192-f71713536997', 'uploading', NULL, NULL, 48044, 'application/octet-stream', 'bin', 0, NULL, 0, '', '', '', NULL, NULL, false, NULL, NULL, NULL, NULL, false, '2027-01-08 15:19:57.602+00', NULL);
-INSERT INTO public.media VALUES ('9b413f13-441c-4ba7-9986-5e7e78a9dafa', 'merge', NULL, 'ready', NULL, NULL, 34271, 'audio/mpeg', 'mp3', 2000, NULL, 0, '', '', '', NULL, NULL, false, NULL, NULL, NULL, NULL, false, '2027-01-08 15:20:03.181896+00', '[]');
-INSERT INTO public.media VALUES ('85acf431-8967-5903-ac76-803478ada824', 'clip', NULL, 'ready', NULL, NULL, 48044, 'audio/wav', 'wav', 3000, -12.926993614688856, -12.231128716492623, 'wsLCwsLCwsLCwsLCwsLCwsLCwsLCwsLCwsLCwsLC', '////////////////////////////////////////////////////////////////////////////////', '////////////////////////////////////////////////////////////////', NULL, NULL, false, NULL, NULL, NULL, NULL, false, '2027-01-08 15:20:05.5+00', NULL);
+INSERT INTO public.media VALUES ('024c814d-4404-4ebf-8678-86cae3a61484', 'cover', '4f98a71a-e3c0-4bfa-97de-41d78a3d7bde', 'ready', NULL, NULL, 1981, 'image/jpeg', 'jpg', 0, NULL, 0, '', '', '', NULL, NULL, false, NULL, NULL, NULL, NULL, false, '2027-01-08 15:38:01.649+00', NULL);
+INSERT INTO public.media VALUES ('fb48becf-ec9f-4bb5-b86f-3162d0a699bb', 'audio', '4f98a71a-e3c0-4bfa-97de-41d78a3d7bde', 'ready', NULL, NULL, 48044, 'audio/wav', 'wav', 3000, -12.92705820898902, -11.207618082845126, 'wsLCwsLCwsLCwsLCwsLCwsLCwsLCwsLCwsLCwsLC', '/+Li4uLi4uLi4uLi4uLi4uLi4uLi4uLi4uLi4uLi4uLi4uLi4uLi4uLi4uLi4uLi4uLi4uLi4uLi4uLi', '/+Li4uLi4uLi4uLi4uLi4uLi4uLi4uLi4uLi4uLi4uLi4uLi4uLi4uLi4uLi4uLi', NULL, NULL, false, NULL, NULL, NULL, NULL, false, '2027-01-08 15:38:01.797+00', NULL);
+INSERT INTO public.media VALUES ('4dbe6db1-2c31-475d-a887-162449ff86d1', 'merge', NULL, 'ready', NULL, NULL, 34271, 'audio/mpeg', 'mp3', 2000, NULL, 0, '', '', '', NULL, NULL, false, NULL, NULL, NULL, NULL, false, '2027-01-08 15:38:02.396731+00', '[{"endMs": 2000, "title": "Opening", "startMs": 0}]');
+INSERT INTO public.media VALUES ('fc8d318a-d1e4-4fe8-9fa9-50450749d86d', 'merge', NULL, 'ready', NULL, NULL, 34271, 'audio/mpeg', 'mp3', 2000, NULL, 0, '', '', '', NULL, NULL, false, NULL, NULL, NULL, NULL, false, '2027-01-08 15:38:02.453326+00', '[]');
+INSERT INTO public.media VALUES ('323b931d-992b-4996-86d6-1979052aeabc', 'merge', NULL, 'ready', NULL, NULL, 34271, 'audio/mpeg', 'mp3', 2000, NULL, 0, '', '', '', NULL, NULL, false, NULL, NULL, NULL, NULL, false, '2027-01-08 15:38:02.527426+00', '[]');
+INSERT INTO public.media VALUES ('e45754dd-8be8-46e2-a0f7-6e382b144964', 'audio', '4f98a71a-e3c0-4bfa-97de-41d78a3d7bde', 'uploading', NULL, NULL, 48044, 'application/octet-stream', 'bin', 0, NULL, 0, '', '', '', NULL, NULL, false, NULL, NULL, NULL, NULL, false, '2027-01-08 15:38:02.708+00', NULL);
+INSERT INTO public.media VALUES ('19a452fa-fe68-420b-89ca-8bbf777d4a75', 'merge', NULL, 'ready', NULL, NULL, 34271, 'audio/mpeg', 'mp3', 2000, NULL, 0, '', '', '', NULL, NULL, false, NULL, NULL, NULL, NULL, false, '2027-01-08 15:38:04.408573+00', '[]');
+INSERT INTO public.media VALUES ('85acf431-8967-5903-ac76-803478ada824', 'clip', NULL, 'ready', NULL, NULL, 48044, 'audio/wav', 'wav', 3000, -12.926993614688856, -12.231128716492623, 'wsLCwsLCwsLCwsLCwsLCwsLCwsLCwsLCwsLCwsLC', '////////////////////////////////////////////////////////////////////////////////', '////////////////////////////////////////////////////////////////', NULL, NULL, false, NULL, NULL, NULL, NULL, false, '2027-01-08 15:38:04.767+00', NULL);
 
 
-INSERT INTO public.merge_runs VALUES ('9688a8a3-69c1-425e-ba1d-ff2d8f95032c', '1f706a79-52d6-4e50-9b26-6a2ab8718008', 1, '1ac0e984fea4ceb56c4070a3bf463b7149fb6de62b563195c70955ccd00ae393', '[{"id": "26834c85-d76b-457b-8941-c027846f6f92", "cuts": [{"endMs": 1000, "startMs": 500}], "kind": "recording", "name": "Opening", "marks": [40], "order": 0, "volume": 1, "fadeInMs": 100, "fadeOutMs": 0, "sourceUrl": "media:15aa6b89-9786-4913-af10-b1d8cfd9a243", "trimEndMs": 3000, "trimStartMs": 0}, {"id": "aee7b35e-4ef3-4ce5-93b3-1e4a3671b2af", "kind": "sfx", "order": 0, "under": {"atMs": 1200, "segmentId": "26834c85-d76b-457b-8941-c027846f6f92"}, "volume": 1, "fadeInMs": 0, "fadeOutMs": 0, "sourceUrl": "media:15aa6b89-9786-4913-af10-b1d8cfd9a243", "trimEndMs": 1000, "trimStartMs": 0}, {"id": "f541e1ce-c57b-4692-b4a5-459ebeeac4cd", "bed": {"segmentIds": "all"}, "kind": "music", "order": 0, "volume": 0.5, "fadeInMs": 0, "fadeOutMs": 0, "sourceUrl": "media:15aa6b89-9786-4913-af10-b1d8cfd9a243", "trimEndMs": 3000, "trimStartMs": 0}]', 0, 0, false);
+INSERT INTO public.merge_runs VALUES ('99b40ca7-0740-46de-9c29-bd8e6dbf1848', 'f530187e-d1e1-4bce-87ab-faacff008e58', 1, '426f3721ad8bf38288753d6689909a353d9bec694b9758b8e4cf16a37e0f0f80', '[{"id": "cfb05682-0a4d-4984-9f8b-0bcf439964d3", "cuts": [{"endMs": 1000, "startMs": 500}], "kind": "recording", "name": "Opening", "marks": [40], "order": 0, "volume": 1, "fadeInMs": 100, "fadeOutMs": 0, "sourceUrl": "media:fb48becf-ec9f-4bb5-b86f-3162d0a699bb", "trimEndMs": 3000, "trimStartMs": 0}, {"id": "929037ea-1301-4af4-a1ca-30abc1f71290", "kind": "sfx", "order": 0, "under": {"atMs": 1200, "segmentId": "cfb05682-0a4d-4984-9f8b-0bcf439964d3"}, "volume": 1, "fadeInMs": 0, "fadeOutMs": 0, "sourceUrl": "media:fb48becf-ec9f-4bb5-b86f-3162d0a699bb", "trimEndMs": 1000, "trimStartMs": 0}, {"id": "d4c40976-1b2e-4dbe-8e14-d9bbf880e878", "bed": {"segmentIds": "all"}, "kind": "music", "order": 0, "volume": 0.5, "fadeInMs": 0, "fadeOutMs": 0, "sourceUrl": "media:fb48becf-ec9f-4bb5-b86f-3162d0a699bb", "trimEndMs": 3000, "trimStartMs": 0}]', 0, 0, false);
 
 
-INSERT INTO public.merges VALUES ('4c82190b-ebec-45be-bf33-f91669b21c17', '15bc5f2f-5600-4a67-a057-1ae836e97dd6', 1, '15bc5f2f-5600-4a67-a057-1ae836e97dd6');
-INSERT INTO public.merges VALUES ('a90b950e-1415-4197-b599-67d03b3d6873', '850ae1f8-cb37-48d1-8d02-413ee9c5523f', 1, '850ae1f8-cb37-48d1-8d02-413ee9c5523f');
-INSERT INTO public.merges VALUES ('a73d8e03-6e59-4229-8ab6-b925659e8643', 'fc617a84-cc23-446e-a516-6a315bfe259d', 1, 'fc617a84-cc23-446e-a516-6a315bfe259d');
-INSERT INTO public.merges VALUES ('fd9d5b9e-b453-415d-ac8e-40d1333f2813', '9b413f13-441c-4ba7-9986-5e7e78a9dafa', 1, '9b413f13-441c-4ba7-9986-5e7e78a9dafa');
+INSERT INTO public.merges VALUES ('2531442c-d923-4584-994b-83987d5d315f', '4dbe6db1-2c31-475d-a887-162449ff86d1', 1, '4dbe6db1-2c31-475d-a887-162449ff86d1');
+INSERT INTO public.merges VALUES ('afe8a1a0-391e-4c1e-8b45-7681434acb8c', 'fc8d318a-d1e4-4fe8-9fa9-50450749d86d', 1, 'fc8d318a-d1e4-4fe8-9fa9-50450749d86d');
+INSERT INTO public.merges VALUES ('5ecde0a6-b321-42e5-9dec-6409a58048d9', '323b931d-992b-4996-86d6-1979052aeabc', 1, '323b931d-992b-4996-86d6-1979052aeabc');
+INSERT INTO public.merges VALUES ('f2da45e8-411f-4af4-9cea-01034c5cc3fa', '19a452fa-fe68-420b-89ca-8bbf777d4a75', 1, '19a452fa-fe68-420b-89ca-8bbf777d4a75');
 
 
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('df68c12c-c7b9-4a13-b262-4574025e1f5a', 1, 'c8660d41-9663-48bf-9686-05b9bc53478d', 'a55044c9-0c9c-42e7-b33a-456f7633c771', 'When''s the next one?', '2027-01-08 15:20:02.069+00', false);
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('82cd5cb0-6a62-4805-80fc-cbaae91491bb', 1, '4edfc23f-5342-430c-b7fb-f2ea0891de7e', 'c14c4a2a-4da7-4fb2-814c-9c107c74a085', 'When''s the next one?', '2027-01-08 15:38:04.266+00', false);
 
 
 INSERT INTO public.packs VALUES ('house', 2, 'cf0d68c6729b0957026484909c35f55acd83dcc0efc08c6d0cbe91698e35aac0');
 
 
-INSERT INTO public.play_days VALUES ('4342ef39-a11e-45ee-8282-4580af68c067', '4342ef39-a11e-45ee-8282-4580af68c067', '2027-01-08 00:00:00+00', 1, 0, 'country', 'unknown');
-INSERT INTO public.play_days VALUES ('4342ef39-a11e-45ee-8282-4580af68c067', '4342ef39-a11e-45ee-8282-4580af68c067', '2027-01-08 00:00:00+00', 1, 0, 'device', 'unknown');
-INSERT INTO public.play_days VALUES ('4342ef39-a11e-45ee-8282-4580af68c067', '4342ef39-a11e-45ee-8282-4580af68c067', '2027-01-08 00:00:00+00', 1, 0, 'episode', '4c82190b-ebec-45be-bf33-f91669b21c17');
-INSERT INTO public.play_days VALUES ('4342ef39-a11e-45ee-8282-4580af68c067', '4342ef39-a11e-45ee-8282-4580af68c067', '2027-01-08 00:00:00+00', 1, 0, 'os', 'unknown');
-INSERT INTO public.play_days VALUES ('4342ef39-a11e-45ee-8282-4580af68c067', '4342ef39-a11e-45ee-8282-4580af68c067', '2027-01-08 00:00:00+00', 1, 0, 'platform', 'Mynah');
-INSERT INTO public.play_days VALUES ('4342ef39-a11e-45ee-8282-4580af68c067', '4c82190b-ebec-45be-bf33-f91669b21c17', '2027-01-08 00:00:00+00', 1, 0, 'country', 'unknown');
-INSERT INTO public.play_days VALUES ('4342ef39-a11e-45ee-8282-4580af68c067', '4c82190b-ebec-45be-bf33-f91669b21c17', '2027-01-08 00:00:00+00', 1, 0, 'device', 'unknown');
-INSERT INTO public.play_days VALUES ('4342ef39-a11e-45ee-8282-4580af68c067', '4c82190b-ebec-45be-bf33-f91669b21c17', '2027-01-08 00:00:00+00', 1, 0, 'episode', '4c82190b-ebec-45be-bf33-f91669b21c17');
-INSERT INTO public.play_days VALUES ('4342ef39-a11e-45ee-8282-4580af68c067', '4c82190b-ebec-45be-bf33-f91669b21c17', '2027-01-08 00:00:00+00', 1, 0, 'os', 'unknown');
-INSERT INTO public.play_days VALUES ('4342ef39-a11e-45ee-8282-4580af68c067', '4c82190b-ebec-45be-bf33-f91669b21c17', '2027-01-08 00:00:00+00', 1, 0, 'platform', 'Mynah');
+INSERT INTO public.play_days VALUES ('9eaeaccd-4d29-45b9-ae60-165318d0ee29', '2531442c-d923-4584-994b-83987d5d315f', '2027-01-08 00:00:00+00', 1, 0, 'country', 'unknown');
+INSERT INTO public.play_days VALUES ('9eaeaccd-4d29-45b9-ae60-165318d0ee29', '2531442c-d923-4584-994b-83987d5d315f', '2027-01-08 00:00:00+00', 1, 0, 'device', 'unknown');
+INSERT INTO public.play_days VALUES ('9eaeaccd-4d29-45b9-ae60-165318d0ee29', '2531442c-d923-4584-994b-83987d5d315f', '2027-01-08 00:00:00+00', 1, 0, 'episode', '2531442c-d923-4584-994b-83987d5d315f');
+INSERT INTO public.play_days VALUES ('9eaeaccd-4d29-45b9-ae60-165318d0ee29', '2531442c-d923-4584-994b-83987d5d315f', '2027-01-08 00:00:00+00', 1, 0, 'os', 'unknown');
+INSERT INTO public.play_days VALUES ('9eaeaccd-4d29-45b9-ae60-165318d0ee29', '2531442c-d923-4584-994b-83987d5d315f', '2027-01-08 00:00:00+00', 1, 0, 'platform', 'Mynah');
+INSERT INTO public.play_days VALUES ('9eaeaccd-4d29-45b9-ae60-165318d0ee29', '9eaeaccd-4d29-45b9-ae60-165318d0ee29', '2027-01-08 00:00:00+00', 1, 0, 'country', 'unknown');
+INSERT INTO public.play_days VALUES ('9eaeaccd-4d29-45b9-ae60-165318d0ee29', '9eaeaccd-4d29-45b9-ae60-165318d0ee29', '2027-01-08 00:00:00+00', 1, 0, 'device', 'unknown');
+INSERT INTO public.play_days VALUES ('9eaeaccd-4d29-45b9-ae60-165318d0ee29', '9eaeaccd-4d29-45b9-ae60-165318d0ee29', '2027-01-08 00:00:00+00', 1, 0, 'episode', '2531442c-d923-4584-994b-83987d5d315f');
+INSERT INTO public.play_days VALUES ('9eaeaccd-4d29-45b9-ae60-165318d0ee29', '9eaeaccd-4d29-45b9-ae60-165318d0ee29', '2027-01-08 00:00:00+00', 1, 0, 'os', 'unknown');
+INSERT INTO public.play_days VALUES ('9eaeaccd-4d29-45b9-ae60-165318d0ee29', '9eaeaccd-4d29-45b9-ae60-165318d0ee29', '2027-01-08 00:00:00+00', 1, 0, 'platform', 'Mynah');
 
 
-INSERT INTO public.play_quarters VALUES ('4342ef39-a11e-45ee-8282-4580af68c067', '4342ef39-a11e-45ee-8282-4580af68c067', '2027-01-08 15:15:00+00', 1, 0);
-INSERT INTO public.play_quarters VALUES ('4342ef39-a11e-45ee-8282-4580af68c067', '4c82190b-ebec-45be-bf33-f91669b21c17', '2027-01-08 15:15:00+00', 1, 0);
+INSERT INTO public.play_quarters VALUES ('9eaeaccd-4d29-45b9-ae60-165318d0ee29', '2531442c-d923-4584-994b-83987d5d315f', '2027-01-08 15:30:00+00', 1, 0);
+INSERT INTO public.play_quarters VALUES ('9eaeaccd-4d29-45b9-ae60-165318d0ee29', '9eaeaccd-4d29-45b9-ae60-165318d0ee29', '2027-01-08 15:30:00+00', 1, 0);
 
 
-INSERT INTO public.play_tally VALUES ('2027-01-08 15:20:05.53+00');
+INSERT INTO public.play_tally VALUES ('2027-01-08 15:38:04.772+00');
 
 
-INSERT INTO public.player_colors VALUES ('4342ef39-a11e-45ee-8282-4580af68c067', '#000000', '#ffffff');
+INSERT INTO public.player_colors VALUES ('9eaeaccd-4d29-45b9-ae60-165318d0ee29', '#000000', '#ffffff');
 
 
-INSERT INTO public.playlist_items VALUES ('36c2a8bd-c421-4059-99c2-15dda616ec39', '4c82190b-ebec-45be-bf33-f91669b21c17', 0);
+INSERT INTO public.playlist_items VALUES ('39b85e8b-7b2b-49c0-b853-14ccf4194f19', '2531442c-d923-4584-994b-83987d5d315f', 0);
 
 
-INSERT INTO public.playlists VALUES ('36c2a8bd-c421-4059-99c2-15dda616ec39', '91ba5f54-966f-428a-8192-f71713536997', 'For the train', '2027-01-08 15:20:02.383+00');
+INSERT INTO public.playlists VALUES ('39b85e8b-7b2b-49c0-b853-14ccf4194f19', '4f98a71a-e3c0-4bfa-97de-41d78a3d7bde', 'For the train', '2027-01-08 15:38:04.306+00');
 
 
-INSERT INTO public.plays VALUES ('2c8dd61a-89bf-461d-8e52-e26bb25d126a', '4342ef39-a11e-45ee-8282-4580af68c067', '4c82190b-ebec-45be-bf33-f91669b21c17', '2027-01-08 15:19:58.392+00', 2, 1, 0, 'unknown', 'unknown', 'unknown', 'Mynah');
+INSERT INTO public.plays VALUES ('e78af0fe-00d9-4c30-b5d8-eef7da8a0fca', '9eaeaccd-4d29-45b9-ae60-165318d0ee29', '2531442c-d923-4584-994b-83987d5d315f', '2027-01-08 15:38:02.803+00', 2, 1, 0, 'unknown', 'unknown', 'unknown', 'Mynah');
 
 
-INSERT INTO public.podcasts VALUES ('a2d4999c-6e94-400e-8e42-d6aa46e725aa', '7cb1a6b0-77b6-4946-b4d0-a02e7a2078dc', 'Night Tales', '', 'Fiction', 'en', false, 'public', NULL, NULL, true, NULL, 'dd9b873e-7bc1-595b-8d3e-dd2ff7dc7683', '46f09fb86349491695d921d1be022e2e', '2027-01-08 15:19:46.59+00', '2027-01-08 15:19:46.59+00', NULL, NULL, 0, NULL, 0, 0, NULL, NULL);
-INSERT INTO public.podcasts VALUES ('4b9736ad-4c9a-47b7-b99b-790fb1d1de6e', '91ba5f54-966f-428a-8192-f71713536997', 'Night Tales', '', 'Fiction', 'en', false, 'private', NULL, NULL, true, NULL, '65b2c8be-e63d-540d-ae42-a3e28f01d6fe', '679fcd9102224247a01428ff9c6d2fee', '2027-01-08 15:19:54.685+00', '2027-01-08 15:19:54.685+00', NULL, NULL, 1, NULL, 0, 1, 'a73d8e03-6e59-4229-8ab6-b925659e8643', '2027-01-08 15:19:55.125+00');
-INSERT INTO public.podcasts VALUES ('4342ef39-a11e-45ee-8282-4580af68c067', '91ba5f54-966f-428a-8192-f71713536997', 'Night Tales', '', 'Fiction', 'en', false, 'public', NULL, NULL, true, NULL, 'a3bfc956-d5be-5656-8166-1628e267669b', 'e6e779d5973f4cc6b22b1e8a5458ce13', '2027-01-08 15:19:53.266+00', '2027-01-08 15:19:53.298+00', NULL, 'eba4dfc0-01ca-4bac-88c8-46e4e0463285', 4, NULL, 0, 1, '4c82190b-ebec-45be-bf33-f91669b21c17', '2027-01-08 15:19:54.039+00');
+INSERT INTO public.podcasts VALUES ('f18693bb-e87e-40b2-a6b1-beb929628dde', '0ef15b8d-8598-4bcd-9a8f-786b5bc2ac17', 'Night Tales', '', 'Fiction', 'en', false, 'public', NULL, NULL, true, NULL, '3d53d3ad-d2db-544e-ae10-39ccb7c6ca28', 'c6655bb2082a49ef839bf755b796d3a5', '2027-01-08 15:38:01.724+00', '2027-01-08 15:38:01.724+00', NULL, NULL, 0, NULL, 0, 0, NULL, NULL);
+INSERT INTO public.podcasts VALUES ('dfcc1518-2baa-4b2f-99bf-cf91cd7bc943', '4f98a71a-e3c0-4bfa-97de-41d78a3d7bde', 'Night Tales', '', 'Fiction', 'en', false, 'private', NULL, NULL, true, NULL, 'd3fa3c09-2f05-5e41-9895-85b89fff58f7', 'e0f0f631b31249c6ac83da83fce6f275', '2027-01-08 15:38:02.507+00', '2027-01-08 15:38:02.507+00', NULL, NULL, 1, NULL, 0, 1, '5ecde0a6-b321-42e5-9dec-6409a58048d9', '2027-01-08 15:38:02.538+00');
+INSERT INTO public.podcasts VALUES ('9eaeaccd-4d29-45b9-ae60-165318d0ee29', '4f98a71a-e3c0-4bfa-97de-41d78a3d7bde', 'Night Tales', '', 'Fiction', 'en', false, 'public', NULL, NULL, true, NULL, '5c1af5c7-6f7f-5098-a21f-393c0251caae', '4670fa4858174e17aa2ce42b01fb9b2f', '2027-01-08 15:38:02.341+00', '2027-01-08 15:38:02.36+00', NULL, '024c814d-4404-4ebf-8678-86cae3a61484', 4, NULL, 0, 1, '2531442c-d923-4584-994b-83987d5d315f', '2027-01-08 15:38:02.418+00');
 
 
-INSERT INTO public.pro_grants VALUES ('91ba5f54-966f-428a-8192-f71713536997', NULL);
-INSERT INTO public.pro_grants VALUES ('7cb1a6b0-77b6-4946-b4d0-a02e7a2078dc', NULL);
+INSERT INTO public.pro_grants VALUES ('4f98a71a-e3c0-4bfa-97de-41d78a3d7bde', NULL);
+INSERT INTO public.pro_grants VALUES ('0ef15b8d-8598-4bcd-9a8f-786b5bc2ac17', NULL);
 
 
-INSERT INTO public.purchases VALUES ('apple', '1', '91ba5f54-966f-428a-8192-f71713536997', 'renewing', '2027-02-07 15:20:03.012+00', '2027-01-08 15:20:03.012+00');
+INSERT INTO public.purchases VALUES ('apple', '1', '4f98a71a-e3c0-4bfa-97de-41d78a3d7bde', 'renewing', '2027-02-07 15:38:04.386+00', '2027-01-08 15:38:04.386+00');
 
 
-INSERT INTO public.rate_limits VALUES ('H7Ij9kr7rpeALDCJy0fhiHugmjS0TARK4-Ykd26YIyQ', 1, '2027-01-08 15:20:46.433+00');
-INSERT INTO public.rate_limits VALUES ('NFMomzss5BTf171KMNw6jDwbtlSIj7kASOEz7j0t8ow', 1, '2027-01-09 15:19:47.153+00');
-INSERT INTO public.rate_limits VALUES ('A98jiH_tPUlZ8l6x-iXNyiGZDY7leRZCAYoZzQ1HFBM', 1, '2027-01-09 15:19:47.206+00');
-INSERT INTO public.rate_limits VALUES ('3pBEL5F3KS-N14YG9Cei2-HtTzHlmSTGFjfpc9_WQ9A', 1, '2027-01-09 15:19:55.417+00');
-INSERT INTO public.rate_limits VALUES ('RuxcaIwqD8Cr5AQza9hIDUuJsC5mi90CoKv2Q7ME4Tw', 2, '2027-01-09 15:19:55.335+00');
-INSERT INTO public.rate_limits VALUES ('qLk-Xzh1V4kJIYR8Nd9dS9jRZ99riZ2MalLL_7R9l0w', 1, '2027-01-09 15:19:55.722+00');
-INSERT INTO public.rate_limits VALUES ('JZJ9jklp9Imon8Wxf6C88vlJfzRKCJ2VWv9S8XfaQd8', 1, '2027-01-08 15:20:55.949+00');
-INSERT INTO public.rate_limits VALUES ('e5BuvS8OgcHNGLm2BExMzY3dkpuyBKB1M9PUOoX-iWI', 3, '2027-01-08 16:19:44.831+00');
-INSERT INTO public.rate_limits VALUES ('9BoBGu_cFXPF2uZTB69Mnu7-Dcl5JYSU1URKtTn3asI', 3, '2027-01-08 15:20:45.357+00');
-INSERT INTO public.rate_limits VALUES ('iNmIxJVn8RbfIm-M-FsS7UAOz5jytcge13vt9ZTot14', 1, '2027-01-08 15:20:58.073+00');
-INSERT INTO public.rate_limits VALUES ('U-modGwGfEmzV5rz2WhVZWzvr4m__sefQVUR_DbnqZg', 1, '2027-01-08 16:19:58.325+00');
-INSERT INTO public.rate_limits VALUES ('RCK4240cd4hk0YdE0gwFZUQVv21HOe3UjwaW2USgcIs', 4, '2027-01-08 15:20:57.945+00');
-INSERT INTO public.rate_limits VALUES ('iNa6AQF_w_iZoAK-ea9sFKghoEz9xWahNrzoQzw9Fig', 1, '2027-01-08 16:20:01.829+00');
-INSERT INTO public.rate_limits VALUES ('vgnZNs32Qn0qA-w1IS07CvB5HK61wGxu-iNkQgv8mIM', 1, '2027-01-08 16:20:01.881+00');
-INSERT INTO public.rate_limits VALUES ('sxLSNZsoeDcv1QTKuTqn5MYLAl_O892J1JdttcKVNz4', 1, '2027-01-08 16:20:02.012+00');
-INSERT INTO public.rate_limits VALUES ('FqNeiXQLaWQ-q0YkdK8qEh7I7fwMXvHXVmNw9hI1c40', 1, '2027-01-08 16:20:02.132+00');
-INSERT INTO public.rate_limits VALUES ('W1-ogcrfmldqqZVBeJ2Aish6bB3S7KXIFO3yxpyk5zM', 1, '2027-01-08 16:20:02.238+00');
-INSERT INTO public.rate_limits VALUES ('IInnbdGaR3toP_MPV9-qjJGBqJDc4dg6jh4eDJIx6cE', 25, '2027-01-08 15:20:44.386+00');
-INSERT INTO public.rate_limits VALUES ('gYKz9bCKIBvl7GDGK-YSp5-ehXc9mJG2f6GXOor4EQw', 1, '2027-01-08 16:20:06.772+00');
-INSERT INTO public.rate_limits VALUES ('y278aed8idPK-hz8Gn7K0zMo1z1taAo1QtpknZBypS4', 2, '2027-01-08 16:20:07.548+00');
-INSERT INTO public.rate_limits VALUES ('0HFcz30M24TYOEp9spK5dDPBinCL91frcVqYDeq0s7k', 1, '2027-01-08 15:30:19.061+00');
-INSERT INTO public.rate_limits VALUES ('q9qIIajuH4V0Ef3laDJCqjECDKbcmm98vqFL5T1qVwQ', 1, '2027-01-08 15:21:26.173+00');
+INSERT INTO public.rate_limits VALUES ('46QJ3LWEbPo9-zP4H-ZOHDm4wzvUA3KJcq2bR3o71Bw', 1, '2027-01-08 15:39:01.717+00');
+INSERT INTO public.rate_limits VALUES ('Ac_shT2JakJR2jzL8f-FwZbJJ43qgPkQUMrqJZ6TcvY', 1, '2027-01-09 15:38:01.747+00');
+INSERT INTO public.rate_limits VALUES ('dFiaeOCDXdx8lUWvDelxTFy8qOSM---keTwO_QqUe0s', 1, '2027-01-09 15:38:01.75+00');
+INSERT INTO public.rate_limits VALUES ('Q2Z4sEgf4IYJm0CwFAekDAs-uqoso2-OXlzL1j0X7rE', 1, '2027-01-09 15:38:02.555+00');
+INSERT INTO public.rate_limits VALUES ('nI2l8ov-eL6BhRJqx74gBaNCQM4dmwNcKBRnkbiT7l8', 2, '2027-01-09 15:38:02.553+00');
+INSERT INTO public.rate_limits VALUES ('7Uszpbt4jzQ1ArJJ1vIMNZ0DQseaOmw45ZXjuAOgofc', 1, '2027-01-09 15:38:02.569+00');
+INSERT INTO public.rate_limits VALUES ('BUyv_c1-RAN7zZT_bZJZ3bLJGShCYakDmHkPJqo9y3Y', 1, '2027-01-08 15:39:02.577+00');
+INSERT INTO public.rate_limits VALUES ('1E9upj-1-DPHyct8WOOwO6_vVGHRuE4fOGlzgOL7COc', 3, '2027-01-08 16:38:01.567+00');
+INSERT INTO public.rate_limits VALUES ('od97pkq6h9ueTMvAOXjAPkDu9lDkpuAgyRhfR1-hP_k', 3, '2027-01-08 15:39:01.64+00');
+INSERT INTO public.rate_limits VALUES ('0p6UxmJU_54Vc-Bic1JTZOadCc9E0BA9cuSrhKQh8Gw', 1, '2027-01-08 15:39:02.76+00');
+INSERT INTO public.rate_limits VALUES ('-ldpBMPj0dp8gY-MEVP3TPrc7TZIzku-sFuZ2gUisXI', 1, '2027-01-08 16:38:02.791+00');
+INSERT INTO public.rate_limits VALUES ('yQ8IYJSTbJ9dGpaaZm-pSjCkxgRyt_rAHe13T0WC0-8', 4, '2027-01-08 15:39:02.751+00');
+INSERT INTO public.rate_limits VALUES ('qoDRVpRC2GcxmHILv6daJkBZpX7unh1MH3m6o7h6vck', 1, '2027-01-08 16:38:04.177+00');
+INSERT INTO public.rate_limits VALUES ('SURggER2OpnqyeoyCbKyahdZnGjhpKvjJmc_xpyuzY0', 1, '2027-01-08 16:38:04.201+00');
+INSERT INTO public.rate_limits VALUES ('lwpNQ0UgkjtRiErS3_C3b3KybXLhSPpFcIvfIxaP5B4', 1, '2027-01-08 16:38:04.252+00');
+INSERT INTO public.rate_limits VALUES ('nVk8D5L07fK6Ixoj7TDOuLeWW_iPKFbDwokEIM1uW7U', 1, '2027-01-08 16:38:04.28+00');
+INSERT INTO public.rate_limits VALUES ('5ULWlyjCZakhD-amf_FsbcOS1APY4f0XectMFvmj4UA', 1, '2027-01-08 16:38:04.295+00');
+INSERT INTO public.rate_limits VALUES ('_w6hmIz5FqCVHMJ1a_zGZXS7146erjdlA0DIsCvZmRo', 25, '2027-01-08 15:39:01.501+00');
+INSERT INTO public.rate_limits VALUES ('WJaGPk33dn5vfTXcGetenu_6S1yAOCFe3yiVUUbNsGQ', 1, '2027-01-08 16:38:05.213+00');
+INSERT INTO public.rate_limits VALUES ('y278aed8idPK-hz8Gn7K0zMo1z1taAo1QtpknZBypS4', 2, '2027-01-08 16:38:05.357+00');
+INSERT INTO public.rate_limits VALUES ('xMlfBJa-XBEu3yy8x2anu99hoQa4uFw142ffdSkrjyo', 1, '2027-01-08 15:48:06.058+00');
+INSERT INTO public.rate_limits VALUES ('HPWgHPT1ASKemgSbIUl1ojELiMlBIfryxL7B9ZEgbFg', 1, '2027-01-08 15:39:06.567+00');
 
 
-INSERT INTO public.removed_takes VALUES ('b127798b-67a1-4db7-9c5c-1289739a6149', 'aae1868b-89a5-4a2b-b0c6-26858bc014d9', '{"id": "aae1868b-89a5-4a2b-b0c6-26858bc014d9", "kind": "recording", "label": "Removed", "order": 0, "volume": 1, "fadeInMs": 0, "fadeOutMs": 0, "sourceUrl": "media:15aa6b89-9786-4913-af10-b1d8cfd9a243", "trimEndMs": 3000, "trimStartMs": 0}', '[]', '2027-01-08 15:19:57.106+00');
+INSERT INTO public.removed_takes VALUES ('58703402-84c6-47c7-8b6c-438336e39a61', 'e3481b2c-f6c5-4f9e-93e2-d9437272c3b2', '{"id": "e3481b2c-f6c5-4f9e-93e2-d9437272c3b2", "kind": "recording", "label": "Removed", "order": 0, "volume": 1, "fadeInMs": 0, "fadeOutMs": 0, "sourceUrl": "media:fb48becf-ec9f-4bb5-b86f-3162d0a699bb", "trimEndMs": 3000, "trimStartMs": 0}', '[]', '2027-01-08 15:38:02.659+00');
 
 
-INSERT INTO public.reports VALUES ('c1b746a9-57a9-4e80-a77a-83da4a03975a', 'comment', '787756b0-17a1-454d-b457-a9557ff7de58', 'ef8e9519-dc65-404c-831f-2cf8eb309988', 'a55044c9-0c9c-42e7-b33a-456f7633c771', 'spam', 'Lovely 🌊', '2027-01-08 15:20:02.187+00');
+INSERT INTO public.reports VALUES ('44067d8d-5d59-4c8d-b337-d23c5a52e51c', 'comment', '8bd5bef0-a4a3-48cb-a0f1-db21353f7cd1', '40cc9798-afe0-458c-9ebb-0d1ab1ebc191', 'c14c4a2a-4da7-4fb2-814c-9c107c74a085', 'spam', 'Lovely 🌊', '2027-01-08 15:38:04.284+00');
 
 
-INSERT INTO public.saved_sounds VALUES ('99cfa8d5-b190-43a6-9a8e-34c942489b59', '91ba5f54-966f-428a-8192-f71713536997', '15aa6b89-9786-4913-af10-b1d8cfd9a243', 'My bell', 'sfx', 0, 3000, '[]', '2027-01-08 15:19:57.813+00');
+INSERT INTO public.saved_sounds VALUES ('cbe8055a-9497-4737-9316-fa3f530f9114', '4f98a71a-e3c0-4bfa-97de-41d78a3d7bde', 'fb48becf-ec9f-4bb5-b86f-3162d0a699bb', 'My bell', 'sfx', 0, 3000, '[]', '2027-01-08 15:38:02.729+00');
 
 
-INSERT INTO public.sessions VALUES ('X3IkUIkGJs5Q2xnufk5rfYX7nK22pe9n7c_aSG0_qUc', '91ba5f54-966f-428a-8192-f71713536997', '2027-04-08 15:19:44.219+00');
-INSERT INTO public.sessions VALUES ('OOUsbO_91WT3soaoQK6DSsqry-ZDwZwLYuuio8KUn1c', '7cb1a6b0-77b6-4946-b4d0-a02e7a2078dc', '2027-04-08 15:19:46.161+00');
-INSERT INTO public.sessions VALUES ('V4HCO3ZGxfWMcaX7Qf27fFGc_9bPnIu8KteYGPvaRBI', '91ba5f54-966f-428a-8192-f71713536997', '2027-04-08 15:19:46.982+00');
-INSERT INTO public.sessions VALUES ('3eA6AoJN7k8NAidLwTdOIyJDlat7vCCSdBl79kmpZWg', '7a2f49df-62c5-4851-8a12-85f1d40740e7', '2027-04-08 15:19:55.589+00');
-INSERT INTO public.sessions VALUES ('6kPhXTEyryyKWI3XCL_nNLEb9_w0zydXOCEMOScXxbc', 'a55044c9-0c9c-42e7-b33a-456f7633c771', '2027-04-08 15:19:57.922+00');
-INSERT INTO public.sessions VALUES ('LvEcgvnvl8vlXzXSV9b0mZmL1Zlv1yzy9vR9_xVY0Qg', 'ef8e9519-dc65-404c-831f-2cf8eb309988', '2027-04-08 15:19:58.046+00');
+INSERT INTO public.sessions VALUES ('wvYgrFwsPGJBBgOgFNxJ5j943ozbYGaXMNcQp5o-Yhg', '4f98a71a-e3c0-4bfa-97de-41d78a3d7bde', '2027-04-08 15:38:01.463+00');
+INSERT INTO public.sessions VALUES ('vAMLRGlypoH32Ca_S8POrDA6VgXQ1hlNp3xHTUUMhJY', '0ef15b8d-8598-4bcd-9a8f-786b5bc2ac17', '2027-04-08 15:38:01.702+00');
+INSERT INTO public.sessions VALUES ('n5_6dQ0wy7-2fEmu5clLZ0DYj7IX4jzES-M754TO_-Q', '4f98a71a-e3c0-4bfa-97de-41d78a3d7bde', '2027-04-08 15:38:01.741+00');
+INSERT INTO public.sessions VALUES ('Ek5tYBZoHnBFEAw3mD1pejgw-C_mv4Aa_dSmeO--e6k', 'ad2b3881-3ffb-4b41-a93c-1764866e59ea', '2027-04-08 15:38:02.563+00');
+INSERT INTO public.sessions VALUES ('OGeTzWTnmz_75Qo8kagdayoUg37fRBi_KmI6r7euWds', 'c14c4a2a-4da7-4fb2-814c-9c107c74a085', '2027-04-08 15:38:02.747+00');
+INSERT INTO public.sessions VALUES ('qOJ3aTul0fyCKTtsEOe6RP28CWv41dMQCBLy2PucxXY', '40cc9798-afe0-458c-9ebb-0d1ab1ebc191', '2027-04-08 15:38:02.757+00');
 
 
-INSERT INTO public.show_entries VALUES ('a2d4999c-6e94-400e-8e42-d6aa46e725aa', 0, true, 'night tales', '''night'':1A ''tales'':2A', '''fiction'':3B ''night'':1A ''tales'':2A');
-INSERT INTO public.show_entries VALUES ('4342ef39-a11e-45ee-8282-4580af68c067', 0, true, 'night tales', '''night'':1A ''tales'':2A', '''fiction'':4B ''night'':1A ''tales'':2A ''கயல்விழி'':3B');
-INSERT INTO public.show_entries VALUES ('4b9736ad-4c9a-47b7-b99b-790fb1d1de6e', 0, false, 'night tales', '''night'':1A ''tales'':2A', '''fiction'':4B ''night'':1A ''tales'':2A ''கயல்விழி'':3B');
+INSERT INTO public.show_entries VALUES ('f18693bb-e87e-40b2-a6b1-beb929628dde', 0, true, 'night tales', '''night'':1A ''tales'':2A', '''fiction'':3B ''night'':1A ''tales'':2A');
+INSERT INTO public.show_entries VALUES ('9eaeaccd-4d29-45b9-ae60-165318d0ee29', 0, true, 'night tales', '''night'':1A ''tales'':2A', '''fiction'':4B ''night'':1A ''tales'':2A ''கயல்விழி'':3B');
+INSERT INTO public.show_entries VALUES ('dfcc1518-2baa-4b2f-99bf-cf91cd7bc943', 0, false, 'night tales', '''night'':1A ''tales'':2A', '''fiction'':4B ''night'':1A ''tales'':2A ''கயல்விழி'':3B');
 
 
-INSERT INTO public.show_links VALUES ('067ffb60-1617-417c-9c77-36229af34a52', '4342ef39-a11e-45ee-8282-4580af68c067', 'https://example.org/night-tales', '2027-01-08 15:20:02.972+00');
+INSERT INTO public.show_links VALUES ('2b839ab8-41ca-40ba-9a81-bfa432f99faf', '9eaeaccd-4d29-45b9-ae60-165318d0ee29', 'https://example.org/night-tales', '2027-01-08 15:38:04.379+00');
 
 
-INSERT INTO public.subscriptions VALUES ('a55044c9-0c9c-42e7-b33a-456f7633c771', '4342ef39-a11e-45ee-8282-4580af68c067', true, '2027-01-08 15:19:58.215+00');
+INSERT INTO public.subscriptions VALUES ('c14c4a2a-4da7-4fb2-814c-9c107c74a085', '9eaeaccd-4d29-45b9-ae60-165318d0ee29', true, '2027-01-08 15:38:02.77+00');
 
 
-INSERT INTO public.team_members VALUES ('0b2d86fe-a087-42c4-81d1-a1771cfd9b5e', 'a2d4999c-6e94-400e-8e42-d6aa46e725aa', '91ba5f54-966f-428a-8192-f71713536997', 'ebe396b1@example.com', 'viewer', '2027-01-08 15:19:47.341+00');
-INSERT INTO public.team_members VALUES ('3411a54a-0d32-4697-b6df-484ad5395aed', '4342ef39-a11e-45ee-8282-4580af68c067', '7a2f49df-62c5-4851-8a12-85f1d40740e7', '6322f76c@example.com', 'editor', '2027-01-08 15:19:55.805+00');
+INSERT INTO public.team_members VALUES ('003d8f9e-5415-4926-adeb-e2e3515de5c9', 'f18693bb-e87e-40b2-a6b1-beb929628dde', '4f98a71a-e3c0-4bfa-97de-41d78a3d7bde', '47901ea7@example.com', 'viewer', '2027-01-08 15:38:01.753+00');
+INSERT INTO public.team_members VALUES ('55140091-6472-4a4e-abfd-dc37b14ba400', '9eaeaccd-4d29-45b9-ae60-165318d0ee29', 'ad2b3881-3ffb-4b41-a93c-1764866e59ea', '4c8cfc3a@example.com', 'editor', '2027-01-08 15:38:02.571+00');
 
 
-INSERT INTO public.threads VALUES ('c8660d41-9663-48bf-9686-05b9bc53478d', 'a55044c9-0c9c-42e7-b33a-456f7633c771', '91ba5f54-966f-428a-8192-f71713536997', '4342ef39-a11e-45ee-8282-4580af68c067', '2027-01-08 15:20:02.069+00');
+INSERT INTO public.threads VALUES ('4edfc23f-5342-430c-b7fb-f2ea0891de7e', 'c14c4a2a-4da7-4fb2-814c-9c107c74a085', '4f98a71a-e3c0-4bfa-97de-41d78a3d7bde', '9eaeaccd-4d29-45b9-ae60-165318d0ee29', '2027-01-08 15:38:04.266+00');
 
 
-INSERT INTO public.transcripts VALUES ('88c07a65-8bca-4313-b53e-0dd4cf7034ad', '4c82190b-ebec-45be-bf33-f91669b21c17', '15bc5f2f-5600-4a67-a057-1ae836e97dd6', 'en', '[{"text": "The lamp went out.", "endMs": 5000, "startMs": 0}]', true, '2027-01-08 15:19:54.43+00');
+INSERT INTO public.transcripts VALUES ('a4e774f0-aecf-415c-9fdb-cb1906455979', '2531442c-d923-4584-994b-83987d5d315f', '4dbe6db1-2c31-475d-a887-162449ff86d1', 'en', '[{"text": "The lamp went out.", "endMs": 5000, "startMs": 0}]', true, '2027-01-08 15:38:02.483+00');
 
 
-INSERT INTO public.users VALUES ('7cb1a6b0-77b6-4946-b4d0-a02e7a2078dc', '86a7cbe0@example.com', '', 'pro', NULL, 'system', 'en', '2027-01-08 15:19:46.058+00');
-INSERT INTO public.users VALUES ('91ba5f54-966f-428a-8192-f71713536997', 'ebe396b1@example.com', 'கயல்விழி', 'pro', NULL, 'system', 'ta', '2027-01-08 15:19:44.113+00');
-INSERT INTO public.users VALUES ('7a2f49df-62c5-4851-8a12-85f1d40740e7', '6322f76c@example.com', '', 'free', NULL, 'system', 'en', '2027-01-08 15:19:55.539+00');
-INSERT INTO public.users VALUES ('a55044c9-0c9c-42e7-b33a-456f7633c771', '0f93b4fa@example.com', 'मीरा', 'free', NULL, 'system', 'en', '2027-01-08 15:19:57.891+00');
-INSERT INTO public.users VALUES ('ef8e9519-dc65-404c-831f-2cf8eb309988', '59733589@example.com', 'Heckler', 'free', NULL, 'system', 'en', '2027-01-08 15:19:58.02+00');
+INSERT INTO public.users VALUES ('0ef15b8d-8598-4bcd-9a8f-786b5bc2ac17', '16a6784e@example.com', '', 'pro', NULL, 'system', 'en', '2027-01-08 15:38:01.696+00');
+INSERT INTO public.users VALUES ('4f98a71a-e3c0-4bfa-97de-41d78a3d7bde', '47901ea7@example.com', 'கயல்விழி', 'pro', NULL, 'system', 'ta', '2027-01-08 15:38:01.429+00');
+INSERT INTO public.users VALUES ('ad2b3881-3ffb-4b41-a93c-1764866e59ea', '4c8cfc3a@example.com', '', 'free', NULL, 'system', 'en', '2027-01-08 15:38:02.562+00');
+INSERT INTO public.users VALUES ('c14c4a2a-4da7-4fb2-814c-9c107c74a085', '6e639683@example.com', 'मीरा', 'free', NULL, 'system', 'en', '2027-01-08 15:38:02.744+00');
+INSERT INTO public.users VALUES ('40cc9798-afe0-458c-9ebb-0d1ab1ebc191', '49c138d6@example.com', 'Heckler', 'free', NULL, 'system', 'en', '2027-01-08 15:38:02.754+00');
 
 
 SELECT pg_catalog.setval('graphile_worker.job_queues_id_seq', 1, false);
@@ -1305,7 +1308,7 @@ SELECT pg_catalog.setval('graphile_worker.job_queues_id_seq', 1, false);
 SELECT pg_catalog.setval('graphile_worker.jobs_id_seq1', 14, true);
 
 
-SELECT pg_catalog.setval('graphile_worker.tasks_id_seq', 66, true);
+SELECT pg_catalog.setval('graphile_worker.tasks_id_seq', 68, true);
 
 
 SELECT pg_catalog.setval('public.comments_position_seq', 1, true);
