@@ -82,7 +82,11 @@ export class M4aPacker {
     this.frameSizes.forEach((size, frame) => sizes.setUint32(4 * frame, size));
     return box(
       'stbl',
-      fullBox('stsd', u32(1), box('mp4a', zeros(6), u16(1, 0, 0, 0, 0, channels, 16, 0, 0, rate, 0), fullBox('esds', stream))),
+      fullBox(
+        'stsd',
+        u32(1),
+        box('mp4a', zeros(6), u16(1, 0, 0, 0, 0, channels, 16, 0, 0, rate, 0), fullBox('esds', stream)),
+      ),
       fullBox('stts', u32(1, count, SAMPLES_PER_FRAME)),
       fullBox('stsc', u32(1, 1, count, 1)),
       fullBox('stsz', u32(0, count), new Uint8Array(sizes.buffer)),

@@ -10,7 +10,7 @@ async function repack(adts: File, m4a: File) {
   const packer = new M4aPacker();
   try {
     output.writeBytes(packer.head());
-    for (let at = 0; at < adts.size; ) {
+    for (let at = 0; at < adts.size;) {
       input.offset = at;
       const { audio, takenBytes } = packer.take(input.readBytes(Math.min(BLOCK_BYTES, adts.size - at)));
       if (takenBytes === 0) break;
