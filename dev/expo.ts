@@ -16,7 +16,7 @@ export function runExpo(command: string[], apiUrl = '', output: IOType = 'inheri
   };
   const child = spawn(process.execPath, [cli, ...command], {
     cwd: CLIENT_DIR,
-    stdio: ['inherit', output, 'inherit'],
+    stdio: ['inherit', output, output],
     env: { ...defaults, ...process.env, EXPO_PUBLIC_API_URL: apiUrl },
   });
   process.once('exit', () => child.kill());

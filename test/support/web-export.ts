@@ -36,8 +36,8 @@ export default async function exportWebApp() {
   rmSync(STAMP, { force: true });
   console.log('Exporting the web app.');
   const expo = runExpo(['export', '--platform', 'web', '--output-dir', WEB_DIR], '', 'pipe');
-  const [output, [code]] = await Promise.all([text(expo.stdout!), once(expo, 'exit')]);
-  if (code !== 0) throw new Error(`The web app could not be exported.\n${output}`);
+  const [[code], ...output] = await Promise.all([once(expo, 'exit'), text(expo.stdout!), text(expo.stderr!)]);
+  if (code !== 0) throw new Error(`The web app could not be exported.\n${output.join('')}`);
   execFileSync(process.execPath, [path.join(ROOT, 'frontend/scripts/add-service-worker.js'), WEB_DIR]);
   writeFileSync(STAMP, wanted);
 }
