@@ -79,7 +79,7 @@ test('Settings shows the plan that the server now reports, and changes the theme
   answer('GET /me', user);
   const changed = answer('PATCH /me', ({ body }) => ({ ...user, ...body }));
   await renderApp('/settings');
-  expect(await screen.findByText('Pro plan')).toBeVisible();
+  expect(await screen.findByText('Mynah Pro')).toBeVisible();
 
   await press('Dark', 'radio');
   expect(screen.getByText('Theme')).toHaveStyle({ color: palettes.dark.text });
