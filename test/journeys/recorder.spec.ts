@@ -90,6 +90,8 @@ test('Back closes a sheet, then ends the take, which a refused token does not in
   await signInByCode(page, server, account.user.email);
   await expectSaved(page);
   await expectCards(page, ['Take 1']);
+  const take = server.ctx.db.selectFrom('media').select('durationMs').where('ownerId', '=', account.user.id);
+  await expect.poll(async () => (await take.executeTakeFirst())?.durationMs).toBeGreaterThan(2500);
 });
 
 test('a take survives a killed tab, with its mark, its cut and its pad', async ({ page, context, account }) => {
