@@ -1,3 +1,4 @@
+import { formatClock } from '@mynah/core/clock';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { ApiError } from '@/services/api/api-error';
 import { http } from '@/services/api/client';
@@ -5,7 +6,7 @@ import { createAccountStore } from '@/stores/account-store';
 import { endSession, useSession } from '@/stores/session';
 import { useToast } from '@/stores/toast';
 import { errorMessage } from '@/utils/errors';
-import { formatAgo, formatBytes, formatClock, formatDuration } from '@/utils/format';
+import { formatAgo, formatBytes, formatDuration } from '@/utils/format';
 import { answer, refusal } from './support/api';
 import { aUser } from './support/samples';
 

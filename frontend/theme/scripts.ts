@@ -31,5 +31,3 @@ export const SCRIPTS = [
     bold: NotoSansTamil_700Bold,
   },
 ];
-
-export { hasIndianScript } from '@mynah/core/scripts';

@@ -7,8 +7,6 @@ const WEEK_MS = 7 * DAY_MS;
 
 type Instant = string | number | Date;
 
-export { formatClock } from '@mynah/core/clock';
-
 /** A rounded length: 45 s, 12 min, 1 h 5 min. */
 export function formatDuration(ms: number) {
   const seconds = Math.round(ms / 1000);

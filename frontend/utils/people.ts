@@ -1,6 +1,6 @@
 import type { Person } from '@mynah/core/api/moderation';
+import { hasIndianScript } from '@mynah/core/scripts';
 import { i18n } from '@/locales';
-import { hasIndianScript } from '@/theme/scripts';
 
 /** A letter with its marks, and the consonants that a virama joins to it. Hermes has no `Intl.Segmenter`. */
 const SYLLABLE = /[\p{L}\p{N}](?:(?:\u094d|\u09cd|\u0a4d|\u0acd|\u0b4d|\u0c4d|\u0ccd|\u0d4d)\u200d?\p{L}|\p{M})*/u;

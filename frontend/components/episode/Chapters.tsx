@@ -1,4 +1,5 @@
 import type { PlayableEpisode } from '@mynah/core/api/catalog';
+import { formatClock } from '@mynah/core/clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +8,6 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { useChapter } from '@/hooks/usePlayer';
 import { playEpisode } from '@/services/player/controls';
-import { formatClock } from '@/utils/format';
 
 const MOST_WHEN_FOLDED = 6;
 

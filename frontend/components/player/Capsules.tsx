@@ -1,4 +1,5 @@
 import type { PlayableEpisode } from '@mynah/core/api/catalog';
+import { formatClock } from '@mynah/core/clock';
 import type { LucideIcon } from 'lucide-react-native';
 import Gauge from 'lucide-react-native/icons/gauge';
 import List from 'lucide-react-native/icons/list';
@@ -16,7 +17,6 @@ import { SLEEP_MINUTES, type SleepSetting } from '@/services/player/sleep';
 import { SPEEDS, useListening } from '@/stores/listening';
 import { usePlayer } from '@/stores/player';
 import { makeStyles, radius, space } from '@/theme';
-import { formatClock } from '@/utils/format';
 
 interface CapsuleProps<Value> extends ChoiceProps<Value> {
   icon: LucideIcon;

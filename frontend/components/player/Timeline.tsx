@@ -1,4 +1,5 @@
 import type { PlayableEpisode } from '@mynah/core/api/catalog';
+import { formatClock } from '@mynah/core/clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +8,6 @@ import { Text } from '@/components/ui/Text';
 import { useChapter, useProgressMs } from '@/hooks/usePlayer';
 import { seekIn } from '@/services/player/controls';
 import { space } from '@/theme';
-import { formatClock } from '@/utils/format';
 import { useWaitingText } from './useWaitingText';
 
 /** The slider, over the time gone, the chapter and the time left. */

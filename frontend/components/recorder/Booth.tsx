@@ -1,3 +1,4 @@
+import { formatClock } from '@mynah/core/clock';
 import Info from 'lucide-react-native/icons/info';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useEffect, useState } from 'react';
@@ -11,7 +12,6 @@ import { isDeadSilent } from '@/services/recorder/level';
 import type { RecordingSession, SessionState } from '@/services/recorder/session';
 import type { Clip } from '@/services/sounds/clips';
 import { space } from '@/theme';
-import { formatClock } from '@/utils/format';
 import { LevelMeter } from './LevelMeter';
 import { LiveWaveform } from './LiveWaveform';
 import { MicrophoneChoice } from './MicrophoneChoice';

@@ -1,3 +1,4 @@
+import { formatClock } from '@mynah/core/clock';
 import Check from 'lucide-react-native/icons/check';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,6 @@ import { useStore } from 'zustand';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { RecordingSession, SessionState } from '@/services/recorder/session';
-import { formatClock } from '@/utils/format';
 
 const CAPTIONS = {
   opening: 'recorder.opening',

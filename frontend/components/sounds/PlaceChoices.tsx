@@ -1,4 +1,5 @@
 import type { Segment } from '@mynah/core/arrangement/segment';
+import { formatClock } from '@mynah/core/clock';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,6 @@ import { titleOf } from '@/components/studio/segment-look';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import type { Placement } from '@/services/sounds/placement';
-import { formatClock } from '@/utils/format';
 
 function Choice({ checked, ...row }: ListRowProps & { checked: boolean }) {
   const mark = checked ? <Icon icon={CircleCheck} color="accent" /> : <Icon icon={Circle} color="faint" />;

@@ -1,5 +1,6 @@
 import { sourceOfClip } from '@mynah/core/api/library';
 import { keptStretches } from '@mynah/core/arrangement/timeline';
+import { formatClock } from '@mynah/core/clock';
 import { clamp } from '@mynah/core/numbers';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,6 @@ import { fetchWaveform } from '@/services/sounds/adding';
 import { clipMsAt, type Audition } from '@/services/sounds/audition';
 import { slotOfClip, type Clip } from '@/services/sounds/clips';
 import { layout, space } from '@/theme';
-import { formatClock } from '@/utils/format';
 import { colorOfClip } from './artwork';
 
 const DRAWN_STEPS = 200;

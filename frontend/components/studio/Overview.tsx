@@ -1,4 +1,5 @@
 import type { Sources } from '@mynah/core/audio/source';
+import { formatClock } from '@mynah/core/clock';
 import type { MixPlan } from '@mynah/core/mix/plan';
 import { clamp } from '@mynah/core/numbers';
 import Mic from 'lucide-react-native/icons/mic';
@@ -14,7 +15,6 @@ import { useIsDesktop } from '@/hooks/useIsDesktop';
 import { usePreviewState } from '@/hooks/usePreview';
 import { useWidth } from '@/hooks/useWidth';
 import { makeStyles, space } from '@/theme';
-import { formatClock } from '@/utils/format';
 import { adjustable } from './adjustable';
 import { Lanes } from './Lanes';
 import { PlayButton } from './PlayButton';

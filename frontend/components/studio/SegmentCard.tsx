@@ -1,5 +1,6 @@
 import { isVoice, type Layer, type Segment } from '@mynah/core/arrangement/segment';
 import { isHeard, keptMs, keptStretches, slotAlone, toEpisodeMs } from '@mynah/core/arrangement/timeline';
+import { formatClock } from '@mynah/core/clock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
@@ -11,7 +12,6 @@ import { Touchable } from '@/components/ui/Touchable';
 import { Waveform } from '@/components/ui/Waveform';
 import { usePreviewState } from '@/hooks/usePreview';
 import { radius, space } from '@/theme';
-import { formatClock } from '@/utils/format';
 import type { Row } from './rows';
 import { colorOf, formatLength, iconOf, titleOf } from './segment-look';
 import { useStudio } from './studio-context';

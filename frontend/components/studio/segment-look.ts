@@ -1,4 +1,5 @@
 import type { Segment, SegmentKind } from '@mynah/core/arrangement/segment';
+import { formatClock } from '@mynah/core/clock';
 import { laneOf, type Lane } from '@mynah/core/mix/cue';
 import type { LucideIcon } from 'lucide-react-native';
 import FileHeadphone from 'lucide-react-native/icons/file-headphone';
@@ -7,7 +8,6 @@ import Music from 'lucide-react-native/icons/music';
 import Zap from 'lucide-react-native/icons/zap';
 import { i18n } from '@/locales';
 import type { ColorName } from '@/theme';
-import { formatClock } from '@/utils/format';
 
 export const LANE_COLORS: Record<Lane, ColorName> = { voice: 'accent', music: 'music', effects: 'effects' };
 

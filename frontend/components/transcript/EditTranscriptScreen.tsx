@@ -1,4 +1,5 @@
 import { LONGEST_LINE, type Transcript, type TranscriptLine } from '@mynah/core/api/transcripts';
+import { formatClock } from '@mynah/core/clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +13,6 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useOwnTranscript, useSaveTranscript } from '@/hooks/useTranscripts';
 import { toast } from '@/stores/toast';
 import { space } from '@/theme';
-import { formatClock } from '@/utils/format';
 import { goBack } from '@/utils/navigation';
 import { LineList } from './LineList';
 import { LineRow } from './LineRow';

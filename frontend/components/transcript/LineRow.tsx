@@ -1,10 +1,10 @@
+import { formatClock } from '@mynah/core/clock';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { makeStyles, radius, space, tint } from '@/theme';
-import { formatClock } from '@/utils/format';
 
 interface Props {
   startMs: number;

@@ -1,8 +1,9 @@
+import { hasIndianScript } from '@mynah/core/scripts';
 import { Children } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { useColors, type ColorName } from '@/theme';
 import { fontFor } from '@/theme/fonts';
-import { hasIndianScript, type Weight } from '@/theme/scripts';
+import { type Weight } from '@/theme/scripts';
 
 interface Variant {
   size: number;

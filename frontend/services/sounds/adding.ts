@@ -1,8 +1,8 @@
 import { sourceOfClip } from '@mynah/core/api/library';
+import { formatClock } from '@mynah/core/clock';
 import { i18n } from '@/locales';
 import { noteRecent } from '@/stores/sound-choices';
 import { hideToast, toast, useToast } from '@/stores/toast';
-import { formatClock } from '@/utils/format';
 import { editDraft, newId, undo } from '../drafts/editing';
 import { addSource, allSources, findMedia } from '../drafts/sources';
 import { currentWorkspace, draftOf } from '../drafts/workspace';

@@ -1,5 +1,6 @@
 import type { Segment } from '@mynah/core/arrangement/segment';
 import { ownCuts, uncut } from '@mynah/core/arrangement/shaping';
+import { formatClock } from '@mynah/core/clock';
 import Flag from 'lucide-react-native/icons/flag';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
@@ -7,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { formatClock } from '@/utils/format';
 import { formatExact } from '../segment-look';
 import { useStudio } from '../studio-context';
 

@@ -1,6 +1,7 @@
 import { joinedBars } from '@mynah/core/audio/drawing';
 import type { Measurement } from '@mynah/core/audio/source';
 import { lengthOf, within, type Stretch } from '@mynah/core/audio/stretch';
+import { formatClock } from '@mynah/core/clock';
 import { clamp } from '@mynah/core/numbers';
 import Flag from 'lucide-react-native/icons/flag';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
@@ -17,7 +18,6 @@ import { Bars } from '@/components/ui/Waveform';
 import { usePreviewState } from '@/hooks/usePreview';
 import { useWidth } from '@/hooks/useWidth';
 import { layout, makeStyles, space, tint, useColors, type ColorName } from '@/theme';
-import { formatClock } from '@/utils/format';
 import { adjustable } from '../adjustable';
 import { formatExact } from '../segment-look';
 import { useStudio } from '../studio-context';

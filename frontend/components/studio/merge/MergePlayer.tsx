@@ -1,4 +1,5 @@
 import type { Merge } from '@mynah/core/api/episodes';
+import { formatClock } from '@mynah/core/clock';
 import { useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,6 @@ import { Slider } from '@/components/ui/Slider';
 import { Text } from '@/components/ui/Text';
 import { takeAudioFocus } from '@/services/audio-focus';
 import { output } from '@/services/preview/output';
-import { formatClock } from '@/utils/format';
 import { PlayButton } from '../PlayButton';
 import { formatLength } from '../segment-look';
 
