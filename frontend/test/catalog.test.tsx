@@ -94,6 +94,16 @@ test('the link to a private show opens once its listener has signed in', async (
   expect(await screen.findByText('Stories for the dark.')).toBeVisible();
 });
 
+test('Home, offline with nothing saved, leads to Downloads', async () => {
+  signIn();
+  await renderApp('/');
+  await findLink(EPISODE_LINK);
+  await setOnline(false);
+  await press('Science', 'radio');
+  await press('Go to Downloads');
+  expect(await screen.findByText('No downloads yet')).toBeVisible();
+});
+
 test('Search follows the typing and the kind, and says when it finds nothing or is offline', async () => {
   const hits = [
     { ...show, type: 'show' },

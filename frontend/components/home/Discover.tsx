@@ -9,12 +9,14 @@ import { ContinueShelf } from './ContinueShelf';
 import { NoShows } from './NoShows';
 import { InvitedShelf, SubscribedShelf, TrendingShelf } from './Shelves';
 import { useHomeLayout } from './useHomeLayout';
+import { useWayToDownloads } from './useWayToDownloads';
 
 /** Shelves, and under them the newest episodes. */
 export function Discover({ language, onSeeAll }: { language?: string; onSeeAll: () => void }) {
   const { t } = useTranslation();
   const episodes = useNewEpisodes(language);
   const refresh = useRefreshCatalog();
+  const toDownloads = useWayToDownloads();
   const { columns, width, style } = useHomeLayout({ narrowest: 440, gap: space.xxl, fewest: 1 });
   return (
     <PagedList
@@ -42,6 +44,7 @@ export function Discover({ language, onSeeAll }: { language?: string; onSeeAll: 
           <EpisodeRow episode={episode} />
         </View>
       )}
+      offlineAction={toDownloads}
       empty={<NoShows language={language} />}
     />
   );

@@ -10,6 +10,7 @@ import { space } from '@/theme';
 import { CardSkeletons } from './CardSkeletons';
 import { NoShows } from './NoShows';
 import { useHomeLayout } from './useHomeLayout';
+import { useWayToDownloads } from './useWayToDownloads';
 
 const GAP = space.md;
 
@@ -17,6 +18,7 @@ const GAP = space.md;
 export function ShowGrid({ category, language }: { category?: Category; language?: string }) {
   const { t } = useTranslation();
   const shows = useShows({ category, language });
+  const toDownloads = useWayToDownloads();
   const { columns, width, style } = useHomeLayout({ narrowest: CARD_WIDTH, gap: GAP, fewest: 2 });
   const sizeOf = ({ episodeCount: count }: Show) =>
     count > 0 ? t('catalog.episodeCount', { count }) : t('catalog.noEpisodes');
@@ -30,6 +32,7 @@ export function ShowGrid({ category, language }: { category?: Category; language
       ItemSeparatorComponent={null}
       renderItem={(show) => <ShowCard show={show} width={width} caption={category && sizeOf(show)} />}
       skeleton={<CardSkeletons count={columns * 2} width={width} />}
+      offlineAction={toDownloads}
       empty={<NoShows category={category} language={language} />}
     />
   );

@@ -3,6 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View, type FlatListProps } from 'react-native';
 import { errorMessage } from '@/utils/errors';
+import type { ButtonProps } from './Button';
 import { Divider } from './Divider';
 import { Notice } from './Notice';
 import { QueryView } from './QueryView';
@@ -16,6 +17,7 @@ interface Props<Item> extends Omit<FlatListProps<Item>, 'data' | 'renderItem'> {
   header?: ReactElement;
   empty: ReactNode;
   skeleton?: ReactNode;
+  offlineAction?: ButtonProps;
 }
 
 const grow = { flexGrow: 1 };
@@ -39,6 +41,7 @@ export function PagedList<Item extends { id: string }>({
   header,
   empty,
   skeleton,
+  offlineAction,
   ...list
 }: Props<Item>) {
   const column = useColumnStyle();
@@ -58,7 +61,7 @@ export function PagedList<Item extends { id: string }>({
       ListHeaderComponent={header}
       ListEmptyComponent={
         <View style={grow}>
-          <QueryView query={query} skeleton={skeleton}>
+          <QueryView query={query} skeleton={skeleton} offlineAction={offlineAction}>
             {() => empty}
           </QueryView>
         </View>

@@ -1,5 +1,6 @@
 export const downloads = {
   title: 'ডাউনলোড',
+  goTo: 'ডাউনলোড দেখুন',
   download: 'ডাউনলোড',
   downloaded: 'ডাউনলোড হয়েছে',
   downloading: 'ডাউনলোড হচ্ছে',

@@ -1,5 +1,6 @@
 export const downloads = {
   title: 'Downloads',
+  goTo: 'Go to Downloads',
   download: 'Download',
   downloaded: 'Downloaded',
   downloading: 'Downloading',

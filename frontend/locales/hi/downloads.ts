@@ -1,5 +1,6 @@
 export const downloads = {
   title: 'डाउनलोड',
+  goTo: 'डाउनलोड देखें',
   download: 'डाउनलोड',
   downloaded: 'डाउनलोड हुआ',
   downloading: 'डाउनलोड जारी',

@@ -1,5 +1,6 @@
 export const downloads = {
   title: 'பதிவிறக்கம்',
+  goTo: 'பதிவிறக்கங்களைப் பார்',
   download: 'பதிவிறக்கு',
   downloaded: 'பதிவிறக்கியது',
   downloading: 'பதிவிறக்குகிறது',
@@ -18,7 +19,7 @@ export const downloads = {
   deleteAll: 'எல்லாம் அழி',
   deleteAllTitle: 'எல்லாப் பதிவிறக்கங்களையும் அழிக்கவா?',
   deleteAllMessage: '{{size}} இடம் காலியாகும். இவற்றைக் கேட்க இணையம் தேவைப்படும்.',
-  storageUsed: '{{size}} பயன்பாட்டில்',
+  storageUsed: 'மொத்தம் {{size}}',
   none: 'இன்னும் பதிவிறக்கம் இல்லை',
   noneMessage: 'எபிசோடைப் பதிவிறக்கி, இணையம் இல்லாமல் எங்கும் கேளுங்கள்.',
 };
