@@ -14,7 +14,7 @@ export function EpisodeTime({ episode }: { episode: PlayableEpisode }) {
   return (
     <View style={styles.time}>
       <Icon icon={isFinished ? Check : Clock} size={12} color={ink} />
-      <Text variant="pill" color={ink} numberOfLines={1} style={styles.words}>
+      <Text variant="pill" color={ink} numberOfLines={2} style={styles.words}>
         {text} · {formatAgo(episode.publishedAt)}
       </Text>
     </View>

@@ -48,7 +48,7 @@ export function KeptEpisodeRow({ episode, playlist, note, menu, handle }: Props)
         </>
       }
     >
-      <Text variant="pill" color={isFinished ? 'faint' : 'accent'} align="left" numberOfLines={1}>
+      <Text variant="pill" color={isFinished ? 'faint' : 'accent'} align="left" numberOfLines={2}>
         {note ? `${text} · ${note}` : text}
       </Text>
     </LibraryRow>

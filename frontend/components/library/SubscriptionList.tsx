@@ -31,7 +31,7 @@ function SubscriptionRow({ show }: { show: SubscribedShow }) {
         </View>
       }
     >
-      <Text variant="caption" numberOfLines={1}>
+      <Text variant="caption" numberOfLines={2}>
         {show.lastPublishedAt ? `${episodes} · ${formatAgo(show.lastPublishedAt)}` : episodes}
       </Text>
     </LibraryRow>

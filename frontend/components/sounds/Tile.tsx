@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useHasLongWords } from '@/hooks/useHasLongWords';
 import { makeStyles, radius, space } from '@/theme';
 import type { Artwork } from './artwork';
 import { Gradient } from './Gradient';
@@ -20,7 +20,7 @@ interface Props {
 
 export function Tile({ label, artwork, selected, onPress }: Props) {
   const styles = useStyles();
-  const hasLongWords = useTranslation().i18n.language === 'ta';
+  const hasLongWords = useHasLongWords();
   return (
     <Touchable
       role="radio"

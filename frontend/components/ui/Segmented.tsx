@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useHasLongWords } from '@/hooks/useHasLongWords';
 import { Chip } from './Chip';
 import type { ChoiceProps } from './OptionSheet';
 
@@ -6,7 +7,8 @@ import type { ChoiceProps } from './OptionSheet';
 export function Segmented<Value extends string | number>(props: ChoiceProps<Value> & { tabs?: boolean }) {
   const { label, options, value, onChange, tabs } = props;
   // Equal widths while the labels fit; a longer label takes more, or a second line, and is never cut.
-  const share = { flexGrow: 1, minWidth: `${Math.floor(90 / options.length)}%` } as const;
+  const share = { minWidth: `${Math.floor(90 / options.length)}%` } as const;
+  const hasLongWords = useHasLongWords();
   return (
     <View role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.row}>
       {options.map((option) => {
@@ -19,7 +21,7 @@ export function Segmented<Value extends string | number>(props: ChoiceProps<Valu
             icon={option.icon}
             selected={selected}
             solid
-            style={share}
+            style={[styles.pill, !hasLongWords && share]}
             onPress={() => onChange(option.value)}
           />
         );
@@ -30,4 +32,5 @@ export function Segmented<Value extends string | number>(props: ChoiceProps<Valu
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  pill: { flexGrow: 1 },
 });

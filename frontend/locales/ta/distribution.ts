@@ -31,7 +31,7 @@ export const distribution = {
   status: {
     label: 'நிலை',
     not_submitted: 'அனுப்பவில்லை',
-    notYet: 'இன்னும் இல்லை',
+    notYet: 'இல்லை',
     sending: 'அனுப்புகிறது…',
     failed: 'அனுப்ப முடியவில்லை',
     submitted: 'அனுப்பியது',
@@ -49,7 +49,7 @@ export const distribution = {
     rejected: '{{name}} உங்கள் ஷோவை ஏற்கவில்லை. அது கேட்டதைச் சரிசெய்து மீண்டும் அனுப்புங்கள்.',
   },
   moving: 'வேறு ஹோஸ்டுக்கு மாற',
-  movingAllow: 'வேறு ஹோஸ்ட் என் ஷோவை இறக்குமதி செய்ய அனுமதி',
+  movingAllow: 'வேறு ஹோஸ்டுக்கு அனுமதி கொடு',
   movingWhy: 'இது {{days}} நாட்கள் நீடிக்கும். அதுவரை ஃபீடில் {{email}} முகவரியை யாரும் பார்க்கலாம்.',
   form: {
     step: '{{name}} · {{step}}/{{steps}}',

@@ -1,6 +1,6 @@
 export const library = {
   title: 'நூலகம்',
-  subscriptions: 'ஷோக்கள்',
+  subscriptions: 'ஷோ',
   guestTitle: 'பிடித்ததை வைத்திருங்கள்',
   guestMessage: 'ஷோக்களைப் பின்தொடர, பிளேலிஸ்ட் உருவாக்க, எபிசோடுகளைப் பதிவிறக்க உள்நுழையுங்கள்.',
   noSubscriptions: 'இன்னும் எதையும் பின்தொடரவில்லை',

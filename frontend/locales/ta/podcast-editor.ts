@@ -1,6 +1,6 @@
 export const podcastEditor = {
   title: 'பாட்காஸ்ட் விவரம்',
-  chooseCover: 'கவரை மாற்று',
+  chooseCover: 'புதிய கவர்',
   removeCover: 'நீக்கு',
   coverHint: '1,400 பிக்சல் சதுரப் படம் சிறப்பாக இருக்கும்.',
   coverSending: 'புதிய கவர் சேமிக்கப்படுகிறது…',
@@ -8,7 +8,7 @@ export const podcastEditor = {
   coverSaved: 'கவர் சேமிக்கப்பட்டது',
   coverRemoved: 'வரைந்த கவருக்கு மாறு',
   watermark: 'மற்ற பாட்காஸ்ட் ஆப்களில் உங்கள் கவரில் சிறிய Mynah முத்திரை இருக்கும்.',
-  seePro: 'Pro பற்றி அறிக',
+  seePro: 'Pro பற்றி',
   visibility: 'யார் கேட்கலாம்',
   public: {
     label: 'பொது',
