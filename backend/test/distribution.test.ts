@@ -138,6 +138,16 @@ describe('with a Podcast Index key and partners', () => {
     expect([await isListed('samsung', show), await isListed('jiosaavn', show)]).toEqual([false, true]);
   });
 
+  test('a new title is in the very next catalogue', async () => {
+    const show = await addShow(server);
+    await show.submit('samsung');
+    expect(await isListed('samsung', show)).toBe(true);
+    await show.owner.patch(show.path, { title: 'Morning Tales' });
+    expect(await catalogOf('samsung')).toContainEqual(
+      expect.objectContaining({ text: 'Morning Tales', xmlUrl: show.rssUrl }),
+    );
+  });
+
   test('a show with no episode is not sent, and nobody can claim that it was', async () => {
     const show = await addShow(server, { isEmpty: true });
     expect(await show.submit()).toMatchObject(refusal(409, 'no_episodes'));

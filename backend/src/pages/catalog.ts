@@ -8,6 +8,11 @@ interface Entry {
   pageUrl: string;
 }
 
+export interface Catalog {
+  title: string;
+  shows: Entry[];
+}
+
 const outlineOf = ({ title, language, category, feedUrl, pageUrl }: Entry) => ({
   '@type': 'rss',
   '@text': title,
@@ -19,7 +24,7 @@ const outlineOf = ({ title, language, category, feedUrl, pageUrl }: Entry) => ({
 });
 
 /** An OPML 2.0 subscription list. The format allows no empty body, so with no shows it holds one plain line. */
-export function renderCatalog(title: string, shows: Entry[]): string {
+export function renderCatalog({ title, shows }: Catalog): string {
   const outline = shows.length > 0 ? shows.map(outlineOf) : { '@text': 'No shows yet' };
   return renderXml({ opml: { '@version': '2.0', head: { title }, body: { outline } } });
 }

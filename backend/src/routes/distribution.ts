@@ -1,9 +1,12 @@
+import { hash } from 'node:crypto';
 import { idParamsSchema, idSchema } from '@mynah/core/api/common';
 import { markSchema, newLinkSchema, playerColorsSchema, reachSchema } from '@mynah/core/api/distribution';
+import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import type { Context } from '../context';
 import type { App } from '../http/app';
-import { prepare, sendPrepared } from '../http/prepared';
+import { prepare, sendPrepared, type Prepared } from '../http/prepared';
+import { renderCatalog, type Catalog } from '../pages/catalog';
 import { markPlatform, partnerCatalog, submitEverywhere, submitTo } from '../services/distribution/distribution';
 import { resetPlayerColors, setPlayerColors } from '../services/distribution/player-colors';
 import { changeReach, readReach, requireDistributable } from '../services/distribution/reach';
@@ -69,13 +72,23 @@ export function distributionRoutes(app: App, ctx: Context): void {
 }
 
 export function partnerRoutes(app: App, ctx: Context): void {
+  // Kept by what they list, so a show that has gone private is out of the very next one.
+  const catalogs = new LRUCache<string, Prepared, Catalog>({
+    max: Math.max(ctx.settings.partners.length, 1),
+    ignoreFetchAbort: true,
+    fetchMethod: (_key, _stale, { context }) => prepare(renderCatalog(context), 'text/x-opml'),
+  });
+
   app.get(
     '/partners/:platform.opml',
     {
       config: { auth: 'public', limit: CATALOG_READS },
       schema: { summary: 'The catalogue of shows submitted to a partner', params: platformSchema },
     },
-    async ({ params }, reply) =>
-      sendPrepared(reply, await prepare(await partnerCatalog(ctx, params.platform), 'text/x-opml')),
+    async ({ params }, reply) => {
+      const catalog = await partnerCatalog(ctx, params.platform);
+      const key = hash('sha256', JSON.stringify(catalog));
+      return sendPrepared(reply, await catalogs.forceFetch(key, { context: catalog }));
+    },
   );
 }

@@ -6,7 +6,7 @@ import type { DistributionRow } from '../../db/tables/distribution';
 import type { PodcastRow } from '../../db/tables/podcasts';
 import { ApiError, notFound } from '../../errors';
 import { enqueue } from '../../jobs/queue';
-import { renderCatalog } from '../../pages/catalog';
+import type { Catalog } from '../../pages/catalog';
 import { mayHear } from '../access';
 import { destinationsOf, requireDestination, type Destination } from './destinations';
 import { feedUrl, publicPageUrl } from '../hosting/podcast-addresses';
@@ -104,7 +104,7 @@ export async function markPlatform(ctx: Context, podcastId: string, platform: st
   });
 }
 
-export async function partnerCatalog(ctx: Context, platform: string): Promise<string> {
+export async function partnerCatalog(ctx: Context, platform: string): Promise<Catalog> {
   const { name, method } = requireDestination(ctx, platform);
   if (method !== 'catalog') throw notFound('platform');
   const shows = await selectDistributed(ctx, platform)
@@ -112,8 +112,8 @@ export async function partnerCatalog(ctx: Context, platform: string): Promise<st
     .where('submittedBy', '=', 'catalog')
     .orderBy('podcasts.id')
     .execute();
-  return renderCatalog(
-    `Mynah shows for ${name}`,
-    shows.map((show) => ({ ...show, feedUrl: feedUrl(ctx, show.id), pageUrl: publicPageUrl(ctx, show) })),
-  );
+  return {
+    title: `Mynah shows for ${name}`,
+    shows: shows.map((show) => ({ ...show, feedUrl: feedUrl(ctx, show.id), pageUrl: publicPageUrl(ctx, show) })),
+  };
 }
