@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { confirm } from '@/stores/confirm';
@@ -35,7 +35,13 @@ export function useLeaveGuard(unsaved: boolean) {
     if (discarded.current) leave();
   }
 
-  usePreventRemove(unsaved, ({ data }) => void ask(() => navigation.dispatch(data.action)));
+  // A quick save can leave before its screen has rendered as saved, so the decision waits for the next render.
+  const [held, hold] = useState<{ leave: () => void }>();
+  usePreventRemove(unsaved, ({ data }) => hold({ leave: () => navigation.dispatch(data.action) }));
+  const decide = useEffectEvent((leave: () => void) => (unsaved ? void ask(leave) : leave()));
+  useEffect(() => {
+    if (held) decide(held.leave);
+  }, [held]);
 
   const askForBrowser = useEffectEvent(ask);
   useEffect(() => {
