@@ -2,6 +2,7 @@ import { spawn, type IOType } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 
 const CLIENT_DIR = path.join(import.meta.dirname, 'client');
 
@@ -27,8 +28,17 @@ export function runExpo(command: string[], apiUrl = '', output: IOType = 'inheri
 export function startExpo(port: number, apiUrl: string) {
   const child = runExpo(['start', '--port', String(port)], apiUrl);
   const exited = once(child, 'exit');
+  const answers = () => fetch(`http://localhost:${port}/status`).then(Boolean, () => false);
   return {
     exited,
+    /** False if it ended without ever answering. */
+    started: async () => {
+      while (child.exitCode === null && child.signalCode === null) {
+        if (await answers()) return true;
+        await setTimeout(200);
+      }
+      return false;
+    },
     stop: async () => {
       child.kill();
       await exited;

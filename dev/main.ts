@@ -57,7 +57,7 @@ await runProcess(async () => {
   const expo = startExpo(appPort, server.url);
   const sounds =
     process.env.RENDER_SOUNDS === '0' ? undefined : inBackground((signal) => renderSounds(server.ctx, signal));
-  console.log(`
+  const welcome = `
   Mynah is running.
 
     App    http://localhost:${appPort}
@@ -66,7 +66,8 @@ await runProcess(async () => {
 
   Sign in with any email address, or as ${SAMPLE_CREATOR}. The code appears here and in the inbox.
   "Continue with ${PROVIDER_NAME}" tries social sign-in, through a provider on this machine.
-`);
+`;
+  void expo.started().then((isUp) => isUp && console.log(welcome));
 
   // Expo reads the keyboard, so Ctrl+C may reach it alone.
   await Promise.race([stopping, expo.exited]);
