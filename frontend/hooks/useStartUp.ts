@@ -1,7 +1,7 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import { loadLanguage } from '@/locales';
 import { watchConnection } from '@/services/connection';
+import { followChosenLanguage } from '@/services/language';
 import { keepListsGrowing } from '@/services/list-pace';
 import { keepQueriesOnDevice } from '@/services/query-storage';
 import { usePreferences } from '@/stores/preferences';
@@ -13,7 +13,7 @@ keepListsGrowing();
 
 async function loadPreferences() {
   await usePreferences.persist.rehydrate();
-  await loadLanguage(usePreferences.getState().language);
+  await followChosenLanguage();
 }
 
 async function loadAccount() {

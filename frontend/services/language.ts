@@ -1,14 +1,24 @@
 import type { User } from '@mynah/core/api/accounts';
 import { languageFor, loadLanguage } from '@/locales';
 import { usePreferences } from '@/stores/preferences';
+import { toastError } from '@/stores/toast';
 import { accountsApi } from './api/accounts';
 import { DeviceError } from './device/device-error';
 
-/** Switches the app's language and keeps the choice on the device. Null follows the device's own language. */
-export async function chooseLanguage(language: string | null) {
-  await loadLanguage(language).catch((cause: unknown) => {
+const switchTo = (language: string | null) =>
+  loadLanguage(language).catch((cause: unknown) => {
     throw new DeviceError('unreachable', cause);
   });
+
+/** Speaks the language that was chosen on this device, and whichever another browser tab chooses later. */
+export function followChosenLanguage() {
+  usePreferences.persist.onFinishHydration(({ language }) => void switchTo(language).catch(toastError));
+  return switchTo(usePreferences.getState().language);
+}
+
+/** Switches the app's language and keeps the choice on the device. Null follows the device's own language. */
+export async function chooseLanguage(language: string | null) {
+  await switchTo(language);
   usePreferences.setState({ language });
 }
 

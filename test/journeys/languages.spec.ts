@@ -18,8 +18,13 @@ test('the language follows the device until one is chosen, which outlasts a relo
   await button(page, /^भाषा/).click();
   await expect(page.getByRole('radio', { name: /^डिवाइस की भाषा/ })).toBeChecked();
   await capture(page, 'languages');
+  const otherTab = await context.newPage();
+  await otherTab.goto('/settings');
+  await expect(otherTab).toHaveTitle('सेटिंग · Mynah');
   await page.getByRole('radio', { name: /^தமிழ்/ }).click();
   await expect(heading('அமைப்புகள்')).toBeVisible();
+  await expect(otherTab).toHaveTitle('அமைப்புகள் · Mynah');
+  await otherTab.close();
   await expect.poll(async () => (await account.get('/me')).body.locale).toBe('ta');
 
   await waitForServiceWorker(page);
