@@ -5,6 +5,9 @@ import { BottomInsetContext } from '@/hooks/useBottomInset';
 import { useSignInDue } from '@/hooks/useSignInDue';
 import { holdBrowserBack } from '@/utils/browser-back';
 import { GestureRoot } from './GestureRoot';
+import { createStack } from './stack';
+
+const useIsTopmost = createStack();
 
 export interface LayerProps {
   title: string;
@@ -34,10 +37,12 @@ export function Layer({ title, open, onClose, onClosed, inHistory = false, child
   const holdsBack = shown && !inHistory;
   useEffect(() => (holdsBack ? holdBrowserBack(() => close()) : undefined), [holdsBack]);
   useBackCloses(open && inHistory, onClose);
+  const topmost = useIsTopmost(shown);
 
   return (
     <Modal
       aria-label={title}
+      aria-hidden={shown && !topmost}
       visible={shown}
       transparent
       statusBarTranslucent
