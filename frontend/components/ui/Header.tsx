@@ -34,7 +34,7 @@ export function Header({ title, subtitle, titleAction, onExit, exit = 'back', ac
     <View style={styles.header}>
       {onExit && <IconButton icon={EXITS[exit].icon} label={t(EXITS[exit].label)} onPress={onExit} />}
       <View style={[styles.words, !onExit && styles.first]}>
-        <Text size={15} weight={800} role="heading" align="left" numberOfLines={1}>
+        <Text size={15} weight={800} role="heading" align="left" numberOfLines={subtitle ? 1 : 2}>
           {title}
         </Text>
         {!!subtitle && (

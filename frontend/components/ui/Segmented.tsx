@@ -1,14 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { useHasLongWords } from '@/hooks/useHasLongWords';
 import { Chip } from './Chip';
 import type { ChoiceProps } from './OptionSheet';
 
 /** Pills that share a row, of which one is always chosen. With `tabs` they switch what is shown below them. */
 export function Segmented<Value extends string | number>(props: ChoiceProps<Value> & { tabs?: boolean }) {
   const { label, options, value, onChange, tabs } = props;
-  // Equal widths while the labels fit; a longer label takes more, or a second line, and is never cut.
-  const share = { minWidth: `${Math.floor(90 / options.length)}%` } as const;
-  const hasLongWords = useHasLongWords();
   return (
     <View role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.row}>
       {options.map((option) => {
@@ -21,7 +17,7 @@ export function Segmented<Value extends string | number>(props: ChoiceProps<Valu
             icon={option.icon}
             selected={selected}
             solid
-            style={[styles.pill, !hasLongWords && share]}
+            style={styles.pill}
             onPress={() => onChange(option.value)}
           />
         );

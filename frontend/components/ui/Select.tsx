@@ -25,7 +25,7 @@ export function SelectButton({ label, text, isPlaceholder, invalid, ...press }: 
   const styles = useStyles();
   return (
     <Touchable aria-label={`${label}: ${text}`} style={[styles.box, invalid && styles.invalid]} {...press}>
-      <Text size={16} color={isPlaceholder ? 'faint' : 'text'} align="left" numberOfLines={1} style={styles.value}>
+      <Text size={16} color={isPlaceholder ? 'faint' : 'text'} align="left" numberOfLines={2} style={styles.value}>
         {text}
       </Text>
       <Icon icon={ChevronDown} size={18} />
@@ -55,7 +55,7 @@ export function Select<Value extends string | number>({ placeholder = '', invali
 }
 
 const useStyles = makeStyles((colors) => ({
-  box: { ...fieldBox(colors), gap: space.sm, paddingHorizontal: 14 },
+  box: { ...fieldBox(colors), gap: space.sm, paddingHorizontal: 14, paddingVertical: space.xs },
   invalid: { borderColor: colors.danger },
   value: { flex: 1 },
 }));

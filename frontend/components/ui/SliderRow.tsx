@@ -39,7 +39,7 @@ export function SliderRow({ format, onChange, onCommit, ...slider }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  label: { minWidth: 72, maxWidth: '40%' },
+  label: { minWidth: 100, maxWidth: '40%' },
   slider: { flex: 1 },
   value: { minWidth: 44 },
 });
