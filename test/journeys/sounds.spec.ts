@@ -67,6 +67,7 @@ test('a creator browses, searches, hears and keeps sounds', async ({ page, accou
   await button(page, 'Choose where').click();
   await choose(page, 'radio', 'At playhead');
   await capture(page, 'place', PHONES);
+  await expectAccessible(page);
   await choose(page, 'radio', 'In a break, at 0:00');
   await button(page, 'Add to episode').click();
   await expectCards(page, ['Monsoon Letters', 'Welcome']);
