@@ -1,7 +1,11 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { signOut } from '../src/admin/sign-out';
+import { transaction } from '../src/context';
+import { lockRow } from '../src/db/lock-row';
+import { AS_DRAFT, updateEpisode } from '../src/services/hosting/episodes';
 import { setPlan } from '../src/services/pro/plans';
+import { sendMessage } from '../src/services/social/messages';
 import { DAY } from '../src/time';
 import { refusal } from './support/client';
 import { addMedia, arrange, segmentOf } from './support/media';
@@ -54,6 +58,25 @@ test('a table that deletion has never heard of is erased too', async () => {
   await leaver.delete('/me', leaver.user);
   expect(await tablesHolding(leaver.user.id, leaver.user.email)).toEqual([]);
   expect(await tablesHolding(stayer.user.id, stayer.user.email)).toEqual(expect.arrayContaining(Object.keys(tables)));
+});
+
+test.each([
+  ['an episode and then its podcast', 'episode', (tx: any, { id }: any) => updateEpisode(tx, id, AS_DRAFT)],
+  ['a thread and then its sender', 'thread', (tx: any, to: any) => sendMessage(tx, to.creatorId, to, { text: 'Bye' })],
+] as const)('deletion and work that locks %s both succeed', async (_, first, finish) => {
+  const { creator, love, [first]: row } = await addAudience(server);
+  await creator.post(love);
+  const blocked = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+
+  const { deleting } = await transaction(server.ctx, async (tx) => {
+    await lockRow(tx, `${first}s`, row.id);
+    const deleting = creator.delete('/me', creator.user);
+    await expect.poll(async () => (await blocked.execute(server.ctx.db)).rows, { interval: 10 }).toHaveLength(1);
+    await finish(tx, row);
+    return { deleting };
+  });
+  expect(await deleting).toMatchObject({ status: 204 });
+  expect(await tablesHolding(creator.user.id)).toEqual([]);
 });
 
 test('nothing of a person is left, and their podcasts go as deleted ones do', async () => {

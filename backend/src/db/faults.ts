@@ -10,6 +10,8 @@ const UNAVAILABLE = /^(08...|53300|57P0[123])$/;
 export const isUnstorableValue = (error: unknown) =>
   error instanceof pg.DatabaseError && UNSTORABLE.test(error.code ?? '');
 
+export const isLockTimeout = (error: unknown) => error instanceof pg.DatabaseError && error.code === '55P03';
+
 export function isLostConnection(error: Error & { code?: string }): boolean {
   if (error instanceof pg.DatabaseError) return UNAVAILABLE.test(error.code ?? '');
   // The driver gives its own faults no code.

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
-import { transaction, type Context } from '../../context';
+import type { Context } from '../../context';
+import { givingWay } from '../../db/giving-way';
 import type { UserRow } from '../../db/tables/accounts';
 import { ApiError } from '../../errors';
 import { softDeletePodcast } from '../hosting/podcast-changes';
@@ -49,8 +50,10 @@ export async function deleteAccount(ctx: Context, user: UserRow, typedEmail: str
   if (typedEmail !== user.email) {
     throw new ApiError(400, 'wrong_email', 'email: Type the email of this account to delete it.');
   }
-  await transaction(ctx, async (tx) => {
-    // Writing this row also makes deletions take turns: two at once could deadlock over the counts of episodes.
+  // This locks the person, their podcasts, and then all else. Others lock an episode before its podcast, or a thread
+  // before its sender.
+  await givingWay(ctx, async (tx) => {
+    // Writing this row also makes deletions take turns, so that two do not keep giving way to each other.
     const keeper = await userWithEmail(tx, NO_EMAIL);
     // Holds back whatever another of their devices is adding at this moment.
     await tx.db.selectFrom('users').select('id').where('id', '=', user.id).forUpdate().execute();
