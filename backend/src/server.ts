@@ -10,6 +10,7 @@ import { ignoreBlankParameters } from './http/blank-parameters';
 import { setBrowserRules } from './http/browser-rules';
 import { replyWithError } from './http/error-replies';
 import { acceptEmptyJson } from './http/json-bodies';
+import { finishRequestsOnClose } from './http/last-requests';
 import { RequestLog } from './http/request-log';
 import { throttle } from './http/throttling';
 import { serveWebApp } from './http/web-app';
@@ -37,6 +38,7 @@ export async function buildServer(ctx: Context, webDir?: string, moreRoutes: Rou
   app.setNotFoundHandler(() => {
     throw notFound('address');
   });
+  finishRequestsOnClose(app);
   acceptEmptyJson(app);
   ignoreBlankParameters(app);
   await setBrowserRules(app, ctx.settings);

@@ -1,5 +1,6 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import { brotliCompressSync } from 'node:zlib';
 import { describe, expect, test } from 'vitest';
 import { createLog } from '../src/config/log';
@@ -131,4 +132,23 @@ test('the web app is served compressed and cached, at the address of every scree
   const { headers } = await app.inject({ url: bundle, headers: { 'accept-encoding': 'br' } });
   expect(headers).toMatchObject({ 'content-encoding': 'br', 'cache-control': 'public, max-age=31536000, immutable' });
   for (const url of ['/js/gone.js', '/api/v1/nowhere']) expect((await app.inject({ url })).statusCode).toBe(404);
+});
+
+test.each(['onRequest', 'handler'])('closing waits for the %s of a request whose caller has left', async (step) => {
+  const leaving = new AbortController();
+  let isDone = false;
+  async function work() {
+    leaving.abort();
+    await expect.poll(() => app.server.listening).toBe(false);
+    await setTimeout(100);
+    isDone = true;
+  }
+  const route = { config: { auth: 'public' }, handler: async () => '', [step]: work } as const;
+  const app = await buildServer(server.ctx, undefined, [(scope) => void scope.get('/slow', route)]);
+  const url = await app.listen({ host: '127.0.0.1', port: 0 });
+  await expect(fetch(`${url}/api/v1/slow`, { signal: leaving.signal })).rejects.toThrow('aborted');
+
+  app.server.closeAllConnections();
+  await app.close();
+  expect(isDone).toBe(true);
 });
