@@ -1,5 +1,7 @@
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
+import { sql } from 'kysely';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import { transaction } from '../src/context';
 import { DAY, HOUR, MINUTE } from '../src/time';
 import { refusal } from './support/client';
 import { startDirectories } from './support/directories';
@@ -138,14 +140,30 @@ describe('with a Podcast Index key and partners', () => {
     expect([await isListed('samsung', show), await isListed('jiosaavn', show)]).toEqual([false, true]);
   });
 
-  test('a new title is in the very next catalogue', async () => {
+  test('a change is in the very next catalogue', async () => {
     const show = await addShow(server);
     await show.submit('samsung');
     expect(await isListed('samsung', show)).toBe(true);
-    await show.owner.patch(show.path, { title: 'Morning Tales' });
-    expect(await catalogOf('samsung')).toContainEqual(
-      expect.objectContaining({ text: 'Morning Tales', xmlUrl: show.rssUrl }),
-    );
+    for (const [change, shown] of [
+      [{ title: 'Morning Tales' }, { text: 'Morning Tales' }],
+      [{ language: 'ta' }, { language: 'ta' }],
+      [{ category: 'News' }, { category: '/News' }],
+      [{ micrositeEnabled: false }, { htmlUrl: `${server.url}/show/${show.id}` }],
+    ]) {
+      await show.owner.patch(show.path, change);
+      expect(await catalogOf('samsung')).toContainEqual(expect.objectContaining({ ...shown, xmlUrl: show.rssUrl }));
+    }
+  });
+
+  test('an unchanged catalogue is served without reading its shows', async () => {
+    const show = await addShow(server);
+    await show.submit('samsung');
+    const catalog = await catalogOf('samsung');
+    await show.owner.patch(show.path, { description: 'In no catalogue.' });
+    await transaction(server.ctx, async ({ db }) => {
+      await sql`lock table distributions`.execute(db);
+      expect(await catalogOf('samsung')).toEqual(catalog);
+    });
   });
 
   test('a show with no episode is not sent, and nobody can claim that it was', async () => {

@@ -1,4 +1,3 @@
-import { hash } from 'node:crypto';
 import { idParamsSchema, idSchema } from '@mynah/core/api/common';
 import { markSchema, newLinkSchema, playerColorsSchema, reachSchema } from '@mynah/core/api/distribution';
 import { LRUCache } from 'lru-cache';
@@ -6,8 +5,14 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import type { App } from '../http/app';
 import { prepare, sendPrepared, type Prepared } from '../http/prepared';
-import { renderCatalog, type Catalog } from '../pages/catalog';
-import { markPlatform, partnerCatalog, submitEverywhere, submitTo } from '../services/distribution/distribution';
+import { renderCatalog } from '../pages/catalog';
+import {
+  markPlatform,
+  partnerCatalog,
+  partnerCatalogState,
+  submitEverywhere,
+  submitTo,
+} from '../services/distribution/distribution';
 import { resetPlayerColors, setPlayerColors } from '../services/distribution/player-colors';
 import { changeReach, readReach, requireDistributable } from '../services/distribution/reach';
 import { addLink, removeLink } from '../services/distribution/show-links';
@@ -72,11 +77,11 @@ export function distributionRoutes(app: App, ctx: Context): void {
 }
 
 export function partnerRoutes(app: App, ctx: Context): void {
-  // Kept by what they list, so a show that has gone private is out of the very next one.
-  const catalogs = new LRUCache<string, Prepared, Catalog>({
+  const catalogs = new LRUCache<string, Prepared, string>({
     max: Math.max(ctx.settings.partners.length, 1),
     ignoreFetchAbort: true,
-    fetchMethod: (_key, _stale, { context }) => prepare(renderCatalog(context), 'text/x-opml'),
+    fetchMethod: async (_key, _stale, { context }) =>
+      prepare(renderCatalog(await partnerCatalog(ctx, context)), 'text/x-opml'),
   });
 
   app.get(
@@ -86,9 +91,8 @@ export function partnerRoutes(app: App, ctx: Context): void {
       schema: { summary: 'The catalogue of shows submitted to a partner', params: platformSchema },
     },
     async ({ params }, reply) => {
-      const catalog = await partnerCatalog(ctx, params.platform);
-      const key = hash('sha256', JSON.stringify(catalog));
-      return sendPrepared(reply, await catalogs.forceFetch(key, { context: catalog }));
+      const state = await partnerCatalogState(ctx, params.platform);
+      return sendPrepared(reply, await catalogs.forceFetch(state, { context: params.platform }));
     },
   );
 }

@@ -17,6 +17,7 @@ import { purchases } from './100-purchases';
 import { push } from './090-push';
 import { socialSignIn } from './091-social-sign-in';
 import { transcripts } from './110-transcripts';
+import { catalogVersion } from './120-catalog-version';
 
 /** SQL by name, run once each in the order of the names. A released migration is never edited. */
 export const MIGRATIONS: Record<string, string> = {
@@ -39,4 +40,5 @@ export const MIGRATIONS: Record<string, string> = {
   '090-push': push,
   '091-social-sign-in': socialSignIn,
   '110-transcripts': transcripts,
+  '120-catalog-version': catalogVersion,
 };

@@ -27,6 +27,8 @@ interface ShowLinksTable {
 }
 
 export interface DistributionTables {
+  /** One row: the last transaction that changed what a partner's catalogue may list. */
+  catalogVersion: { changedBy: string };
   distributions: DistributionsTable;
   playerColors: PlayerColors & { podcastId: string };
   showLinks: ShowLinksTable;

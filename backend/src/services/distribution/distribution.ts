@@ -104,9 +104,16 @@ export async function markPlatform(ctx: Context, podcastId: string, platform: st
   });
 }
 
+/** Differs whenever this partner's catalogue would. */
+export async function partnerCatalogState(ctx: Context, platform: string): Promise<string> {
+  if (requireDestination(ctx, platform).method !== 'catalog') throw notFound('platform');
+  const { changedBy } = await ctx.db.selectFrom('catalogVersion').select('changedBy').executeTakeFirstOrThrow();
+  return `${platform} ${changedBy}`;
+}
+
+/** The trigger `outdate_catalogs` has to watch every column that this reads. */
 export async function partnerCatalog(ctx: Context, platform: string): Promise<Catalog> {
-  const { name, method } = requireDestination(ctx, platform);
-  if (method !== 'catalog') throw notFound('platform');
+  const { name } = requireDestination(ctx, platform);
   const shows = await selectDistributed(ctx, platform)
     .select(['podcasts.id', 'title', 'language', 'category', 'visibility', 'micrositeEnabled'])
     .where('submittedBy', '=', 'catalog')
