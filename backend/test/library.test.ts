@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { clipSchema } from '@mynah/core/api/library';
 import { CLIP_AUDIO_NAMESPACE } from '@mynah/core/library/pack';
 import { v5 } from 'uuid';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { loadSounds } from '../src/admin/load-sounds';
 import { BUNDLED_PACK } from '../src/built-in-sounds';
 import { findClipFiles, readManifest } from '../src/services/library/pack-folder';
@@ -81,14 +81,22 @@ describe('the library', () => {
     await expect(loadSounds.run(server.ctx, built)).rejects.toThrow('"library" belongs to the built-in sounds');
   });
 
-  test('can take a large pack in stages', async () => {
-    const files = { 'knock.wav': toneWav(0.25, 210), 'theme.wav': toneWav(2.6, 340) };
-    const folder = await writePack(server, { name: 'ours', clips: [knock, theme] }, files);
-
-    await loadPack(server.ctx, folder, { mostNewFiles: 1 });
-    expect(await library()).toMatchObject([{ id: 'knock' }]);
-    await loadPack(server.ctx, folder, { mostNewFiles: 1 });
-    expect(await library()).toMatchObject([{ id: 'knock' }, { id: 'theme' }]);
+  test('lists a pack that loads in stages as it grows, and does not shrink it when its audio changes', async () => {
+    const { storage } = server.ctx.integrations;
+    const { put } = storage;
+    const listed: number[] = [];
+    vi.spyOn(storage, 'put').mockImplementation(async (...args) => {
+      listed.push((await library()).length);
+      await put(...args);
+    });
+    const ids = ['one', 'two', 'three'];
+    for (const hertz of [600, 700]) {
+      const files = Object.fromEntries(ids.map((id, index) => [`${id}.wav`, toneWav(0.25, hertz + index)]));
+      const folder = await writePack(server, { name: 'ours', clips: ids.map((id) => clipEntry(id)) }, files);
+      await loadPack(server.ctx, folder, { stageFiles: 1 });
+      expect((await library())[2].sourceId).toBe(v5(files['three.wav'], CLIP_AUDIO_NAMESPACE));
+    }
+    expect(listed).toEqual([0, 1, 2, 3, 3, 3]);
   });
 
   test('can read the committed bundled pack', async () => {

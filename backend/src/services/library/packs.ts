@@ -17,8 +17,8 @@ const CLIPS_PER_INSERT = 1000;
 
 interface LoadOptions {
   builtIn?: boolean;
-  /** Measures only this many new files. The clips of the others are left out, for a later load. */
-  mostNewFiles?: number;
+  /** Lists what is ready each time that this many new files have been measured. */
+  stageFiles?: number;
   signal?: AbortSignal;
 }
 
@@ -77,8 +77,16 @@ async function replaceClips({ db }: Context, name: string, files: ClipFile[]): P
   }
 }
 
-/** Replaces the pack of the same name with the one in this folder, wholly or not at all. Only new audio is measured. */
-export async function loadPack(ctx: Context, folder: string, { builtIn, mostNewFiles, signal }: LoadOptions = {}) {
+async function countClips({ db }: Context, name: string): Promise<number> {
+  return (await db.selectFrom('clips').select('id').where('pack', '=', name).execute()).length;
+}
+
+/**
+ * Replaces the pack of the same name with the one in this folder: wholly or not at all, unless it goes in stages. Only
+ * new audio is measured.
+ */
+export async function loadPack(ctx: Context, folder: string, options: LoadOptions = {}) {
+  const { builtIn, stageFiles = Infinity, signal } = options;
   const { name, clips } = await readManifest(folder);
   if (BUILT_IN.includes(name) && !builtIn) {
     throw badPack(folder, [`The name "${name}" belongs to the built-in sounds. Give the pack another.`]);
@@ -86,9 +94,15 @@ export async function loadPack(ctx: Context, folder: string, { builtIn, mostNewF
   const files = await withOwnTimings(ctx, await findClipFiles(folder, clips, signal));
   const stored = await storedTimings(ctx, files);
   const fresh = new Map(files.filter(({ audioId }) => !stored.has(audioId)).map((file) => [file.audioId, file]));
-  const added = new Map([...fresh].slice(0, mostNewFiles));
-  await eachClip(folder, [...added.values()], (file) => addClipAudio(ctx, file, signal));
-  const ready = files.filter(({ audioId }) => stored.has(audioId) || added.has(audioId));
-  await transaction(ctx, (tx) => replaceClips(tx, name, ready));
-  return { name, clips: ready.length, newFiles: added.size };
+  const newFiles = fresh.size;
+  do {
+    const stage = [...fresh.values()].slice(0, stageFiles);
+    await eachClip(folder, stage, (file) => addClipAudio(ctx, file, signal));
+    for (const { audioId } of stage) fresh.delete(audioId);
+    const ready = files.filter(({ audioId }) => !fresh.has(audioId));
+    // After an upgrade, the pack as it was stays until there is more to offer.
+    const isWorthListing = fresh.size === 0 || ready.length > (await countClips(ctx, name));
+    if (isWorthListing) await transaction(ctx, (tx) => replaceClips(tx, name, ready));
+  } while (fresh.size > 0);
+  return { name, clips: files.length, newFiles };
 }
