@@ -5,7 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeptEpisodeRow } from '@/components/library/KeptEpisodeRow';
-import { LibraryRow, PICTURE_SIZE } from '@/components/library/LibraryRow';
+import { PictureRow, PICTURE_SIZE } from '@/components/catalog/PictureRow';
 import { Cover } from '@/components/ui/Cover';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -29,7 +29,7 @@ function Standing({ download: { episode, status } }: { download: Download }) {
       </Text>
     );
   }
-  if (share === undefined) {
+  if (share === undefined || !online) {
     return <Text variant="caption">{t(online ? 'downloads.waiting' : 'player.waitingForConnection')}</Text>;
   }
   const sizes = { arrived: formatBytes(share * episode.audioBytes), size: formatBytes(episode.audioBytes) };
@@ -48,7 +48,7 @@ function Unfinished({ download }: { download: Download }) {
   const { episode, status } = download;
   const { title } = episode;
   return (
-    <LibraryRow
+    <PictureRow
       href={`/episode/${episode.id}`}
       picture={<Cover url={episode.coverUrl} size={PICTURE_SIZE} />}
       title={title}
@@ -66,7 +66,7 @@ function Unfinished({ download }: { download: Download }) {
       }
     >
       <Standing download={download} />
-    </LibraryRow>
+    </PictureRow>
   );
 }
 

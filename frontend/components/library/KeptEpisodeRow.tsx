@@ -5,13 +5,13 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { PictureRow, PICTURE_SIZE } from '@/components/catalog/PictureRow';
 import { PlayFace, usePlayToggle } from '@/components/player/PlayDisc';
 import { useTimeLeft } from '@/components/player/useTimeLeft';
 import { ActionMenu, type MenuAction } from '@/components/ui/ActionMenu';
 import { Cover } from '@/components/ui/Cover';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/theme';
-import { LibraryRow, PICTURE_SIZE } from './LibraryRow';
 
 interface Props {
   episode: PlayableEpisode;
@@ -29,7 +29,7 @@ export function KeptEpisodeRow({ episode, playlist, note, menu, handle }: Props)
   const { text, isFinished } = useTimeLeft(episode);
   const open = { label: t('player.goToEpisode'), icon: Info, onPress: () => router.push(`/episode/${episode.id}`) };
   return (
-    <LibraryRow
+    <PictureRow
       {...toggle}
       overline={episode.showTitle}
       title={episode.title}
@@ -51,7 +51,7 @@ export function KeptEpisodeRow({ episode, playlist, note, menu, handle }: Props)
       <Text variant="pill" color={isFinished ? 'faint' : 'accent'} align="left" numberOfLines={2}>
         {note ? `${text} · ${note}` : text}
       </Text>
-    </LibraryRow>
+    </PictureRow>
   );
 }
 

@@ -2,6 +2,7 @@ import type { SubscribedShow } from '@mynah/core/api/catalog';
 import Podcast from 'lucide-react-native/icons/podcast';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { PictureRow, PICTURE_SIZE } from '@/components/catalog/PictureRow';
 import { Cover } from '@/components/ui/Cover';
 import { PagedList } from '@/components/ui/PagedList';
 import { Switch } from '@/components/ui/Switch';
@@ -9,7 +10,6 @@ import { Text } from '@/components/ui/Text';
 import { useSubscription, useSubscriptions } from '@/hooks/useSubscriptions';
 import { space } from '@/theme';
 import { formatAgo } from '@/utils/format';
-import { LibraryRow, PICTURE_SIZE } from './LibraryRow';
 import { NothingYet } from './NothingYet';
 
 function SubscriptionRow({ show }: { show: SubscribedShow }) {
@@ -17,7 +17,7 @@ function SubscriptionRow({ show }: { show: SubscribedShow }) {
   const { subscription, setNotify } = useSubscription(show.id, { notify: show.notify });
   const episodes = t('catalog.episodeCount', { count: show.episodeCount });
   return (
-    <LibraryRow
+    <PictureRow
       href={`/show/${show.id}`}
       picture={<Cover url={show.coverUrl} size={PICTURE_SIZE} />}
       title={show.title}
@@ -34,7 +34,7 @@ function SubscriptionRow({ show }: { show: SubscribedShow }) {
       <Text variant="caption" numberOfLines={2}>
         {show.lastPublishedAt ? `${episodes} · ${formatAgo(show.lastPublishedAt)}` : episodes}
       </Text>
-    </LibraryRow>
+    </PictureRow>
   );
 }
 

@@ -1,11 +1,11 @@
 import type { Thread } from '@mynah/core/api/messages';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { PictureRow } from '@/components/catalog/PictureRow';
 import { Avatar } from '@/components/social/Avatar';
 import { Cover } from '@/components/ui/Cover';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { makeStyles, radius, space } from '@/theme';
+import { makeStyles, space } from '@/theme';
 import { formatAgo } from '@/utils/format';
 import { isWithCreator, namesOf } from './thread-names';
 import { UnreadBadge } from './UnreadBadge';
@@ -24,56 +24,40 @@ export function ThreadRow({ thread, open, onPress }: Props) {
   const text = lastMessage?.text.replace(/\s+/g, ' ');
   const unread = unreadCount > 0;
   return (
-    <Touchable
+    <PictureRow
       role="link"
       aria-current={open ? 'page' : undefined}
-      style={[styles.row, open && styles.open]}
+      picture={isWithCreator(thread) ? <Cover url={thread.coverUrl} size={48} /> : <Avatar person={other} size={48} />}
+      overline={subtitle || t('comments.creator')}
+      aside={
+        lastMessage && (
+          <Text variant="caption" size={11} color={unread ? 'accent' : 'faint'}>
+            {formatAgo(lastMessage.sentAt)}
+          </Text>
+        )
+      }
+      title={title}
+      style={open && styles.open}
       onPress={onPress}
     >
-      {isWithCreator(thread) ? <Cover url={thread.coverUrl} size={48} /> : <Avatar person={other} size={48} />}
-      <View style={styles.words}>
-        <View style={styles.line}>
-          <Text variant="overline" align="left" numberOfLines={1} style={styles.words}>
-            {subtitle || t('comments.creator')}
-          </Text>
-          {lastMessage && (
-            <Text variant="caption" size={11} color={unread ? 'accent' : 'faint'}>
-              {formatAgo(lastMessage.sentAt)}
-            </Text>
-          )}
-        </View>
-        <Text variant="title" size={15} align="left" numberOfLines={1}>
-          {title}
+      <View style={styles.line}>
+        <Text
+          variant="summary"
+          color={unread ? 'text' : undefined}
+          weight={unread ? 600 : undefined}
+          align="left"
+          numberOfLines={1}
+          style={styles.words}
+        >
+          {lastMessage && lastMessage.senderId !== other.id ? t('messages.fromYou', { text }) : text}
         </Text>
-        <View style={styles.line}>
-          <Text
-            variant="summary"
-            color={unread ? 'text' : undefined}
-            weight={unread ? 600 : undefined}
-            align="left"
-            numberOfLines={1}
-            style={styles.words}
-          >
-            {lastMessage && lastMessage.senderId !== other.id ? t('messages.fromYou', { text }) : text}
-          </Text>
-          <UnreadBadge count={unreadCount} />
-        </View>
+        <UnreadBadge count={unreadCount} />
       </View>
-    </Touchable>
+    </PictureRow>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    marginHorizontal: -space.sm,
-    marginVertical: 2,
-    paddingHorizontal: space.sm,
-    paddingVertical: 10,
-    borderRadius: radius.lg,
-  },
   open: { backgroundColor: colors.raised },
   words: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },

@@ -5,7 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import { LibraryRow, PICTURE_SIZE } from '@/components/library/LibraryRow';
+import { PictureRow, PICTURE_SIZE } from '@/components/catalog/PictureRow';
 import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Divider';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -21,13 +21,13 @@ import { PlaylistCover } from './PlaylistCover';
 
 function PlaylistRow({ playlist }: { playlist: PlaylistSummary }) {
   return (
-    <LibraryRow
+    <PictureRow
       href={`/playlist/${playlist.id}`}
       picture={<PlaylistCover urls={playlist.coverUrls} size={PICTURE_SIZE} />}
       title={playlist.name}
     >
       <Text variant="caption">{describeLength(playlist)}</Text>
-    </LibraryRow>
+    </PictureRow>
   );
 }
 

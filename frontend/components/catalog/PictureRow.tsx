@@ -7,36 +7,45 @@ import { radius, space } from '@/theme';
 
 export const PICTURE_SIZE = 60;
 
-interface Props extends Pick<TouchableProps, 'aria-label' | 'onPress'> {
+interface Props extends Pick<TouchableProps, 'role' | 'aria-label' | 'onPress' | 'style'> {
   /** Makes the row a link. */
   href?: Href;
   picture: ReactNode;
   overline?: string;
   title: string;
+  /** At the end of the overline's line. */
+  aside?: ReactNode;
+  /** Shown at the end, as part of the row. */
+  trailing?: ReactNode;
   /** Controls beside the row. */
   actions?: ReactNode;
   /** Lines under the title. */
   children: ReactNode;
 }
 
-/** The row that all of the Library's lists are made of. */
-export function LibraryRow({ href, picture, overline, title, actions, children, ...press }: Props) {
+/** A picture beside a title: the row of shows, playlists, kept episodes and threads. */
+export function PictureRow(props: Props) {
+  const { href, picture, overline, aside, title, trailing, actions, style, children, ...press } = props;
   const link = href && ({ role: 'link', onPress: () => router.push(href) } as const);
   return (
     <View style={styles.line}>
-      <Touchable style={styles.row} {...link} {...press}>
+      <Touchable style={[styles.row, style]} {...link} {...press}>
         {picture}
         <View style={styles.words}>
           {!!overline && (
-            <Text variant="overline" align="left" numberOfLines={1}>
-              {overline}
-            </Text>
+            <View style={styles.above}>
+              <Text variant="overline" align="left" numberOfLines={1} style={styles.words}>
+                {overline}
+              </Text>
+              {aside}
+            </View>
           )}
           <Text variant="title" size={15} align="left" numberOfLines={2}>
             {title}
           </Text>
           {children}
         </View>
+        {trailing}
       </Touchable>
       {actions}
     </View>
@@ -56,5 +65,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
     outlineOffset: -2,
   },
+  above: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   words: { flex: 1, gap: 2 },
 });
