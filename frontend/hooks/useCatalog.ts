@@ -1,7 +1,7 @@
 import type { Category } from '@mynah/core/categories';
-import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { isGone } from '@/services/api/api-error';
 import { catalogApi } from '@/services/api/catalog';
 import { useUser } from '@/stores/session';
@@ -28,23 +28,20 @@ export const catalogKeys = {
 export const outdateCatalog = (client: QueryClient) =>
   void client.invalidateQueries({ queryKey: catalogKeys.all, refetchType: 'none' });
 
-/** Home stays mounted, so it reloads what is stale when it comes back into view. Returns a list's pull-to-refresh. */
+const reloadCatalog = (client: QueryClient, stale?: true) =>
+  client.refetchQueries({ queryKey: catalogKeys.all, type: 'active', stale }, { cancelRefetch: false });
+
+/** Screens stay mounted behind others, so each reloads what is stale when it comes back into view. */
+export function useFreshCatalog() {
+  const client = useQueryClient();
+  useFocusEffect(useCallback(() => void reloadCatalog(client, true), [client]));
+}
+
+/** Pull-to-refresh for a list that shows several of the catalogue's queries. */
 export function useRefreshCatalog() {
   const client = useQueryClient();
-  const [refreshing, setRefreshing] = useState(false);
-  const reload = useCallback(
-    (stale?: true) =>
-      client.refetchQueries({ queryKey: catalogKeys.all, type: 'active', stale }, { cancelRefetch: false }),
-    [client],
-  );
-  useFocusEffect(useCallback(() => void reload(true), [reload]));
-
-  function onRefresh() {
-    setRefreshing(true);
-    void reload().finally(() => setRefreshing(false));
-  }
-
-  return { refreshing, onRefresh };
+  const { isPending, mutate } = useMutation({ mutationFn: () => reloadCatalog(client) });
+  return { refreshing: isPending, onRefresh: () => mutate() };
 }
 
 export const useShows = ({ category, language }: Filters) =>

@@ -1,4 +1,6 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { outdateCatalog } from '@/hooks/useCatalog';
+import { queryClient } from '@/services/query-client';
 import { completeSignIn } from '@/services/sign-in';
 import { savePosition, useListening } from '@/stores/listening';
 import { usePreferences } from '@/stores/preferences';
@@ -104,7 +106,7 @@ test('Home, offline with nothing saved, leads to Downloads', async () => {
   expect(await screen.findByText('No downloads yet')).toBeVisible();
 });
 
-test('Search follows the typing and the kind, and says when it finds nothing or is offline', async () => {
+test('Search follows the typing, the kind and what is published, and says when it finds nothing or is offline', async () => {
   const hits = [
     { ...show, type: 'show' },
     { ...episode, type: 'episode' },
@@ -119,6 +121,12 @@ test('Search follows the typing and the kind, and says when it finds nothing or 
   await press('Shows', 'tab');
   await waitFor(() => expect(screen.queryByRole('link', { name: EPISODE_LINK })).toBeNull());
   await findLink('Night Tales');
+
+  await press('Library', 'link');
+  hits.push({ ...aShow({ title: 'Night Owls' }), type: 'show' });
+  outdateCatalog(queryClient);
+  await press('Search', 'link');
+  await findLink('Night Owls');
 
   await setOnline(false);
   await fill('Search shows and episodes', 'day');

@@ -6,6 +6,7 @@ import { SettingsButton } from '@/components/shell/SettingsButton';
 import { ChipRow } from '@/components/ui/ChipRow';
 import type { Option } from '@/components/ui/OptionSheet';
 import { Screen } from '@/components/ui/Screen';
+import { useFreshCatalog } from '@/hooks/useCatalog';
 import { usePreferences } from '@/stores/preferences';
 import { layout, space } from '@/theme';
 import { categoryOptions } from '@/utils/categories';
@@ -19,6 +20,7 @@ export function HomeScreen() {
   const { t } = useTranslation();
   const language = usePreferences((preferences) => preferences.showLanguage);
   const [choice, setChoice] = useState<Choice>('discover');
+  useFreshCatalog();
   const options: Option<Choice>[] = [
     { value: 'discover', label: t('catalog.discover') },
     { value: 'all', label: t('catalog.allShows') },

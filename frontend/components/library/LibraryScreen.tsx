@@ -9,6 +9,7 @@ import { SettingsButton } from '@/components/shell/SettingsButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
+import { useFreshCatalog } from '@/hooks/useCatalog';
 import { useOnline } from '@/hooks/useOnline';
 import { openSignIn } from '@/services/sign-in';
 import { useUser } from '@/stores/session';
@@ -46,6 +47,7 @@ function Lists({ linked }: { linked?: string }) {
 export function LibraryScreen({ tab }: { tab?: string }) {
   const { t } = useTranslation();
   const user = useUser();
+  useFreshCatalog();
   return (
     <Screen title={t('library.title')} actions={<SettingsButton />} scroll={!user}>
       {user ? (

@@ -6,6 +6,7 @@ import { TopBar } from '@/components/catalog/TopBar';
 import { SettingsButton } from '@/components/shell/SettingsButton';
 import { Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
+import { useFreshCatalog } from '@/hooks/useCatalog';
 import { useIsDesktop } from '@/hooks/useIsDesktop';
 import { useSoughtText } from '@/hooks/useSearch';
 import { useSearchText } from '@/stores/search';
@@ -35,6 +36,7 @@ export function SearchScreen({ linked }: { linked: string }) {
   const [kind, setKind] = useState<(typeof KINDS)[number]>('all');
   const kinds = KINDS.map((value) => ({ value, label: t(`search.kinds.${value}`) }));
   useAddress(linked, sought);
+  useFreshCatalog();
   return (
     <Screen title={t('common.search')} actions={<SettingsButton />} scroll={false}>
       <TopBar>
