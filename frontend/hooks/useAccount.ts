@@ -1,5 +1,5 @@
 import type { User } from '@mynah/core/api/accounts';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { accountsApi } from '@/services/api/accounts';
 import { openSignIn } from '@/services/sign-in';
@@ -37,6 +37,3 @@ export function useSessionUpkeep() {
     if (!refused) void client.invalidateQueries(undefined, { cancelRefetch: false });
   }, [client, refused, token]);
 }
-
-export const useChangeAccount = () =>
-  useMutation({ mutationFn: accountsApi.change, meta: { quiet: true }, onSuccess: storeUser });

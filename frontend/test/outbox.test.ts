@@ -67,3 +67,13 @@ test('neither a refusal nor an action that the server always fails on holds up t
   await pass(3_600_000);
   expect(sent.join('')).toBe('abbbbbbbbc');
 });
+
+test('a new action does not sit out the wait that an outage built up', async () => {
+  const sent = serve(...Array(7).fill(refusal(503, 'unavailable')));
+  signIn();
+  await queue('a');
+  await pass(130_000);
+  await queue('b');
+  await pass(0);
+  expect(sent.slice(7)).toEqual(['a', 'b']);
+});

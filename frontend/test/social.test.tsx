@@ -187,3 +187,13 @@ test('deleting the account erases its data on the device, and only once the serv
   await screen.findByText('Your account is deleted');
   expect(await stored()).toEqual([null, '{}']);
 });
+
+test('a theme that is chosen while the server is out of reach gets to the account later', async () => {
+  const user = signIn();
+  await renderApp('/settings');
+  await setOnline(false);
+  await press('Light', 'radio');
+  answer('PATCH /me', ({ body }) => Object.assign(user, body));
+  await setOnline(true);
+  await waitFor(() => expect(user.theme).toBe('light'));
+});

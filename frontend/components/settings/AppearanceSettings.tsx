@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Segmented } from '@/components/ui/Segmented';
-import { useChangeAccount } from '@/hooks/useAccount';
+import { queueAction } from '@/stores/outbox';
 import { usePreferences } from '@/stores/preferences';
 import { useUser } from '@/stores/session';
 import { space } from '@/theme';
@@ -19,11 +19,10 @@ export function AppearanceSettings() {
   const { t } = useTranslation();
   const user = useUser();
   const chosen = usePreferences((preferences) => preferences.theme);
-  const change = useChangeAccount();
 
   function choose(theme: User['theme']) {
     usePreferences.setState({ theme });
-    if (user) change.mutate({ theme });
+    if (user) void queueAction('preference', 'theme', { theme });
   }
 
   return (

@@ -7,9 +7,9 @@ import { ActivityIndicator } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { OptionSheet } from '@/components/ui/OptionSheet';
-import { useChangeAccount } from '@/hooks/useAccount';
 import { languageFor } from '@/locales';
 import { chooseLanguage } from '@/services/language';
+import { queueAction } from '@/stores/outbox';
 import { usePreferences } from '@/stores/preferences';
 import { useUser } from '@/stores/session';
 import { toastError } from '@/stores/toast';
@@ -22,7 +22,6 @@ export function LanguageRow() {
   const { t } = useTranslation();
   const colors = useColors();
   const user = useUser();
-  const change = useChangeAccount();
   const chosen = usePreferences((preferences) => preferences.language);
   const [open, setOpen] = useState(false);
   const [loading, setLoading] = useState(false);
@@ -31,7 +30,7 @@ export function LanguageRow() {
     const language = value === DEVICE ? null : value;
     setLoading(true);
     void chooseLanguage(language)
-      .then(() => user && change.mutate({ locale: languageFor(language) }), toastError)
+      .then(() => user && queueAction('preference', 'locale', { locale: languageFor(language) }), toastError)
       .finally(() => setLoading(false));
   }
 

@@ -1,4 +1,4 @@
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useOutbox, type Action } from '@/stores/outbox';
 import { isRefused, useSession } from '@/stores/session';
 import { toastError } from '@/stores/toast';
@@ -38,8 +38,9 @@ export function keepSending() {
   let pause: ReturnType<typeof setTimeout> | undefined;
 
   async function sendNext() {
+    clearTimeout(pause);
     const [next] = useOutbox.getState().actions;
-    if (!next || busy || pause || stopped || !onlineManager.isOnline() || isRefused(useSession.getState())) return;
+    if (!next || busy || stopped || !onlineManager.isOnline() || isRefused(useSession.getState())) return;
     busy = true;
     const settled = await deliver(next).finally(() => (busy = false));
     if (settled) {
@@ -51,17 +52,8 @@ export function keepSending() {
     }
   }
 
-  function sendNow() {
-    clearTimeout(pause);
-    pause = undefined;
-    void sendNext();
-  }
-
-  const subscriptions = [
-    useOutbox.subscribe(() => void sendNext()),
-    onlineManager.subscribe(sendNow),
-    useSession.subscribe(sendNow),
-  ];
+  const sendNow = () => void sendNext();
+  const subscriptions = [useOutbox, useSession, onlineManager, focusManager].map((cause) => cause.subscribe(sendNow));
   sendNow();
 
   return () => {

@@ -1,10 +1,8 @@
 import type { Page } from '@mynah/core/api/common';
 import type { InfiniteData, QueryKey } from '@tanstack/react-query';
-import { storeUser } from '@/hooks/useAccount';
 import { catalogKeys } from '@/hooks/useCatalog';
 import { useFailedPosts, type Post } from '@/stores/failed-posts';
 import { useSession } from '@/stores/session';
-import { accountsApi } from '../api/accounts';
 import { ApiError, hasStatus } from '../api/api-error';
 import { commentsApi, lovesApi, threadsApi } from '../api/social';
 import { queryClient } from '../query-client';
@@ -82,7 +80,6 @@ async function sendMessage(post: Post) {
 }
 
 export const SOCIAL_DELIVERIES = {
-  displayName: { send: (change: { displayName: string }) => accountsApi.change(change).then(storeUser) },
   love: { send: sendLove },
   comment: { send: sendComment, onRefused: keepFailed },
   commentDeletion: { send: sendDeletion },
