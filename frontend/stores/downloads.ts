@@ -25,6 +25,11 @@ export const useDownloads = createAccountStore<Downloads>({ downloads: [] }, { n
 export const findDownload = ({ downloads }: Downloads, episodeId: string) =>
   downloads.find(({ episode }) => episode.id === episodeId);
 
+const audioNameOf = ({ audioUrl }: PlayableEpisode) => audioUrl.split('/').at(-1);
+
+/** Each merge has a file name of its own. Two merges can be of one size, and a private show's addresses change. */
+export const hasSameAudio = (one: PlayableEpisode, other: PlayableEpisode) => audioNameOf(one) === audioNameOf(other);
+
 /** The download that is arriving, and how much of it has, from 0 to 1. */
 export const useArriving = create<{ episodeId?: string; share?: number }>(() => ({}));
 

@@ -1,6 +1,7 @@
 import type { PlayableEpisode } from '@mynah/core/api/catalog';
 import { create } from 'zustand';
 import { withAccount } from '@/services/sign-in';
+import { onAccountChange } from './session';
 
 /** The episode that "Add to playlist" is open for. The shell draws the sheet, since signing in redraws every row. */
 export const usePlaylistChoice = create<{ episodeId?: string }>(() => ({}));
@@ -9,3 +10,5 @@ export const choosePlaylistFor = ({ id }: PlayableEpisode) =>
   withAccount(() => usePlaylistChoice.setState({ episodeId: id }));
 
 export const closePlaylistChoice = () => usePlaylistChoice.setState({ episodeId: undefined });
+
+onAccountChange(closePlaylistChoice);

@@ -1,6 +1,9 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { Directory, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { SwipeRow } from 'react-native-swipe-list-view';
+import { startDownloads } from '@/services/downloads/actions';
+import { keepDownloading } from '@/services/downloads/upkeep';
+import { useDownloads } from '@/stores/downloads';
 import { fill, press } from './support/actions';
 import { answer, refusal } from './support/api';
 import { playersOf, soundingPlayers } from './support/audio-players';
@@ -74,14 +77,17 @@ test('a download shows progress, is cancelled, retried, played offline and swipe
   await press('Download Lighthouse');
   await press('Library', 'link');
   await press('Downloads', 'tab');
-  await act(async () => transfers[1].finish(300));
+  for (let tries = 0; tries < 4; tries++) {
+    transfers.at(-1).cut();
+    await pass(15_000);
+  }
   await press('Try again to download Lighthouse');
-  await act(async () => transfers[2].receive(20 * 1024));
+  await act(async () => transfers[5].receive(20 * 1024));
   expect(screen.getByText('20 KB of 40 KB')).toBeOnTheScreen();
   await setOnline(false);
   expect(screen.getByText('Waiting for a connection…')).toBeOnTheScreen();
   await setOnline(true);
-  await act(async () => transfers[3].finish(episode.audioBytes));
+  await act(async () => transfers[5].finish(episode.audioBytes));
   expect(screen.getByText('41 KB used')).toBeOnTheScreen();
 
   await setOnline(false);
@@ -95,6 +101,49 @@ test('a download shows progress, is cancelled, retried, played offline and swipe
   await press('Delete');
   expect(screen.getByText('No downloads yet')).toBeOnTheScreen();
   expect(keptFiles()).toEqual([]);
+});
+
+describe('a download that is cut off', () => {
+  const small = { ...episode, audioBytes: 6 };
+  let transfers, stop;
+
+  async function cutAfter(bytes) {
+    transfers.at(-1).receive(bytes);
+    transfers.at(-1).cut();
+    await pass(60_000);
+  }
+
+  async function finish(bytes) {
+    transfers.at(-1).finish(bytes);
+    await pass(0);
+    const [{ status, localPath }] = useDownloads.getState().downloads;
+    return [status, ...new File(Paths.document, localPath).bytesSync()];
+  }
+
+  beforeEach(async () => {
+    signIn();
+    answer(`GET /episodes/${episode.id}/published`, small);
+    transfers = holdTransfers();
+    stop = keepDownloading();
+    await startDownloads(small);
+    await pass(0);
+  });
+  afterEach(() => stop());
+
+  test('goes on by itself from where it was, also after a time offline', async () => {
+    await cutAfter(1);
+    await setOnline(false);
+    await cutAfter(2);
+    await setOnline(true);
+    expect(await finish(3)).toEqual(['done', 1, 2, 2, 3, 3, 3]);
+    expect(transfers.map(({ range }) => range)).toEqual([undefined, 'bytes=1-', 'bytes=3-']);
+  });
+
+  test('starts afresh if the episode has other audio by then', async () => {
+    answer(`GET /episodes/${episode.id}/published`, { ...small, audioUrl: 'https://mynah.test/remixed.mp3' });
+    await cutAfter(2);
+    expect(await finish(6)).toEqual(['done', 2, 2, 2, 2, 2, 2]);
+  });
 });
 
 test('a subscription’s switch sets whether it notifies', async () => {
@@ -125,6 +174,12 @@ test('a first playlist is made from an episode, once, even if adding the episode
   await press('Save');
   expect(await screen.findByText('Added to “Walk”')).toBeOnTheScreen();
   expect(created).toHaveBeenCalledTimes(1);
+
+  await press('Add to playlist');
+  await screen.findByLabelText('Name of the new playlist');
+  await act(async () => void signIn());
+  await pass(1000);
+  expect(screen.queryByRole('heading', { name: 'Add to playlist' })).toBeNull();
 });
 
 test('a playlist’s changes show at once, can be undone, and are taken back when refused', async () => {

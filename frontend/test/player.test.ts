@@ -98,6 +98,34 @@ test('a playlist plays on through one player, until the sleep timer ends it with
   expect(usePlayer.getState()).toMatchObject({ episode: third, status: 'paused', sleep: undefined });
 });
 
+test('the sleep timer ends with the last episode', async () => {
+  playEpisode(first, { atMs: 599_000 });
+  setSleep(5);
+  await pass(3000);
+  expect(usePlayer.getState()).toMatchObject({ status: 'paused', sleep: undefined });
+});
+
+test('a download gives way to a new merge of the same size, but not to a new address of its own audio', async () => {
+  const uri = await addDownload(first);
+  await addDownload(second);
+  playEpisode({ ...first, audioUrl: 'https://mynah.test/another-pass/First.mp3' });
+  await pass(1000);
+  expect(sounding().uri).toBe(uri);
+  playEpisode({ ...second, audioUrl: 'https://mynah.test/remixed.mp3' });
+  await pass(1000);
+  expect(sounding().uri).toContain('remixed');
+});
+
+test('it asks for a connection only until there is one', async () => {
+  playersOf(first.audioUrl, { fails: true });
+  onlineManager.setOnline(false);
+  playEpisode(first);
+  await pass(1000);
+  expect(usePlayer.getState().fault).toBe('offline');
+  onlineManager.setOnline(true);
+  expect(usePlayer.getState().fault).toBeUndefined();
+});
+
 test('with no connection, a playlist goes on to its next download', async () => {
   const uri = await addDownload(third);
   playEpisode(first, { playlist, atMs: 599_000 });

@@ -8,12 +8,6 @@ export interface OpenFile {
 export interface FileStore {
   /** Takes in a file that the document picker gave, or that was dropped on the page. */
   keep: (path: string, picked: { uri: string; file?: Blob }) => Promise<void>;
-  /** Fetches an address. The file appears only once all of it has arrived. */
-  download: (
-    path: string,
-    url: string,
-    watch: { signal: AbortSignal; onProgress?: (bytes: number) => void },
-  ) => Promise<void>;
   writeText: (path: string, text: string) => Promise<void>;
   appendText: (path: string, text: string) => Promise<void>;
   /** Empty if there is no such file. */

@@ -21,21 +21,6 @@ function emptyOutbox() {
 
 export const files: FileStore = {
   keep: async (path, { uri }) => new File(uri).move(withFolder(path)),
-  async download(path, url, { signal, onProgress }) {
-    const next = withFolder(`${path}.next`);
-    // A task, unlike `downloadFileAsync`, goes on while iOS suspends the app.
-    const task = File.createDownloadTask(url, next, {
-      signal,
-      onProgress: ({ bytesWritten }) => onProgress?.(bytesWritten),
-    });
-    try {
-      await task.downloadAsync();
-      next.moveSync(fileAt(path), { overwrite: true });
-    } finally {
-      task.release();
-      await files.remove(`${path}.next`);
-    }
-  },
   async writeText(path, text) {
     // An app that is killed half-way leaves the old text, not half of the new.
     const next = withFolder(`${path}.next`);

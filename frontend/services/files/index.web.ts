@@ -24,20 +24,6 @@ async function downloadFromElsewhere(url: string, name: string) {
 export const files: FileStore = {
   // A slice, since a stored `File` can be a mere reference to one that the user may move or delete.
   keep: (path, { file }) => replacePieces(path, file ? [file.slice(0, file.size, file.type)] : []),
-  async download(path, url, { signal, onProgress }) {
-    // Unless it is asked to keep them, a browser that is short of space may drop a site's files.
-    void navigator.storage.persist();
-    const response = await fetch(url, { signal, cache: 'no-store' });
-    if (!response.ok) throw new DeviceError('download_failed');
-    let bytes = 0;
-    const counter = new TransformStream<Uint8Array, Uint8Array>({
-      transform(chunk, stream) {
-        onProgress?.((bytes += chunk.length));
-        stream.enqueue(chunk);
-      },
-    });
-    await replacePieces(path, [await new Response(response.body?.pipeThrough(counter), response).blob()]);
-  },
   writeText: (path, text) => replacePieces(path, [text]),
   appendText: appendPiece,
   readText: async (path) => (await joinPieces(path)).text(),

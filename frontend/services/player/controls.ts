@@ -118,14 +118,21 @@ export function closePlayer() {
   void changeListening(() => ({ currentId: undefined }));
 }
 
+/** The advice to connect is outdated once there is a connection. */
+export function followConnection(online: boolean) {
+  if (online && usePlayer.getState().fault === 'offline') usePlayer.setState({ fault: undefined });
+}
+
 function finish(episode: PlayableEpisode) {
   const isBedtime = usePlayer.getState().sleep?.setting === 'episode';
-  usePlayer.setState({ positionMs: episode.durationSec * 1000, ...(isBedtime && { sleep: undefined }) });
+  usePlayer.setState({ positionMs: episode.durationSec * 1000 });
   const next = takeNext();
   if (next) cue(next);
   else cue(episode, 0);
-  if (next && !isBedtime) resume();
-  else source.close();
+  if (next && !isBedtime) return resume();
+  // What is left of tonight's timer must not stop tomorrow's episode.
+  setSleep('off');
+  source.close();
 }
 
 function giveUp(fault: PlayerState['fault']) {

@@ -1,7 +1,7 @@
 /** Keeps the player's episode on a deck: from its download or else from the server, and once more after a failure. */
 import type { PlayableEpisode } from '@mynah/core/api/catalog';
 import { coverAt } from '@mynah/core/covers';
-import { findDownload, KEPT_COVER_SIZE, useDownloads, useKeptCovers } from '@/stores/downloads';
+import { findDownload, hasSameAudio, KEPT_COVER_SIZE, useDownloads, useKeptCovers } from '@/stores/downloads';
 import { useListening } from '@/stores/listening';
 import { usePlayer, type PlayerState } from '@/stores/player';
 import { hasStatus, isGone } from '../api/api-error';
@@ -72,9 +72,10 @@ export class Source {
 
   private async begin(turn: Turn) {
     this.opened ??= openDeck((report) => this.deck && this.listeners.onReport(report), this.onFailure);
-    const { id, audioUrl, audioBytes } = turn.episode;
+    const { id, audioUrl } = turn.episode;
+    const download = findDownload(useDownloads.getState(), id);
     // A download of audio that has since been replaced is kept for when the server cannot be reached.
-    const isCurrent = findDownload(useDownloads.getState(), id)?.episode.audioBytes === audioBytes;
+    const isCurrent = download && hasSameAudio(download.episode, turn.episode);
     this.load(turn, (isCurrent && (await downloadedAudio(id))) || audioUrl);
   }
 

@@ -1,8 +1,9 @@
+import { onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { useListening } from '@/stores/listening';
 import { usePlayer } from '@/stores/player';
 import { useSession } from '@/stores/session';
-import { applySpeed, cue, resetPlayer, saveProgress } from './controls';
+import { applySpeed, cue, followConnection, resetPlayer, saveProgress } from './controls';
 
 async function cueLastEpisode() {
   await useListening.loaded();
@@ -15,6 +16,7 @@ async function cueLastEpisode() {
 export function lookAfterPlayer() {
   const leaving = AppState.addEventListener('change', saveProgress);
   const subscriptions = [
+    onlineManager.subscribe(followConnection),
     useListening.subscribe((now, before) => now.speed !== before.speed && applySpeed(now.speed)),
     useSession.subscribe((now, before) => {
       if (now.user?.id === before.user?.id) return;

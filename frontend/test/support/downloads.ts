@@ -12,20 +12,23 @@ export async function addDownload(episode) {
   return files.uriOf(download.localPath);
 }
 
-/** The phone's audio transfers from now on, for a test to move along. Covers arrive at once. */
+/**
+ * The phone's audio transfers from now on, for a test to move along. The bytes of the nth are all n, and covers arrive
+ * at once. As on Android, one that is cancelled never settles.
+ */
 export function holdTransfers() {
   const transfers = [];
-  jest.spyOn(File, 'createDownloadTask').mockImplementation((url, file, { signal, onProgress }) => ({
+  jest.spyOn(File, 'createDownloadTask').mockImplementation((url, file, { signal, headers, onProgress }) => ({
     release() {},
     downloadAsync: () =>
       new Promise((resolve, reject) => {
         function receive(bytesWritten) {
-          file.write(new Uint8Array(bytesWritten));
+          file.write(new Uint8Array(bytesWritten).fill(transfers.length));
           onProgress({ bytesWritten });
         }
         const finish = (bytes) => resolve(receive(bytes));
-        signal.addEventListener('abort', reject);
-        if (url.endsWith('.mp3')) transfers.push({ signal, receive, finish });
+        if (url.endsWith('.mp3'))
+          transfers.push({ signal, range: headers.range, receive, finish, cut: () => reject(new Error('Reset')) });
         else finish(1024);
       }),
   }));
