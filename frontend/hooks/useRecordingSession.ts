@@ -23,24 +23,23 @@ function nextTake(draft: Draft, path: string, atMs: number | undefined): Arrival
   };
 }
 
+async function chosenMicrophone() {
+  await useRecorderChoices.loaded();
+  return useRecorderChoices.getState().microphoneId;
+}
+
 /** Holds the microphone for as long as the component is there. If it goes in the middle of a take, the take is kept. */
 export function useRecordingSession(episodeId: string, atMs: number | undefined) {
   const { recorder } = useServices();
   const workspace = useWorkspace();
   const [session] = useState(() => {
     const describeTake = (path: string) => nextTake(draftIn(workspace, episodeId)!, path, atMs);
-    return new RecordingSession({ recorder, workspace, describeTake });
+    return new RecordingSession({ recorder, workspace, chosenMicrophone, describeTake });
   });
 
   useEffect(() => {
-    let isShown = true;
-    void useRecorderChoices.loaded().then(() => {
-      if (isShown) session.open(useRecorderChoices.getState().microphoneId, 'countdown');
-    });
-    return () => {
-      isShown = false;
-      session.leave();
-    };
+    session.open('countdown');
+    return () => session.leave();
   }, [session]);
 
   return session;

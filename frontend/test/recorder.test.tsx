@@ -1,10 +1,11 @@
 import { addAtEnd } from '@mynah/core/arrangement/placing';
+import { timelineOf } from '@mynah/core/arrangement/timeline';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { impactAsync } from 'expo-haptics';
 import { openSettings } from 'expo-linking';
 import { useState } from 'react';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { Recorder } from '@/components/recorder/Recorder';
 import { takeAudioFocus } from '@/services/audio-focus';
 import { destinationOf } from '@/services/drafts/arrivals';
@@ -17,6 +18,7 @@ import { BUNDLED_CLIPS } from '@/services/sounds/clips';
 import { addTheme, themeClipsOf } from '@/services/sounds/theme';
 import { useToast } from '@/stores/toast';
 import { segmentOf, sourceWith } from '../../core/test/support';
+import { soundingPlayers } from './support/audio-players';
 import { phone, resetPhone } from './support/audio-recorders';
 import { press } from './support/actions';
 import { offerFile, openDraft, restart } from './support/drafts';
@@ -24,6 +26,7 @@ import { renderPart } from './support/render';
 
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), impactAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openSettings: jest.fn() }));
+jest.mock('@/services/sounds/local-copy', () => ({ localCopyOf: async () => 'file:///clip' }));
 
 beforeEach(() => {
   resetPhone();
@@ -144,6 +147,58 @@ test('through a call, a muted microphone and a failure, the screen tells the tru
   expect(draftOf(id).segments).toMatchObject([{ trimEndMs: 5000 }]);
 });
 
+test('a recorder that fails to pause ends the take, and one that the meter missed is kept too', async () => {
+  const { id } = await openDraft();
+  await startRecording(id);
+  await hear(1500, -12);
+  phone.recorder.pause = () => {
+    throw new Error('Illegal state');
+  };
+  await press('Pause');
+  await screen.findByText(/Your take is kept/);
+  await screen.unmountAsync();
+
+  await startRecording(id);
+  phone.recorder.file.write(new Uint8Array(100_000));
+  await act(async () => phone.recorder.report({ isFinished: true }));
+  await closed();
+  expect(draftOf(id).segments).toMatchObject([{ label: 'Take 1' }, { label: 'Take 2' }]);
+});
+
+test('Redo spares what the meter missed, and a pad after it is heard though the take ends there', async () => {
+  const { id } = await openDraft();
+  await startRecording(id);
+  phone.recorder.hear(60_000, -12);
+  await pass(100);
+  await hear(1500, -12);
+  await press('Pause');
+  await press('Redo last sentence');
+  await press('Applause');
+  await press('Stop');
+  await closed();
+  const { sequence, layers } = timelineOf(draftOf(id).segments);
+  expect([sequence[0].endMs, layers[0]?.startMs]).toEqual([59_850, 59_849]);
+});
+
+test('an effect for a pad can be heard before a take, and is only named during one', async () => {
+  await renderPart(<Opened episodeId={(await openDraft()).id} />);
+  await press('Change');
+  await press('Change Whoosh');
+  await press('Hear Applause');
+  await waitFor(() => expect(soundingPlayers()).toHaveLength(1));
+  await press('Choose Applause');
+  await press('Record');
+  await pass(3100);
+  expect([phone.recorder.isRecording, soundingPlayers()]).toEqual([true, []]);
+
+  await press('Change');
+  await press('Change Thunder');
+  expect(screen.queryByLabelText('Hear Applause')).toBeNull();
+  await press('Choose Applause');
+  expect(screen.getAllByLabelText('Applause')).toHaveLength(3);
+  expect(phone.recorder.isRecording).toBe(true);
+});
+
 test('a full disk ends the take while there is room to keep it, and an empty file is no take', async () => {
   const { id } = await openDraft();
   await startRecording(id);
@@ -175,6 +230,43 @@ test('without permission it explains, leads to Settings, and still imports', asy
 });
 
 if (Platform.OS === 'android') {
+  test('a call is cut out of the take, though the timers stand still behind it', async () => {
+    const watch = jest.spyOn(File.prototype, 'watch');
+    const { id } = await openDraft();
+    await startRecording(id);
+    await hear(1000, -12);
+    const [[onGrowth]] = watch.mock.calls;
+    const { currentState } = AppState;
+    AppState.currentState = 'background';
+    // This also sets the clock back.
+    jest.clearAllTimers();
+    jest.advanceTimersByTime(60_000);
+    await act(async () => {
+      for (const peakDb of [...Array(200).fill(-160), ...Array(10).fill(-12)]) {
+        phone.recorder.hear(100, peakDb);
+        jest.advanceTimersByTime(100);
+        onGrowth();
+      }
+    });
+    AppState.currentState = currentState;
+    await press('Stop');
+    await closed();
+    expect(draftOf(id).segments).toMatchObject([{ trimEndMs: 22_000, cuts: [{ startMs: 1900, endMs: 20_000 }] }]);
+  });
+
+  test('microphones are told apart, and a Bluetooth headset is given back', async () => {
+    const version = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(33);
+    await renderPart(<Opened episodeId={(await openDraft()).id} />);
+    await press('Microphone: Automatic');
+    expect(screen.getAllByRole('radio')).toHaveLength(3);
+    expect(screen.getByRole('radio', { name: 'This phone' })).toBeOnTheScreen();
+    await press('Headset', 'radio');
+    await screen.findByLabelText('Microphone: Headset');
+    await press('Close');
+    await waitFor(() => expect(phone.recorder).toMatchObject({ released: true, input: 'built-in' }));
+    version.mockRestore();
+  });
+
   test('with notifications refused, Android 13 still records, and says that locking pauses it', async () => {
     const version = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(33);
     phone.allowsNotifications = false;
@@ -187,7 +279,7 @@ if (Platform.OS === 'android') {
 test('after a killed app the take is back with its marks, and with what was said behind the lock screen', async () => {
   jest.useRealTimers();
   const { server, id } = await openDraft();
-  const capture = await recorder.open({ onEnded() {} });
+  const capture = await recorder.open({ onStep() {}, onEnded() {} });
   const arrival = {
     id: newId(),
     kind: 'recording',

@@ -89,12 +89,33 @@ test('suggests, filters by tile, mood and length, and searches every shelf', asy
   expect(listed()).toEqual(['Café Corner']);
   await fill('Search sounds', 'rain');
   expect(listed()).toEqual(['Soft Rain', 'Monsoon Letters']);
-  await fill('Search sounds', 'tabla intro');
-  await press('Add Monsoon Letters');
-  expect(added()[0]).toMatchObject({ clipId: 'monsoon-letters-intro', order: 0 });
   await fill('Search sounds', 'xqzzy');
   await press('Clear search');
   expect(listed()).toEqual(['Café Corner']);
+  await fill('Search sounds', 'tabla intro');
+  await press('Add Monsoon Letters');
+  expect(added()[0]).toMatchObject({ clipId: 'monsoon-letters-intro', order: 0 });
+});
+
+test('keeps its search when it is drawn anew, until it is closed', async () => {
+  const { id } = await openSounds();
+  async function drawAnew() {
+    await screen.unmountAsync();
+    await renderPart(<ThemedPanel episodeId={id} />);
+    return screen.getByLabelText('Search sounds');
+  }
+  await fill('Search sounds', 'rain');
+  expect(await drawAnew()).toHaveDisplayValue('rain');
+  await press('Close');
+  expect(await drawAnew()).toHaveDisplayValue('');
+});
+
+test('filters sounds of my own by their length as cropped', async () => {
+  const cropped = { durationMs: 60_000, part: { trimStartMs: 0, trimEndMs: 3000 } };
+  await openSounds({ mine: [aClip('Catchphrase', cropped), aClip('Jingle', { durationMs: 60_000 })] });
+  await press('Mine', 'tab');
+  await press('2 to 8 s', 'radio');
+  expect(listed()).toEqual(['Catchphrase']);
 });
 
 test('plays a piece, its cuts, and it under the voice, and stops when it leaves the list', async () => {

@@ -69,7 +69,7 @@ export function Booth({ session }: { session: RecordingSession }) {
         <LiveWaveform session={session} />
         <View>
           <LevelMeter session={session} />
-          <SoundPads compact={compact} onPlace={isLive ? place : undefined} onChanging={() => session.wait()} />
+          <SoundPads session={session} compact={compact} onPlace={isLive ? place : undefined} />
         </View>
       </ScrollView>
       <View style={styles.extra}>

@@ -24,7 +24,7 @@ export function MicrophoneChoice({ session }: { session: RecordingSession }) {
 
   function choose(id: string) {
     useRecorderChoices.setState({ microphoneId: id });
-    session.open(id, 'ready');
+    session.open('ready');
   }
 
   return (

@@ -9,7 +9,6 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { DeviceError } from '@/services/device/device-error';
 import type { RecordingSession } from '@/services/recorder/session';
-import { useRecorderChoices } from '@/stores/recorder';
 import { space } from '@/theme';
 import { errorMessage } from '@/utils/errors';
 
@@ -18,7 +17,6 @@ const DENIED = Platform.OS === 'web' ? 'recorder.deniedInBrowser' : 'recorder.de
 export function NoMicrophone({ session, onImport }: { session: RecordingSession; onImport: () => void }) {
   const { t } = useTranslation();
   const error = useStore(session.store, (state) => state.error);
-  const microphoneId = useRecorderChoices((choices) => choices.microphoneId);
   const isDenied = error instanceof DeviceError && error.code === 'microphone_denied';
   const hasSettings = isDenied && Platform.OS !== 'web';
   return (
@@ -36,7 +34,7 @@ export function NoMicrophone({ session, onImport }: { session: RecordingSession;
         <Button
           label={t('common.retry')}
           variant={hasSettings ? 'secondary' : 'primary'}
-          onPress={() => session.open(microphoneId, 'countdown')}
+          onPress={() => session.open('countdown')}
         />
         <Button label={t('recorder.import')} icon={FolderOpen} variant="secondary" onPress={onImport} />
       </View>

@@ -9,6 +9,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useLibrary } from '@/hooks/useLibrary';
+import type { RecordingSession } from '@/services/recorder/session';
 import { BUNDLED_CLIPS, type Clip } from '@/services/sounds/clips';
 import { DEFAULT_PADS, useRecorderChoices } from '@/stores/recorder';
 import { makeStyles, radius, space } from '@/theme';
@@ -24,13 +25,13 @@ function usePads(): Clip[] {
 }
 
 interface Props {
+  session: RecordingSession;
   compact: boolean;
   /** Missing until there is a take to place a sound in. */
   onPlace: ((clip: Clip) => void) | undefined;
-  onChanging: () => void;
 }
 
-export function SoundPads({ compact, onPlace, onChanging }: Props) {
+export function SoundPads({ session, compact, onPlace }: Props) {
   const styles = useStyles();
   const { t } = useTranslation();
   const clips = usePads();
@@ -38,13 +39,23 @@ export function SoundPads({ compact, onPlace, onChanging }: Props) {
   const [changedPad, setChangedPad] = useState<number>();
 
   function toggleChanging() {
-    onChanging();
+    session.wait();
     setIsChanging(!isChanging);
+  }
+
+  function openChooser(pad: number) {
+    session.rest();
+    setChangedPad(pad);
+  }
+
+  function closeChooser() {
+    session.open('ready');
+    setChangedPad(undefined);
   }
 
   function replace(pad: number, clip: Clip) {
     useRecorderChoices.setState(({ pads }) => ({ pads: { ...pads, [pad]: clip } }));
-    setChangedPad(undefined);
+    closeChooser();
     setIsChanging(false);
   }
 
@@ -62,10 +73,10 @@ export function SoundPads({ compact, onPlace, onChanging }: Props) {
             disabled={!isChanging && !onPlace}
             feedback="wash"
             style={[styles.pad, !compact && styles.roomy, isChanging && styles.changing]}
-            onPress={() => (isChanging ? setChangedPad(pad) : onPlace?.(clip))}
+            onPress={() => (isChanging ? openChooser(pad) : onPlace?.(clip))}
           >
             <Icon icon={isChanging ? Pencil : iconOfClip(clip)} size={compact ? 18 : 22} color="effects" />
-            <Text variant="pill" align="center" numberOfLines={compact ? 1 : 2}>
+            <Text variant="pill" align="center">
               {clip.name}
             </Text>
           </Touchable>
@@ -77,7 +88,7 @@ export function SoundPads({ compact, onPlace, onChanging }: Props) {
         </Text>
       )}
       {changedPad !== undefined && (
-        <EffectChooser onChoose={(clip) => replace(changedPad, clip)} onClose={() => setChangedPad(undefined)} />
+        <EffectChooser silent={!!onPlace} onChoose={(clip) => replace(changedPad, clip)} onClose={closeChooser} />
       )}
     </View>
   );

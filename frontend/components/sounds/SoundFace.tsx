@@ -39,7 +39,7 @@ export function SoundFace({ entry, clip, status = 'paused', onPress }: Props) {
         <Text variant="strong" size={15} align="left" numberOfLines={2}>
           {clip.name}
         </Text>
-        <Text variant="caption" align="left" numberOfLines={1}>
+        <Text variant="caption" align="left">
           {description}
         </Text>
       </View>

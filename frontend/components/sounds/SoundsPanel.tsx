@@ -19,6 +19,7 @@ import type { Clip } from '@/services/sounds/clips';
 import { entriesOf, ownEntriesOf, SHELVES, shelfOf, type Entry } from '@/services/sounds/entries';
 import { offeredClip } from '@/services/sounds/filters';
 import { cutNamedIn } from '@/services/sounds/search';
+import { forgetSoundView } from '@/stores/sound-views';
 import { LibraryTrouble } from './LibraryTrouble';
 import { MySoundMenu } from './MySoundMenu';
 import { PlaceSheet } from './PlaceSheet';
@@ -40,7 +41,8 @@ function likeSwapped(swapped: Segment | undefined, clips: readonly Clip[]) {
 /** The library and the creator's own sounds, to hear and to put into an episode. It fills its parent. */
 export function SoundsPanel({ onClose, ...destination }: Destination & { onClose: () => void }) {
   const { t } = useTranslation();
-  const { episodeId, playheadMs } = destination;
+  const { episodeId, playheadMs, swapId } = destination;
+  const viewKey = swapId ?? episodeId;
   const { segments, podcastId = '' } = useDraft(episodeId);
   const podcast = usePodcast(podcastId).data;
   const library = useLibrary({ watch: true });
@@ -48,15 +50,20 @@ export function SoundsPanel({ onClose, ...destination }: Destination & { onClose
   const mine = useMySounds();
   const entries = useMemo(() => [...entriesOf(clips), ...ownEntriesOf(mine.data ?? [])], [clips, mine.data]);
 
-  const swapped = segments.find(({ id }) => id === destination.swapId);
+  const swapped = segments.find(({ id }) => id === swapId);
   const { firstShelf, cut } = likeSwapped(swapped, clips);
-  const browsing = useBrowsing(entries, { firstShelf, category: podcast?.category, isOutOfReach });
+  const browsing = useBrowsing(entries, { viewKey, firstShelf, category: podcast?.category, isOutOfReach });
   const auditioning = useAudition(browsing.lines);
-  const placing = usePlacing({ ...destination, swapId: swapped?.id }, segments, auditioning);
+  const placing = usePlacing({ ...destination, swapId: swapped?.id, viewKey }, segments, auditioning);
   const theming = useTheming({ episodeId, podcastId, podcast, segments, clips, onAdded: placing.finish });
   const [asking, setAsking] = useState<{ clip: Clip; playheadMs: number }>();
   const shelf = browsing.query ? undefined : browsing.shelf;
   const wantedCut = cutNamedIn(browsing.query) ?? cut;
+
+  function close() {
+    onClose();
+    forgetSoundView(viewKey);
+  }
 
   function renderEntry(entry: Entry, divided: boolean) {
     const row = { entry, divided, swapping: swapped !== undefined, onAdd: placing.add };
@@ -99,7 +106,7 @@ export function SoundsPanel({ onClose, ...destination }: Destination & { onClose
         title={t(swapped ? 'sounds.swapTitle' : 'sounds.title')}
         subtitle={swapped ? t('sounds.swapSubtitle', { name: titleOf(swapped) }) : t('sounds.subtitle')}
         exit="close"
-        onExit={onClose}
+        onExit={close}
       />
       <SearchAndShelves browsing={browsing} shelves={SHELVES} placeholder={t('sounds.search.placeholder')} />
       <SoundList

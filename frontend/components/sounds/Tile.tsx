@@ -3,13 +3,19 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useHasLongWords } from '@/hooks/useHasLongWords';
 import { makeStyles, radius, space } from '@/theme';
 import type { Artwork } from './artwork';
 import { Gradient } from './Gradient';
 
 /** A longer name takes a second line, and the picture makes room. */
 const LONGEST_LINE = 12;
+
+/** Breaks a long name at the space nearest to its middle. The tile is as wide as the longer line. */
+function linesOf(label: string) {
+  const offCentre = (at: number) => Math.abs(at - label.length / 2);
+  const [at] = [...label.matchAll(/ /g)].map(({ index }) => index).sort((a, b) => offCentre(a) - offCentre(b));
+  return at && label.length > LONGEST_LINE ? [label.slice(0, at), label.slice(at + 1)] : [label];
+}
 
 interface Props {
   label: string;
@@ -20,7 +26,7 @@ interface Props {
 
 export function Tile({ label, artwork, selected, onPress }: Props) {
   const styles = useStyles();
-  const hasLongWords = useHasLongWords();
+  const lines = linesOf(label);
   return (
     <Touchable
       role="radio"
@@ -30,12 +36,12 @@ export function Tile({ label, artwork, selected, onPress }: Props) {
       style={styles.target}
       onPress={onPress}
     >
-      <Gradient artwork={artwork} style={[styles.tile, hasLongWords && styles.wide]}>
+      <Gradient artwork={artwork} style={styles.tile}>
         <View style={styles.picture}>
-          <Icon icon={artwork.icon} size={label.length > LONGEST_LINE ? 38 : 50} color="onRecord" />
+          <Icon icon={artwork.icon} size={lines.length > 1 ? 38 : 50} color="onRecord" />
         </View>
-        <Text variant="strong" color="onRecord" maxFontSizeMultiplier={1.1} numberOfLines={3}>
-          {label}
+        <Text variant="strong" color="onRecord" maxFontSizeMultiplier={1.1}>
+          {lines.join('\n')}
         </Text>
         {selected && (
           <View style={styles.ring}>
@@ -51,8 +57,7 @@ export function Tile({ label, artwork, selected, onPress }: Props) {
 
 const useStyles = makeStyles((colors) => ({
   target: { borderRadius: radius.lg, outlineOffset: -2 },
-  tile: { flexGrow: 1, width: 112, minHeight: 76, padding: 10, borderRadius: radius.lg, overflow: 'hidden' },
-  wide: { width: 140 },
+  tile: { flexGrow: 1, minWidth: 112, minHeight: 76, padding: 10, borderRadius: radius.lg, overflow: 'hidden' },
   picture: { position: 'absolute', right: 0, bottom: -6, opacity: 0.35 },
   ring: {
     position: 'absolute',

@@ -1,12 +1,17 @@
 import type { Category } from '@mynah/core/categories';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import type { Entry, Shelf } from '@/services/sounds/entries';
 import { choicesIn, filtered, type Filters } from '@/services/sounds/filters';
 import { bundledFirst, byShelf, suggestedFirst, type Line } from '@/services/sounds/listing';
 import { searchOver } from '@/services/sounds/search';
 import { useSoundChoices } from '@/stores/sound-choices';
+import { changeSoundView, useSoundViews } from '@/stores/sound-views';
+
+const NO_FILTERS: Filters = {};
 
 interface Options {
+  /** What the view is remembered by. */
+  viewKey: string;
   firstShelf: Shelf;
   /** The podcast's, for suggestions. */
   category?: Category;
@@ -14,12 +19,8 @@ interface Options {
 }
 
 /** The search text, shelf and filters that the user has chosen, and the lines that they leave. */
-export function useBrowsing(entries: readonly Entry[], { firstShelf, category, isOutOfReach }: Options) {
-  const [text, setText] = useState('');
-  const [{ shelf, filters }, setView] = useState<{ shelf: Shelf; filters: Filters }>({
-    shelf: firstShelf,
-    filters: {},
-  });
+export function useBrowsing(entries: readonly Entry[], { viewKey, firstShelf, category, isOutOfReach }: Options) {
+  const { text = '', shelf = firstShelf, filters = NO_FILTERS } = useSoundViews((views) => views[viewKey]) ?? {};
   const collections = useSoundChoices();
   const query = useDeferredValue(text.trim());
   const search = useMemo(() => searchOver(entries), [entries]);
@@ -36,14 +37,14 @@ export function useBrowsing(entries: readonly Entry[], { firstShelf, category, i
 
   return {
     text,
-    setText,
+    setText: (typed: string) => changeSoundView(viewKey, { text: typed }),
     query,
     /** Builds the index ahead of the first letter. */
     prepareSearch: () => void search(''),
     shelf,
-    setShelf: (chosen: Shelf) => setView({ shelf: chosen, filters: {} }),
+    setShelf: (chosen: Shelf) => changeSoundView(viewKey, { shelf: chosen, filters: NO_FILTERS }),
     filters,
-    setFilters: (chosen: Filters) => setView({ shelf, filters: chosen }),
+    setFilters: (chosen: Filters) => changeSoundView(viewKey, { filters: chosen }),
     isFiltered,
     choices,
     lines,

@@ -5,6 +5,7 @@ import { allSources } from '@/services/drafts/sources';
 import { addClip } from '@/services/sounds/adding';
 import type { Clip } from '@/services/sounds/clips';
 import { usualPlacement, type Levels, type Placement } from '@/services/sounds/placement';
+import { forgetSoundView } from '@/stores/sound-views';
 import type { Auditioning } from './useAudition';
 
 export interface Destination {
@@ -13,13 +14,17 @@ export interface Destination {
   playheadMs: () => number;
   /** The segment whose sound is to be swapped for the chosen one. */
   swapId?: string;
-  /** Called after a sound or a theme has gone into the episode. */
+  /** Closes the picker once a sound or a theme has gone into the episode. Without it the picker stays as it is. */
   onPlaced?: () => void;
 }
 
 /** Tries a clip where it would go in the episode, and puts it there. */
-export function usePlacing(destination: Destination, segments: Arrangement, auditioning: Auditioning) {
-  const { episodeId, playheadMs, swapId, onPlaced } = destination;
+export function usePlacing(
+  destination: Destination & { viewKey: string },
+  segments: Arrangement,
+  auditioning: Auditioning,
+) {
+  const { episodeId, playheadMs, swapId, viewKey, onPlaced } = destination;
   const { hear: audition, preview } = auditioning;
   const [wantsVoice, setWantsVoice] = useState(false);
   const hasVoice = segments.some(isVoice);
@@ -42,8 +47,10 @@ export function usePlacing(destination: Destination, segments: Arrangement, audi
 
   const finish = useCallback(() => {
     preview.pause();
-    onPlaced?.();
-  }, [preview, onPlaced]);
+    if (!onPlaced) return;
+    onPlaced();
+    forgetSoundView(viewKey);
+  }, [preview, onPlaced, viewKey]);
 
   const add = useCallback(
     (clip: Clip, placement?: Placement, levels?: Partial<Levels>) => {

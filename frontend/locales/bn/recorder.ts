@@ -23,6 +23,7 @@ export const recorder = {
   level: { label: 'মাইকের লেভেল', quiet: 'খুব আস্তে', good: 'ঠিক আছে', loud: 'খুব জোরে' },
   microphone: 'মাইক',
   chooseMicrophone: 'মাইক: {{name}}',
+  inputs: { automatic: 'স্বয়ংক্রিয়', builtIn: 'এই ফোন', wired: 'তারযুক্ত হেডসেট' },
   pads: 'সাউন্ড প্যাড',
   padsHint: 'প্যাড এখন বাজবে না। পর্বে শুনতে পাবেন।',
   change: 'বদলান',

@@ -23,6 +23,7 @@ export const recorder = {
   level: { label: 'Microphone level', quiet: 'Too quiet', good: 'Good level', loud: 'Too loud' },
   microphone: 'Microphone',
   chooseMicrophone: 'Microphone: {{name}}',
+  inputs: { automatic: 'Automatic', builtIn: 'This phone', wired: 'Wired headset' },
   pads: 'Sound pads',
   padsHint: 'Pads are silent now. You’ll hear them in your episode.',
   change: 'Change',

@@ -23,6 +23,7 @@ export const recorder = {
   level: { label: 'माइक का लेवल', quiet: 'बहुत धीमा', good: 'सही लेवल', loud: 'बहुत तेज़' },
   microphone: 'माइक',
   chooseMicrophone: 'माइक: {{name}}',
+  inputs: { automatic: 'अपने आप', builtIn: 'यह फ़ोन', wired: 'तार वाला हेडसेट' },
   pads: 'साउंड पैड',
   padsHint: 'पैड अभी नहीं बजेंगे। ये एपिसोड में सुनाई देंगे।',
   change: 'बदलें',

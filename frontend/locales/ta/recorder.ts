@@ -23,6 +23,7 @@ export const recorder = {
   level: { label: 'மைக் அளவு', quiet: 'மிகக் குறைவு', good: 'சரியான அளவு', loud: 'மிக அதிகம்' },
   microphone: 'மைக்',
   chooseMicrophone: 'மைக்: {{name}}',
+  inputs: { automatic: 'தானியங்கு', builtIn: 'இந்த ஃபோன்', wired: 'வயர் ஹெட்செட்' },
   pads: 'ஒலி பேடுகள்',
   padsHint: 'பேடுகள் இப்போது ஒலிக்காது. எபிசோடில் கேட்கும்.',
   change: 'மாற்று',

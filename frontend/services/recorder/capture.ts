@@ -25,6 +25,8 @@ export interface Capture {
 export interface CaptureOptions {
   /** Used if it is connected. */
   microphoneId?: string;
+  /** It is time to look at `status`. Called once per step of the meter, as far as the system lets it be. */
+  onStep: () => void;
   /** It cannot go on. With no cause, the user stopped it from outside the app. */
   onEnded: (cause?: Error) => void;
 }

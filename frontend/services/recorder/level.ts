@@ -9,7 +9,7 @@ const QUIET_BELOW_DB = -30;
 const LOUD_ABOVE_DB = -1.5;
 /** Longer than the pause between two sentences, so the words do not flicker. */
 const JUDGED_STEPS = 25;
-const DEAD_STEPS = 30;
+const DEAD_STEPS = 20;
 
 const highestOf = (readings: readonly Reading[], steps: number) =>
   Math.max(0, ...readings.slice(-steps).map(({ peak }) => peak));

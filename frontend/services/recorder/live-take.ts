@@ -1,28 +1,38 @@
-import { sourceOfClip, type Clip } from '@mynah/core/api/library';
+import { sourceOfClip } from '@mynah/core/api/library';
 import { newSegment } from '@mynah/core/arrangement/placing';
 import { LEVEL_STEP_MS } from '@mynah/core/audio/loudness';
 import { lastSentence } from '@mynah/core/audio/speech';
-import { lengthOf, unite } from '@mynah/core/audio/stretch';
+import { lengthOf, unite, type Stretch } from '@mynah/core/audio/stretch';
 import { LIMITS } from '@mynah/core/limits';
 import { sum } from '@mynah/core/numbers';
 import { DeviceError } from '../device/device-error';
-import { dropArrival, land, noteArrival, type Arrival } from '../drafts/arrivals';
+import { dropArrival, estimate, land, noteArrival, type Arrival } from '../drafts/arrivals';
 import { newId } from '../drafts/editing';
 import { appendReadings, measurementFrom, type Reading } from '../drafts/readings';
 import type { Workspace } from '../drafts/workspace';
 import { files } from '../files';
-import { soundOfClip } from '../sounds/clips';
+import { soundOfClip, type Clip } from '../sounds/clips';
 
 const STORED_AT_ONCE = 5;
-/** A longer run of steps without a look at the meter means that the app was in the background. */
-const MOST_MISSED_STEPS = 10;
+/** After a longer run of steps without a look at the meter, one reading says nothing of them. A hidden tab misses 10. */
+const MOST_MISSED_STEPS = 7;
 /** What was not seen counts as speech, so that nothing cuts it as a pause before the server has measured it. */
 const UNSEEN: Reading = { lufs: -23, peak: 0.2 };
+/** Dead silence that lasts this long was a call or a muted microphone, and no pause in speech. */
+const SHORTEST_BLANK_MS = 10_000;
+/** Left of a blank at each end, since the meter's clock and the file's differ a little. */
+const BLANK_MARGIN_MS = 1000;
+/** More than a file's header and one step of audio take up, in any of the formats. */
+const MOST_EMPTY_BYTES = 16 * 1024;
 
 /** What is known of a take while it is spoken. All of it goes to the device as it happens. */
 export class LiveTake {
   readonly readings: Reading[] = [];
   private storedReadings = 0;
+  /** Where the meter was last missed. */
+  private seenFromMs = 0;
+  /** Where there was last a sound. A silence before the first, or one that holds a mark or a pad, is no blank. */
+  private blankFromMs = Infinity;
 
   constructor(
     private readonly workspace: Workspace,
@@ -46,13 +56,18 @@ export class LiveTake {
   advanceTo(positionMs: number, reading: Reading) {
     const steps = Math.floor(positionMs / LEVEL_STEP_MS);
     const filler = steps - this.readings.length > MOST_MISSED_STEPS ? UNSEEN : reading;
-    while (this.readings.length < steps) this.readings.push(filler);
+    while (this.readings.length < steps) {
+      if (filler.peak > 0) this.endBlank();
+      this.readings.push(filler);
+    }
+    if (filler === UNSEEN) this.seenFromMs = this.lengthMs;
     if (steps - this.storedReadings < STORED_AT_ONCE) return;
     void this.watch(appendReadings(this.arrival.id, this.readings.slice(this.storedReadings)));
     this.storedReadings = steps;
   }
 
   mark() {
+    this.blankFromMs = Infinity;
     const marks = [...new Set(this.arrival.marks).add(this.lengthMs)];
     void this.note({ marks: marks.slice(-LIMITS.marksPerSegment) });
   }
@@ -60,14 +75,19 @@ export class LiveTake {
   /** False if nothing has been said that is not cut already. */
   cutLastSentence() {
     const { cuts = [] } = this.arrival;
-    const cut = this.lengthMs > 0 && lastSentence(measurementFrom(this.readings), cuts);
-    if (cut) void this.note({ cuts: unite([...cuts, cut]) });
+    // Nobody knows where the sentences end in what was not seen, so all of it would go as one.
+    const unseen = { startMs: 0, endMs: this.seenFromMs };
+    const cut = this.lengthMs > 0 && lastSentence(measurementFrom(this.readings), [unseen, ...cuts]);
+    if (cut) this.cut(cut);
     return Boolean(cut);
   }
 
-  place(clip: Omit<Clip, 'url'>) {
-    const { id, layers = [], sources } = this.arrival;
-    const under = { segmentId: id, atMs: this.lengthMs, mute: clip.mutesVoice };
+  place(clip: Clip) {
+    this.blankFromMs = Infinity;
+    const { id, cuts = [], layers = [], sources } = this.arrival;
+    // If the take ends here, the end of a cut is never heard. Just before the cut is the same moment of the episode.
+    const cutToHere = cuts.find(({ startMs, endMs }) => startMs > 0 && endMs === this.lengthMs);
+    const under = { segmentId: id, atMs: cutToHere ? cutToHere.startMs - 1 : this.lengthMs, mute: clip.mutesVoice };
     void this.note({
       layers: [...layers, { ...newSegment(newId(), soundOfClip(clip)), under }],
       sources: [...sources.filter((source) => source.id !== clip.sourceId), sourceOfClip(clip)],
@@ -77,9 +97,25 @@ export class LiveTake {
   /** Puts it into its draft, once its file is finished. False if there was no audio to put there. */
   async finish() {
     const { workspace, arrival } = this;
-    const isEmpty = this.lengthMs === 0 || (await files.sizeOf(arrival.path)) === 0;
-    await (isEmpty ? dropArrival(workspace, arrival) : land(workspace, arrival, measurementFrom(this.readings)));
-    return !isEmpty;
+    const isMetered = this.lengthMs > 0;
+    if ((await files.sizeOf(arrival.path)) <= (isMetered ? 0 : MOST_EMPTY_BYTES)) {
+      await dropArrival(workspace, arrival);
+      return false;
+    }
+    await land(workspace, arrival, isMetered ? measurementFrom(this.readings) : await estimate(arrival.path));
+    return true;
+  }
+
+  private cut(stretch: Stretch) {
+    void this.note({ cuts: unite([...(this.arrival.cuts ?? []), stretch]) });
+  }
+
+  /** Android records on through a call, and is given silence. The editor can put back what this cuts. */
+  private endBlank() {
+    const { blankFromMs, lengthMs } = this;
+    this.blankFromMs = lengthMs;
+    if (lengthMs - blankFromMs < SHORTEST_BLANK_MS) return;
+    this.cut({ startMs: blankFromMs + BLANK_MARGIN_MS, endMs: lengthMs - BLANK_MARGIN_MS });
   }
 
   private watch(write: Promise<void>) {

@@ -14,6 +14,8 @@ import { Platform } from 'react-native';
 import { DeviceError } from '../device/device-error';
 import type { Reading } from '../drafts/readings';
 import { SILENCE, type Capture, type CaptureOptions, type Recorder } from './capture';
+import { chooseInput, releaseInput } from './inputs';
+import { everyStep } from './steps';
 
 /** An M4A is unreadable until it is finished. ADTS and PCM in CAF can be read up to wherever a killed app left them. */
 const FORMAT = {
@@ -39,7 +41,7 @@ const PLAYBACK = { playsInSilentMode: true, interruptionMode: 'doNotMix' } as co
 
 /** Recording ends while there is still room to store the draft. */
 const SPARE_BYTES = 20 * 1024 * 1024;
-const DISK_CHECK_MS = 5000;
+const STEPS_PER_DISK_CHECK = 50;
 
 /** How far the peaks of speech stand above its average power. */
 const SPEECH_CREST_DB = 10;
@@ -55,29 +57,19 @@ function toReading(meteringDb = -Infinity): Reading {
 
 const isDiskFull = () => Paths.availableDiskSpace < SPARE_BYTES;
 
-/** Before Android 10 there is no choice, and the system's microphone is used. */
-async function chooseInput(native: AudioRecorder, wanted?: string) {
-  try {
-    const microphones = native.getAvailableInputs().map(({ uid, name }) => ({ id: uid, name }));
-    const chosen = microphones.find(({ id }) => id === wanted);
-    if (chosen) native.setInput(chosen.id);
-    // Asked before recording, Android pins the built-in microphone, and would pass over one that is plugged in.
-    const current = Platform.OS === 'ios' ? (await native.getCurrentInput()).uid : undefined;
-    return { microphones, microphoneId: chosen?.id ?? current };
-  } catch {
-    return { microphones: [], microphoneId: undefined };
-  }
-}
-
 async function letGo(native: AudioRecorder | undefined) {
   native?.release();
   await setAudioModeAsync({ ...PLAYBACK, allowsRecording: false, allowsBackgroundRecording: false });
 }
 
-function control(native: AudioRecorder, onEnded: CaptureOptions['onEnded']) {
+function control(native: AudioRecorder, { onStep, onEnded }: CaptureOptions) {
   let isWanted = false;
   let positionMs = 0;
-  const diskWatch = setInterval(() => isDiskFull() && onEnded(new DeviceError('storage_full')), DISK_CHECK_MS);
+  let steps = 0;
+  const stopStepping = everyStep(native.uri!, () => {
+    onStep();
+    if (++steps % STEPS_PER_DISK_CHECK === 0 && isDiskFull()) onEnded(new DeviceError('storage_full'));
+  });
   const endWatch = native.addListener('recordingStatusUpdate', ({ isFinished, hasError, mediaServicesDidReset }) => {
     if (isFinished) onEnded(hasError || mediaServicesDidReset ? new DeviceError('microphone_lost') : undefined);
   });
@@ -99,15 +91,16 @@ function control(native: AudioRecorder, onEnded: CaptureOptions['onEnded']) {
       return { isRecording, positionMs, reading: isRecording ? toReading(native.getStatus().metering) : SILENCE };
     },
     async close() {
-      clearInterval(diskWatch);
+      stopStepping();
       endWatch.remove();
-      await native.stop().finally(() => letGo(native));
+      await Promise.allSettled([native.stop().finally(() => releaseInput(native))]);
+      await letGo(native);
     },
   } satisfies Partial<Capture>;
 }
 
 export const recorder: Recorder = {
-  async open({ microphoneId, onEnded }) {
+  async open(options) {
     if (!(await requestRecordingPermissionsAsync()).granted) throw new DeviceError('microphone_denied');
     if (isDiskFull()) throw new DeviceError('storage_full');
     // From Android 13, recording in the background has to show a notification, and does not start if it may not.
@@ -119,7 +112,7 @@ export const recorder: Recorder = {
       native = new AudioModule.AudioRecorder(FORMAT);
       await native.prepareToRecordAsync();
       const path = native.uri!.split('/').slice(-2).join('/');
-      return { path, goesOnUnseen, ...(await chooseInput(native, microphoneId)), ...control(native, onEnded) };
+      return { path, goesOnUnseen, ...(await chooseInput(native, options.microphoneId)), ...control(native, options) };
     } catch (error) {
       await Promise.allSettled([letGo(native)]);
       throw new DeviceError('microphone_busy', error);

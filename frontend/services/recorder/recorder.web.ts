@@ -46,7 +46,7 @@ function meterOn(stream: MediaStream) {
   };
 }
 
-function captureFrom(stream: MediaStream, onEnded: CaptureOptions['onEnded']) {
+function captureFrom(stream: MediaStream, { onStep, onEnded }: CaptureOptions) {
   // Older Safari writes only MP4, in fragments, which like WebM can be read up to wherever it ends.
   const isWebm = MediaRecorder.isTypeSupported('audio/webm;codecs=opus');
   const mimeType = isWebm ? 'audio/webm;codecs=opus' : 'audio/mp4';
@@ -66,7 +66,11 @@ function captureFrom(stream: MediaStream, onEnded: CaptureOptions['onEnded']) {
   };
   const lose = () => onEnded(new DeviceError('microphone_lost'));
   media.onerror = lose;
-  for (const track of stream.getTracks()) track.onended = lose;
+  const [track] = stream.getAudioTracks() as [MediaStreamTrack];
+  track.onended = lose;
+  // For a call, a phone's browser mutes the track and stops the meter, which would go on showing its last reading.
+  track.onunmute = meter.wake;
+  const stepper = setInterval(onStep, LEVEL_STEP_MS);
 
   return {
     path,
@@ -83,21 +87,26 @@ function captureFrom(stream: MediaStream, onEnded: CaptureOptions['onEnded']) {
       media.pause();
       [recordedMs, since] = [positionMs(), undefined];
     },
-    status: () => ({ isRecording: media.state === 'recording', positionMs: positionMs(), reading: meter.read() }),
+    status: () => ({
+      isRecording: media.state === 'recording',
+      positionMs: positionMs(),
+      reading: track.muted ? SILENCE : meter.read(),
+    }),
     async close() {
+      clearInterval(stepper);
       media.stop();
       await stopped;
-      for (const track of stream.getTracks()) track.stop();
+      track.stop();
       await Promise.allSettled([written, meter.close()]);
     },
   } satisfies Partial<Capture>;
 }
 
 export const recorder: Recorder = {
-  async open({ microphoneId: wanted, onEnded }) {
+  async open(options) {
     let stream: MediaStream | undefined;
     try {
-      const chosen = (await listMicrophones()).find(({ id }) => id === wanted);
+      const chosen = (await listMicrophones()).find(({ id }) => id === options.microphoneId);
       stream = await navigator.mediaDevices.getUserMedia({
         audio: { ...UNPROCESSED, deviceId: chosen && { exact: chosen.id } },
       });
@@ -108,7 +117,7 @@ export const recorder: Recorder = {
         microphones: await listMicrophones(),
         microphoneId,
         goesOnUnseen: true,
-        ...captureFrom(stream, onEnded),
+        ...captureFrom(stream, options),
       };
     } catch (error) {
       for (const track of stream?.getTracks() ?? []) track.stop();

@@ -1,5 +1,3 @@
-import type { Clip } from '@mynah/core/api/library';
-import { LEVEL_STEP_MS } from '@mynah/core/audio/loudness';
 import { LIMITS } from '@mynah/core/limits';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { createStore } from 'zustand';
@@ -9,6 +7,7 @@ import { whileArriving, type Arrival } from '../drafts/arrivals';
 import type { Reading } from '../drafts/readings';
 import type { Workspace } from '../drafts/workspace';
 import { files } from '../files';
+import type { Clip } from '../sounds/clips';
 import type { Capture, Recorder } from './capture';
 import { LiveTake } from './live-take';
 
@@ -43,6 +42,7 @@ interface Outcome {
 interface Setting {
   recorder: Recorder;
   workspace: Workspace;
+  chosenMicrophone: () => Promise<string | undefined>;
   describeTake: (path: string) => Arrival;
 }
 
@@ -64,7 +64,7 @@ export class RecordingSession {
   private take?: LiveTake;
   /** Opening and closing follow one another, since a phone has only one microphone to give. */
   private changes = Promise.resolve();
-  private ticker?: ReturnType<typeof setInterval>;
+  private onceOpen: 'countdown' | 'ready' = 'ready';
   private counter?: ReturnType<typeof setTimeout>;
   private releaseSilence?: () => void;
   private endTake?: () => void;
@@ -76,22 +76,32 @@ export class RecordingSession {
     return this.store.getState().phase;
   }
 
-  /** Opens a microphone in place of any that is open, and then counts down or waits. */
-  open(microphoneId: string | undefined, next: 'countdown' | 'ready') {
+  /** Opens the chosen microphone in place of any that is open, and then counts down or waits. */
+  open(next: 'countdown' | 'ready') {
     if (this.take) return;
-    this.leave();
-    this.store.setState({ phase: 'opening' });
+    this.rest();
+    this.onceOpen = next;
     this.changes = this.changes.then(async () => {
       this.releaseSilence = holdSilence();
       try {
-        this.capture = await this.setting.recorder.open({ microphoneId, onEnded: (cause) => this.end(cause) });
+        this.capture = await this.setting.recorder.open({
+          microphoneId: await this.setting.chosenMicrophone(),
+          onStep: () => this.tick(),
+          onEnded: (cause) => this.end(cause),
+        });
       } catch (error) {
         return this.store.setState({ phase: 'blocked', error });
       }
-      this.ticker = setInterval(() => this.tick(), LEVEL_STEP_MS);
       this.store.setState({ phase: 'ready', capture: this.capture });
-      if (next === 'countdown') this.countDown();
+      if (this.onceOpen === 'countdown') this.countDown();
     });
+  }
+
+  /** Before a take, lets go of the microphone until the next `open`, so that sounds can be played. */
+  rest() {
+    if (this.take) return;
+    this.leave();
+    this.store.setState({ phase: 'opening', recent: [] });
   }
 
   countDown(count = COUNT_FROM) {
@@ -100,8 +110,9 @@ export class RecordingSession {
     this.counter = setTimeout(() => this.countDown(count - 1), 1000);
   }
 
-  /** Calls the countdown off. */
+  /** Calls the countdown off, also one that has yet to begin. */
   wait() {
+    this.onceOpen = 'ready';
     clearTimeout(this.counter);
     if (this.phase === 'countdown' && !this.take) this.store.setState({ phase: 'ready' });
   }
@@ -121,7 +132,7 @@ export class RecordingSession {
   pause() {
     if (this.phase !== 'recording') return;
     this.store.setState({ phase: 'paused' });
-    this.capture?.pause();
+    this.attempt((capture) => capture.pause());
   }
 
   resume() {
@@ -136,7 +147,7 @@ export class RecordingSession {
     return this.take?.cutLastSentence() ?? false;
   }
 
-  place(clip: Omit<Clip, 'url'>) {
+  place(clip: Clip) {
     this.take?.place(clip);
   }
 
@@ -149,7 +160,7 @@ export class RecordingSession {
   /** For when the screen goes, for whatever reason. */
   leave() {
     if (this.take) return this.end();
-    clearTimeout(this.counter);
+    this.wait();
     this.changes = this.changes.then(async () => {
       const unused = this.capture?.path;
       await this.closeCapture();
@@ -170,12 +181,19 @@ export class RecordingSession {
   }
 
   private record() {
-    try {
-      this.capture?.record();
+    this.attempt((capture) => {
+      capture.record();
       this.store.setState({ phase: 'recording', isHeldUp: false });
-      this.tick();
+    }, 'microphone_busy');
+    this.tick();
+  }
+
+  /** A microphone that fails a command is in no known state, so the take ends there. */
+  private attempt(command: (capture: Capture) => void, code: DeviceError['code'] = 'microphone_lost') {
+    try {
+      if (this.capture) command(this.capture);
     } catch (error) {
-      this.end(new DeviceError('microphone_busy', error));
+      this.end(new DeviceError(code, error));
     }
   }
 
@@ -192,9 +210,11 @@ export class RecordingSession {
   }
 
   private tick() {
-    const { capture, take } = this;
-    if (!capture) return;
-    const { isRecording, positionMs, reading } = capture.status();
+    this.attempt((capture) => this.follow(capture.status()));
+  }
+
+  private follow({ isRecording, positionMs, reading }: ReturnType<Capture['status']>) {
+    const { take } = this;
     if (!take) return this.store.setState(({ recent }) => ({ recent: [...recent.slice(1 - RECENT_STEPS), reading] }));
 
     take.advanceTo(positionMs, reading);
@@ -211,7 +231,6 @@ export class RecordingSession {
   private async closeCapture() {
     const { capture } = this;
     this.capture = undefined;
-    clearInterval(this.ticker);
     clearTimeout(this.counter);
     await Promise.allSettled([capture?.close()]);
     this.releaseSilence?.();

@@ -1,6 +1,6 @@
 import { holds, type Stretch } from '@mynah/core/audio/stretch';
 import { AMBIENCE_FAMILIES, EFFECT_FAMILIES, GENRES, MOODS, type MusicCut } from '@mynah/core/library/vocabulary';
-import type { Clip } from './clips';
+import { slotOfClip, type Clip } from './clips';
 import type { Entry } from './entries';
 
 const LENGTHS = {
@@ -26,7 +26,7 @@ export interface Filters {
   length?: Length;
 }
 
-const lasts = (length: Length) => (clip: Clip) => holds(LENGTHS[length], clip.durationMs);
+const lasts = (length: Length) => (clip: Clip) => holds(LENGTHS[length], slotOfClip(clip).endMs);
 
 const collected = (entries: readonly Entry[], keys: readonly string[]) =>
   keys.flatMap((key) => entries.find((entry) => entry.key === key) ?? []);

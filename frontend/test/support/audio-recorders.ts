@@ -47,8 +47,9 @@ class AudioRecorder {
   release = () => void (this.released = true);
   getStatus = () => ({ isRecording: this.isRecording, metering: this.metering });
   getAvailableInputs = () => [
-    { uid: 'built-in', name: 'Phone' },
-    { uid: 'headset', name: 'Headset' },
+    { uid: 'built-in', name: 'Phone', type: 'MicrophoneBuiltIn' },
+    ...(isAndroid ? [{ uid: 'back', name: 'Phone', type: 'MicrophoneBuiltIn' }] : []),
+    { uid: 'headset', name: 'Headset', type: 'BluetoothSCO' },
   ];
   getCurrentInput = async () => ({ uid: this.input });
   setInput = (uid) => void (this.input = uid);
