@@ -16,9 +16,9 @@ export function useBarePreview() {
   const [preview] = useState(() => new Preview({ output, uriOf: audioUriOf, onUnplayable }));
   useFocusEffect(useCallback(() => preview.pause, [preview]));
   useEffect(() => {
-    // A phone stops the timers of an app in the background, and the players would run on unattended.
+    // A phone stops the timers of an app in the background, and expo-audio restarts paused players on its return.
     const watching = AppState.addEventListener('change', (state) => {
-      if (state === 'background' && Platform.OS !== 'web') preview.pause();
+      if (state === 'background' && Platform.OS !== 'web') preview.release();
     });
     return () => {
       watching.remove();

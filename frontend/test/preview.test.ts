@@ -260,14 +260,19 @@ test('stops when nothing is left that can be played', async () => {
   expect(preview.store.getState()).toEqual({ status: 'paused', positionMs: 0 });
 });
 
-test('pauses when the phone takes the sound away', async () => {
+test('pauses when the phone takes the sound away, and leaves it no player to restart', async () => {
   const { preview } = previewOf(withBed(takes));
   preview.play();
   await pass(2000);
-  for (const player of soundingPlayers()) player.pause();
+  const interrupted = soundingPlayers();
+  for (const player of interrupted) player.pause();
   expect(await watch(3000, soundingPlayers)).toEqual([]);
   expect(preview.status).toBe('paused');
   expect(preview.positionMs).toBeCloseTo(1950, -2);
+  expect(interrupted).toMatchObject([{ released: true }, { released: true }]);
+  preview.play();
+  await pass(500);
+  expect(soundingPlayers()).toHaveLength(2);
 });
 
 test('only one thing sounds at a time, and nothing while recording', async () => {

@@ -136,6 +136,12 @@ export class Preview {
     this.store.setState({ status: 'paused', positionMs });
   }
 
+  /** When a call ends, expo-audio restarts the players that it interrupted, even if they were paused since. */
+  private giveWay(positionMs: number) {
+    this.pool.release();
+    this.stopAt(positionMs);
+  }
+
   private waitAt(positionMs: number) {
     this.cueAll(positionMs);
     this.waitingSince = performance.now();
@@ -163,7 +169,7 @@ export class Preview {
     const { clock, pool } = this;
     const isInStep = clock.sync(pool.channels, now);
     const missedMs = clock.missedMs(pool.channels, now);
-    if (clock.stalledMs >= INTERRUPTED_MS) this.stopAt(clock.episodeMs(now));
+    if (clock.stalledMs >= INTERRUPTED_MS) this.giveWay(clock.episodeMs(now));
     else if (!isInStep || missedMs !== undefined) this.waitAt(missedMs ?? clock.episodeMs(now));
     else this.store.setState({ positionMs: clamp(clock.episodeMs(now), this.positionMs, this.endMs) });
   }
