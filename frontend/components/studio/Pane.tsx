@@ -11,6 +11,7 @@ import { Editor } from './editor/Editor';
 import { titleOf } from './segment-look';
 import { useStudio } from './studio-context';
 import type { usePane } from './usePane';
+import { usePaneFocus } from './usePaneFocus';
 
 interface Props {
   pane: ReturnType<typeof usePane>;
@@ -24,6 +25,7 @@ export function Pane({ pane: { shows, segment, close }, ...draft }: Props) {
   const { t } = useTranslation();
   const { episodeId, preview } = useStudio();
   const desktop = useIsDesktop();
+  const region = usePaneFocus(segment?.id);
   const playheadMs = useCallback(() => preview.positionMs, [preview]);
   const edited = shows === 'editor' ? segment : undefined;
   const title = edited ? titleOf(edited) : t('studio.sounds');
@@ -52,7 +54,7 @@ export function Pane({ pane: { shows, segment, close }, ...draft }: Props) {
   }
   return (
     shows && (
-      <View role="region" aria-label={title} style={styles.pane}>
+      <View ref={region} role="region" aria-label={title} tabIndex={-1} style={styles.pane}>
         {content}
       </View>
     )
@@ -60,5 +62,5 @@ export function Pane({ pane: { shows, segment, close }, ...draft }: Props) {
 }
 
 const useStyles = makeStyles((colors) => ({
-  pane: { width: 390, borderLeftWidth: 1, borderLeftColor: colors.border },
+  pane: { width: 390, borderLeftWidth: 1, borderLeftColor: colors.border, outlineOffset: -2 },
 }));

@@ -107,7 +107,17 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', padding: 0 },
   lifted: { boxShadow: '0 8px 24px #00000055' },
   content: { flex: 1 },
-  face: { gap: 5, paddingLeft: space.md, paddingTop: 9, paddingBottom: 11, borderRadius: radius.lg, outlineOffset: -2 },
+  // It reaches under the edge of the handle, so that its focus ring clears the length.
+  face: {
+    gap: 5,
+    marginRight: -space.sm,
+    paddingLeft: space.md,
+    paddingRight: space.sm,
+    paddingTop: 9,
+    paddingBottom: 11,
+    borderRadius: radius.lg,
+    outlineOffset: -2,
+  },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 7 },
   chips: {
     flexDirection: 'row',

@@ -4,6 +4,8 @@ export interface StudioKeys {
   play: () => void;
   undo: () => void;
   redo: () => void;
+  /** Escape, for a pane that is no sheet and so does not close by itself. */
+  leave?: () => void;
 }
 
 /** Keyboard shortcuts exist only in a browser. Each has a button too. */

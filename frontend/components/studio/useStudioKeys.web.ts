@@ -6,6 +6,7 @@ const TYPING = 'textarea, input:not([type="range"])';
 
 function actionOf({ key, code, ctrlKey, metaKey, shiftKey, altKey }: KeyboardEvent) {
   if (altKey) return undefined;
+  if (key === 'Escape') return 'leave';
   if (!ctrlKey && !metaKey) return key === ' ' ? 'play' : undefined;
   // On a keyboard of another script, a shortcut is where its Latin letter would be.
   const letter = /^[ -~]$/.test(key) ? key.toUpperCase() : code.replace('Key', '');
@@ -18,13 +19,15 @@ export function useStudioKeys(keys: StudioKeys) {
 
   const onKey = useEffectEvent((event: KeyboardEvent, tabbedTo: Element | undefined) => {
     const action = actionOf(event);
+    const act = action && keys[action];
     const target = event.target as Element;
-    if (!action || target.matches(TYPING) || document.querySelectorAll('[aria-modal]').length > keys.sheets) return;
+    if (!act || document.querySelectorAll('[aria-modal]').length > keys.sheets) return;
+    if (action !== 'leave' && target.matches(TYPING)) return;
     // Space presses a button that was reached by keyboard, but never repeats one that was just clicked.
-    if (action === 'play' && target === tabbedTo && !target.matches('[role="slider"], input')) return;
+    if (action === 'play' && target === tabbedTo && !target.matches('[role="slider"], [role="region"], input')) return;
     event.preventDefault();
     event.stopPropagation();
-    if (action !== 'play' || !event.repeat) keys[action]();
+    if (action !== 'play' || !event.repeat) act();
   });
 
   useEffect(() => {
