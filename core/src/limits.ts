@@ -6,6 +6,7 @@ export const LIMITS = {
   partsPerTake: 100,
   episodeMs: 6 * 60 * 60 * 1000,
   shortestCropMs: 1000,
+  shortestBleepMs: 100,
   segments: 1000,
   cutsPerSegment: 10_000,
   marksPerSegment: 1000,

@@ -10,6 +10,7 @@ import {
   cutOut,
   fitToMeasured,
   pauseShortening,
+  resizeLayer,
   restorePauses,
   shortenPauses,
   split,
@@ -57,10 +58,18 @@ describe('refusals', () => {
     expect(problemWith(withExactEnds([{ ...effect, trimEndMs: 1000 }], sources), sources)).toBeUndefined();
   });
 
-  test('an effect under a second can be cropped to the length of a word', () => {
-    const cropped = crop([effect], effect.id, { startMs: 0, endMs: 200 }, ding);
-    expect(lengthMs(cropped)).toBe(200);
-    expect(problemWith(cropped, sources)).toBeUndefined();
+  test('an effect under a second cannot be cropped, and one that was stored cropped still passes', () => {
+    expect(() => crop([effect], effect.id, { startMs: 0, endMs: 200 }, ding)).toThrow('at least 1 second');
+    expect(problemWith([{ ...effect, trimEndMs: 200 }], sources)).toBeUndefined();
+  });
+
+  test('a layer lasts at least a second, but one that mutes the voice fits a word or a phrase', () => {
+    const layered = (mute) => addLayer([first], { ...second, kind: 'sfx' }, { segmentId: first.id, atMs: 5000, mute });
+    expect(() => resizeLayer(layered(false), second.id, 300, retake)).toThrow('at least 1 second');
+    const word = resizeLayer(layered(true), second.id, 300, retake);
+    expect(timelineOf(word).layers).toMatchObject([{ startMs: 5000, endMs: 5300 }]);
+    expect(problemWith(word, sources)).toBeUndefined();
+    expect(timelineOf(resizeLayer(word, second.id, 4000, retake)).layers).toMatchObject([{ endMs: 9000 }]);
   });
 
   test('an edit that would keep under a second says so', () => {
@@ -176,13 +185,13 @@ describe('two devices', () => {
   test('both keep their change to one segment', () => {
     const mine = adjust(base, first.id, { name: 'Welcome' });
     const theirs = crop(base, first.id, { startMs: 5000, endMs: 20_000 }, voice);
-    expect(reconcile(base, mine, theirs).segments[0]).toMatchObject({ name: 'Welcome', trimStartMs: 5000 });
+    expect(reconcile(base, mine, theirs)[0]).toMatchObject({ name: 'Welcome', trimStartMs: 5000 });
   });
 
-  test('an edit wins over a removal, and a plain removal is reported', () => {
+  test('an edit wins over a removal, and a plain removal stands', () => {
     const theirs = remove(base, first.id);
-    expect(reconcile(base, adjust(base, first.id, { volume: 0.8 }), theirs).segments).toHaveLength(2);
-    expect(reconcile(base, base, theirs).removedElsewhere).toEqual([first]);
+    expect(reconcile(base, adjust(base, first.id, { volume: 0.8 }), theirs)).toHaveLength(2);
+    expect(reconcile(base, base, theirs)).toEqual(theirs);
   });
 });
 

@@ -46,6 +46,11 @@ function editsFor(segments: Arrangement, [a, b, c]: number[]) {
     recordAtPlayhead: () => placing.addAtTime(segments, take, c * timelineOf(segments).durationMs, newId),
     addLayer: () => placing.addLayer(segments, segmentOf(bleep, { kind: 'sfx' }), under),
     moveLayer: () => placing.changeLayer(segments, pick(segments.filter(isLayer), c)?.id, under),
+    resizeLayer() {
+      const layer = pick(segments.filter(isLayer), a) ?? take;
+      const sound = sourceOf(layer, SOURCES);
+      return shaping.resizeLayer(segments, layer.id, b * sound.durationMs, sound);
+    },
     addBed: () => placing.addBed(segments, placing.newBed(newId(), bedSound, a < 0.4 ? 'all' : members)),
     changeBed: () => placing.changeBed(segments, pick(segments.filter(isBed), a)?.id, { segmentIds: members }),
     move: () => placing.move(segments, id, Math.floor(b * sequence.length)),

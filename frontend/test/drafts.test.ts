@@ -7,7 +7,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { editDraft, newId, redo, renameDraft, startDraft, undo } from '@/services/drafts/editing';
-import { pullDraft } from '@/services/drafts/exchange';
+import { pullDraft, pushDraft } from '@/services/drafts/exchange';
 import { allSources } from '@/services/drafts/sources';
 import { settle } from '@/services/drafts/storage';
 import { whenOnServer } from '@/services/drafts/sync';
@@ -139,6 +139,22 @@ test('a join keeps both sides and the untouched cards, and undo leaves the other
   expect(useToast.getState().shown.message).toBe('A take was removed from “The last lighthouse” on another device.');
   useToast.getState().shown.action.onPress();
   expect(labelsOf(draftOf(id))).toEqual(['Shared', 'Theirs']);
+});
+
+test('a save that arrived after several tries, with no reply, does not overturn later edits', async () => {
+  const { server, id } = await openDraft();
+  const take = addTake(server, 'One');
+  const push = () => pushDraft(currentWorkspace(), id);
+  await push();
+  const saves = answer(`PUT /episodes/${id}/segments`, () => Promise.reject(new Error('The connection was lost.')));
+  for (const change of [{ volume: 0.5 }, { name: 'A slip' }]) {
+    editDraft(id, (segments) => adjust(segments, take.id, change));
+    await expect(push()).rejects.toMatchObject({ code: 'unreachable' });
+  }
+  server.edit(() => saves.mock.lastCall[0].body.segments);
+  undo(id);
+  await pullDraft(currentWorkspace(), id);
+  expect(draftOf(id).segments.map(({ volume, name }) => [volume, name])).toEqual([[0.5, undefined]]);
 });
 
 test('"Reduce noise" fetches the cleaned copy, which is then on the device too', async () => {

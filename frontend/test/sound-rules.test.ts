@@ -69,7 +69,7 @@ describe('one tap', () => {
   test('puts an effect on the word at the playhead, and a bleep mutes it', () => {
     const [, , boing, bleep] = tap(tap(takes, bundled('boing'), 41_000.4), bundled('censor-bleep'), 2000);
     expect(boing.under).toEqual({ segmentId: takes[1].id, atMs: 11_000 });
-    expect(bleep.under).toEqual({ segmentId: takes[0].id, atMs: 2000, mute: true });
+    expect(bleep.under).toEqual({ segmentId: takes[0].id, atMs: 2000, mute: true, maxMs: 600 });
   });
 
   test.each([[takes], [[]]])('replaces music under the voice, and lets different ambiences add up', (start) => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sourceOfClip } from '@mynah/core/api/library';
-import { newBed, newSegment } from '@mynah/core/arrangement/placing';
+import { BLEEP, newBed, newSegment } from '@mynah/core/arrangement/placing';
 import { SAMPLE_RATE } from '@mynah/core/audio/loudness';
 import { between, decodeAddress, rmsDb, toneDb } from '../../backend/test/support/listening';
 import { joined, silence, tone, writeAudio } from '../../backend/test/support/signals';
@@ -64,7 +64,7 @@ test('the preview sounds as the merge does, in levels and in timing', async ({ p
   const segments = [
     { ...host, cuts: [{ startMs: 3500, endMs: 4500 }] },
     { ...guest, fadeOutMs: 2000 },
-    { ...newSegment(randomUUID(), soundOf('censor-bleep')), under: { segmentId: guest.id, atMs: 1000, mute: true } },
+    { ...newSegment(randomUUID(), soundOf('censor-bleep')), under: { segmentId: guest.id, atMs: 1000, ...BLEEP } },
     newBed(randomUUID(), soundOf('porch-light-bed'), 'all'),
   ];
   expect(await account.put(`/episodes/${id}/segments`, { revision, segments })).toMatchObject({ status: 200 });

@@ -28,6 +28,9 @@ export interface Sound extends Pick<Segment, 'kind' | 'clipId'> {
 
 const BED_LEVELS = { volume: DEFAULT_BED_VOLUME, fadeInMs: 1500, fadeOutMs: 3000 };
 
+/** How a sound that mutes the voice starts out as a layer: as long as a word. */
+export const BLEEP = { mute: true, maxMs: 600 };
+
 const wholeOf = ({ source, kind, label, clipId, part }: Sound) => ({
   sourceUrl: sourceUrlOf(source.id),
   kind,

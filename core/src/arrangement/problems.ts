@@ -1,8 +1,10 @@
 import type { Measurement, Sources } from '../audio/source';
+import { lengthOf } from '../audio/stretch';
 import { LIMITS } from '../limits';
+import { sum } from '../numbers';
 import { isInSequence, type Arrangement, type Segment } from './segment';
 import { sourceOf } from './source-url';
-import { keptMs, timelineOf } from './timeline';
+import { timelineOf, uncutStretches } from './timeline';
 
 const MESSAGES = {
   too_many_segments: `An episode holds at most ${LIMITS.segments} segments.`,
@@ -44,8 +46,8 @@ export function withExactEnds(segments: Arrangement, sources: Sources): Segment[
 
 const SHORTEST_BRIEF_CROP_MS = 100;
 
-/** Audio that is under a second as a whole can be cropped further, so that a bleep covers just one word. */
-export const shortestCropOf = ({ durationMs }: Measurement) =>
+/** No edit crops audio that is under a second as a whole, but stored arrangements hold such crops and stay valid. */
+const shortestCropOf = ({ durationMs }: Measurement) =>
   durationMs < LIMITS.shortestCropMs ? Math.min(SHORTEST_BRIEF_CROP_MS, durationMs) : LIMITS.shortestCropMs;
 
 function cropProblem(segment: Segment, sources: Sources): ProblemCode | undefined {
@@ -53,7 +55,7 @@ function cropProblem(segment: Segment, sources: Sources): ProblemCode | undefine
   if (!source) return 'unknown_source';
   if (segment.trimEndMs <= segment.trimStartMs) return 'crop_backwards';
   if (segment.trimEndMs > source.durationMs) return 'crop_outside';
-  return keptMs(segment) < shortestCropOf(source) ? 'crop_too_short' : undefined;
+  return sum(uncutStretches(segment).map(lengthOf)) < shortestCropOf(source) ? 'crop_too_short' : undefined;
 }
 
 function hostProblem({ under, bed }: Segment, hosts: ReadonlySet<string>): ProblemCode | undefined {

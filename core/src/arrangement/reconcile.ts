@@ -1,6 +1,6 @@
 import { perObject } from '../memo';
 import { assemble, inserted } from './list';
-import { isInSequence, isVoice, segmentSchema, sequenceOf, type Arrangement, type Segment } from './segment';
+import { isInSequence, segmentSchema, sequenceOf, type Arrangement, type Segment } from './segment';
 
 const FIELDS = segmentSchema.keyof().options.filter((field) => field !== 'order');
 
@@ -55,17 +55,11 @@ function combineOrders(base: string[], mine: string[], theirs: string[]): string
   }, leading);
 }
 
-export interface Reconciled {
-  segments: Segment[];
-  /** Takes of mine that the other side removed, for telling the creator and offering them back. */
-  removedElsewhere: Segment[];
-}
-
 /**
  * Joins two versions of a draft that both grew from `base`. What either side added stays, an edit wins over a
  * removal, and where both changed the same field, mine wins. All three name their sources in the same form.
  */
-export function reconcile(base: Arrangement, mine: Arrangement, theirs: Arrangement): Reconciled {
+export function reconcile(base: Arrangement, mine: Arrangement, theirs: Arrangement): Segment[] {
   const [inBase, inMine, inTheirs] = [byId(base), byId(mine), byId(theirs)];
   const kept = byId(
     [...byId([...theirs, ...mine]).values()].flatMap((segment) => {
@@ -77,7 +71,5 @@ export function reconcile(base: Arrangement, mine: Arrangement, theirs: Arrangem
   );
   const order = combineOrders(orderOf(base), orderOf(mine), orderOf(theirs));
   const sequence = order.flatMap((id) => kept.get(id) ?? []).filter(isInSequence);
-  const segments = assemble(sequence, [...kept.values()]);
-  const staying = byId(segments);
-  return { segments, removedElsewhere: mine.filter((segment) => isVoice(segment) && !staying.has(segment.id)) };
+  return assemble(sequence, [...kept.values()]);
 }

@@ -43,7 +43,15 @@ export const segmentSchema = z.object({
   overlapMs: ms.optional(),
   cuts: z.array(cutSchema).max(LIMITS.cutsPerSegment).optional(),
   marks: z.array(ms).max(LIMITS.marksPerSegment).optional(),
-  under: z.object({ segmentId: id, atMs: ms, mute: z.boolean().optional() }).optional(),
+  under: z
+    .object({
+      segmentId: id,
+      atMs: ms,
+      mute: z.boolean().optional(),
+      /** Ends the layer early, so that a bleep covers just its word. */
+      maxMs: ms.min(LIMITS.shortestBleepMs).optional(),
+    })
+    .optional(),
   bed: z
     .object({
       segmentIds: z.union([z.literal('all'), z.array(id).max(LIMITS.segments)]),

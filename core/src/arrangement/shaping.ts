@@ -4,7 +4,7 @@ import { overlap, unite, within, type Stretch } from '../audio/stretch';
 import { LIMITS } from '../limits';
 import { clamp } from '../numbers';
 import { assemble, patch, segmentById, shareBeds, type NewId } from './list';
-import { ArrangementProblem, shortestCropOf } from './problems';
+import { ArrangementProblem } from './problems';
 import { layersOf, sequenceOf, type Arrangement, type Cut, type Segment } from './segment';
 import { sourceIdOf } from './source-url';
 import { cropOf, keptMs, timelineOf } from './timeline';
@@ -15,15 +15,12 @@ export const ownCuts = (segment: Segment) => segment.cuts?.filter((cut) => !cut.
 
 export const pauseCuts = (segment: Segment) => segment.cuts?.filter((cut) => cut.pause) ?? [];
 
-function reshape(
-  segments: Arrangement,
-  id: string,
-  fields: Partial<Segment>,
-  shortestMs: number = LIMITS.shortestCropMs,
-): Segment[] {
+/** The least that an edit must leave of a segment. One that is under a second already gets no shorter. */
+export const leastKeptMs = (segment: Segment) => Math.min(LIMITS.shortestCropMs, keptMs(segment));
+
+function reshape(segments: Arrangement, id: string, fields: Partial<Segment>): Segment[] {
   const before = segmentById(segments, id);
-  const shortest = Math.min(shortestMs, keptMs(before));
-  if (keptMs({ ...before, ...fields }) < shortest) throw new ArrangementProblem('crop_too_short', id);
+  if (keptMs({ ...before, ...fields }) < leastKeptMs(before)) throw new ArrangementProblem('crop_too_short', id);
   return patch(segments, id, fields);
 }
 
@@ -31,7 +28,19 @@ export function crop(segments: Arrangement, id: string, kept: Stretch, source: M
   const { startMs, endMs } = rounded(kept);
   if (endMs <= startMs) throw new ArrangementProblem('crop_backwards', id);
   if (startMs < 0 || endMs > source.durationMs) throw new ArrangementProblem('crop_outside', id);
-  return reshape(segments, id, { trimStartMs: startMs, trimEndMs: endMs }, shortestCropOf(source));
+  return reshape(segments, id, { trimStartMs: startMs, trimEndMs: endMs });
+}
+
+/** Sets how long a layer plays. That is a crop, except for one that mutes its host and may have to fit a single word. */
+export function resizeLayer(segments: Arrangement, id: string, lengthMs: number, source: Measurement): Segment[] {
+  const { under, trimStartMs: startMs } = segmentById(segments, id);
+  if (!under) throw new ArrangementProblem('bad_host', id);
+  if (under.mute) {
+    const maxMs = Math.max(Math.round(lengthMs), LIMITS.shortestBleepMs);
+    return patch(segments, id, { trimEndMs: source.durationMs, under: { ...under, maxMs } });
+  }
+  const unlimited = patch(segments, id, { under: { ...under, maxMs: undefined } });
+  return crop(unlimited, id, { startMs, endMs: startMs + lengthMs }, source);
 }
 
 /** Skips a stretch of the source. The segment stays one card. */

@@ -24,8 +24,17 @@ export interface Timeline {
 
 export const cropOf = (segment: Segment): Stretch => ({ startMs: segment.trimStartMs, endMs: segment.trimEndMs });
 
-/** The stretches of its source that a segment plays. */
-export const keptStretches = perObject((segment: Segment) => gapsIn(unite(segment.cuts ?? []), cropOf(segment)));
+export const uncutStretches = perObject((segment: Segment) => gapsIn(unite(segment.cuts ?? []), cropOf(segment)));
+
+/** The stretches of its source that a segment plays: its crop less its cuts, up to where a layer is ended early. */
+export const keptStretches = perObject((segment: Segment): Stretch[] => {
+  let leftMs = segment.under?.maxMs ?? Infinity;
+  return uncutStretches(segment).flatMap((stretch) => {
+    const lengthMs = Math.min(lengthOf(stretch), leftMs);
+    leftMs -= lengthMs;
+    return lengthMs > 0 ? { startMs: stretch.startMs, endMs: stretch.startMs + lengthMs } : [];
+  });
+});
 
 export const keptMs = (segment: Segment) => sum(keptStretches(segment).map(lengthOf));
 

@@ -70,7 +70,7 @@ export function editDraft(episodeId: string, edit: (segments: Arrangement) => Ar
 function without(step: Step, draft: Draft, sources: Sources) {
   const fit = (segments: Arrangement) => refit(segments, step.files, draft.files, sources);
   const [before, after] = [fit(step.before), fit(step.after)];
-  return isSameArrangement(after, draft.segments) ? before : reconcile(after, before, draft.segments).segments;
+  return isSameArrangement(after, draft.segments) ? before : reconcile(after, before, draft.segments);
 }
 
 function travel(episodeId: string, from: 'undo' | 'redo', to: 'undo' | 'redo') {

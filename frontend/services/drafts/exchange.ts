@@ -1,6 +1,7 @@
 import { isSameArrangement, reconcile } from '@mynah/core/arrangement/reconcile';
 import { restoreTake } from '@mynah/core/arrangement/removed';
 import type { Arrangement } from '@mynah/core/arrangement/segment';
+import { perObject } from '@mynah/core/memo';
 import { episodeKeys, storeEpisode } from '@/hooks/useEpisodes';
 import { i18n } from '@/locales';
 import { toast } from '@/stores/toast';
@@ -17,8 +18,8 @@ import { asOwner, draftIn, type Workspace } from './workspace';
 
 type ServerCopy = NonNullable<Draft['server']>;
 
-/** What was last sent on top of each known revision. The server may have taken it even though no reply came. */
-const sentAfter = new WeakMap<ServerCopy, Arrangement>();
+/** All that was sent on top of a known revision. The server may have taken one of them even though no reply came. */
+const sentAfter = perObject((_: ServerCopy) => new Set<Arrangement>());
 
 function tellOfRemoved(before: Draft, { id, title, removed }: Draft) {
   const takes = removed.filter((take) => !before.removed.includes(take));
@@ -33,9 +34,9 @@ function tellOfRemoved(before: Draft, { id, title, removed }: Draft) {
 function joinServer(draft: Draft, theirs: ServerCopy): Draft {
   const { server } = draft;
   if (server?.revision === theirs.revision && server.title === theirs.title && !draft.discarded) return draft;
-  const sent = server && sentAfter.get(server);
-  const base = sent && isSameArrangement(sent, theirs.segments) ? sent : (server?.segments ?? []);
-  const joined = withSegments(draft, reconcile(base, draft.segments, theirs.segments).segments);
+  const isOwnSave = server && [...sentAfter(server)].some((sent) => isSameArrangement(sent, theirs.segments));
+  const base = (isOwnSave ? theirs : server)?.segments ?? [];
+  const joined = withSegments(draft, reconcile(base, draft.segments, theirs.segments));
   const title = draft.title === server?.title ? theirs.title : draft.title;
   return { ...joined, title, server: theirs, discarded: false };
 }
@@ -66,7 +67,7 @@ async function pushTitle(workspace: Workspace, { id, podcastId, title, server }:
 
 function acceptReply(draft: Draft, sent: Arrangement, reply: Revision): Draft {
   const isAsSent = isSameArrangement(sent, reply.segments);
-  const segments = isAsSent ? draft.segments : reconcile(sent, draft.segments, reply.segments).segments;
+  const segments = isAsSent ? draft.segments : reconcile(sent, draft.segments, reply.segments);
   const server = { title: draft.title, ...draft.server, ...reply, ...(isAsSent && { segments: sent }) };
   return { ...withSegments(draft, segments), server };
 }
@@ -87,7 +88,7 @@ async function pushSegments(workspace: Workspace, draft: Draft) {
   const { id, server } = draft;
   const segments = sendable(draft);
   if (!server || isSameArrangement(server.segments, segments)) return;
-  sentAfter.set(server, sentAfter.get(server) ?? segments);
+  sentAfter(server).add(segments);
   try {
     const reply = await asOwner(workspace, () => segmentsApi.put(id, { revision: server.revision, segments }));
     changeDraft(workspace, id, (now) => acceptReply(now, segments, reply));
@@ -109,7 +110,7 @@ function inTurn(workspace: Workspace, id: string, work: (draft: Draft | undefine
 /** Joins the server's version of an episode into the draft, which is made if the device has none. */
 export const pullDraft = (workspace: Workspace, id: string) =>
   inTurn(workspace, id, async (draft) => {
-    if (draft?.server !== null) await pull(workspace, id);
+    if (draft?.server !== null || draft.discarded) await pull(workspace, id);
   });
 
 /** Sends what the server can accept. Where the server turns out to be ahead, it joins that in and sends nothing. */

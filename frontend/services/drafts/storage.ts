@@ -38,7 +38,7 @@ function joinTabs(base: Draft, mine: Draft, theirs: Draft, sources: Sources): Dr
     withFiles(mine, files, sources),
     withFiles(theirs, files, sources),
   ];
-  const segments = reusing(mine.segments, reconcile(was.segments, my.segments, their.segments).segments);
+  const segments = reusing(mine.segments, reconcile(was.segments, my.segments, their.segments));
   const latest = <Field extends keyof Draft>(field: Field) => (mine[field] === base[field] ? theirs : mine)[field];
   return {
     ...my,

@@ -1,5 +1,5 @@
 import { sourceOfClip } from '@mynah/core/api/library';
-import { newSegment } from '@mynah/core/arrangement/placing';
+import { BLEEP, newSegment } from '@mynah/core/arrangement/placing';
 import { LEVEL_STEP_MS } from '@mynah/core/audio/loudness';
 import { lastSentence } from '@mynah/core/audio/speech';
 import { lengthOf, unite, type Stretch } from '@mynah/core/audio/stretch';
@@ -87,7 +87,8 @@ export class LiveTake {
     const { id, cuts = [], layers = [], sources } = this.arrival;
     // If the take ends here, the end of a cut is never heard. Just before the cut is the same moment of the episode.
     const cutToHere = cuts.find(({ startMs, endMs }) => startMs > 0 && endMs === this.lengthMs);
-    const under = { segmentId: id, atMs: cutToHere ? cutToHere.startMs - 1 : this.lengthMs, mute: clip.mutesVoice };
+    const atMs = cutToHere ? cutToHere.startMs - 1 : this.lengthMs;
+    const under = { segmentId: id, atMs, ...(clip.mutesVoice && BLEEP) };
     void this.note({
       layers: [...layers, { ...newSegment(newId(), soundOfClip(clip)), under }],
       sources: [...sources.filter((source) => source.id !== clip.sourceId), sourceOfClip(clip)],

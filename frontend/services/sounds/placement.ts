@@ -1,9 +1,10 @@
-import type { NewId } from '@mynah/core/arrangement/list';
+import { segmentById, type NewId } from '@mynah/core/arrangement/list';
 import {
   addAtIndex,
   addAtTime,
   addBed,
   addLayer,
+  BLEEP,
   changeBed,
   changeLayer,
   newBed,
@@ -106,8 +107,8 @@ function addAtEdge(segments: Arrangement, segment: Segment, theme: 'intro' | 'ou
 /** A layer that muted a word goes on muting it, whatever sound it gets. */
 function swap(segments: Arrangement, id: string, clip: Clip) {
   const swapped = swapSound(segments, id, soundOfClip(clip));
-  const isLayer = swapped.some((segment) => segment.id === id && segment.under);
-  return isLayer && clip.mutesVoice ? changeLayer(swapped, id, { mute: true }) : swapped;
+  const { under } = segmentById(swapped, id);
+  return under && clip.mutesVoice ? changeLayer(swapped, id, { ...BLEEP, maxMs: under.maxMs ?? BLEEP.maxMs }) : swapped;
 }
 
 export function place(
@@ -125,7 +126,9 @@ export function place(
     }
     case 'over': {
       const word = wordAt(segments, at.atMs);
-      return word ? addLayer(segments, segment, { ...word, mute: clip.mutesVoice }) : addAtIndex(segments, segment, 0);
+      return word
+        ? addLayer(segments, segment, { ...word, ...(clip.mutesVoice && BLEEP) })
+        : addAtIndex(segments, segment, 0);
     }
     case 'split':
       return addAtTime(segments, segment, Math.round(at.atMs), newId);

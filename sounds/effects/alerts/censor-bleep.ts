@@ -5,5 +5,6 @@ export default effect({
   tags: ['beep', 'swear', 'profanity', 'tone', 'broadcast'],
   bundled: true,
   mutesVoice: true,
-  design: ({ tone }) => layer(tone(0.6, 1000), tone(0.6, 2000).gain(-38), tone(0.6, 3000).gain(-32)).fade(0.005, 0.012),
+  // Long enough for a phrase. As a layer it plays only for as long as the creator sets.
+  design: ({ tone }) => layer(tone(5, 1000), tone(5, 2000).gain(-38), tone(5, 3000).gain(-32)).fade(0.005, 0.012),
 });

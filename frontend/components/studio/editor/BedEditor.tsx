@@ -78,7 +78,9 @@ export function BedEditor({ segment: bed, segments, sources, onClose }: EditorPr
           subtitle={t('editor.bed.endEarlyHint')}
           value={maxMs !== undefined}
           onChange={(on) =>
-            on ? endAfter(Math.min(sum(runs.map(lengthOf)) / 2, EARLY_END_MS)) : change({ maxMs: undefined })
+            on
+              ? endAfter(last ? Math.min(sum(runs.map(lengthOf)) / 2, EARLY_END_MS) : EARLY_END_MS)
+              : change({ maxMs: undefined })
           }
         />
         {maxMs !== undefined && (

@@ -1,6 +1,6 @@
 import { changeLayer } from '@mynah/core/arrangement/placing';
 import type { Layer } from '@mynah/core/arrangement/segment';
-import { crop } from '@mynah/core/arrangement/shaping';
+import { resizeLayer } from '@mynah/core/arrangement/shaping';
 import { sourceOf } from '@mynah/core/arrangement/source-url';
 import { cropOf, keptMs, keptStretches, timelineOf, toEpisodeMs, toSourceMs } from '@mynah/core/arrangement/timeline';
 import { useTranslation } from 'react-i18next';
@@ -62,14 +62,9 @@ export function LayerEditor({ segment: layer, segments, sources, onClose }: Edit
         {source && (
           <TimeField
             label={t('editor.layer.length')}
-            valueMs={layer.trimEndMs - trimStartMs}
+            valueMs={Math.min(layer.trimEndMs - trimStartMs, under.maxMs ?? Infinity)}
             maxMs={source.durationMs - trimStartMs}
-            onChange={(ms) =>
-              editField(
-                (all) => crop(all, id, { startMs: trimStartMs, endMs: trimStartMs + ms }, source),
-                `${id}.length`,
-              )
-            }
+            onChange={(ms) => editField((all) => resizeLayer(all, id, ms, source), `${id}.length`)}
           />
         )}
       </TimeFields>

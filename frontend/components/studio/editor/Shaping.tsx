@@ -1,7 +1,6 @@
 import { duplicate } from '@mynah/core/arrangement/placing';
-import { shortestCropOf } from '@mynah/core/arrangement/problems';
 import { layersOf, type Arrangement } from '@mynah/core/arrangement/segment';
-import { crop, cutOut, split } from '@mynah/core/arrangement/shaping';
+import { crop, cutOut, leastKeptMs, split } from '@mynah/core/arrangement/shaping';
 import { cropOf, toEpisodeMs, type Slot } from '@mynah/core/arrangement/timeline';
 import type { Source } from '@mynah/core/audio/source';
 import { gapsIn, lengthOf, unite, type Stretch } from '@mynah/core/audio/stretch';
@@ -87,7 +86,7 @@ export function Shaping({ segments, slot, source }: Props) {
         over={(scale) => (
           <RangeHandles
             {...{ range, names, bounds, source, scale, dragged }}
-            shortestMs={cut ? NUDGE_MS : shortestCropOf(source)}
+            shortestMs={cut ? NUDGE_MS : leastKeptMs(segment)}
             color={cut ? 'danger' : colorOf(segment)}
             shaded={!!cut}
             onDrag={setDragged}
