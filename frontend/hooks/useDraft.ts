@@ -13,7 +13,7 @@ import { useWorkspace, useWorkspaceState, type WorkspaceState } from '@/services
 import { useOnline } from './useOnline';
 
 /** `local` is safe on the device but not yet on the server. `refused` is the server's doing, `failed` the device's. */
-export type SaveState = 'saving' | 'saved' | 'local' | 'refused' | 'failed';
+type SaveState = 'saving' | 'saved' | 'local' | 'refused' | 'failed';
 
 const LOOK_ELSEWHERE_MS = 20_000;
 const NO_SEGMENTS: Arrangement = [];
@@ -48,7 +48,7 @@ export function useDraft(episodeId: string) {
     retry: false,
     staleTime: 2000,
     refetchOnReconnect: true,
-    refetchInterval: online && LOOK_ELSEWHERE_MS,
+    refetchInterval: ({ state }) => online && !isGone(state.error) && LOOK_ELSEWHERE_MS,
     meta: { persist: false },
   });
   const retry = useCallback(() => void refetch(), [refetch]);
@@ -56,8 +56,8 @@ export function useDraft(episodeId: string) {
   const shown = useWorkspaceState(
     useShallow((state) => {
       const found = state.drafts[episodeId];
-      // Work that exists only here stays within reach even when its episode is gone.
-      const draft = found && isGone(error) && (found.discarded || isOnServer(found)) ? undefined : found;
+      // Work that exists only here stays within reach when its episode was deleted elsewhere.
+      const draft = found && (found.discarded || (isGone(error) && isOnServer(found))) ? undefined : found;
       const history = state.histories[episodeId];
       const withoutDraft = error ? ('error' as const) : ('loading' as const);
       return {

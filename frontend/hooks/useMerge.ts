@@ -1,18 +1,21 @@
 import type { Merge } from '@mynah/core/api/episodes';
-import type { Arrangement } from '@mynah/core/arrangement/segment';
 import { onlineManager, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { episodesApi } from '@/services/api/episodes';
+import { isOnServer, type Draft } from '@/services/drafts/draft';
 import { whenOnServer } from '@/services/drafts/sync';
-import type { SaveState } from './useDraft';
+import { draftOf, useWorkspaceState } from '@/services/drafts/workspace';
 import { episodeKeys, storeEpisode } from './useEpisodes';
 
 const POLL_MS = 500;
 
 type MergeStage = Merge['status'] | 'waiting';
 
+/** Undefined while the device has a take or an edit that the server lacks. */
+const revisionOf = (draft: Draft | undefined) => (draft && isOnServer(draft) ? draft.server?.revision : undefined);
+
 /** An episode's merge as the Studio shows it, which takes in edits that the server has not yet seen. */
-export function useMerge(episodeId: string, segments: Arrangement, saveState: SaveState) {
+export function useMerge(episodeId: string) {
   const client = useQueryClient();
   const queryKey = episodeKeys.one(episodeId);
   const waiting = useRef<AbortController>(undefined);
@@ -25,12 +28,15 @@ export function useMerge(episodeId: string, segments: Arrangement, saveState: Sa
   const merge = episode?.merge;
 
   // Only the server can tell whether saved edits changed the sound. This also renews the result's signed address.
-  const [judged, setJudged] = useState(segments);
+  const revision = useWorkspaceState(({ drafts }) => revisionOf(drafts[episodeId]));
+  const [judged, setJudged] = useState(revision);
   useEffect(() => {
-    if (saveState === 'saved')
-      void refetch({ cancelRefetch: false }).then(({ isSuccess }) => isSuccess && setJudged(segments));
-  }, [saveState, segments, refetch]);
-  const isAhead = judged !== segments || (saveState !== 'saved' && saveState !== 'saving');
+    if (revision === undefined) return;
+    let isLatest = true;
+    void refetch().then(({ isSuccess }) => isSuccess && isLatest && setJudged(revision));
+    return () => void (isLatest = false);
+  }, [revision, refetch]);
+  const isAhead = revision === undefined || revision !== judged;
 
   const podcastId = episode?.podcastId;
   useEffect(() => {
@@ -45,10 +51,12 @@ export function useMerge(episodeId: string, segments: Arrangement, saveState: Sa
     retryDelay: 0,
     async mutationFn(signal: AbortSignal) {
       await whenOnServer(episodeId, signal);
+      const merged = revisionOf(draftOf(episodeId));
       const started = await episodesApi.merge(episodeId);
       if (signal.aborted) return episodesApi.cancelMerge(episodeId);
       await client.cancelQueries({ queryKey });
       storeEpisode(client, started);
+      setJudged(merged);
     },
   });
 

@@ -20,4 +20,4 @@ function uploadOf(state: WorkspaceState, sourceId: string): UploadState | undefi
 }
 
 /** How far a source is on its way to the server. Undefined once it is there. */
-export const useUpload = (sourceId = '') => useWorkspaceState(useShallow((state) => uploadOf(state, sourceId)));
+export const useUpload = (sourceId: string) => useWorkspaceState(useShallow((state) => uploadOf(state, sourceId)));

@@ -1,11 +1,14 @@
 import { sequenceOf } from '@mynah/core/arrangement/segment';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { StudioScreen } from '@/components/studio/StudioScreen';
+import { newId, setDiscarded, startDraft } from '@/services/drafts/editing';
 import { files } from '@/services/files';
 import { inOrder } from '../../core/test/support';
 import { fill, press } from './support/actions';
 import { answer, refusal } from './support/api';
 import { players } from './support/audio-players';
-import { setOnline } from './support/render';
+import { importFile, openDraft } from './support/drafts';
+import { renderPart, setOnline, signIn } from './support/render';
 import { aSound, aTake, openStudio, perform } from './support/studio';
 
 const MERGED = {
@@ -93,6 +96,26 @@ test('a merge asked for offline waits for the edits, shows progress, plays, is s
   await setOnline(false);
   await press('Undo');
   expect(screen.getByText('You’ve edited since the last merge')).toBeOnTheScreen();
+});
+
+test('a merge is not called ready when the Studio is reopened while a new take is on its way', async () => {
+  const { server, id } = await openDraft();
+  server.episode.merge = MERGED;
+  server.addSource = (source) => answer(`GET /media/${source.id}`, { status: 'processing' });
+  await importFile(id, 'Late.wav');
+  await renderPart(<StudioScreen episodeId={id} />);
+  expect(await screen.findByText(/since the last merge|is ready/)).toHaveTextContent(/since the last merge/);
+});
+
+test('an episode that was begun and deleted on this device does not open to take recordings', async () => {
+  signIn();
+  const id = newId();
+  startDraft({ id, podcastId: newId(), title: 'Gone' });
+  setDiscarded(id, true);
+  for (const part of ['', '/segments']) answer(`GET /episodes/${id}${part}`, refusal(404, 'not_found'));
+  await renderPart(<StudioScreen episodeId={id} />);
+  expect(await screen.findByText(/may have been deleted/)).toBeOnTheScreen();
+  expect(screen.queryByText('Record') === null).toBe(true);
 });
 
 test('a refused merge and a failed one each say why', async () => {

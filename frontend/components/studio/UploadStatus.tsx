@@ -6,7 +6,6 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useUpload } from '@/hooks/useUpload';
 import { retryUpload, saveLocalCopy } from '@/services/drafts/uploads';
-import { toastError } from '@/stores/toast';
 import { errorMessage } from '@/utils/errors';
 import { colorOf, titleOf } from './segment-look';
 import { useStudio } from './studio-context';
@@ -41,7 +40,7 @@ export function UploadStatus({ segment, sourceId, titled, style }: Props) {
           </Text>
           <View style={styles.actions}>
             <Chip label={t('common.retry')} onPress={() => retryUpload(sourceId)} />
-            <Chip label={t('studio.upload.saveCopy')} onPress={() => void saveLocalCopy(sourceId).catch(toastError)} />
+            <Chip label={t('studio.upload.saveCopy')} onPress={() => void saveLocalCopy(sourceId)} />
             <Chip label={t('studio.remove')} onPress={() => remove(segment)} />
           </View>
         </View>

@@ -34,7 +34,7 @@ export function Workbench({ episodeId, draft }: { episodeId: string; draft: Retu
   const pane = usePane(segments);
   const { setOpened } = pane;
   const studio = useMemo(() => studioActions(episodeId, preview, setOpened), [episodeId, preview, setOpened]);
-  const merging = useMerge(episodeId, segments, draft.saveState);
+  const merging = useMerge(episodeId);
   const [mergeOpen, setMergeOpen] = useState(false);
   const [recording, setRecording] = useState<{ atMs?: number }>();
   const [addedId, setAddedId] = useState<string>();
@@ -45,6 +45,7 @@ export function Workbench({ episodeId, draft }: { episodeId: string; draft: Retu
     play: preview.toggle,
     undo: () => undo(episodeId),
     redo: () => redo(episodeId),
+    leave: desktop && pane.segment ? pane.close : undefined,
   });
 
   const addFiles = useCallback(

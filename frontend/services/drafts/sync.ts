@@ -110,6 +110,7 @@ export const keepInSync = perObject((workspace: Workspace) => {
 });
 
 function obstacleTo(draft: Draft, state: WorkspaceState): unknown {
+  if (draft.discarded) return new ApiError(404, 'not_found');
   if (!canCallServer()) return new ApiError(0, onlineManager.isOnline() ? 'unauthorized' : 'unreachable');
   const unsent = unsentMediaIds(draft);
   const faults = [workKeys.push(draft.id), ...unsent.map(workKeys.upload)].map((key) => state.faults[key]);

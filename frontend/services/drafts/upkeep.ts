@@ -8,7 +8,9 @@ import { currentWorkspace, type Workspace } from './workspace';
 const lookAfter = perObject(async (workspace: Workspace) => {
   keepInSync(workspace);
   await followRecords(workspace, 'draft', (id) => settle(workspace, id));
-  await Promise.all([followRecords(workspace, 'arrival', (id) => recoverArrival(workspace, id)), tidy(workspace)]);
+  await followRecords(workspace, 'arrival', (id) => recoverArrival(workspace, id));
+  // Last, since a draft that looks finished with may just have got an interrupted take.
+  await tidy(workspace);
 });
 
 /** Loads all of the account's drafts, brings back interrupted takes, and sends whatever the server still lacks. */
