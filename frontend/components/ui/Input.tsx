@@ -27,6 +27,8 @@ export function Input({ label, icon, trailing, invalid, style, onFocus, onBlur, 
         placeholderTextColor={colors.faint}
         cursorColor={colors.accent}
         maxFontSizeMultiplier={2}
+        // Browsers know only the older name of `submitBehavior`.
+        blurOnSubmit={props.submitBehavior && props.submitBehavior === 'blurAndSubmit'}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);

@@ -22,22 +22,18 @@ export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'>
   divided?: boolean;
 }
 
-/** An email address that is too long is shortened, since wrapping would break it at any letter. */
-const fitEmail = (text: string) => /^\S+@\S+$/.test(text) && ({ numberOfLines: 1, ellipsizeMode: 'middle' } as const);
+/** Lets a long email address wrap before its @ and its dots. Cut short, two of them could look the same. */
+const wrapEmail = (text: string) => text.replace(/\S+@\S+$/, (email) => email.replace(/[@.](?=\S)/g, '\u200b$&'));
 
 export function ListRow({ title, subtitle, icon, color, leading, trailing, actions, divided, ...press }: ListRowProps) {
   const content = (
     <>
       {icon ? <Icon icon={icon} color={color} /> : leading}
       <View style={styles.words}>
-        <Text variant="label" color={color} align="left" numberOfLines={2} {...fitEmail(title)}>
-          {title}
+        <Text variant="label" color={color} align="left" numberOfLines={title.includes('@') ? undefined : 2}>
+          {wrapEmail(title)}
         </Text>
-        {!!subtitle && (
-          <Text variant="caption" {...fitEmail(subtitle)}>
-            {subtitle}
-          </Text>
-        )}
+        {!!subtitle && <Text variant="caption">{wrapEmail(subtitle)}</Text>}
       </View>
       {trailing}
       {press.role === 'link' && <Icon icon={ChevronRight} size={18} color="faint" />}

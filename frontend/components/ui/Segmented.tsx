@@ -2,9 +2,16 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from './Chip';
 import type { ChoiceProps } from './OptionSheet';
 
-/** Pills that share a row, of which one is always chosen. With `tabs` they switch what is shown below them. */
-export function Segmented<Value extends string | number>(props: ChoiceProps<Value> & { tabs?: boolean }) {
-  const { label, options, value, onChange, tabs } = props;
+interface Props<Value> extends ChoiceProps<Value> {
+  /** They switch what is shown below them. */
+  tabs?: boolean;
+  /** Two to a row, for four whose labels seldom fit in one. */
+  pairs?: boolean;
+}
+
+/** Pills that share a row, of which one is always chosen. */
+export function Segmented<Value extends string | number>(props: Props<Value>) {
+  const { label, options, value, onChange, tabs, pairs } = props;
   return (
     <View role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.row}>
       {options.map((option) => {
@@ -17,7 +24,7 @@ export function Segmented<Value extends string | number>(props: ChoiceProps<Valu
             icon={option.icon}
             selected={selected}
             solid
-            style={styles.pill}
+            style={[styles.pill, pairs && styles.half]}
             onPress={() => onChange(option.value)}
           />
         );
@@ -29,4 +36,5 @@ export function Segmented<Value extends string | number>(props: ChoiceProps<Valu
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   pill: { flexGrow: 1 },
+  half: { flexBasis: '40%' },
 });
