@@ -30,7 +30,8 @@ export const errors = {
   mail_failed: 'We couldn’t send the email. Check the address and try again.',
   purchase_cancelled: 'That was cancelled, and you weren’t charged.',
   purchase_failed: 'The store couldn’t complete the purchase. Try again.',
-  purchase_blocked: 'Purchases are switched off on this device, or the store needs you to sign in.',
+  purchase_blocked:
+    'The store couldn’t take a payment. Check your payment method there, and that this device allows purchases.',
   purchase_pending: 'The store is waiting for approval or payment. Pro starts as soon as that arrives.',
   purchase_unconfirmed: 'Your payment went through. Pro starts as soon as Mynah can confirm it.',
   purchase_invalid: 'The store doesn’t recognise this purchase. If you were charged, choose Restore purchase.',
