@@ -1,12 +1,13 @@
 import type { Episode, EpisodeChange } from '@mynah/core/api/episodes';
 import { useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { episodesApi } from '@/services/api/episodes';
 import { setDiscarded } from '@/services/drafts/editing';
 import { toast, toastError } from '@/stores/toast';
 import { outdateCatalog } from './useCatalog';
 import { usePagedQuery } from './usePagedQuery';
-import { podcastKeys } from './usePodcasts';
+import { podcastKeys, reloadStalePodcasts } from './usePodcasts';
 
 export const episodeKeys = {
   list: (podcastId: string) => ['episodes', 'list', podcastId] as const,
@@ -31,12 +32,17 @@ function nextChangeMs(episodes: Episode[] = []): number | false {
   return episodes.some(({ status }) => status === 'scheduled') && 30_000;
 }
 
-export const useEpisodes = (podcastId: string) =>
-  usePagedQuery({
+/** A podcast's episodes. Its counts are kept in step with them. */
+export function useEpisodes(podcastId: string) {
+  const client = useQueryClient();
+  const query = usePagedQuery({
     queryKey: episodeKeys.list(podcastId),
     fetchPage: (page) => episodesApi.list(podcastId, page),
     refetchInterval: ({ state }) => nextChangeMs(state.data?.pages.flatMap(({ items }) => items)),
   });
+  useEffect(() => reloadStalePodcasts(client), [client, query.data]);
+  return query;
+}
 
 /** An episode that the user works on, always as it is now. */
 export const useOwnEpisode = (id: string) =>

@@ -1,9 +1,9 @@
 import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { Platform } from 'react-native';
-import { confirm } from '@/stores/confirm';
+import { i18n } from '@/locales';
+import { confirm, useConfirm } from '@/stores/confirm';
 import { holdBrowserBack } from '@/utils/browser-back';
 
 /** The router cannot hold up the browser's own Back button or a closing tab, so the browser is asked to. */
@@ -17,34 +17,44 @@ function guardBrowser(ask: (leave: () => void) => void) {
   };
 }
 
-/** Asks before the screen is left with something unsaved. */
+export const confirmDiscard = () =>
+  confirm({
+    title: i18n.t('forms.discardTitle'),
+    message: i18n.t('forms.discardMessage'),
+    confirmLabel: i18n.t('forms.discard'),
+    cancelLabel: i18n.t('forms.keepEditing'),
+    destructive: true,
+  });
+
+/**
+ * Asks before the screen is left with something unsaved. Returns the way to leave after a save, which asks nothing,
+ * and goes nowhere if the user has moved on while the save was under way.
+ */
 export function useLeaveGuard(unsaved: boolean) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const focused = useIsFocused();
-  const discarded = useRef(false);
+  // No state: a quick save leaves before its screen has rendered again.
+  const mayLeave = useRef(false);
 
-  async function ask(leave: () => void) {
-    discarded.current ||= await confirm({
-      title: t('forms.discardTitle'),
-      message: t('forms.discardMessage'),
-      confirmLabel: t('forms.discard'),
-      cancelLabel: t('forms.keepEditing'),
-      destructive: true,
-    });
-    if (discarded.current) leave();
+  function allow(leave: () => void) {
+    mayLeave.current = true;
+    leave();
   }
 
-  // A quick save can leave before its screen has rendered as saved, so the decision waits for the next render.
-  const [held, hold] = useState<{ leave: () => void }>();
-  usePreventRemove(unsaved, ({ data }) => hold({ leave: () => navigation.dispatch(data.action) }));
-  const decide = useEffectEvent((leave: () => void) => (unsaved ? void ask(leave) : leave()));
-  useEffect(() => {
-    if (held) decide(held.leave);
-  }, [held]);
+  async function ask(leave: () => void) {
+    if (mayLeave.current || (await confirmDiscard())) allow(leave);
+  }
+
+  usePreventRemove(unsaved, ({ data }) => void ask(() => navigation.dispatch(data.action)));
 
   const askForBrowser = useEffectEvent(ask);
   useEffect(() => {
     if (Platform.OS === 'web' && unsaved && focused) return guardBrowser((leave) => void askForBrowser(leave));
   }, [focused, unsaved]);
+
+  return function leaveSaved(leave: () => void) {
+    if (!navigation.isFocused()) return;
+    useConfirm.getState().question?.answer(false);
+    allow(leave);
+  };
 }

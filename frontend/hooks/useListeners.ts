@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { listenersApi } from '@/services/api/listeners';
 import { usePagedQuery } from './usePagedQuery';
 
@@ -12,16 +12,12 @@ export const useListeners = (podcastId: string) =>
     meta: { persist: false },
   });
 
-/** The caller shows what fails. */
+/** Each resolves once the list shows the change. The caller shows what fails. */
 export function useListenerActions(podcastId: string) {
   const client = useQueryClient();
-  const { mutateAsync } = useMutation({
-    mutationFn: (call: () => Promise<unknown>) => call(),
-    meta: { quiet: true },
-    onSuccess: () => client.invalidateQueries({ queryKey: listenersKey(podcastId) }),
-  });
+  const reload = () => client.invalidateQueries({ queryKey: listenersKey(podcastId) });
   return {
-    invite: (email: string) => mutateAsync(() => listenersApi.invite(podcastId, email)),
-    revoke: (id: string) => mutateAsync(() => listenersApi.revoke(podcastId, id)),
+    invite: (email: string) => listenersApi.invite(podcastId, email).then(reload),
+    revoke: (id: string) => listenersApi.revoke(podcastId, id).then(reload),
   };
 }

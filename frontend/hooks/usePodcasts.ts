@@ -8,6 +8,7 @@ import { outdateCatalog } from './useCatalog';
 export const podcastKeys = {
   all: ['podcasts'] as const,
   mine: ['podcasts', 'mine'] as const,
+  invitations: ['podcasts', 'invitations'] as const,
   one: (id?: string) => ['podcasts', 'one', id] as const,
 };
 
@@ -17,6 +18,10 @@ export function storePodcast(client: QueryClient, podcast: Podcast) {
   outdateCatalog(client);
   return client.invalidateQueries({ queryKey: podcastKeys.mine });
 }
+
+/** Counts change on the server too, when a scheduled episode goes out or a team member adds one. */
+export const reloadStalePodcasts = (client: QueryClient) =>
+  void client.refetchQueries({ queryKey: podcastKeys.all, type: 'active', stale: true }, { cancelRefetch: false });
 
 export function useMyPodcasts() {
   const enabled = useUser() !== null;
@@ -50,7 +55,7 @@ export function useChangePodcast(id: string) {
   });
 }
 
-export function useDeletePodcast(id: string) {
+export function useDeletePodcast(id: string, onDeleted: () => void) {
   const client = useQueryClient();
   return useMutation({
     mutationFn: (title: string) => podcastsApi.delete(id, title),
@@ -59,7 +64,8 @@ export function useDeletePodcast(id: string) {
       discardDraftsOf(id);
       client.setQueryData<Podcast[]>(podcastKeys.mine, (podcasts) => podcasts?.filter((other) => other.id !== id));
       // Any list may hold it. Its own screens are about to close, so nothing is fetched now.
-      return client.invalidateQueries({ refetchType: 'none' });
+      void client.invalidateQueries({ refetchType: 'none' });
+      onDeleted();
     },
   });
 }

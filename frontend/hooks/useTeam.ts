@@ -6,7 +6,6 @@ import { useUser } from '@/stores/session';
 import { storePodcast, podcastKeys } from './usePodcasts';
 
 const teamKey = (podcastId: string) => ['team', podcastId];
-const INVITATIONS = ['team-invitations'];
 
 export const useTeam = (podcastId: string) =>
   useQuery({ queryKey: teamKey(podcastId), queryFn: () => teamApi.list(podcastId) });
@@ -24,13 +23,13 @@ export function useTeamActions(podcastId: string) {
 
 export function useTeamInvitations() {
   const enabled = useUser() !== null;
-  return useQuery({ queryKey: INVITATIONS, queryFn: teamApi.invitations, enabled });
+  return useQuery({ queryKey: podcastKeys.invitations, queryFn: teamApi.invitations, enabled });
 }
 
 /** The user's own place on a team. Leaving also declines an invitation. */
 export function useMembership(podcastId: string) {
   const client = useQueryClient();
-  const onSettled = () => void client.invalidateQueries({ queryKey: INVITATIONS });
+  const onSettled = () => void client.invalidateQueries({ queryKey: podcastKeys.invitations });
   const join = useMutation({
     mutationFn: () => teamApi.join(podcastId),
     onSuccess: (podcast) => void storePodcast(client, podcast),

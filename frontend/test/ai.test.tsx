@@ -77,6 +77,9 @@ test('a line is found and corrected in a long transcript, and a failed save keep
   await fill('Search the transcript', 'sentence 3000');
   await press(/Sentence 3000/);
   await fill('Line at 4:10:00', 'Corrected.');
+  await fill('Search the transcript', 'sentence 300');
+  await screen.findByText('Sentence 3001.');
+  expect(screen.queryByLabelText('Line at 4:10:00')).toBeNull();
 
   answer(`PATCH ${path}/transcripts/new`, refusal(409, 'not_now'));
   await press('Save');

@@ -1,9 +1,10 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { axisTop, dayPoints } from '@/components/analytics/points';
 import { files } from '@/services/files';
 import { fill, press } from './support/actions';
 import { answer, refusal } from './support/api';
-import { renderApp, signIn } from './support/render';
+import { outdateReplies, renderApp, signIn } from './support/render';
 import { aPodcast } from './support/samples';
 
 const counts = (listens) => ({ listens, streams: listens + 1 });
@@ -76,6 +77,18 @@ test('on Free, a longer range opens the Paywall and asks for nothing', async () 
   expect(lastQuery().range).toBe('30d');
 });
 
+test('a range that was chosen on Pro is not asked of a podcast on Free', async () => {
+  const { podcast, path, lastQuery } = serve({ plan: 'pro', role: 'viewer' });
+  const own = aPodcast({ title: 'Harbours' });
+  answer('GET /podcasts', [podcast, own]);
+  answer(`GET /podcasts/${own.id}`, own);
+  await renderApp(`${path}/analytics`);
+  await press('1 year', 'radio');
+  await press('Podcast: Night Tales');
+  await press('Harbours', 'radio');
+  await waitFor(() => expect(lastQuery()).toMatchObject({ podcast: own.id, range: '30d' }));
+});
+
 test('a long range is drawn by weeks that lose no listen, under a round axis', () => {
   const points = dayPoints(days(365));
   expect(points).toHaveLength(53);
@@ -105,12 +118,17 @@ test('on Free, the Team screen offers Pro in place of the form', async () => {
   expect(screen.queryByLabelText('Invite by email')).toBeNull();
 });
 
-test('a viewer accepts from Create, and is offered analytics only', async () => {
+test('a viewer finds an invitation on returning to Create, and is offered analytics only', async () => {
   const { podcast, path } = serve({ plan: 'pro', role: 'viewer' });
   answer('GET /podcasts', []);
+  answer('GET /team-invitations', []);
+  await renderApp('/create');
+  await screen.findByText('Start a podcast');
+  await act(async () => router.navigate('/library'));
+  await outdateReplies();
   answer('GET /team-invitations', [{ podcastId: podcast.id, title: podcast.title, host: 'Asha', role: 'viewer' }]);
   answer(`PUT ${path}/membership`, podcast);
-  await renderApp('/create');
+  await act(async () => router.navigate('/create'));
   await press('Accept');
   await screen.findByRole('button', { name: 'Leave team' });
   expect(screen.queryByText(/New episode|RSS address|Details/)).toBeNull();

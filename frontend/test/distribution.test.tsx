@@ -60,6 +60,40 @@ test('Distribute everywhere sends what it can, then guides through the forms wit
   }
 });
 
+test('a typed link outlasts news from the server, and its sheet asks before closing', async () => {
+  const { reach, serve } = await openDistribution();
+  serve('POST', '/distribution/samsung', () => (reach.platforms[2].status = 'submitted'));
+  await press('Samsung: Not submitted');
+  await press('Live', 'radio');
+  await fill('Your show’s link there', 'samsung.test/tales');
+  await press('Submit to Samsung');
+  await screen.findByText(/has handed your show/);
+  await press('Close');
+  await press('Keep editing');
+  expect(screen.getByDisplayValue('samsung.test/tales')).toBeOnTheScreen();
+  await press('Close');
+  await press('Discard');
+  await waitFor(() => expect(screen.queryByText('Status')).toBeNull());
+});
+
+test('undoing the removal of a platform’s link makes that platform live again', async () => {
+  const { reach, serve } = await openDistribution();
+  const marked = serve('PUT', '/distribution/samsung', ({ listingUrl: url }) =>
+    reach.links.push({ id: 'samsung', name: 'Samsung', url }),
+  );
+  serve('DELETE', '/links/samsung', () => reach.links.pop());
+  await press('Samsung: Not submitted');
+  await press('Live', 'radio');
+  await fill('Your show’s link there', 'samsung.test/tales');
+  await press('Save');
+  await press('Links', 'tab');
+  await press('More for Samsung');
+  await press('Remove link');
+  await press('Undo');
+  const live = { status: 'live', listingUrl: 'https://samsung.test/tales' };
+  await waitFor(() => expect(marked.mock.calls.map(([{ body }]) => body)).toEqual([live, live]));
+});
+
 test('a show that is not ready is told what it lacks', async () => {
   await openDistribution({ publishedCount: 0 });
   expect(await screen.findByRole('button', { name: 'Distribute everywhere' })).toBeDisabled();
@@ -83,6 +117,8 @@ test('a pasted link is tidied and kept, and removing it can be undone', async ()
   await press('Add link');
   await screen.findByText(/^Paste a web address/);
   await fill('Paste a link', 'Hear it: https://example.org/tales?si=1');
+  await press('Platforms', 'tab');
+  await press('Links', 'tab');
   await press('Add link');
 
   await press('More for example.org');

@@ -3,15 +3,19 @@ import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-nat
 import { addMinutes } from 'date-fns/addMinutes';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { router } from 'expo-router';
 import { Platform } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { transfer } from '@/services/api/tus';
 import { files } from '@/services/files';
 import { startDraft } from '@/services/drafts/editing';
 import { draftOf } from '@/services/drafts/workspace';
+import { queryClient } from '@/services/query-client';
 import { useSession } from '@/stores/session';
 import { fill, press } from './support/actions';
 import { answer, refusal } from './support/api';
-import { renderApp, setOnline, signIn } from './support/render';
+import { outdateReplies, renderApp, renderStack, setOnline, signIn } from './support/render';
 import { anEpisode, aPage, aPodcast } from './support/samples';
 
 jest.mock('@/services/api/tus', () => ({ transfer: jest.fn(async () => {}) }));
@@ -76,6 +80,9 @@ test('an episode is scheduled past a time that is too soon and past the Paywall,
   await press('Schedule episode');
   expect(await screen.findByText('Unlimited scheduling')).toBeOnTheScreen();
   await fireEventAsync.press(screen.getAllByRole('button', { name: 'Close' }).at(-1));
+  await screen.findByText(/holds 3 scheduled episodes/);
+  await act(async () => useSession.setState(({ user }) => ({ user: { ...user, plan: 'pro' } })));
+  expect(screen.queryByText(/holds 3 scheduled episodes/)).toBeNull();
 
   answer(path, ({ body }) => Object.assign(episode, body, { status: 'scheduled' }));
   await press('Schedule episode');
@@ -137,6 +144,76 @@ test('a cover chosen offline is sent later, and the editor saves only what was c
   expect(bodiesOf(edited)).toEqual([{ coverId }, { description: 'Stories for the night', visibility: 'private' }]);
 });
 
+/** Opens the editor from its podcast and presses Save. The server answers when the returned function is called. */
+async function saveSlowly() {
+  const { podcast } = serve();
+  let reply;
+  const saving = answer(`PATCH /podcasts/${podcast.id}`, () => new Promise((resolve) => (reply = resolve)));
+  await renderApp(`/podcasts/${podcast.id}`);
+  await press('Details', 'link');
+  await fill('Description', 'Stories for the night');
+  await press('Save changes');
+  await waitFor(() => expect(saving).toHaveBeenCalled());
+  return async () => {
+    await act(async () => reply(podcast));
+    await screen.findByText('Saved');
+  };
+}
+
+test('a quick save leaves with no question, though its screen has not rendered as saved', async () => {
+  function Form() {
+    const leave = useLeaveGuard(true);
+    return <Button label="Save" onPress={() => leave(() => router.back())} />;
+  }
+  await renderStack({ index: () => <Button label="Edit" onPress={() => router.push('/form')} />, form: Form });
+  await press('Edit');
+  await act(async () => router.back());
+  await press('Keep editing');
+  await press('Save');
+  await screen.findByRole('button', { name: 'Edit' });
+  expect(screen.queryByText('Discard what you typed?')).toBeNull();
+});
+
+test('going back during a slow save asks first, and the question ends with the save', async () => {
+  const finish = await saveSlowly();
+  await press('Back');
+  await screen.findByText('Discard what you typed?');
+  await finish();
+  await screen.findByRole('link', { name: 'Details' });
+  expect(screen.queryByText('Discard what you typed?')).toBeNull();
+});
+
+test('a save that ends after the user has moved on closes no other screen', async () => {
+  const finish = await saveSlowly();
+  await act(async () => router.push('/podcasts/new'));
+  await finish();
+  expect(screen.getByRole('button', { name: 'Create podcast' })).toBeVisible();
+});
+
+test('a viewer who follows a link gets no form that the server would refuse', async () => {
+  const { podcast, episode } = serve({ status: 'published' }, { role: 'viewer' });
+  await renderApp(`/publish/${episode.id}`);
+  await screen.findByText('You can’t open this');
+  await act(async () => router.replace(`/podcasts/${podcast.id}/edit`));
+  expect(screen.queryByText('Save changes')).toBeNull();
+});
+
+test('the counts follow an episode that went out by itself, whose menu then leads to its comments', async () => {
+  const { podcast, episode } = serve({ status: 'scheduled' }, { scheduledCount: 1 });
+  const heard = answer(`GET /episodes/${episode.id}/published`, refusal(404, 'not_found'));
+  await renderApp(`/podcasts/${podcast.id}`);
+  await screen.findByText('Scheduled');
+  episode.status = 'published';
+  Object.assign(podcast, { scheduledCount: 0, publishedCount: 1 });
+  await outdateReplies();
+  await act(() => queryClient.refetchQueries({ queryKey: ['episodes'] }));
+  await screen.findByText('1 published');
+
+  await press('More for The last lighthouse');
+  await press('Listen and see comments');
+  await waitFor(() => expect(heard).toHaveBeenCalled());
+});
+
 test('a podcast is deleted only once its title is typed, and its drafts are sent no more', async () => {
   const { podcast } = serve();
   startDraft({ id: 'unsent', podcastId: podcast.id, title: 'Episode 2' });
@@ -181,4 +258,9 @@ test('a listener is invited and removed', async () => {
   await screen.findByText('Remove this listener?');
   await press('Remove access');
   expect(await screen.findByText('No listeners yet')).toBeVisible();
+
+  expect(screen.getByLabelText('Invite by email')).toHaveDisplayValue('');
+  await fill('Invite by email', 'ravi@exam');
+  await press('Back');
+  await screen.findByText('Discard what you typed?');
 });

@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { HeaderButton } from '@/components/ui/HeaderButton';
+import { LoadingScreen } from '@/components/ui/LoadingScreen';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen, useColumnStyle } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -72,14 +73,13 @@ function PodcastAnalytics({ podcast, episodeId, onChoose }: Props) {
 export function AnalyticsScreen({ id }: { id: string }) {
   const { t } = useTranslation();
   const [subject, setSubject] = useState<Subject>({ podcastId: id });
-  const query = usePodcast(subject.podcastId);
-  if (query.data) return <PodcastAnalytics podcast={query.data} episodeId={subject.episodeId} onChoose={setSubject} />;
   return (
-    <Screen title={t('analytics.title')} back="/create">
-      <QueryView query={query} skeleton={<Loading />}>
-        {() => null}
-      </QueryView>
-    </Screen>
+    <LoadingScreen query={usePodcast(subject.podcastId)} title={t('analytics.title')} back="/create">
+      {/* The period that was chosen may be too long for another plan. */}
+      {(podcast) => (
+        <PodcastAnalytics key={podcast.plan} podcast={podcast} episodeId={subject.episodeId} onChoose={setSubject} />
+      )}
+    </LoadingScreen>
   );
 }
 

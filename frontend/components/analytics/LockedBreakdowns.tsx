@@ -24,7 +24,7 @@ const BREAKDOWNS = [
 
 export function LockedBreakdowns({ isOwner }: { isOwner: boolean }) {
   const { t } = useTranslation();
-  const upgrade = { label: t('analytics.seePro'), onPress: () => openPaywall('advanced_analytics') };
+  const upgrade = { label: t('plans.seePro'), onPress: () => openPaywall('advanced_analytics') };
   return (
     <Card>
       <EmptyState

@@ -43,5 +43,6 @@ export function SubjectChooser({ podcastId, episodeId, onChoose }: Subject & { o
 
 const styles = StyleSheet.create({
   row: { flexGrow: 1, flexShrink: 1, flexBasis: 420, flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  choice: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  // Side by side only where the words of both fit.
+  choice: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 });

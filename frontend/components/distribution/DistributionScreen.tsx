@@ -15,21 +15,30 @@ import { LinksTab } from './LinksTab';
 import { PlatformsTab } from './PlatformsTab';
 import { WebsiteTab } from './WebsiteTab';
 
-const TABS = { platforms: PlatformsTab, links: LinksTab, website: WebsiteTab };
-type TabName = keyof typeof TABS;
+const TABS = ['platforms', 'links', 'website'] as const;
 
 function Tabs({ podcast }: { podcast: Podcast }) {
   const { t } = useTranslation();
   const query = useReach(podcast.id);
-  const [tab, setTab] = useState<TabName>('platforms');
-  const options = (Object.keys(TABS) as TabName[]).map((value) => ({ value, label: t(`distribution.tabs.${value}`) }));
-  const Tab = TABS[tab];
+  const [tab, setTab] = useState<(typeof TABS)[number]>('platforms');
+  const options = TABS.map((value) => ({ value, label: t(`distribution.tabs.${value}`) }));
   return (
     <>
       <View style={styles.tabs}>
         <Segmented tabs label={t('distribution.title')} options={options} value={tab} onChange={setTab} />
       </View>
-      <QueryView query={query}>{(reach) => <Tab podcast={podcast} reach={reach} />}</QueryView>
+      <QueryView query={query}>
+        {(reach) => (
+          <>
+            {tab === 'platforms' && <PlatformsTab podcast={podcast} reach={reach} />}
+            {/* Only hidden, so that a half-typed link stays. */}
+            <View style={tab === 'links' ? styles.links : styles.hidden}>
+              <LinksTab podcast={podcast} reach={reach} />
+            </View>
+            {tab === 'website' && <WebsiteTab podcast={podcast} reach={reach} />}
+          </>
+        )}
+      </QueryView>
     </>
   );
 }
@@ -61,4 +70,8 @@ export function DistributionScreen({ id }: { id: string }) {
   );
 }
 
-const styles = StyleSheet.create({ tabs: { marginVertical: -space.sm } });
+const styles = StyleSheet.create({
+  tabs: { marginVertical: -space.sm },
+  links: { flexGrow: 1, gap: space.xl },
+  hidden: { display: 'none' },
+});

@@ -3,14 +3,13 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
+import { MainButton } from '@/components/ui/MainButton';
 import { Notice } from '@/components/ui/Notice';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
-import { useIsDesktop } from '@/hooks/useIsDesktop';
 import { useOnline } from '@/hooks/useOnline';
 import { radius, space } from '@/theme';
 import { copyText } from '@/utils/clipboard';
@@ -26,7 +25,6 @@ const HEIGHTS = { episode: 160, show: 320 };
 
 export function EmbedBuilder({ podcast, reach }: TabProps) {
   const { t } = useTranslation();
-  const desktop = useIsDesktop();
   const online = useOnline();
   const [episodeId, setEpisodeId] = useState('');
   const [theme, setTheme] = useState<(typeof THEMES)[number]>('auto');
@@ -64,12 +62,7 @@ export function EmbedBuilder({ podcast, reach }: TabProps) {
           </Text>
         </Card>
       </Field>
-      <Button
-        icon={Code}
-        label={t('distribution.embed.copy')}
-        style={desktop && styles.snug}
-        onPress={() => void copyText(code)}
-      />
+      <MainButton icon={Code} label={t('distribution.embed.copy')} onPress={() => void copyText(code)} />
     </View>
   );
 }
@@ -78,5 +71,4 @@ const styles = StyleSheet.create({
   builder: { gap: space.md },
   preview: { overflow: 'hidden', borderRadius: radius.lg },
   code: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
-  snug: { alignSelf: 'flex-start' },
 });

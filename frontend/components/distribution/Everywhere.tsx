@@ -3,13 +3,12 @@ import RadioTower from 'lucide-react-native/icons/radio-tower';
 import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconDisc } from '@/components/ui/IconDisc';
+import { MainButton } from '@/components/ui/MainButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useChangeReach } from '@/hooks/useDistribution';
-import { useIsDesktop } from '@/hooks/useIsDesktop';
 import { distributionApi } from '@/services/api/distribution';
 import { toast } from '@/stores/toast';
 import { space } from '@/theme';
@@ -18,7 +17,6 @@ import type { TabProps } from './tab-props';
 /** The screen's main action. `onFormsLeft` gets the platforms that only the creator can submit to. */
 export function Everywhere({ podcast, reach, onFormsLeft }: TabProps & { onFormsLeft: (platforms: string[]) => void }) {
   const { t } = useTranslation();
-  const desktop = useIsDesktop();
   const change = useChangeReach(podcast.id);
 
   const thatAre = (status: DistributionStatus) => reach.platforms.filter((each) => each.status === status);
@@ -28,6 +26,7 @@ export function Everywhere({ podcast, reach, onFormsLeft }: TabProps & { onForms
   const forms = waiting.filter(({ method }) => method === 'form').map(({ platform }) => platform);
   const sendable = waiting.length - forms.length;
   const invitation = sendable > 0 ? 'message' : 'byHand';
+  const outcome = thatAre('rejected').length > 0 ? 'rejected' : 'done';
 
   function onSuccess() {
     if (sendable > 0) toast(t('distribution.everywhere.started', { count: sendable }));
@@ -46,14 +45,13 @@ export function Everywhere({ podcast, reach, onFormsLeft }: TabProps & { onForms
         </View>
       </View>
       <ProgressBar label={progress} value={(live + submitted) / all} height={6} />
-      <Text color="secondary">{t(`distribution.everywhere.${waiting.length > 0 ? invitation : 'done'}`)}</Text>
+      <Text color="secondary">{t(`distribution.everywhere.${waiting.length > 0 ? invitation : outcome}`)}</Text>
       {waiting.length > 0 && (
-        <Button
+        <MainButton
           icon={Send}
           label={t('distribution.everywhere.action')}
           loading={change.isPending}
           disabled={podcast.publishedCount === 0}
-          style={desktop && styles.snug}
           onPress={() => change.mutate(() => distributionApi.submitEverywhere(podcast.id), { onSuccess })}
         />
       )}
@@ -65,5 +63,4 @@ const styles = StyleSheet.create({
   card: { gap: space.md, padding: space.lg },
   top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1 },
-  snug: { alignSelf: 'flex-start' },
 });

@@ -7,17 +7,17 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionMenu } from '@/components/ui/ActionMenu';
-import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Divider';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconDisc } from '@/components/ui/IconDisc';
+import { MainButton } from '@/components/ui/MainButton';
 import { Notice } from '@/components/ui/Notice';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useChangeReach } from '@/hooks/useDistribution';
-import { useIsDesktop } from '@/hooks/useIsDesktop';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { distributionApi } from '@/services/api/distribution';
 import { toast } from '@/stores/toast';
@@ -28,15 +28,13 @@ import type { TabProps } from './tab-props';
 
 function LinkForm({ podcastId }: { podcastId: string }) {
   const { t } = useTranslation();
-  const desktop = useIsDesktop();
   const change = useChangeReach(podcastId, { quiet: true });
   const form = useSchemaForm(newLinkSchema, {
     defaultValues: { url: '' },
-    async onSubmit({ url }) {
-      await change.mutateAsync(() => distributionApi.addLink(podcastId, url));
-      form.setValue('url', '');
-    },
+    adds: true,
+    onSubmit: ({ url }) => change.mutateAsync(() => distributionApi.addLink(podcastId, url)),
   });
+  useLeaveGuard(form.unsaved);
   return (
     <View style={styles.form}>
       <TextField
@@ -51,13 +49,7 @@ function LinkForm({ podcastId }: { podcastId: string }) {
         autoCorrect={false}
         onSubmitEditing={form.submit}
       />
-      <Button
-        icon={Plus}
-        label={t('distribution.links.add')}
-        loading={form.submitting}
-        style={desktop && styles.snug}
-        onPress={form.submit}
-      />
+      <MainButton icon={Plus} label={t('distribution.links.add')} loading={form.submitting} onPress={form.submit} />
       <Notice message={form.error} />
     </View>
   );
@@ -89,13 +81,19 @@ function LinkRow({ link: { name, url }, onRemove }: { link: ShowLink; onRemove: 
   );
 }
 
-export function LinksTab({ podcast, reach: { links } }: TabProps) {
+export function LinksTab({ podcast, reach: { links, platforms } }: TabProps) {
   const { t } = useTranslation();
   const { mutate } = useChangeReach(podcast.id);
   const copyAll = () => void copyText(links.map(({ name, url }) => `${name}: ${url}`).join('\n'));
 
   function remove({ id, url }: ShowLink) {
-    const action = { label: t('common.undo'), onPress: () => mutate(() => distributionApi.addLink(podcast.id, url)) };
+    // Not every platform can be told from its link.
+    const platform = platforms.find((each) => each.id === id)?.platform;
+    const putBack = () =>
+      platform
+        ? distributionApi.mark(podcast.id, platform, { status: 'live', listingUrl: url })
+        : distributionApi.addLink(podcast.id, url);
+    const action = { label: t('common.undo'), onPress: () => mutate(putBack) };
     mutate(() => distributionApi.removeLink(podcast.id, id), {
       onSuccess: () => toast(t('distribution.links.removed'), action),
     });
@@ -123,7 +121,6 @@ export function LinksTab({ podcast, reach: { links } }: TabProps) {
 
 const styles = StyleSheet.create({
   form: { gap: space.md },
-  snug: { alignSelf: 'flex-start' },
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.sm },
   words: { flex: 1, marginLeft: space.md },
 });

@@ -8,26 +8,29 @@ import { Notice } from '@/components/ui/Notice';
 import { Segmented } from '@/components/ui/Segmented';
 import { TextField } from '@/components/ui/TextField';
 import { useChangeReach } from '@/hooks/useDistribution';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useEditForm } from '@/hooks/useEditForm';
 import { distributionApi } from '@/services/api/distribution';
 
 interface Props {
   distribution: Distribution;
   isLast: boolean;
+  onUnsaved: (unsaved: boolean) => void;
   onDone: () => void;
 }
 
 /** Where the creator says how a show stands on a platform. Only Mynah says "submitted" of what it sends itself. */
-export function MarkForm({ distribution, isLast, onDone }: Props) {
+export function MarkForm({ distribution, isLast, onUnsaved, onDone }: Props) {
   const { t } = useTranslation();
   const { podcastId, platform, method, status, listingUrl } = distribution;
   const change = useChangeReach(podcastId, { quiet: true });
-  const { control, reset, resetField, ...form } = useSchemaForm(markSchema, {
-    defaultValues: { status, listingUrl: listingUrl ?? '' },
-    onSubmit: (mark) => change.mutateAsync(() => distributionApi.mark(podcastId, platform, mark)).then(onDone),
-  });
+  const { control, resetField, ...form } = useEditForm(
+    markSchema,
+    { status, listingUrl: listingUrl ?? '' },
+    (changes) =>
+      change.mutateAsync(() => distributionApi.mark(podcastId, platform, { status, ...changes })).then(onDone),
+  );
   const { field } = useController({ control, name: 'status' });
-  useEffect(() => reset({ status, listingUrl: listingUrl ?? '' }), [reset, status, listingUrl]);
+  useEffect(() => onUnsaved(form.unsaved), [onUnsaved, form.unsaved]);
 
   const options = markSchema.shape.status.options
     .filter((value) => value !== 'submitted' || method === 'form' || status === 'submitted')
@@ -38,6 +41,7 @@ export function MarkForm({ distribution, isLast, onDone }: Props) {
         <Segmented
           label={t('distribution.status.label')}
           options={options}
+          pairs={options.length === 4}
           value={field.value}
           onChange={(value) => {
             if (value !== 'live') resetField('listingUrl');
@@ -60,7 +64,7 @@ export function MarkForm({ distribution, isLast, onDone }: Props) {
         />
       )}
       <Notice message={form.error} />
-      {form.unsaved || form.submitting ? (
+      {form.unsaved ? (
         <Button
           label={t(isLast ? 'common.save' : 'distribution.form.saveAndGoOn')}
           loading={form.submitting}

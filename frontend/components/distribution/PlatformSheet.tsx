@@ -9,6 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useChangeReach } from '@/hooks/useDistribution';
+import { confirmDiscard } from '@/hooks/useLeaveGuard';
 import { distributionApi } from '@/services/api/distribution';
 import { copyText } from '@/utils/clipboard';
 import { openLink } from '@/utils/links';
@@ -66,9 +67,14 @@ export function PlatformSheet({
 }: TabProps & { checklist: string[]; onClose: () => void }) {
   const { t } = useTranslation();
   const [step, setStep] = useState(1);
+  const [unsaved, setUnsaved] = useState(false);
   const steps = checklist.length;
   const distribution = reach.platforms.find(({ platform }) => platform === checklist[step - 1]);
   if (!distribution) return null;
+
+  async function close() {
+    if (!unsaved || (await confirmDiscard())) onClose();
+  }
 
   const { name, method, status } = distribution;
   return (
@@ -76,7 +82,7 @@ export function PlatformSheet({
       open
       title={steps > 1 ? t('distribution.form.step', { name, step, steps }) : name}
       step={step}
-      onClose={onClose}
+      onClose={() => void close()}
     >
       {method === 'form' && status !== 'live' ? (
         <ByForm podcast={podcast} distribution={distribution} />
@@ -86,6 +92,7 @@ export function PlatformSheet({
       <MarkForm
         distribution={distribution}
         isLast={step === steps}
+        onUnsaved={setUnsaved}
         onDone={step === steps ? onClose : () => setStep(step + 1)}
       />
     </Sheet>

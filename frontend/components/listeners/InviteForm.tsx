@@ -1,14 +1,14 @@
 import { invitationSchema } from '@mynah/core/api/listeners';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Send from 'lucide-react-native/icons/send';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/ui/Button';
+import { MainButton } from '@/components/ui/MainButton';
 import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
-import { useIsDesktop } from '@/hooks/useIsDesktop';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { toast } from '@/stores/toast';
 import { space } from '@/theme';
 
 interface Props {
@@ -20,17 +20,12 @@ interface Props {
 
 export function InviteForm({ hint, invite, children }: Props) {
   const { t } = useTranslation();
-  const desktop = useIsDesktop();
-  const [invited, setInvited] = useState<string>();
   const form = useSchemaForm(invitationSchema, {
     defaultValues: { email: '' },
-    async onSubmit({ email }) {
-      setInvited(undefined);
-      await invite(email);
-      form.setValue('email', '');
-      setInvited(email);
-    },
+    adds: true,
+    onSubmit: ({ email }) => invite(email).then(() => toast(t('listeners.sent', { email }))),
   });
+  useLeaveGuard(form.unsaved);
   return (
     <View style={styles.form}>
       <TextField
@@ -47,17 +42,10 @@ export function InviteForm({ hint, invite, children }: Props) {
         onSubmitEditing={form.submit}
       />
       {children}
-      <Button
-        icon={Send}
-        label={t('listeners.invite')}
-        loading={form.submitting}
-        style={desktop && styles.snug}
-        onPress={form.submit}
-      />
+      <MainButton icon={Send} label={t('listeners.invite')} loading={form.submitting} onPress={form.submit} />
       <Notice message={form.error} />
-      <Notice color="accent" icon={CircleCheck} message={invited && t('listeners.sent', { email: invited })} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ form: { gap: space.lg }, snug: { alignSelf: 'flex-start' } });
+const styles = StyleSheet.create({ form: { gap: space.lg } });

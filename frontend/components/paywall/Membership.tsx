@@ -2,11 +2,10 @@ import type { BillingStatus, StoreName } from '@mynah/core/api/billing';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { closePaywall } from '@/stores/paywall';
-import { toastError } from '@/stores/toast';
+import { openLink } from '@/utils/links';
 import { needsAttention, standingOf } from './standing';
 
 const SUBSCRIPTION_PAGES: Record<StoreName, string> = {
@@ -28,7 +27,7 @@ export function Membership({ status }: { status: BillingStatus }) {
           label={t('billing.manage')}
           icon={ExternalLink}
           variant={urgent ? 'primary' : 'secondary'}
-          onPress={() => void Linking.openURL(SUBSCRIPTION_PAGES[purchase.store]).catch(toastError)}
+          onPress={() => openLink(SUBSCRIPTION_PAGES[purchase.store])}
         />
       )}
       {!urgent && <Button label={t('common.done')} onPress={closePaywall} />}

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useBillingStatus } from '@/hooks/useBilling';
 import { useServices } from '@/services/context';
-import { toastError } from '@/stores/toast';
 import { radius, space } from '@/theme';
+import { openLink } from '@/utils/links';
 
 /** The small print that the stores ask for, wherever Pro can be bought. */
 export function RenewalTerms() {
@@ -27,7 +27,7 @@ export function RenewalTerms() {
 function PolicyLink({ label, url }: { label: string; url: string | null }) {
   if (!url) return null;
   return (
-    <Touchable role="link" style={styles.link} onPress={() => void Linking.openURL(url).catch(toastError)}>
+    <Touchable role="link" style={styles.link} onPress={() => openLink(url)}>
       <Text variant="pill" color="accent">
         {label}
       </Text>

@@ -66,7 +66,7 @@ export function CoverChooser({ podcast: { id, coverId, coverUrl, plan } }: { pod
           color="secondary"
           icon={Sparkles}
           message={t('podcastEditor.watermark')}
-          action={{ label: t('podcastEditor.seePro'), onPress: () => openPaywall('plain_cover') }}
+          action={{ label: t('plans.seePro'), onPress: () => openPaywall('plain_cover') }}
         />
       )}
     </View>

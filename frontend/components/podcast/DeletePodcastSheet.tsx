@@ -1,6 +1,5 @@
 import { isSameTitle, type Podcast } from '@mynah/core/api/podcasts';
 import { LIMITS } from '@mynah/core/limits';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
@@ -15,18 +14,17 @@ import { errorMessage } from '@/utils/errors';
 interface Props {
   podcast: Podcast;
   open: boolean;
+  onDeleted: () => void;
   onClose: () => void;
 }
 
-function Confirmation({ podcast: { id, title } }: Pick<Props, 'podcast'>) {
+function Confirmation({ podcast: { id, title }, onDeleted }: Pick<Props, 'podcast' | 'onDeleted'>) {
   const { t } = useTranslation();
-  const deletion = useDeletePodcast(id);
   const [typed, setTyped] = useState('');
-
-  function onSuccess() {
-    router.dismissTo('/create');
+  const deletion = useDeletePodcast(id, () => {
     toast(t('podcastEditor.deleted'));
-  }
+    onDeleted();
+  });
 
   return (
     <>
@@ -41,17 +39,17 @@ function Confirmation({ podcast: { id, title } }: Pick<Props, 'podcast'>) {
         label={t('podcastEditor.deleteForGood')}
         disabled={!isSameTitle(typed, title)}
         loading={deletion.isPending}
-        onPress={() => deletion.mutate(typed, { onSuccess })}
+        onPress={() => deletion.mutate(typed)}
       />
     </>
   );
 }
 
-export function DeletePodcastSheet({ podcast, ...sheet }: Props) {
+export function DeletePodcastSheet({ podcast, onDeleted, ...sheet }: Props) {
   const { t } = useTranslation();
   return (
     <Sheet title={t('podcastEditor.deleteTitle')} {...sheet}>
-      <Confirmation podcast={podcast} />
+      <Confirmation podcast={podcast} onDeleted={onDeleted} />
     </Sheet>
   );
 }

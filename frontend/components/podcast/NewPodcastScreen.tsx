@@ -14,18 +14,16 @@ export function NewPodcastScreen() {
   const create = useCreatePodcast();
   const form = useSchemaForm(newPodcastSchema, {
     defaultValues: { title: '', description: '', language: i18n.language, visibility: 'public' },
-    async onSubmit(podcast) {
-      await create.mutateAsync(podcast);
-      goBack('/create');
-    },
+    onSubmit: (podcast) => create.mutateAsync(podcast),
   });
-  useLeaveGuard(form.unsaved);
+  const leave = useLeaveGuard(form.unsaved);
+  const save = () => form.submitThen(() => leave(() => goBack('/create')));
 
   return (
     <Screen title={t('podcast.new')} subtitle={t('podcast.newHint')} back="/create">
       <PodcastFields control={form.control} />
       <Notice message={form.error} />
-      <Button label={t('podcast.create')} loading={form.submitting} onPress={form.submit} />
+      <Button label={t('podcast.create')} loading={form.submitting} onPress={save} />
     </Screen>
   );
 }

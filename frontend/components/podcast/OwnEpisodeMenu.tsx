@@ -1,6 +1,7 @@
 import { episodeChangeSchema, type Episode } from '@mynah/core/api/episodes';
 import { router } from 'expo-router';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Send from 'lucide-react-native/icons/send';
 import Trash from 'lucide-react-native/icons/trash';
@@ -32,6 +33,11 @@ export function OwnEpisodeMenu({ episode }: { episode: Episode }) {
     if (sure) deletion.mutate();
   }
 
+  const listen = {
+    label: t('podcast.listenAndComments'),
+    icon: MessageCircle,
+    onPress: () => router.push(`/episode/${episode.id}`),
+  };
   return (
     <>
       <ActionMenu
@@ -39,6 +45,7 @@ export function OwnEpisodeMenu({ episode }: { episode: Episode }) {
         actions={[
           { label: t('publish.details'), icon: Send, onPress: () => router.push(`/publish/${episode.id}`) },
           { label: t('publish.openStudio'), icon: AudioLines, onPress: () => router.push(`/studio/${episode.id}`) },
+          ...(episode.status === 'published' ? [listen] : []),
           { label: t('common.rename'), icon: Pencil, onPress: () => setRenaming(true) },
           ...(episode.status === 'draft' ? [] : [{ ...toDraft, icon: Undo2 }]),
           { label: t('common.delete'), icon: Trash, destructive: true, onPress: () => void askToDelete() },

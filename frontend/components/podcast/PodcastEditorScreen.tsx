@@ -1,5 +1,6 @@
 import { newPodcastSchema, type Podcast } from '@mynah/core/api/podcasts';
 import { hasFeature } from '@mynah/core/plans';
+import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
@@ -35,16 +36,16 @@ function Editor({ podcast }: { podcast: Podcast }) {
   const form = useEditForm(newPodcastSchema, valuesOf(podcast), async (changes) => {
     await change.mutateAsync(changes);
     toast(t('common.saved'));
-    goBack(back);
   });
   const { control } = form;
   const explicit = useController({ control, name: 'explicit' }).field;
-  useLeaveGuard(form.unsaved && !deleting);
+  const leave = useLeaveGuard(form.unsaved);
+  const save = () => form.submitThen(() => leave(() => goBack(back)));
 
   const footer = (
     <>
       <Notice message={form.error} />
-      <Button label={t('common.saveChanges')} loading={form.submitting} onPress={form.submit} />
+      <Button label={t('common.saveChanges')} loading={form.submitting} onPress={save} />
     </>
   );
   return (
@@ -77,7 +78,12 @@ function Editor({ podcast }: { podcast: Podcast }) {
       />
       <Divider />
       <Button variant="danger" icon={Trash} label={t('podcastEditor.delete')} onPress={() => setDeleting(true)} />
-      <DeletePodcastSheet podcast={podcast} open={deleting} onClose={() => setDeleting(false)} />
+      <DeletePodcastSheet
+        podcast={podcast}
+        open={deleting}
+        onDeleted={() => leave(() => router.dismissTo('/create'))}
+        onClose={() => setDeleting(false)}
+      />
     </Screen>
   );
 }

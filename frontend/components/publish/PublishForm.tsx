@@ -1,6 +1,6 @@
 import { episodeTextSchema, type Episode } from '@mynah/core/api/episodes';
 import { router } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { OwnTranscripts } from '@/components/transcript/OwnTranscripts';
@@ -25,21 +25,18 @@ export function PublishForm({ episode }: { episode: Episode }) {
   const change = useChangeEpisode(id);
   const publishing = usePublishing(episode);
   const [action, setAction] = useState<PublishAction>();
-  const afterSaving = useRef<() => unknown>(undefined);
-
-  // The text is saved first, so it is kept even if the rest is refused.
   const form = useEditForm(episodeTextSchema, { title, description, showNotes }, async (changes) => {
     if (Object.keys(changes).length > 0) await change.mutateAsync(changes);
-    await afterSaving.current?.();
-    setAction(undefined);
-    router.dismissTo(`/podcasts/${podcastId}`);
   });
-  useLeaveGuard(form.unsaved);
+  const leave = useLeaveGuard(form.unsaved);
 
-  function saveThen(step: () => unknown) {
-    afterSaving.current = step;
-    form.submit();
-  }
+  // The text is saved first, so it is kept even if the rest is refused.
+  const saveThen = (step: () => unknown) =>
+    form.submitThen(async () => {
+      await step();
+      setAction(undefined);
+      leave(() => router.dismissTo(`/podcasts/${podcastId}`));
+    });
 
   function choose(chosen?: PublishAction) {
     form.clearErrors('root');
@@ -55,10 +52,12 @@ export function PublishForm({ episode }: { episode: Episode }) {
   }
 
   const isScheduling = action === 'schedule';
+  // Scheduling goes on when its sheet is closed.
+  const busy = form.submitting ? (action ?? 'schedule') : undefined;
   const footer = (
     <>
       {!isScheduling && <Notice message={form.error} />}
-      <PublishActions status={status} busy={form.submitting ? action : undefined} onPress={(to) => void begin(to)} />
+      <PublishActions status={status} busy={busy} onPress={(to) => void begin(to)} />
     </>
   );
   return (

@@ -34,7 +34,7 @@ export function TeamScreen({ id }: { id: string }) {
   const podcast = usePodcast(id).data;
   const team = useTeam(id);
   const isLocked = podcast !== undefined && !hasFeature(podcast.plan, 'team');
-  const upgrade = { label: t('analytics.seePro'), onPress: () => openPaywall('team') };
+  const upgrade = { label: t('plans.seePro'), onPress: () => openPaywall('team') };
   return (
     <Screen title={t('team.title')} subtitle={podcast?.title} back={`/podcasts/${id}`}>
       <QueryView query={team}>

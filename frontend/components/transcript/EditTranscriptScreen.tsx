@@ -55,11 +55,12 @@ function TranscriptForm({ transcript, ...frame }: { transcript: Transcript; titl
     const text = typedByStart[line.startMs] ?? line.text;
     return text === line.text ? [] : { index, text };
   });
-  useLeaveGuard(edits.length > 0 && !save.isPending && !save.isSuccess);
+  const leave = useLeaveGuard(edits.length > 0);
+  const closeLine = () => setOpenMs(undefined);
 
-  function leave() {
+  function onSuccess() {
     toast(t('transcript.saved'));
-    goBack(frame.back);
+    leave(() => goBack(frame.back));
   }
 
   function renderLine({ startMs, text: stored }: TranscriptLine) {
@@ -68,10 +69,10 @@ function TranscriptForm({ transcript, ...frame }: { transcript: Transcript; titl
       return <LineRow {...line} mark={line.text === stored ? undefined : 'edited'} onPress={setOpenMs} />;
     }
     const change = (text: string) => setTyped((typed) => ({ ...typed, [startMs]: text }));
-    return <LineField {...line} onChange={change} onDone={() => setOpenMs(undefined)} />;
+    return <LineField {...line} onChange={change} onDone={closeLine} />;
   }
 
-  const submit = () => save.mutate(edits, { onSuccess: leave });
+  const submit = () => save.mutate(edits, { onSuccess });
   const hint = (
     <Text variant="summary" style={styles.hint}>
       {t('transcript.editHint')}
@@ -83,7 +84,8 @@ function TranscriptForm({ transcript, ...frame }: { transcript: Transcript; titl
       scroll={false}
       actions={<HeaderButton label={t('common.save')} loading={save.isPending} onPress={submit} />}
     >
-      <LineList lines={transcript.lines} header={hint} renderLine={renderLine} />
+      {/* A search draws the lines anew, and an open one would take the focus and the rest of the typing. */}
+      <LineList lines={transcript.lines} header={hint} renderLine={renderLine} onSearch={closeLine} />
     </Screen>
   );
 }

@@ -14,10 +14,11 @@ interface Props {
   from?: number;
   header?: ReactElement;
   renderLine: (line: TranscriptLine) => ReactElement;
+  onSearch?: () => void;
 }
 
 /** A whole transcript, under a search field. Only the lines near the view are drawn. */
-export function LineList({ lines, from = 0, header, renderLine }: Props) {
+export function LineList({ lines, from = 0, header, renderLine, onSearch }: Props) {
   const { t } = useTranslation();
   const { padding: paddingHorizontal, ...column } = useColumnStyle();
   const [typed, setTyped] = useState('');
@@ -26,10 +27,16 @@ export function LineList({ lines, from = 0, header, renderLine }: Props) {
     () => (sought ? lines.filter(({ text }) => folded(text).includes(sought)) : lines.slice(from)),
     [lines, from, sought],
   );
+
+  function search(text: string) {
+    onSearch?.();
+    setTyped(text);
+  }
+
   return (
     <>
       <View style={{ ...column, paddingHorizontal, flexGrow: 0, paddingTop: space.md, paddingBottom: space.xs }}>
-        <SearchInput label={t('transcript.search')} value={typed} onChangeText={setTyped} />
+        <SearchInput label={t('transcript.search')} value={typed} onChangeText={search} />
       </View>
       <FlatList
         key={sought}

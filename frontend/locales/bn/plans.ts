@@ -3,6 +3,7 @@ export const plans = {
   badge: 'Pro',
   headline: 'আপনার শো বেড়ে ওঠার জায়গা',
   notNow: 'এখন নয়',
+  seePro: 'Pro দেখুন',
   reasons: {
     private_podcasts: 'ফ্রি প্ল্যানে {{limits.private_podcasts.free}}টি ব্যক্তিগত পডকাস্ট রাখা যায়।',
     monthly_episodes: 'ফ্রি প্ল্যানে প্রতি পডকাস্টে মাসে {{limits.monthly_episodes.free}}টি পর্ব প্রকাশ করা যায়।',

@@ -8,7 +8,6 @@ export const podcastEditor = {
   coverSaved: 'কভার সেভ হয়েছে',
   coverRemoved: 'আঁকা কভারে ফিরুন',
   watermark: 'অন্য পডকাস্ট অ্যাপে আপনার কভারে Mynah-র ছোট চিহ্ন থাকে।',
-  seePro: 'Pro দেখুন',
   visibility: 'কারা শুনতে পারবেন',
   public: {
     label: 'সবার জন্য',

@@ -31,6 +31,7 @@ export const podcast = {
   noEpisodes: 'এখনও কোনও পর্ব নেই',
   noEpisodesMessage: '“নতুন পর্ব” বেছে বলতে শুরু করুন। প্রকাশ না করা পর্যন্ত কেউ শুনবে না।',
   edited: 'এডিট: {{when}}',
+  listenAndComments: 'শুনুন ও মন্তব্য দেখুন',
   status: { draft: 'খসড়া', scheduled: 'শিডিউল করা', published: 'প্রকাশিত', failed: 'হয়নি' },
   renameEpisode: 'পর্বের নাম বদলান',
   deleteEpisode: '“{{title}}” মুছবেন?',

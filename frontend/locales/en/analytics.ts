@@ -53,7 +53,6 @@ export const analytics = {
   locked: 'Get to know your listeners',
   lockedMessage: 'Pro shows when and where they listen, on which devices and apps, and your top episodes.',
   lockedForTeam: 'Times, places, devices and apps show here when the podcast’s owner has Pro.',
-  seePro: 'See Pro',
   none: 'No plays in these days',
   noneMessage: 'Share your show, or choose other days. A new play shows here within an hour.',
   unpublished: 'No plays yet',

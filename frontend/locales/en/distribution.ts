@@ -9,6 +9,7 @@ export const distribution = {
     message: 'Mynah sends your show wherever it can, then guides you through the rest.',
     byHand: 'Each platform asks for your feed once. Mynah guides you through them, one at a time.',
     done: 'Nothing is left to submit. Platforms that list your show get new episodes by themselves.',
+    rejected: 'Not every platform took your show. Fix what they asked for, then submit again below.',
     action: 'Distribute everywhere',
     progress: '{{live}} live, {{submitted}} submitted, {{left}} to go',
     started_one: 'On its way to {{count}} platform',

@@ -3,6 +3,7 @@ export const plans = {
   badge: 'Pro',
   headline: 'Room for your show to grow',
   notNow: 'Not now',
+  seePro: 'See Pro',
   reasons: {
     private_podcasts: 'The Free plan includes {{limits.private_podcasts.free}} private podcast.',
     monthly_episodes: 'The Free plan includes {{limits.monthly_episodes.free}} episodes a month for each podcast.',

@@ -8,7 +8,6 @@ export const podcastEditor = {
   coverSaved: 'Cover saved',
   coverRemoved: 'Back to the drawn cover',
   watermark: 'In other podcast apps, your cover carries a small Mynah mark.',
-  seePro: 'See Pro',
   visibility: 'Who can listen',
   public: {
     label: 'Public',

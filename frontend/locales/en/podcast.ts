@@ -31,6 +31,7 @@ export const podcast = {
   noEpisodes: 'No episodes yet',
   noEpisodesMessage: 'Choose New episode and start talking. Nobody hears it until you publish.',
   edited: 'Edited {{when}}',
+  listenAndComments: 'Listen and see comments',
   status: { draft: 'Draft', scheduled: 'Scheduled', published: 'Published', failed: 'Failed' },
   renameEpisode: 'Rename episode',
   deleteEpisode: 'Delete “{{title}}”?',

@@ -3,6 +3,7 @@ export const plans = {
   badge: 'Pro',
   headline: 'आपके शो को बढ़ने की जगह',
   notNow: 'अभी नहीं',
+  seePro: 'Pro देखें',
   reasons: {
     private_podcasts: 'फ़्री प्लान में {{limits.private_podcasts.free}} निजी पॉडकास्ट मिलता है।',
     monthly_episodes: 'फ़्री प्लान में हर पॉडकास्ट के लिए महीने में {{limits.monthly_episodes.free}} एपिसोड मिलते हैं।',

@@ -8,7 +8,6 @@ export const podcastEditor = {
   coverSaved: 'कवर सेव हो गया',
   coverRemoved: 'Mynah का बनाया कवर लगाएँ',
   watermark: 'दूसरे पॉडकास्ट ऐप में आपके कवर पर Mynah का छोटा निशान दिखता है।',
-  seePro: 'Pro देखें',
   visibility: 'कौन सुन सकता है',
   public: {
     label: 'सार्वजनिक',

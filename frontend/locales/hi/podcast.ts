@@ -31,6 +31,7 @@ export const podcast = {
   noEpisodes: 'अभी कोई एपिसोड नहीं',
   noEpisodesMessage: '“नया एपिसोड” चुनें और बोलना शुरू करें। पब्लिश करने तक इसे कोई नहीं सुनेगा।',
   edited: 'बदलाव: {{when}}',
+  listenAndComments: 'सुनें और कमेंट देखें',
   status: { draft: 'ड्राफ़्ट', scheduled: 'शेड्यूल हुआ', published: 'पब्लिश हुआ', failed: 'नहीं हुआ' },
   renameEpisode: 'एपिसोड का नाम बदलें',
   deleteEpisode: '“{{title}}” मिटाएँ?',

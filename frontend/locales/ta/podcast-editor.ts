@@ -8,7 +8,6 @@ export const podcastEditor = {
   coverSaved: 'கவர் சேமிக்கப்பட்டது',
   coverRemoved: 'வரைந்த கவருக்கு மாறு',
   watermark: 'மற்ற பாட்காஸ்ட் ஆப்களில் உங்கள் கவரில் சிறிய Mynah முத்திரை இருக்கும்.',
-  seePro: 'Pro பற்றி',
   visibility: 'யார் கேட்கலாம்',
   public: {
     label: 'பொது',

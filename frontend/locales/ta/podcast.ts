@@ -31,6 +31,7 @@ export const podcast = {
   noEpisodes: 'இன்னும் எபிசோடு இல்லை',
   noEpisodesMessage: '“புதிய எபிசோடு” என்பதைத் தட்டிப் பேசத் தொடங்குங்கள். வெளியிடும் வரை யாருக்கும் கேட்காது.',
   edited: 'திருத்தியது: {{when}}',
+  listenAndComments: 'கேள், கருத்துகளைப் பார்',
   status: { draft: 'வரைவு', scheduled: 'திட்டமிட்டது', published: 'வெளியானது', failed: 'தோல்வி' },
   renameEpisode: 'எபிசோடு பெயரை மாற்று',
   deleteEpisode: '“{{title}}” எபிசோடை அழிக்கவா?',

@@ -1,12 +1,15 @@
 import { useLocalSearchParams } from 'expo-router';
 import { RequireAccount } from '@/components/account/RequireAccount';
 import { PodcastEditorScreen } from '@/components/podcast/PodcastEditorScreen';
+import { RequireAbility } from '@/components/podcast/RequireAbility';
 
 export default function PodcastEditorRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <RequireAccount>
-      <PodcastEditorScreen key={id} id={id} />
+      <RequireAbility podcastId={id} to="manage">
+        <PodcastEditorScreen key={id} id={id} />
+      </RequireAbility>
     </RequireAccount>
   );
 }
