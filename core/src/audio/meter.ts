@@ -5,18 +5,6 @@ const PEAKS_PER_LEVEL = 2;
 const SAMPLES_PER_LEVEL = (SAMPLE_RATE * LEVEL_STEP_MS) / 1000;
 const SAMPLES_PER_PEAK = SAMPLES_PER_LEVEL / PEAKS_PER_LEVEL;
 
-// The K-weighting of ITU-R BS.1770 at 44.1 kHz: a high shelf, then a high-pass.
-const SHELF_B0 = 1.5308412300503478;
-const SHELF_B1 = -2.6509799951547297;
-const SHELF_B2 = 1.169079079921587;
-const SHELF_A1 = -1.6636551132560204;
-const SHELF_A2 = 0.7125954280732254;
-const HIGH_PASS_A1 = -1.989169673629796;
-const HIGH_PASS_A2 = 0.9891990357870393;
-
-// Keeps the filters' state out of the denormal range, where arithmetic is many times slower.
-const BIAS = 1e-20;
-
 /** Reads one channel of 44.1 kHz audio, a block at a time, and keeps its energy and peak per 50 ms. */
 export class ChannelMeter {
   readonly energies: number[] = [];
@@ -40,6 +28,18 @@ export class ChannelMeter {
   }
 
   private accumulate(block: Float32Array, from: number, count: number, stride: number) {
+    // The K-weighting of ITU-R BS.1770 at 44.1 kHz: a high shelf, then a high-pass. As constants of the module, V8
+    // would fetch these again for each sample.
+    const SHELF_B0 = 1.5308412300503478;
+    const SHELF_B1 = -2.6509799951547297;
+    const SHELF_B2 = 1.169079079921587;
+    const SHELF_A1 = -1.6636551132560204;
+    const SHELF_A2 = 0.7125954280732254;
+    const HIGH_PASS_A1 = -1.989169673629796;
+    const HIGH_PASS_A2 = 0.9891990357870393;
+    // Keeps the filters' state out of the denormal range, where arithmetic is many times slower.
+    const BIAS = 1e-20;
+
     // Read one by one: V8 boxes destructured values, which makes this loop twice as slow.
     let shelf1 = this.state[0]!;
     let shelf2 = this.state[1]!;
@@ -49,11 +49,12 @@ export class ChannelMeter {
     let peak = 0;
     for (let at = from, end = from + count * stride; at < end; at += stride) {
       const sample = block[at]!;
-      const shelved = SHELF_B0 * sample + shelf1 + BIAS;
-      shelf1 = SHELF_B1 * sample - SHELF_A1 * shelved + shelf2;
+      // Each sum takes its newest term last, so that the rest of it need not wait for the sample before.
+      const shelved = SHELF_B0 * sample + BIAS + shelf1;
+      shelf1 = SHELF_B1 * sample + shelf2 - SHELF_A1 * shelved;
       shelf2 = SHELF_B2 * sample - SHELF_A2 * shelved;
       const weighted = shelved + pass1;
-      pass1 = -2 * shelved - HIGH_PASS_A1 * weighted + pass2;
+      pass1 = pass2 - 2 * shelved - HIGH_PASS_A1 * weighted;
       pass2 = shelved - HIGH_PASS_A2 * weighted;
       energy += weighted * weighted;
       if (Math.abs(sample) > peak) peak = Math.abs(sample);
