@@ -10,7 +10,7 @@ interface RunOptions {
   timeLimitMs: number;
   signal?: AbortSignal;
   /** Each block is written before the next is asked for, so one buffer can carry them all. */
-  input?: AsyncIterable<Float32Array>;
+  input?: AsyncIterable<ArrayBufferView>;
 }
 
 /** The tool ran and gave up by itself, rather than being stopped or failing to start. */

@@ -1,13 +1,14 @@
 import { setMaxListeners } from 'node:events';
 import type { Cue } from '@mynah/core/mix/cue';
 import type { LimitFunction } from 'p-limit';
-import { limit, LIMITER_REACH } from './limiter';
-import { cuesBetween, Mixer } from './mixer';
+import { finishedMix } from './finished-mix';
+import { LIMITER_REACH } from './limiter';
+import { cuesBetween } from './mixer';
 import { FRAME_SAMPLES, readFrames } from './mp3/frames';
 import type { FrameRun } from './mp3/join';
 import { encodeFrames } from './mp3/lame';
 import type { Lease } from './pcm-cache';
-import { BLOCK_SAMPLES, type Slice } from './slices';
+import type { Slice } from './slices';
 
 export type EncodedSlice = Slice & FrameRun;
 
@@ -65,17 +66,16 @@ export class SliceEncoder {
     const ids = [...new Set(cues.map(({ sourceId }) => sourceId))];
     const sources = new Map(await Promise.all(ids.map((id) => this.source(id))));
     const bytes = await this.share(() => {
-      const blocks = this.blocks(new Mixer(cues, sources, BLOCK_SAMPLES + 2 * LIMITER_REACH), slice);
+      const blocks = this.counted(finishedMix(cues, sources, slice));
       return encodeFrames({ blocks, channels: 2, length: slice.to - slice.from }, this.stop.signal);
     });
     return { ...slice, first: slice.from / FRAME_SAMPLES, frames: readFrames(bytes) };
   }
 
-  private async *blocks(mixer: Mixer, { from, to }: Slice): AsyncGenerator<Float32Array> {
-    for (let at = from; at < to; at += BLOCK_SAMPLES) {
-      const count = Math.min(BLOCK_SAMPLES, to - at);
-      yield limit(await mixer.blockAt(at - LIMITER_REACH)).subarray(2 * LIMITER_REACH, 2 * (LIMITER_REACH + count));
-      this.options.onSamples(count);
+  private async *counted(blocks: AsyncIterable<Float32Array>): AsyncGenerator<Float32Array> {
+    for await (const stereo of blocks) {
+      yield stereo;
+      this.options.onSamples(stereo.length / 2);
     }
   }
 }

@@ -1,4 +1,3 @@
-import { clamp } from '@mynah/core/numbers';
 import { FRAME_SAMPLES } from './mp3/frames';
 
 /** Frame sizes repeat every 49 frames (1.28 s). Slices that start on such a block keep the bit rate exactly constant. */
@@ -20,15 +19,13 @@ export interface Slice {
   to: number;
 }
 
-/** Overlapping slices, long at first and shorter towards the end, so that all cores finish together. */
+/** The fewest overlapping slices that give each core the same work. LAME takes about as long over any speech or music. */
 export function slicesOf(samples: number, cores: number, { shortest, longest, overlap } = SIZES): Slice[] {
+  const share = (Math.ceil(samples / BLOCK_SAMPLES) - overlap) / cores;
+  const turns = Math.max(1, Math.ceil(share / longest));
+  const size = Math.max(shortest, Math.ceil(share / turns));
   const slices: Slice[] = [];
-  const blocks = Math.ceil(samples / BLOCK_SAMPLES);
-  for (let block = 0, size = 0; slices.at(-1)?.to !== samples; block += size) {
-    if (slices.length % cores === 0) {
-      const share = (blocks - overlap - block) / cores;
-      size = clamp(Math.ceil(share > 6 * shortest ? 0.8 * share : share), shortest, longest);
-    }
+  for (let block = 0; slices.at(-1)?.to !== samples; block += size) {
     slices.push({ from: block * BLOCK_SAMPLES, to: Math.min((block + size + overlap) * BLOCK_SAMPLES, samples) });
   }
   return slices;

@@ -62,6 +62,16 @@ describe('joins', () => {
     });
     fc.assert(covers, SEEDED);
   });
+
+  test.each([
+    [0.1, 1],
+    [5, 2],
+    [30, 6],
+  ])('%d minutes start %d encoders on two cores, each with as much to do', (minutes, count) => {
+    const lengths = slicesOf(minutes * 60 * SAMPLE_RATE, 2).map(({ from, to }) => to - from);
+    expect(lengths).toHaveLength(count);
+    expect(Math.min(...lengths) / Math.max(...lengths)).toBeGreaterThan(0.97);
+  });
 });
 
 describe('the file', () => {

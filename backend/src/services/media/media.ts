@@ -16,6 +16,8 @@ const ROW_COLUMNS = [
   ...(['needsPreview', 'previewBytes', 'cleanedId'] as const),
 ];
 
+const STORED_AT_ONCE_BYTES = 1024 * 1024;
+
 export const mediaKey = (id: string) => `media/${id}`;
 
 export const previewKey = (id: string) => `previews/${id}`;
@@ -98,7 +100,7 @@ export async function queuePreview(ctx: Context, media: Pick<MediaRow, 'id' | 'o
 /** Stores a local file, and returns its size. */
 export async function storeFile(ctx: Context, key: string, path: string): Promise<number> {
   const { size } = await stat(path);
-  await ctx.integrations.storage.put(key, createReadStream(path));
+  await ctx.integrations.storage.put(key, createReadStream(path, { highWaterMark: STORED_AT_ONCE_BYTES }));
   return size;
 }
 
