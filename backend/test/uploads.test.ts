@@ -88,6 +88,23 @@ describe('an upload', () => {
     expect(await createUpload(user, LIMITS.uploadBytes + 1)).toMatchObject(refusal(413, 'file_too_large'));
   });
 
+  test('is refused past an account’s 20 GB a day, and counts once however often it begins', async () => {
+    const [eager, id, taken] = [await server.signIn(), randomUUID(), randomUUID()];
+    await upload(eager, TAKE, { id: taken });
+    for (let tries = 0; tries < 3; tries++) await createUpload(eager, LIMITS.uploadBytes, { id });
+    const replies = await Promise.all(Array.from({ length: 41 }, () => createUpload(eager, LIMITS.uploadBytes)));
+
+    const refused = replies.filter(({ status }) => status !== 201);
+    expect(refused).toMatchObject([refusal(429, 'daily_uploads'), refusal(429, 'daily_uploads')]);
+    expect(refused[0].body.error.message).toBe('An account can upload 20 GB a day. Try again in 24 hours.');
+    expect(await createUpload(eager, LIMITS.uploadBytes, { id })).toMatchObject({ status: 201 });
+    expect(await createUpload(eager, TAKE.length, { id: taken })).toMatchObject(refusal(409, 'id_taken'));
+    expect(await createUpload(eager, TAKE.length)).toMatchObject({ status: 201 });
+    expect(await createUpload(user, LIMITS.uploadBytes)).toMatchObject({ status: 201 });
+    server.clock.advance(DAY);
+    expect(await createUpload(eager, LIMITS.uploadBytes)).toMatchObject({ status: 201 });
+  });
+
   test('gets a JSON error for each breach of the protocol, and loses nothing by it', async () => {
     const id = randomUUID();
     await createUpload(user, 200, { id });

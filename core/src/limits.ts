@@ -3,6 +3,8 @@ export const LIMITS = {
   uploadBytes: 500 * 1024 * 1024,
   /** A take joined from parts: room for six hours of uncompressed stereo. */
   takeBytes: 5 * 1024 ** 3,
+  /** What one account can upload in a day: 30 hours of uncompressed stereo. */
+  dailyUploadBytes: 20 * 1024 ** 3,
   partsPerTake: 100,
   episodeMs: 6 * 60 * 60 * 1000,
   shortestCropMs: 1000,

@@ -11,11 +11,12 @@ import { tmpdir } from 'node:os';
 import { editDraft, newId, redo, undo } from '@/services/drafts/editing';
 import { playableUri } from '@/services/drafts/playable';
 import { whenOnServer } from '@/services/drafts/sync';
-import { retryUpload, saveLocalCopy } from '@/services/drafts/uploads';
-import { draftOf } from '@/services/drafts/workspace';
+import { retryUpload, saveLocalCopy, uploadRefusal } from '@/services/drafts/uploads';
+import { currentWorkspace, draftOf } from '@/services/drafts/workspace';
 import { toFileName } from '@/services/files/file-store';
 import { seekable } from '@/services/files/seekable.android';
 import { useToast } from '@/stores/toast';
+import { errorMessage } from '@/utils/errors';
 import { answer, refusal } from './support/api';
 import { importFile, openDraft, restart } from './support/drafts';
 
@@ -82,6 +83,19 @@ test('a refused file keeps its reason and its bytes, and can be saved and sent a
   expect(decodeURI(shared.name)).toBe('Part 1 2.mp3');
   expect(bytes.equals(await shared.bytes())).toBe(true);
   retryUpload(sourceId);
+  await whenOnServer(id);
+  expect(server.segments).toHaveLength(1);
+});
+
+test('the day’s limit is told at once, and the take goes up once there is room', async () => {
+  const { server, id } = await openDraft();
+  server.uploadRefusal = { code: 'daily_uploads', message: 'No more today.' };
+  const sourceId = await importFile(id, 'Take.wav');
+  await expect(whenOnServer(id)).rejects.toMatchObject({ status: 429 });
+  expect(errorMessage(uploadRefusal(currentWorkspace().getState(), sourceId))).toMatch(/up to 20 GB a day/);
+
+  server.uploadRefusal = undefined;
+  answer(`GET /media/${sourceId}`, refusal(404, 'not_found'));
   await whenOnServer(id);
   expect(server.segments).toHaveLength(1);
 });

@@ -10,6 +10,8 @@ export interface RateLimit {
   name: string;
   max: number;
   windowMs: number;
+  /** In place of `rate_limited` and "Too many …", for a limit that the app explains. */
+  refusal?: { code: string; message: string };
 }
 
 // Hashed, so that no email or network address is kept.
@@ -22,44 +24,46 @@ function inWords(waitMs: number): string {
   return words.format(Math.ceil(waitMs / MINUTE), 'minute');
 }
 
-/** Counts one use by `subject` (a user's id, an email, an address) across all processes, and refuses past the limit. */
-export async function spend(ctx: Context, limit: RateLimit, subject: string): Promise<void> {
+const findWindow = (ctx: Context, limit: RateLimit, subject: string) =>
+  ctx.db
+    .selectFrom('rateLimits')
+    .select(['count', 'resetsAt'])
+    .where('key', '=', keyOf(ctx, limit, subject))
+    .where('resetsAt', '>', ctx.now())
+    .executeTakeFirst();
+
+/**
+ * Counts uses by `subject` (a user's id, an email, an address) across all processes. Those that would pass the limit are
+ * refused, and not counted.
+ */
+export async function spend(ctx: Context, limit: RateLimit, subject: string, uses = 1): Promise<void> {
   const now = ctx.now();
   const isOpen = sql<boolean>`rate_limits.resets_at > ${now}`;
-  const { count, resetsAt } = await ctx.db
+  const count = sql<number>`excluded.count + case when ${isOpen} then rate_limits.count else 0 end`;
+  const resetsAt = sql<Date>`case when ${isOpen} then rate_limits.resets_at else excluded.resets_at end`;
+  const counted = await ctx.db
     .insertInto('rateLimits')
-    .values({ key: keyOf(ctx, limit, subject), count: 1, resetsAt: later(now, limit.windowMs) })
-    .onConflict((conflict) =>
-      conflict.column('key').doUpdateSet({
-        count: sql`case when ${isOpen} then least(rate_limits.count, ${limit.max}) + 1 else 1 end`,
-        resetsAt: sql`case when ${isOpen} then rate_limits.resets_at else excluded.resets_at end`,
-      }),
-    )
-    .returning(['count', 'resetsAt'])
-    .executeTakeFirstOrThrow();
-  if (count <= limit.max) return;
+    .values({ key: keyOf(ctx, limit, subject), count: uses, resetsAt: later(now, limit.windowMs) })
+    .onConflict((conflict) => conflict.column('key').doUpdateSet({ count, resetsAt }).where(count, '<=', limit.max))
+    .returning('count')
+    .executeTakeFirst();
+  if (counted) return;
 
-  const waitMs = resetsAt.getTime() - now.getTime();
-  throw new ApiError(429, 'rate_limited', `Too many ${limit.name}. Try again ${inWords(waitMs)}.`, {
+  const waitMs = ((await findWindow(ctx, limit, subject))?.resetsAt ?? now).getTime() - now.getTime();
+  const { code, message } = limit.refusal ?? { code: 'rate_limited', message: `Too many ${limit.name}.` };
+  throw new ApiError(429, code, `${message} Try again ${inWords(waitMs)}.`, {
     headers: { 'retry-after': String(Math.ceil(waitMs / SECOND)) },
   });
 }
 
-export async function usesLeft(ctx: Context, limit: RateLimit, subject: string): Promise<number> {
-  const used = await ctx.db
-    .selectFrom('rateLimits')
-    .select('count')
-    .where('key', '=', keyOf(ctx, limit, subject))
-    .where('resetsAt', '>', ctx.now())
-    .executeTakeFirst();
-  return Math.max(limit.max - (used?.count ?? 0), 0);
-}
+export const usesLeft = async (ctx: Context, limit: RateLimit, subject: string) =>
+  Math.max(limit.max - ((await findWindow(ctx, limit, subject))?.count ?? 0), 0);
 
 /** Gives back a use that should not count, such as one that failed through no fault of the subject. */
 export async function refund(ctx: Context, limit: RateLimit, subject: string): Promise<void> {
   await ctx.db
     .updateTable('rateLimits')
-    .set({ count: sql`greatest(least(count, ${limit.max}) - 1, 0)` })
+    .set({ count: sql`greatest(count - 1, 0)` })
     .where('key', '=', keyOf(ctx, limit, subject))
     .execute();
 }

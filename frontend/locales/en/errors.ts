@@ -85,6 +85,7 @@ export const errors = {
   audio_too_long: 'This audio is over 12 hours long.',
   file_too_large: 'A file can be up to 500 MB.',
   take_too_large: 'A take can be up to 5 GB.',
+  daily_uploads: 'You can upload up to 20 GB a day. Try again tomorrow.',
   processing_failed: 'We couldn’t read this audio because of a fault on our side. Try again.',
   cleaning_failed: 'We couldn’t reduce the noise. Switch it off and on to try again.',
   file_missing: 'This audio is no longer on this device.',

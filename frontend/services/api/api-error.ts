@@ -9,9 +9,11 @@ export class ApiError extends Error {
   }
 }
 
-/** Whether the same call may succeed later, as opposed to having been refused. */
+/** Whether the same call may succeed soon, as opposed to having been refused. A day is too long to wait untold. */
 export const isTemporary = (error: unknown) =>
-  error instanceof ApiError && (error.status === 0 || error.status === 429 || error.status >= 500);
+  error instanceof ApiError &&
+  error.code !== 'daily_uploads' &&
+  (error.status === 0 || error.status === 429 || error.status >= 500);
 
 export const hasStatus = (error: unknown, ...statuses: number[]) =>
   error instanceof ApiError && statuses.includes(error.status);

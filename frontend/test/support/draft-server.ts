@@ -49,6 +49,8 @@ export function serveDraft(episode = anEpisode()) {
   function tus(method, url, headers, body) {
     server.requests.push(`${method} ${headers['Upload-Offset'] ?? ''}`.trim());
     if (method === 'POST') {
+      const error = server.uploadRefusal;
+      if (error) return { status: 429, 'content-type': 'application/json', body: JSON.stringify({ error }) };
       const { id } = metadataOf(headers['Upload-Metadata']);
       server.uploads.set(id, { length: Number(headers['Upload-Length']), bytes: Buffer.alloc(0) });
       answer(`GET /media/${id}`, { id, status: 'uploading' });
@@ -70,7 +72,7 @@ export function serveDraft(episode = anEpisode()) {
     if (!request?.headers?.['Tus-Resumable']) return fetch(url, request);
     const reply = tus(request.method, url, request.headers, request.body);
     if (!reply) throw new Error('The connection was lost.');
-    return { status: reply.status, headers: new Map(Object.entries(reply)), text: async () => '' };
+    return { status: reply.status, headers: new Map(Object.entries(reply)), text: async () => reply.body ?? '' };
   };
 
   const stored = () => ({ revision: server.revision, segments: server.segments });

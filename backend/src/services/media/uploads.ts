@@ -1,13 +1,24 @@
 /** The life of an upload. Whoever calls these holds its lock. */
+import { LIMITS } from '@mynah/core/limits';
 import { transaction, type Context } from '../../context';
 import type { MediaRow } from '../../db/tables/media';
 import { ApiError } from '../../errors';
 import { enqueue } from '../../jobs/queue';
-import { later, MINUTE } from '../../time';
-import { mediaKey } from './media';
+import { DAY, later, MINUTE } from '../../time';
+import { spend, type RateLimit } from '../rate-limits';
+import { findMedia, mediaKey } from './media';
 
 /** Up to this size a file is measured in seconds, and should not wait behind other people's merges. */
 const QUICK_BYTES = 64 * 1024 * 1024;
+
+const KB = 1024;
+
+const DAILY_UPLOADS: RateLimit = {
+  name: 'kilobytes uploaded',
+  max: LIMITS.dailyUploadBytes / KB,
+  windowMs: DAY,
+  refusal: { code: 'daily_uploads', message: `An account can upload ${LIMITS.dailyUploadBytes / KB ** 3} GB a day.` },
+};
 
 export const idTaken = () => new ApiError(409, 'id_taken', 'Other media already has this id.');
 
@@ -45,7 +56,12 @@ export async function claimId(ctx: Context, upload: NewUpload): Promise<boolean>
 }
 
 export async function beginUpload(ctx: Context, upload: Omit<NewUpload, 'status'>): Promise<void> {
-  if (!(await claimId(ctx, { ...upload, status: 'uploading' }))) throw idTaken();
+  await transaction(ctx, async (tx) => {
+    // Beginning again replaces what was sent, so the retries of an outage use up nothing.
+    const addedBytes = upload.bytes - ((await findMedia(tx, upload.id))?.bytes ?? 0);
+    if (!(await claimId(tx, { ...upload, status: 'uploading' }))) throw idTaken();
+    if (addedBytes > 0) await spend(tx, DAILY_UPLOADS, upload.ownerId, Math.ceil(addedBytes / KB));
+  });
   await ctx.integrations.storage.remove(mediaKey(upload.id));
   await lookAgainLater(ctx, upload.id);
 }
