@@ -51,6 +51,8 @@ svg {
   flex: none;
   height: auto;
   aspect-ratio: 1;
+  outline: 1px solid #8080802e;
+  outline-offset: -1px;
   background: var(--border);
 }
 .label {
@@ -66,6 +68,8 @@ svg {
 }
 
 /* Indian scripts stack marks above and below their letters, and join them. */
+:root[data-indian] body .label,
+:root[data-indian] body .now,
 :root body [lang][data-indian] {
   letter-spacing: 0;
   line-height: 1.6;

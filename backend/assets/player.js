@@ -19,11 +19,12 @@ function onPress(link, act) {
 function startPlayer(player) {
   const [audio, seek, toggle, speed] = ['audio', '.track input', '.toggle', '.speed'].map(one);
   const [episodes, moments] = ['[data-audio]', '[data-at]'].map(all);
+  const words = JSON.parse(player.dataset.words);
   let isDragging = false;
 
   function drawButton(button, isPlaying, title = '') {
     button.classList.toggle('playing', isPlaying);
-    button.setAttribute('aria-label', `${isPlaying ? 'Pause' : 'Play'} ${title}`.trim());
+    button.setAttribute('aria-label', `${isPlaying ? words.pause : words.play} ${title}`.trim());
   }
 
   function drawState() {
@@ -37,7 +38,8 @@ function startPlayer(player) {
   function drawPosition() {
     if (!isDragging) seek.value = Math.floor(audio.currentTime);
     seek.style.setProperty('--played', `${(100 * seek.value) / seek.max}%`);
-    seek.setAttribute('aria-valuetext', `${clock(seek.value)} of ${clock(seek.max)}`);
+    const position = words.positionOf.replace('{position}', clock(seek.value)).replace('{length}', clock(seek.max));
+    seek.setAttribute('aria-valuetext', position);
     one('.elapsed').textContent = clock(seek.value);
     for (const link of moments)
       link.parentNode.classList.toggle('reached', link.dataset.at <= audio.currentTime + 0.05);
@@ -78,7 +80,7 @@ function startPlayer(player) {
     const rate = SPEEDS[(SPEEDS.indexOf(audio.playbackRate) + 1) % SPEEDS.length];
     Object.assign(audio, { defaultPlaybackRate: rate, playbackRate: rate });
     speed.textContent = `${rate}×`;
-    speed.setAttribute('aria-label', `Speed: ${rate}×`);
+    speed.setAttribute('aria-label', `${words.speed}: ${rate}×`);
   }
 
   function announce() {
@@ -106,7 +108,7 @@ function startPlayer(player) {
 
 document.documentElement.classList.add('scripted');
 document.addEventListener('DOMContentLoaded', () => {
-  const days = new Intl.DateTimeFormat('en', { dateStyle: 'medium' });
+  const days = new Intl.DateTimeFormat(document.documentElement.lang, { dateStyle: 'medium', numberingSystem: 'latn' });
   for (const time of all('time')) time.textContent = days.format(new Date(time.dateTime));
   all('.player').forEach(startPlayer);
 });

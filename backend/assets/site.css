@@ -14,6 +14,7 @@ h1 {
   line-height: 1.12;
   text-wrap: balance;
 }
+.long h1,
 .of-episode h1 {
   font-size: clamp(20px, 5.6vw, 36px);
 }
@@ -83,8 +84,13 @@ h1 {
   max-width: 100%;
   overflow-wrap: break-word;
 }
-.hero .prose {
-  width: 100%;
+.hero.long .words,
+.hero .words + * {
+  flex-basis: 100%;
+}
+.hero .summary {
+  font-size: inherit;
+  -webkit-line-clamp: 3;
 }
 .byline {
   color: var(--accent);
@@ -188,7 +194,7 @@ h2.label {
   letter-spacing: 0.5px;
 }
 h3 {
-  font-size: 17px;
+  font-size: 16px;
   font-weight: 800;
   letter-spacing: -0.2px;
   line-height: 1.3;
@@ -201,7 +207,7 @@ h3 a::after {
 h3 a:hover,
 .byline a:hover,
 .prose a,
-footer a {
+footer a:hover {
   text-decoration: underline;
   text-underline-offset: 3px;
 }
@@ -236,19 +242,26 @@ footer a {
 .prose a {
   color: var(--accent);
 }
+.moments {
+  display: grid;
+  grid-template-columns: auto 1fr;
+  column-gap: 12px;
+}
+.moments li,
+.moments a {
+  display: grid;
+  grid-column: span 2;
+  grid-template-columns: subgrid;
+}
 .moments li {
   border-top: 1px solid var(--border);
 }
 .moments a {
-  display: flex;
   align-items: baseline;
-  gap: 12px;
   padding: 12px 0;
   font-weight: 600;
 }
 .moments .accent {
-  flex: none;
-  min-width: 44px;
   font-size: 13px;
   font-weight: 700;
 }
@@ -270,14 +283,37 @@ footer a {
   font-weight: 400;
 }
 .none {
+  display: grid;
+  justify-items: center;
+  gap: 4px;
   padding: 32px 16px;
   border: 1px solid var(--border);
   border-radius: 20px;
   color: var(--secondary);
   text-align: center;
 }
+.none .disc {
+  width: 56px;
+  height: 56px;
+  margin-bottom: 8px;
+  background: color-mix(in srgb, var(--accent) 14%, transparent);
+  color: var(--accent);
+}
+.none .lucide {
+  width: 24px;
+  height: 24px;
+}
+.none strong {
+  color: var(--text);
+  font-size: 17px;
+  font-weight: 800;
+}
+footer a {
+  display: inline-block;
+  padding: 13px 8px;
+}
 footer.column {
-  padding-block: 24px 32px;
+  padding-block: 12px 20px;
   color: var(--faint);
   font-size: 13px;
   text-align: center;
@@ -289,6 +325,7 @@ footer.column {
   gap: 8px;
   padding: 8px 16px;
   text-align: center;
+  text-wrap: balance;
 }
 .missing h1 {
   font-size: 20px;
@@ -319,13 +356,13 @@ footer.column {
   .hero .cover {
     border-radius: 28px;
   }
-  .hero .cover:has(~ .prose) {
+  .hero .cover:nth-last-child(3) {
     grid-row: span 2;
   }
-  .hero .words:has(+ .prose) {
+  .hero .words:not(:last-child) {
     align-self: end;
   }
-  .hero .prose {
+  .hero .words + * {
     grid-column: 2;
     align-self: start;
     margin-top: 8px;

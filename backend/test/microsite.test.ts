@@ -54,6 +54,26 @@ test("a creator's markup stays text on every page", async () => {
   }
 });
 
+test.each([
+  ['hi', 'hi', /1 एपिसोड.*5 मार्च 2026.*1\sघं\.\s5\sमि\./s],
+  ['ta', 'ta', /1 எபிசோடு.*5 மார்\., 2026.*1\sமணி\s5\sநிமி\./s],
+  ['bn', 'bn', /1টি পর্ব.*5 মার্চ, 2026.*1\sঘ\.\s5\sমি\./s],
+  ['fr', 'en', /French.*1 episode.*Mar 5, 2026.*1\sh\s5\smin/s],
+])('the pages of a show in %s have their own words in %s', async (language, spoken, words) => {
+  const show = await addShow({ language });
+  const change = { publishedAt: new Date('2026-03-05T12:00Z'), durationSec: 3900 };
+  await server.ctx.db.updateTable('episodes').set(change).where('id', '=', show.episode.id).execute();
+  expect(await read(show.site)).toMatch(words);
+  for (const page of await Promise.all(show.all.map(read))) {
+    expect(page).toContain(`<html lang="${spoken}"`);
+    expect(/Play|Open in|Listen|Speed/.test(page.split('<body>')[1])).toBe(spoken === 'en');
+  }
+
+  await show.owner.patch(show.path, { visibility: 'private' });
+  const { body } = await open(show.site, { 'accept-language': 'de,ta-IN;q=0.9,en;q=0.8' });
+  expect(body).toContain('இது கிடைக்கவில்லை');
+});
+
 test('episodes come 20 a page, without drafts or those of other shows', async () => {
   const show = await addShow({}, { title: 'The first one' });
   for (let count = 0; count < 20; count++) await addPublishedEpisode(server, show.owner, { podcastId: show.id });

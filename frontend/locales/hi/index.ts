@@ -1,10 +1,10 @@
+import { categories } from '@mynah/core/category-names/hi';
 import { account } from './account';
 import { accountDeletion } from './account-deletion';
 import { ai } from './ai';
 import { analytics } from './analytics';
 import { billing } from './billing';
 import { catalog } from './catalog';
-import { categories } from './categories';
 import { comments } from './comments';
 import { common } from './common';
 import { create } from './create';

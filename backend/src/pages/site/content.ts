@@ -1,5 +1,6 @@
 import type { ShowLink } from '@mynah/core/api/distribution';
 import type { EpisodeRow, PodcastRow } from '../../db/tables/podcasts';
+import type { Words } from './language';
 
 export interface SiteShow extends PodcastRow {
   /** Empty until the owner has given a name. */
@@ -7,6 +8,7 @@ export interface SiteShow extends PodcastRow {
   coverUrl: string;
   feedUrl: string;
   pageUrl: string;
+  words: Words;
 }
 
 export interface SiteEpisode extends EpisodeRow {

@@ -1,11 +1,10 @@
 import { hash } from 'node:crypto';
 import html, { type HtmlSafeString } from 'escape-html-template-tag';
-import { packagedText } from './files';
+import { asset } from './files';
 import { FONT_RULES } from './fonts';
+import type { Words } from './language';
 import { paletteRules, type Palette } from './palette';
-import { trusted } from './parts';
-
-const asset = (name: string) => packagedText(`@mynah/backend/assets/${name}`).replace(/\r?\n\s*/g, '\n');
+import { scriptOf, trusted } from './parts';
 
 const SCRIPT = asset('player.js');
 export const SCRIPT_HASH = hash('sha256', SCRIPT, 'base64');
@@ -15,6 +14,7 @@ const STYLES = { site: COMMON_STYLES + asset('site.css'), embed: COMMON_STYLES +
 
 interface Parts {
   kind: keyof typeof STYLES;
+  words: Words;
   title: string;
   palette?: Palette;
   head: HtmlSafeString;
@@ -22,9 +22,9 @@ interface Parts {
 }
 
 /** The styles and the script are inside, so a page shows and plays after one request. */
-export const renderDocument = ({ kind, title, palette, head, body }: Parts) =>
+export const renderDocument = ({ kind, words, title, palette, head, body }: Parts) =>
   html`<!doctype html>
-    <html lang="en">
+    <html lang="${words.language}" ${scriptOf(words.episodes)}>
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />

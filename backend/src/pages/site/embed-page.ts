@@ -7,7 +7,7 @@ import { lengthOf, nowPlaying, PLAY_OR_PAUSE, player, plays } from './player';
 
 const rowOf = (show: SiteShow, episode: SiteEpisode) =>
   html`<li>
-    <a href="${episode.embedUrl}" target="_self" aria-label="Play ${episode.title}" ${plays(episode)}>
+    <a href="${episode.embedUrl}" target="_self" aria-label="${show.words.play} ${episode.title}" ${plays(episode)}>
       ${PLAY_OR_PAUSE}
       <span class="title" ${wordsIn(show, episode.title)}>${episode.title}</span>
       <span class="time">${lengthOf(episode)}</span>
@@ -15,7 +15,7 @@ const rowOf = (show: SiteShow, episode: SiteEpisode) =>
   </li>`;
 
 const listOf = (show: SiteShow, episodes: SiteEpisode[]) =>
-  html`<ol class="latest" aria-label="Latest episodes">
+  html`<ol class="latest" aria-label="${show.words.latestEpisodes}">
     ${episodes.map((episode) => rowOf(show, episode))}
   </ol>`;
 
@@ -23,6 +23,7 @@ const listOf = (show: SiteShow, episodes: SiteEpisode[]) =>
 export const embedPage = (show: SiteShow, episode: SiteEpisode | undefined, latest: SiteEpisode[], palette?: Palette) =>
   renderDocument({
     kind: 'embed',
+    words: show.words,
     title: show.title,
     palette,
     head: html`<meta name="robots" content="noindex" /><base target="_blank" />`,
@@ -31,9 +32,9 @@ export const embedPage = (show: SiteShow, episode: SiteEpisode | undefined, late
         ${cover(show, 128)}
         <div class="words">
           <h1 class="label" ${wordsIn(show, show.title)}>${show.title}</h1>
-          ${episode ? nowPlaying(show, episode, latest) : html`<p class="now">No episodes yet</p>`}
+          ${episode ? nowPlaying(show, episode, latest) : html`<p class="now">${show.words.noEpisodes}</p>`}
         </div>
-        <a class="home" href="${show.pageUrl}" aria-label="${show.title} on Mynah">${mark(22)}</a>
+        <a class="home" href="${show.pageUrl}" aria-label="${show.words.onMynah(show.title)}">${mark(22)}</a>
         ${episode ? player(show, episode) : ''}
       </div>
       ${latest.length > 0 ? listOf(show, latest) : ''}

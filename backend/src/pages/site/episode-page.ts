@@ -4,13 +4,13 @@ import html from 'escape-html-template-tag';
 import { SECOND } from '../../time';
 import type { Site, SiteEpisode, SiteShow } from './content';
 import { explicitBadge, renderSitePage, section } from './frame';
-import { cover, ICONS, minutesOf, prose, publishedOn, wordsIn } from './parts';
+import { cover, ICONS, prose, publishedOn, roundedLength, wordsIn } from './parts';
 import { player } from './player';
 
 const heroOf = (show: SiteShow, episode: SiteEpisode) =>
   html`${cover(show, 160)}
     <div class="words of-episode">
-      <p class="label">${publishedOn(episode)} · ${minutesOf(episode)} ${explicitBadge(show)}</p>
+      <p class="label">${publishedOn(show, episode)} · ${roundedLength(show, episode)} ${explicitBadge(show)}</p>
       <h1 ${wordsIn(show, episode.title)}>${episode.title}</h1>
       <p class="byline" ${wordsIn(show, show.title)}><a href="${show.pageUrl}">${show.title}</a></p>
     </div>`;
@@ -35,12 +35,13 @@ const transcriptOf = (show: SiteShow, episode: SiteEpisode, lines: TranscriptLin
 
 export function episodePage(site: Site, episode: SiteEpisode, transcript: TranscriptLine[]): string {
   const { show } = site;
+  const { words } = show;
   const { description, showNotes, chapters } = episode;
   const sections = [
-    description && section('About this episode', prose(show, description)),
-    chapters.length > 0 ? section('Chapters', chaptersOf(show, episode)) : '',
-    showNotes && section('Show notes', prose(show, showNotes)),
-    transcript.length > 0 ? section('Transcript', transcriptOf(show, episode, transcript)) : '',
+    description && section(words.aboutEpisode, prose(show, description)),
+    chapters.length > 0 ? section(words.chapters, chaptersOf(show, episode)) : '',
+    showNotes && section(words.showNotes, prose(show, showNotes)),
+    transcript.length > 0 ? section(words.transcript, transcriptOf(show, episode, transcript)) : '',
   ];
   return renderSitePage(site, {
     title: episode.title,
@@ -49,6 +50,6 @@ export function episodePage(site: Site, episode: SiteEpisode, transcript: Transc
     hero: heroOf(show, episode),
     content: html`<div class="deck">${player(show, episode)}</div>
       ${sections}
-      <p><a class="button" href="${show.pageUrl}">${ICONS.previous}All episodes</a></p>`,
+      <p><a class="button" href="${show.pageUrl}">${ICONS.previous}${words.allEpisodes}</a></p>`,
   });
 }

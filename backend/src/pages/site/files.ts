@@ -5,3 +5,5 @@ import { createRequire } from 'node:module';
 export const packagedFile = (name: string) => createRequire(import.meta.url).resolve(name);
 
 export const packagedText = (name: string) => readFileSync(packagedFile(name), 'utf8');
+
+export const asset = (name: string) => packagedText(`@mynah/backend/assets/${name}`).replace(/\r?\n\s*/g, '\n');

@@ -7,6 +7,7 @@ import { renderDocument } from './document';
 import { ICONS, mark } from './parts';
 
 const PREVIEW_SIDE = 640;
+const LONG_TITLE = 36;
 
 interface SitePage {
   title: string;
@@ -22,10 +23,11 @@ export const section = (heading: string, content: HtmlSafeString) =>
     ${content}
   </section>`;
 
-export const explicitBadge = ({ explicit }: SiteShow) => (explicit ? html`<span class="badge">Explicit</span>` : '');
+export const explicitBadge = ({ explicit, words }: SiteShow) =>
+  explicit ? html`<span class="badge">${words.explicit}</span>` : '';
 
 function headOf(show: SiteShow, { title, description, url }: SitePage) {
-  const summary = summaryOf(description) || `Listen to ${show.title}.`;
+  const summary = summaryOf(description) || show.words.listenTo(show.title);
   return html`<meta name="description" content="${summary}" />
     <link rel="canonical" href="${url}" />
     <link rel="alternate" type="application/rss+xml" title="${show.title}" href="${show.feedUrl}" />
@@ -48,27 +50,29 @@ const place = (name: string, url: string, icon = ICONS.outside) =>
 
 const placesOf = ({ show, links }: Site) =>
   html`<ul class="places">
-    ${links.map(({ name, url }) => place(name, url))} ${show.websiteUrl ? place('Website', show.websiteUrl) : ''}
-    ${place('RSS feed', show.feedUrl, ICONS.feed)}
+    ${links.map(({ name, url }) => place(name, url))}
+    ${show.websiteUrl ? place(show.words.website, show.websiteUrl) : ''}
+    ${place(show.words.feed, show.feedUrl, ICONS.feed)}
   </ul>`;
 
 export const renderSitePage = (site: Site, page: SitePage) =>
   renderDocument({
     kind: 'site',
+    words: site.show.words,
     title: page.title === site.show.title ? page.title : `${page.title} · ${site.show.title}`,
     head: headOf(site.show, page),
     body: html`<header class="bar">
         <div class="column">
           <a class="brand" href="/">${mark(28)}Mynah</a>
-          <a class="button" href="${site.appUrl}">Open in Mynah</a>
+          <a class="button" href="${site.appUrl}">${site.show.words.openInApp}</a>
         </div>
       </header>
       <main>
-        <div class="hero"><div class="column">${page.hero}</div></div>
+        <div class="hero ${page.title.length > LONG_TITLE ? 'long' : ''}"><div class="column">${page.hero}</div></div>
         <div class="column panes">
-          <div class="side">${section('Listen on', placesOf(site))}</div>
+          <div class="side">${section(site.show.words.listenOn, placesOf(site))}</div>
           <div class="content">${page.content}</div>
         </div>
       </main>
-      <footer class="column">Hosted with <a href="/">Mynah</a></footer>`,
+      <footer class="column"><a href="/">${site.show.words.hostedWith}</a></footer>`,
   });

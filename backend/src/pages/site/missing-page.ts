@@ -1,17 +1,19 @@
 import html from 'escape-html-template-tag';
 import { renderDocument } from './document';
-import { mark } from './parts';
+import type { Words } from './language';
+import { mark, wordsIn } from './parts';
 
 /** The same for what is private, deleted or never was. It also fits an embedded player's frame. */
-export const missingPage = () =>
+export const missingPage = (words: Words) =>
   renderDocument({
     kind: 'site',
-    title: 'Not available · Mynah',
+    words,
+    title: `${words.missing} · Mynah`,
     head: html`<meta name="robots" content="noindex" /><link rel="icon" href="/favicon.svg" />`,
     body: html`<main class="missing">
       ${mark(56)}
-      <h1>This isn’t available</h1>
-      <p>It may have been removed, or the link may be wrong.</p>
-      <a class="button" href="/" target="_top">Explore Mynah</a>
+      <h1 ${wordsIn(words, words.missing)}>${words.missing}</h1>
+      <p>${words.missingHint}</p>
+      <a class="button" href="/" target="_top">${words.explore}</a>
     </main>`,
   });

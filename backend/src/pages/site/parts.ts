@@ -21,6 +21,7 @@ export const ICONS = {
   pause: iconNamed('pause'),
   back: iconNamed('rotate-ccw'),
   forward: iconNamed('rotate-cw'),
+  microphone: iconNamed('mic'),
   feed: iconNamed('rss'),
   outside: iconNamed('arrow-up-right'),
   previous: iconNamed('chevron-left'),
@@ -29,9 +30,11 @@ export const ICONS = {
 
 export const mark = (size: number) => html`<span class="mark" aria-hidden="true">${trusted(markSvg({ size }))}</span>`;
 
+export const scriptOf = (text: string) => (hasIndianScript(text) ? 'data-indian' : '');
+
 /** The attributes of an element that holds a creator's words, which may be in any script. */
-export const wordsIn = ({ language }: SiteShow, text: string) =>
-  html`lang="${language}" dir="auto" ${hasIndianScript(text) ? 'data-indian' : ''}`;
+export const wordsIn = ({ language }: { language: string }, text: string) =>
+  html`lang="${language}" dir="auto" ${scriptOf(text)}`;
 
 export const prose = (show: SiteShow, text: string) =>
   html`<div class="prose" ${wordsIn(show, text)}>${trusted(textToHtml(text, { rel: 'nofollow ugc' }))}</div>`;
@@ -39,10 +42,12 @@ export const prose = (show: SiteShow, text: string) =>
 export const cover = ({ coverUrl }: SiteShow, side: number) =>
   html`<img class="cover" src="${coverAt(coverUrl, side * 2)}" width="${side}" height="${side}" alt="" />`;
 
-const days = new Intl.DateTimeFormat('en', { dateStyle: 'medium', timeZone: 'UTC' });
-
-export const publishedOn = ({ publishedAt }: SiteEpisode) =>
-  html`<time datetime="${publishedAt!.toISOString()}">${days.format(publishedAt!)}</time>`;
+export const publishedOn = ({ words }: SiteShow, { publishedAt }: SiteEpisode) =>
+  html`<time datetime="${publishedAt!.toISOString()}">${words.days.format(publishedAt!)}</time>`;
 
 /** Beside a date, a length such as 1:30 would read as the time of day. */
-export const minutesOf = ({ durationSec }: SiteEpisode) => `${Math.max(1, Math.round(durationSec / 60))} min`;
+export function roundedLength({ words }: SiteShow, { durationSec }: SiteEpisode): string {
+  const all = Math.max(1, Math.round(durationSec / 60));
+  const [hours, minutes] = [Math.floor(all / 60), all % 60];
+  return [...(hours ? [hours, words.hours] : []), ...(minutes ? [minutes, words.minutes] : [])].join('\u00a0');
+}

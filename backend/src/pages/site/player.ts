@@ -20,19 +20,27 @@ export const nowPlaying = (show: SiteShow, { title, pageUrl }: SiteEpisode, othe
     >${title}</a
   >`;
 
+const scriptWords = ({ words: { play, pause, positionOf, speed } }: SiteShow) =>
+  JSON.stringify({ play, pause, positionOf, speed });
+
 /** `preload="none"` matters: plays are counted from the audio's requests. */
 export const player = (show: SiteShow, episode: SiteEpisode) =>
-  html`<div class="player" data-show="${show.title}" data-cover="${coverAt(show.coverUrl, 640)}">
+  html`<div
+    class="player"
+    data-show="${show.title}"
+    data-cover="${coverAt(show.coverUrl, 640)}"
+    data-words="${scriptWords(show)}"
+  >
     <audio controls preload="none" src="${episode.audioUrl}" title="${episode.title}"></audio>
     <div class="controls">
-      <button class="disc toggle" aria-label="Play">${PLAY_OR_PAUSE}</button>
+      <button class="disc toggle" aria-label="${show.words.play}">${PLAY_OR_PAUSE}</button>
       <div class="track">
-        <input type="range" min="0" max="${episode.durationSec}" value="0" aria-label="Position" />
+        <input type="range" min="0" max="${episode.durationSec}" value="0" aria-label="${show.words.position}" />
         <span class="elapsed">0:00</span><span class="length">${lengthOf(episode)}</span>
       </div>
-      <button class="skip back" data-skip="-15" aria-label="Back 15 seconds">${ICONS.back}15</button>
-      <button class="skip forward" data-skip="15" aria-label="Forward 15 seconds">15${ICONS.forward}</button>
-      <button class="speed" aria-label="Speed: 1×">1×</button>
+      <button class="skip back" data-skip="-15" aria-label="${show.words.back}">${ICONS.back}15</button>
+      <button class="skip forward" data-skip="15" aria-label="${show.words.forward}">15${ICONS.forward}</button>
+      <button class="speed" aria-label="${show.words.speed}: 1×">1×</button>
     </div>
-    <p class="trouble" role="alert" hidden>This couldn’t be played. Press Play to try again.</p>
+    <p class="trouble" role="alert" hidden>${show.words.trouble}</p>
   </div>`;

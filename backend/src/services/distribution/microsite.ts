@@ -6,6 +6,7 @@ import { readPage } from '../../db/paging';
 import type { EpisodeRow } from '../../db/tables/podcasts';
 import { notFound } from '../../errors';
 import type { SiteEpisode, SiteShow } from '../../pages/site/content';
+import { wordsFor } from '../../pages/site/language';
 import { requireFeed } from '../open-access';
 import { coverUrl, embedUrl, enclosureUrl, feedUrl, publicPageUrl } from '../hosting/podcast-addresses';
 import { planOf } from '../accounts/users';
@@ -21,6 +22,7 @@ export async function requireSiteShow(ctx: Context, id: string): Promise<SiteSho
     coverUrl: coverUrl(ctx, { podcast, holderId: null }),
     feedUrl: feedUrl(ctx, id),
     pageUrl: publicPageUrl(ctx, podcast),
+    words: wordsFor(podcast.language),
   };
 }
 
