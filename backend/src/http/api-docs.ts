@@ -1,8 +1,21 @@
 import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
 import { API_BASE, errorSchema } from '@mynah/core/api/common';
+import { markSvg } from '@mynah/core/mark';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { asset } from '../pages/site/files';
+import { FONT_RULES } from '../pages/site/fonts';
+import { paletteRules } from '../pages/site/palette';
 import type { App } from './app';
+
+const THEME = {
+  title: 'Mynah API',
+  css: [{ filename: 'mynah.css', content: FONT_RULES + paletteRules() + asset('api-docs.css') }],
+  js: [{ filename: 'mynah.js', content: asset('api-docs.js') }],
+  favicon: [
+    { filename: 'mynah.svg', rel: 'icon', type: 'image/svg+xml', sizes: 'any', content: markSvg({ size: 32 }) },
+  ],
+};
 
 /** An OpenAPI page at /api/docs, made from the schemas of every route that is added after this. */
 export async function serveApiDocs(app: App): Promise<void> {
@@ -26,8 +39,9 @@ export async function serveApiDocs(app: App): Promise<void> {
     scope.addHook('onRoute', (route) => void (route.config = { ...route.config, auth: 'public' }));
     await scope.register(swaggerUi, {
       routePrefix: '/api/docs',
-      theme: { title: 'Mynah API' },
-      uiConfig: { layout: 'BaseLayout' },
+      theme: THEME,
+      // A deep link would sit inside each call's button, where a screen reader cannot reach it.
+      uiConfig: { layout: 'BaseLayout', deepLinking: false },
     });
   });
 }
