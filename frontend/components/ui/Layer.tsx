@@ -37,12 +37,13 @@ export function Layer({ title, open, onClose, onClosed, inHistory = false, child
   const holdsBack = shown && !inHistory;
   useEffect(() => (holdsBack ? holdBrowserBack(() => close()) : undefined), [holdsBack]);
   useBackCloses(open && inHistory, onClose);
-  const topmost = useIsTopmost(shown);
+  // A phone hides a covered window from screen readers by itself.
+  const hidden = !useIsTopmost(shown) && shown && Platform.OS === 'web';
 
   return (
     <Modal
       aria-label={title}
-      aria-hidden={shown && !topmost}
+      aria-hidden={hidden}
       visible={shown}
       transparent
       statusBarTranslucent
