@@ -87,3 +87,17 @@ test('Settings shows the plan that the server now reports, and changes the theme
   expect(screen.getByText('Theme')).toHaveStyle({ color: palettes.light.text });
   await waitFor(() => expect(changed.mock.lastCall[0].body).toEqual({ theme: 'light' }));
 });
+
+test('after a crash on a bad reply, another try asks the server again', async () => {
+  const reports = jest.spyOn(console, 'error').mockImplementation(() => {});
+  signIn();
+  answer('GET /podcasts', [null]);
+  await renderApp('/create');
+  expect(await screen.findByText('Something went wrong')).toBeVisible();
+  answer('GET /podcasts', [aPodcast()]);
+  await press('Try again');
+  expect(await screen.findByRole('link', { name: 'Create' })).toBeVisible();
+  await press('Create', 'link');
+  expect(await screen.findByText('Night Tales')).toBeVisible();
+  reports.mockRestore();
+});
