@@ -45,8 +45,16 @@ test('a form explains a broken rule, sends tidied values, and keeps them when th
   expect(screen.getByLabelText('Title')).toHaveDisplayValue(/Night/);
 });
 
+const Title = () => <QueryView query={usePodcast('p')}>{({ title }) => <Text>{title}</Text>}</QueryView>;
+
+test('something that is gone offers a way out instead of another try', async () => {
+  answer('GET /podcasts/p', refusal(404, 'not_found'));
+  await renderPart(<Title />);
+  expect(await screen.findByRole('button', { name: 'Go to the start' })).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+});
+
 test('a query shows that it is offline, then its error, then its data', async () => {
-  const Title = () => <QueryView query={usePodcast('p')}>{({ title }) => <Text>{title}</Text>}</QueryView>;
   answer('GET /podcasts/p', refusal(503, 'unavailable'));
   await setOnline(false);
   await renderPart(<Title />);

@@ -1,7 +1,10 @@
+import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { isGone } from '@/services/api/api-error';
 import { space, type ColorName } from '@/theme';
 import { errorMessage } from '@/utils/errors';
 import { Button, type ButtonProps } from './Button';
@@ -35,6 +38,10 @@ export function EmptyState({ icon, color, title, message, action }: Props) {
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   const { t } = useTranslation();
+  if (isGone(error)) {
+    const leave = { label: t('shell.toStart'), onPress: () => router.dismissTo('/') };
+    return <EmptyState icon={EyeOff} title={t('catalog.unavailable')} message={errorMessage(error)} action={leave} />;
+  }
   return (
     <EmptyState
       icon={CircleAlert}
