@@ -15,6 +15,7 @@
         color-scheme: light dark;
         background: light-dark(#ffffff, #081014);
         -webkit-font-smoothing: antialiased;
+        text-wrap-style: pretty;
       }
       html,
       body,

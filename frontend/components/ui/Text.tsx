@@ -56,5 +56,5 @@ export function Text({ variant = 'body', color, size, weight, align, tabular, st
     textTransform: base.capitals ? 'uppercase' : undefined,
     fontVariant: tabular ? ['tabular-nums'] : undefined,
   };
-  return <NativeText maxFontSizeMultiplier={2} {...props} style={[look, style]} />;
+  return <NativeText maxFontSizeMultiplier={2} lineBreakStrategyIOS="push-out" {...props} style={[look, style]} />;
 }
