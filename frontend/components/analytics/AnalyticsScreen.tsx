@@ -6,23 +6,13 @@ import { HeaderButton } from '@/components/ui/HeaderButton';
 import { LoadingScreen } from '@/components/ui/LoadingScreen';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen, useColumnStyle } from '@/components/ui/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonBlocks } from '@/components/ui/Skeleton';
 import { useAnalytics, type Period } from '@/hooks/useAnalytics';
 import { usePodcast } from '@/hooks/usePodcasts';
-import { layout, radius, space } from '@/theme';
+import { layout, space } from '@/theme';
 import { Figures } from './Figures';
 import { PeriodChooser } from './PeriodChooser';
 import { SubjectChooser, type Subject } from './SubjectChooser';
-
-function Loading() {
-  const { t } = useTranslation();
-  return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.figures}>
-      <Skeleton height={104} borderRadius={radius.lg} />
-      <Skeleton height={280} borderRadius={radius.lg} />
-    </View>
-  );
-}
 
 interface Props {
   podcast: Podcast;
@@ -58,7 +48,7 @@ function PodcastAnalytics({ podcast, episodeId, onChoose }: Props) {
           <SubjectChooser podcastId={podcast.id} episodeId={episodeId} onChoose={onChoose} />
           <PeriodChooser podcast={podcast} period={period} shown={query.data} onChange={setPeriod} />
         </View>
-        <QueryView query={query} skeleton={<Loading />}>
+        <QueryView query={query} skeleton={<SkeletonBlocks heights={[104, 280]} />}>
           {(analytics) => (
             <View aria-busy={query.isPlaceholderData} style={[styles.figures, query.isPlaceholderData && styles.old]}>
               <Figures podcast={podcast} analytics={analytics} onEpisode={episodeId ? undefined : openEpisode} />

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { isGone } from '@/services/api/api-error';
 import { QueryView } from './QueryView';
 import { Screen } from './Screen';
+import { SkeletonBlocks } from './Skeleton';
 
 interface Props<Data> {
   query: UseQueryResult<Data>;
@@ -18,7 +19,9 @@ export function LoadingScreen<Data>({ query, children, ...frame }: Props<Data>) 
   if (query.data !== undefined && !isGone(query.error)) return children(query.data);
   return (
     <Screen {...frame}>
-      <QueryView query={query}>{() => null}</QueryView>
+      <QueryView query={query} skeleton={<SkeletonBlocks heights={[104, 44, 104, 44]} />}>
+        {() => null}
+      </QueryView>
     </Screen>
   );
 }

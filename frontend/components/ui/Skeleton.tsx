@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Animated, StyleSheet, View, type DimensionValue } from 'react-native';
+import { Animated, StyleSheet, View, type DimensionValue, type ViewProps } from 'react-native';
 import { useGlide } from '@/hooks/useGlide';
 import { motion, radius, space, useColors } from '@/theme';
 
@@ -16,11 +16,27 @@ export function Skeleton({ width = '100%', height, borderRadius = radius.sm }: P
   return <Animated.View style={{ width, height, borderRadius, backgroundColor, opacity }} />;
 }
 
+/** Says "Loading" for its skeletons. It takes the focus, or keys could not scroll a screen that holds nothing else. */
+export function Skeletons(props: ViewProps) {
+  const { t } = useTranslation();
+  return <View accessible tabIndex={0} role="progressbar" aria-label={t('common.loading')} {...props} />;
+}
+
+/** Loading cards or fields, one under the other. */
+export function SkeletonBlocks({ heights, style }: { heights: number[] } & Pick<ViewProps, 'style'>) {
+  return (
+    <Skeletons style={[styles.blocks, style]}>
+      {heights.map((height, index) => (
+        <Skeleton key={index} height={height} borderRadius={radius.lg} />
+      ))}
+    </Skeletons>
+  );
+}
+
 /** A loading list: rows of a square picture and two lines. */
 export function SkeletonRows({ count = 4, picture = 48 }: { count?: number; picture?: number }) {
-  const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')}>
+    <Skeletons>
       {Array.from({ length: count }, (_, index) => (
         <View key={index} style={styles.row}>
           <Skeleton width={picture} height={picture} borderRadius={radius.lg} />
@@ -30,11 +46,12 @@ export function SkeletonRows({ count = 4, picture = 48 }: { count?: number; pict
           </View>
         </View>
       ))}
-    </View>
+    </Skeletons>
   );
 }
 
 const styles = StyleSheet.create({
+  blocks: { gap: space.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
   lines: { flex: 1, gap: space.sm },
 });
