@@ -4,6 +4,7 @@ import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
 import { isValid } from 'date-fns/isValid';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
+import { startOfToday } from 'date-fns/startOfToday';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -84,6 +85,7 @@ function ScheduleForm({ episode: { status, scheduledAt }, busy, error, onEdit, o
                 label={t(`publish.${part}`)}
                 part={part}
                 value={when}
+                earliest={startOfToday()}
                 invalid={fault !== undefined}
                 onChange={(text) => choose({ [part]: text })}
               />

@@ -1,20 +1,11 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { startOfToday } from 'date-fns/startOfToday';
 import { formatDate } from '@/utils/format';
 import { SelectButton } from './Select';
 import { fromWallClock, toWallClock, type ClockPickerProps } from './wall-clock';
 
 const FORMATS = { date: { dateStyle: 'medium' }, time: { timeStyle: 'short' } } as const;
 
-export function ClockPicker({
-  label,
-  part,
-  value,
-  earliest = startOfToday(),
-  latest,
-  invalid,
-  onChange,
-}: ClockPickerProps) {
+export function ClockPicker({ label, part, value, earliest, latest, invalid, onChange }: ClockPickerProps) {
   const moment = fromWallClock(value);
   const open = () =>
     DateTimePickerAndroid.open({

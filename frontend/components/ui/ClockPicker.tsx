@@ -1,12 +1,11 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { startOfToday } from 'date-fns/startOfToday';
 import { layout, useColors, useScheme } from '@/theme';
 import { fromWallClock, toWallClock, type ClockPickerProps } from './wall-clock';
 
 const place = { alignSelf: 'flex-start', minHeight: layout.target } as const;
 
 /** The system's own picker for a day or a time. */
-export function ClockPicker({ label, part, value, earliest = startOfToday(), latest, onChange }: ClockPickerProps) {
+export function ClockPicker({ label, part, value, earliest, latest, onChange }: ClockPickerProps) {
   return (
     <DateTimePicker
       accessibilityLabel={label}

@@ -1,18 +1,9 @@
-import { startOfToday } from 'date-fns/startOfToday';
 import { space, useColors } from '@/theme';
 import { fontFor } from '@/theme/fonts';
 import { fieldBox } from './Input';
 import { toWallClock, type ClockPickerProps } from './wall-clock';
 
-export function ClockPicker({
-  label,
-  part,
-  value,
-  earliest = startOfToday(),
-  latest,
-  invalid,
-  onChange,
-}: ClockPickerProps) {
+export function ClockPicker({ label, part, value, earliest, latest, invalid, onChange }: ClockPickerProps) {
   const colors = useColors();
   return (
     <input

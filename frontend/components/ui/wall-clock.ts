@@ -15,8 +15,8 @@ export interface ClockPickerProps {
   label: string;
   part: keyof WallClock;
   value: WallClock;
-  /** The days that can be chosen: from today on, unless these say otherwise. */
-  earliest?: Date;
+  /** The days that can be chosen. */
+  earliest: Date;
   latest?: Date;
   invalid?: boolean;
   onChange: (text: string) => void;
