@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { newBed } from '../src/arrangement/placing';
+import { problemWith } from '../src/arrangement/problems';
 import { planMix } from '../src/mix/plan';
 import { dbAt, heardAt, inOrder, newId, ROOM, segmentOf, soundOf, sourcesOf, sourceWith } from './support';
 
@@ -30,7 +31,75 @@ test.each([
   expect(dbAt(planMix([segmentOf(source)], sourcesOf(source)), source, 2000)).toBeCloseTo(db);
 });
 
+describe('a take is levelled by the words that are kept', () => {
+  const voiceLufs = (parts, ...crops) => {
+    const source = sourceWith([...parts, [2, ROOM]]);
+    const plan = planMix(inOrder(...crops.map((crop) => segmentOf(source, crop))), sourcesOf(source));
+    return -38 + dbAt(plan, source, plan.durationMs - 500);
+  };
+
+  test('not by a loud part that is cropped or cut away', () => {
+    const parts = [
+      [5, -15],
+      [20, -38],
+    ];
+    expect(voiceLufs(parts, { trimStartMs: 5000 })).toBeCloseTo(-16, 0);
+    expect(voiceLufs(parts, { cuts: [{ startMs: 0, endMs: 5000 }] })).toBeCloseTo(-16, 0);
+    expect(voiceLufs(parts, { trimEndMs: 5000 }, { trimStartMs: 5000 })).toBe(voiceLufs(parts, {}));
+  });
+
+  test('nor by a clap', () => {
+    expect(
+      voiceLufs(
+        [
+          [5, -38],
+          [0.2, -6],
+          [15, -38],
+        ],
+        {},
+      ),
+    ).toBeCloseTo(-16, 0);
+    expect(
+      voiceLufs(
+        [
+          [2, -38],
+          [0.1, -12],
+        ],
+        {},
+      ),
+    ).toBeCloseTo(-16, 0);
+  });
+
+  test('and a pause that is kept alone stays a pause', () => {
+    expect(
+      voiceLufs(
+        [
+          [10, -38],
+          [5, -65],
+        ],
+        { trimStartMs: 10_000 },
+      ),
+    ).toBeCloseTo(-16, 0);
+  });
+});
+
 describe('a bed', () => {
+  test.each([music, { ...music, loopPoints: undefined }])('skips what was cut out of it, each time round', (source) => {
+    const bed = { ...bedOf('music'), cuts: [{ startMs: 3000, endMs: 6000 }] };
+    const plan = planMix([take, bed], sourcesOf(voice, source));
+    const positions = [2900, 3100, 8400 + 2900, 8400 + 3100].map((atMs) => heardAt(plan, atMs)[1].sourceMs);
+    expect(positions).toEqual([2900, 6100, 2900, 6100]);
+  });
+
+  test('is refused if it would repeat too often to be planned', () => {
+    const [hour, click] = [
+      { ...voice, durationMs: 3_600_000 },
+      { ...music, durationMs: 20 },
+    ];
+    const segments = [segmentOf(hour), newBed(newId(), soundOf(click, 'sfx'), 'all')];
+    expect(problemWith(segments, sourcesOf(hour, click))?.code).toBe('too_many_repeats');
+  });
+
   test('is 18 LU under speech, rises 10 dB in a long pause only, and is down before the next word', () => {
     const plan = planMix([take, bedOf('music')], sources);
     const lufs = [5000, 10_700, 21_500, 22_900].map((atMs) => Math.round(music.lufs + dbAt(plan, music, atMs)));

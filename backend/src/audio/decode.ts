@@ -17,6 +17,8 @@ const LONGEST_SECONDS = LONGEST_SOURCE_HOURS * 3600;
 const RUMBLE_FILTER = 'highpass=f=40:w=0.5412:precision=f64,highpass=f=40:w=1.3066:precision=f64';
 /** A channel with under this share of the other's energy (15 dB less) carries only hiss or crosstalk. */
 const DEAD_CHANNEL_SHARE = 0.03;
+/** Whether two channels cancel shows in a few of their samples. */
+const COMPARED_EVERY = 31;
 
 export interface MeasuredAudio {
   measurement: Measurement;
@@ -32,41 +34,63 @@ interface DecodeOptions {
   signal?: AbortSignal;
 }
 
-function decodeArgs(path: string, pcmPath: string, channels: number, mastered: boolean): string[] {
+/** ffmpeg's own downmix takes a recorder's tracks for surround sound: it drops one as the bass, and refuses over eight. */
+function downmixOf(tracks: number): string {
+  const centred = Array.from({ length: tracks - 2 }, (_, index) => `+0.707*c${index + 2}`).join('');
+  return `aformat=fltp,pan=stereo|c0=c0${centred}|c1=c1${centred}`;
+}
+
+function decodeArgs(path: string, pcmPath: string, channels: number, filters: string[]): string[] {
   return [
     ...['-filter_threads', '1', ...guardedInput(path)],
-    ...['-map', '0:a:0', ...(mastered ? [] : ['-af', RUMBLE_FILTER]), '-ar', `${SAMPLE_RATE}`, '-ac', `${channels}`],
+    ...['-map', '0:a:0', '-af', filters.join() || 'anull', '-ar', `${SAMPLE_RATE}`, '-ac', `${channels}`],
     ...['-fs', `${(LONGEST_SECONDS + 1) * SAMPLE_RATE * channels * SAMPLE_BYTES}`],
     ...['-f', 'f32le', '-y', `file:${pcmPath}`],
   ];
 }
 
+/** The energies of the sum and of the difference of two channels. */
+class PhaseMeter {
+  mid = 0;
+  side = 0;
+
+  read(stereo: Float32Array) {
+    for (let at = 0; at < stereo.length; at += 2 * COMPARED_EVERY) {
+      this.mid += (stereo[at]! + stereo[at + 1]!) ** 2;
+      this.side += (stereo[at]! - stereo[at + 1]!) ** 2;
+    }
+  }
+}
+
 /** Follows the file as the decoder writes it, so that the two work side by side. */
 async function meterChannels(file: FileHandle, storedChannels: number, decoding: Promise<unknown>) {
   const meters = Array.from({ length: storedChannels }, () => new ChannelMeter());
+  const phase = new PhaseMeter();
   const decoded = decoding.then(() => true);
   for (let isWhole = false; !isWhole;) {
     isWhole = await Promise.race([decoded, setTimeout(CATCH_UP_EVERY_MS, false)]);
     const length = Math.floor((await file.stat()).size / (storedChannels * SAMPLE_BYTES));
     for await (const block of new Pcm(file, { length, storedChannels }).blocks(meters[0]!.samples)) {
       meters.forEach((meter, channel) => meter.read(block, channel, storedChannels));
+      if (storedChannels === 2) phase.read(block);
     }
   }
-  return meters;
+  return { meters, phase };
 }
 
-function onlyLiveChannel([left = 0, right = left]: number[]): number | undefined {
-  if (right < left * DEAD_CHANNEL_SHARE) return 0;
+/** A balanced microphone in a stereo input gives two opposite channels, which cancel in a phone's one speaker. */
+function onlyLiveChannel([left = 0, right = left]: number[], { mid, side }: PhaseMeter): number | undefined {
+  if (right < left * DEAD_CHANNEL_SHARE || mid < side * DEAD_CHANNEL_SHARE) return 0;
   return left < right * DEAD_CHANNEL_SHARE ? 1 : undefined;
 }
 
-function judge(meters: ChannelMeter[], mastered: boolean) {
+function judge(meters: ChannelMeter[], phase: PhaseMeter, mastered: boolean) {
   const length = meters[0]!.samples;
   const energies = meters.map((meter) => sum(meter.energies));
   if (length < SAMPLE_RATE / 1000) throw new AudioRejection('empty_file');
   if (length > LONGEST_SECONDS * SAMPLE_RATE) throw new AudioRejection('audio_too_long');
   if (!Number.isFinite(sum(energies))) throw new AudioRejection('damaged_audio');
-  const onlyChannel = mastered ? undefined : onlyLiveChannel(energies);
+  const onlyChannel = mastered ? undefined : onlyLiveChannel(energies, phase);
   const measurement = measurementOf(meters.at(onlyChannel ?? 0)!, meters.at(onlyChannel ?? -1)!);
   return { measurement, layout: { length, storedChannels: meters.length, onlyChannel } };
 }
@@ -79,12 +103,16 @@ export async function decode(
 ): Promise<{ measured: MeasuredAudio; layout: PcmLayout }> {
   const probed = await probe(path, signal);
   const channels = Math.min(probed.audio.channels, 2);
+  const filters = [
+    ...(channels < probed.audio.channels ? [downmixOf(probed.audio.channels)] : []),
+    ...(mastered ? [] : [RUMBLE_FILTER]),
+  ];
   const file = await open(pcmPath, 'w+');
-  const decoding = run('ffmpeg', decodeArgs(path, pcmPath, channels, mastered), { timeLimitMs: TIME_LIMIT_MS, signal });
-  const meters = await meterChannels(file, channels, decoding)
+  const decoding = run('ffmpeg', decodeArgs(path, pcmPath, channels, filters), { timeLimitMs: TIME_LIMIT_MS, signal });
+  const { meters, phase } = await meterChannels(file, channels, decoding)
     .catch((error: unknown) => blameFile(error, 'damaged_audio'))
     .finally(() => file.close());
-  const { measurement, layout } = judge(meters, mastered);
+  const { measurement, layout } = judge(meters, phase, mastered);
   const keepsChannels = layout.onlyChannel === undefined && channels === probed.audio.channels;
   const playsEverywhere = keepsChannels && seeksEverywhere(probed, measurement.durationMs);
   return { measured: { measurement, ...CONTAINERS[probed.container], playsEverywhere }, layout };

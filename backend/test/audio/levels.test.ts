@@ -47,8 +47,23 @@ describe('voices', () => {
     expectNear(lufsOf(between(left, 6.6, 12.6)), -16, 1);
   });
 
-  test('one microphone on the left channel is heard in both ears', async () => {
-    const [left, right] = await hear([take(await source([talk, noise(6, 0.001)]))]);
+  test('a quiet take is raised in spite of a clap in it, which stays under −1 dBTP', async () => {
+    const path = await merge([take(await source(joined(noise(0.1, 0.9), silence(0.9), louder(talk, -20))))]);
+    const [left] = await decodeAudio(path);
+    expectNear(lufsOf(between(left, 1, 7)), -16, 1);
+    expect((await loudnessOfFile(path)).truePeakDb).toBeLessThanOrEqual(-1);
+  });
+
+  const onTrack = (track: number, length: number) =>
+    Array.from({ length }, (_, at) => (at === track ? talk : silence(6)));
+
+  test.each([
+    ['on the left channel', [talk, noise(6, 0.001)]],
+    ['wired to two channels in opposite phase', [talk, talk.map((sample) => -sample)]],
+    ['on the third of three tracks', onTrack(2, 3)],
+    ['on the ninth of ten tracks', onTrack(8, 10)],
+  ])('one microphone %s is heard alike in both ears', async (_, channels) => {
+    const [left, right] = await hear([take(await source(channels))]);
     expectNear(lufsOf(right), -16, 0.5);
     expect(snrDb(right, left)).toBeGreaterThan(40);
   });

@@ -2,13 +2,17 @@ import type { Measurement, Sources } from '../audio/source';
 import { lengthOf } from '../audio/stretch';
 import { LIMITS } from '../limits';
 import { sum } from '../numbers';
-import { isInSequence, type Arrangement, type Segment } from './segment';
+import { isBed, isInSequence, playsUnder, type Arrangement, type Bed, type Segment } from './segment';
 import { sourceOf } from './source-url';
-import { timelineOf, uncutStretches } from './timeline';
+import { keptMs, timelineOf, uncutStretches } from './timeline';
+
+/** Each repeat of each kept stretch takes memory in the mix plan. */
+const MOST_BED_REPEATS = 100_000;
 
 const MESSAGES = {
   too_many_segments: `An episode holds at most ${LIMITS.segments} segments.`,
   too_long: 'An episode can be at most 6 hours long.',
+  too_many_repeats: `The beds of an episode can repeat at most ${MOST_BED_REPEATS} times in all. Use longer ones.`,
   duplicate_segment: 'Two segments have the same id.',
   unknown_segment: 'That segment is not in the episode.',
   unknown_source: 'A segment names audio that is neither in the library nor a finished upload of yours.',
@@ -64,6 +68,12 @@ function hostProblem({ under, bed }: Segment, hosts: ReadonlySet<string>): Probl
   return (under && bed) || named.some((id) => !hosts.has(id)) ? 'bad_host' : undefined;
 }
 
+function bedRepeats(segments: Arrangement): number {
+  const { sequence } = timelineOf(segments);
+  const playedMs = (bed: Bed) => sum(sequence.filter(({ segment }) => playsUnder(bed, segment)).map(lengthOf));
+  return sum(segments.filter(isBed).map((bed) => (playedMs(bed) / keptMs(bed)) * uncutStretches(bed).length));
+}
+
 /** The first reason why an arrangement cannot be stored or merged. */
 export function problemWith(segments: Arrangement, sources: Sources): ArrangementProblem | undefined {
   if (segments.length > LIMITS.segments) return new ArrangementProblem('too_many_segments');
@@ -73,5 +83,6 @@ export function problemWith(segments: Arrangement, sources: Sources): Arrangemen
     const code = cropProblem(segment, sources) ?? hostProblem(segment, hosts);
     if (code) return new ArrangementProblem(code, segment.id);
   }
-  return timelineOf(segments).durationMs > LIMITS.episodeMs ? new ArrangementProblem('too_long') : undefined;
+  if (timelineOf(segments).durationMs > LIMITS.episodeMs) return new ArrangementProblem('too_long');
+  return bedRepeats(segments) > MOST_BED_REPEATS ? new ArrangementProblem('too_many_repeats') : undefined;
 }

@@ -1,10 +1,10 @@
 import { playsUnder, type Bed } from '../arrangement/segment';
-import { cropOf, type Slot } from '../arrangement/timeline';
+import { keptStretches, slotAlone, type Slot } from '../arrangement/timeline';
 import type { Source } from '../audio/source';
 import { lengthOf, type Stretch } from '../audio/stretch';
 import { laneOf, type Cue } from './cue';
-import { equalPower, fade, gentle, multiply, steady, type Curve } from './curve';
-import { levelledGain } from './levels';
+import { equalPower, fade, gentle, multiply, type Curve } from './curve';
+import { clickGuard } from './slot-cues';
 
 const SHORTEST_FADE_IN_MS = 250;
 const SHORTEST_FADE_OUT_MS = 1000;
@@ -38,8 +38,10 @@ export function bedRuns(bed: Bed, sequence: readonly Slot[], barMs: number | und
 function seamlessLoop(bed: Bed, { loopPoints }: Source): Stretch | undefined {
   const isWhole =
     loopPoints &&
-    bed.trimStartMs <= loopPoints.startMs + WHOLE_LOOP_SLACK_MS &&
-    bed.trimEndMs >= loopPoints.endMs - WHOLE_LOOP_SLACK_MS;
+    keptStretches(bed).some(
+      ({ startMs, endMs }) =>
+        startMs <= loopPoints.startMs + WHOLE_LOOP_SLACK_MS && endMs >= loopPoints.endMs - WHOLE_LOOP_SLACK_MS,
+    );
   return isWhole ? loopPoints : undefined;
 }
 
@@ -59,21 +61,28 @@ function passes(run: Stretch, passMs: number): (Stretch & { joins: Curve[] })[] 
 }
 
 /** The cues that play a bed through one run. */
-export function bedCues(bed: Bed, run: Stretch, source: Source, ducking: Curve): Cue[] {
+export function bedCues(bed: Bed, run: Stretch, source: Source, level: Curve[]): Cue[] {
   const fadeMs = (ownMs: number, shortestMs: number) => Math.min(Math.max(ownMs, shortestMs), lengthOf(run) / 2);
   const throughout = [
-    steady(levelledGain(bed, source)),
+    ...level,
     fade(run.startMs, run.startMs + fadeMs(bed.fadeInMs, SHORTEST_FADE_IN_MS), gentle),
     fade(run.endMs, run.endMs - fadeMs(bed.fadeOutMs, SHORTEST_FADE_OUT_MS), gentle),
-    ducking,
   ];
   const played = { segmentId: bed.id, sourceId: source.id, lane: laneOf(bed) };
   const loop = seamlessLoop(bed, source);
   if (loop) return [{ ...played, ...run, sourceMs: loop.startMs, loop, gain: multiply(throughout, run) }];
-  return passes(run, lengthOf(cropOf(bed))).map(({ joins, ...pass }) => ({
-    ...played,
-    ...pass,
-    sourceMs: bed.trimStartMs,
-    gain: multiply([...throughout, ...joins], pass),
-  }));
+  const once = slotAlone(bed);
+  return passes(run, once.endMs).flatMap((pass) =>
+    once.spans.flatMap((span) => {
+      const startMs = pass.startMs + span.startMs;
+      const endMs = Math.min(pass.startMs + span.endMs, pass.endMs);
+      if (endMs <= startMs) return [];
+      const atCuts = [
+        startMs > pass.startMs ? clickGuard(startMs, 1) : [],
+        endMs < pass.endMs ? clickGuard(endMs, -1) : [],
+      ];
+      const gain = multiply([...throughout, ...pass.joins, ...atCuts], { startMs, endMs });
+      return { ...played, startMs, endMs, sourceMs: span.sourceMs, gain };
+    }),
+  );
 }

@@ -13,35 +13,43 @@ const HIGHEST_PEAK_DB = -1;
 const MOST_MAKE_UP_DB = 4;
 const MAKE_UP_STEP_DB = 0.1;
 
-/** What a peaky voice needs on top of its levelling, to be as loud as any other once the limiter has held its peaks. */
-const makeUpDb = perObject((source: Measurement): number => {
-  const overshootDb = source.peakDb + VOICE_LUFS - (source.lufs ?? 0) - CEILING_DB;
-  if (overshootDb <= 0) return 0;
+const readingsOf = perObject((source: Measurement) => {
   const powers = levelsOf(source).map(lufsToPower);
-  const total = sum(powers);
+  return { powers, peaks: waveformBars(source, powers.length) };
+});
+
+/** What a peaky voice needs on top of its levelling, to be as loud as any other once the limiter has held its peaks. */
+function makeUpDb(source: Measurement, lufs: number, heard: readonly number[]): number {
+  const overshootDb = source.peakDb + VOICE_LUFS - lufs - CEILING_DB;
+  if (overshootDb <= 0) return 0;
+  const { powers, peaks } = readingsOf(source);
+  const total = sum(heard.map((step) => powers[step]!));
   const lowestLimited = dbToGain(-overshootDb - MOST_MAKE_UP_DB);
-  const steps = waveformBars(source, powers.length).flatMap((peak, step) =>
-    peak > lowestLimited ? { peak, power: powers[step]! } : [],
-  );
+  const steps = heard.filter((step) => peaks[step]! > lowestLimited);
   const lossDb = (extraDb: number) => {
     const ceiling = dbToGain(-overshootDb - extraDb);
-    const lost = sum(steps.map(({ peak, power }) => power * Math.max(0, 1 - (ceiling / peak) ** 2)));
+    const lost = sum(steps.map((step) => powers[step]! * Math.max(0, 1 - (ceiling / peaks[step]!) ** 2)));
     return powerToLufs(total) - powerToLufs(total - lost);
   };
   const choices = Array.from({ length: MOST_MAKE_UP_DB / MAKE_UP_STEP_DB }, (_, step) => step * MAKE_UP_STEP_DB);
   const isEnough = (extraDb: number) => steps.length === 0 || lossDb(extraDb) < extraDb + MAKE_UP_STEP_DB;
   return choices[firstPassing(choices, isEnough)] ?? MOST_MAKE_UP_DB;
-});
-
-/** The change that brings a source to the level of its kind. Silence stays as it is. */
-export function levellingDb(segment: Pick<Segment, 'kind' | 'bed'>, source: Measurement): number {
-  const { lufs, peakDb } = source;
-  if (lufs === null) return 0;
-  const wanted = (isVoice(segment) ? VOICE_LUFS + makeUpDb(source) : MUSIC_LUFS) - lufs;
-  // A click or a knock is all peak: raising it to the loudness of music would only crush it in the limiter.
-  const headroom = segment.kind === 'sfx' && !segment.bed ? Math.max(0, HIGHEST_PEAK_DB - peakDb) : Infinity;
-  return Math.min(wanted, headroom, MOST_BOOST_DB);
 }
 
-export const levelledGain = (segment: Segment, source: Measurement) =>
-  dbToGain(levellingDb(segment, source)) * segment.volume;
+/** The change that brings the `heard` steps of a source, whose loudness is `lufs`, to the level of a voice. */
+export const voiceLevellingDb = (source: Measurement, lufs: number, heard: readonly number[]) =>
+  Math.min(VOICE_LUFS + makeUpDb(source, lufs, heard) - lufs, MOST_BOOST_DB);
+
+const wholeVoiceDb = perObject((source: Measurement) =>
+  source.lufs === null ? 0 : voiceLevellingDb(source, source.lufs, [...levelsOf(source).keys()]),
+);
+
+/** The change that brings a whole source to the level of its kind. Silence stays as it is. */
+export function levellingDb(segment: Pick<Segment, 'kind' | 'bed'>, source: Measurement): number {
+  const { lufs, peakDb } = source;
+  if (isVoice(segment)) return wholeVoiceDb(source);
+  if (lufs === null) return 0;
+  // A click or a knock is all peak: raising it to the loudness of music would only crush it in the limiter.
+  const headroom = segment.kind === 'sfx' && !segment.bed ? Math.max(0, HIGHEST_PEAK_DB - peakDb) : Infinity;
+  return Math.min(MUSIC_LUFS - lufs, headroom, MOST_BOOST_DB);
+}

@@ -1,12 +1,15 @@
 import { isBed, type Arrangement, type Segment } from '../arrangement/segment';
 import { heardSourceOf } from '../arrangement/source-url';
 import { timelineOf } from '../arrangement/timeline';
+import { dbToGain } from '../audio/loudness';
 import type { Source, Sources } from '../audio/source';
 import type { Stretch } from '../audio/stretch';
 import { bedCues, bedRuns } from './bed-cues';
 import { laneOf, type Cue, type Lane } from './cue';
+import { steady, type Curve } from './curve';
 import { duckingFor } from './ducking';
 import { mutingOf, slotCues } from './slot-cues';
+import { levellingFor } from './voice-levels';
 
 /** What the timeline draws: a segment, or one run of a bed. */
 export interface Block extends Stretch {
@@ -28,24 +31,31 @@ export function planMix(segments: Arrangement, sources: Sources): MixPlan {
   const timeline = timelineOf(segments);
   const { sequence, layers, durationMs } = timeline;
   const ducking = duckingFor([...sequence, ...layers], sources);
+  const levelling = levellingFor(segments);
 
-  const block = (segment: Segment, { startMs, endMs }: Stretch, cuesOf: (source: Source) => Cue[]): Block => {
+  const block = (
+    segment: Segment,
+    { startMs, endMs }: Stretch,
+    cuesOf: (source: Source, level: Curve[]) => Cue[],
+  ): Block => {
     const source = heardSourceOf(segment, sources);
-    return { segmentId: segment.id, lane: laneOf(segment), startMs, endMs, cues: source ? cuesOf(source) : [] };
+    const cues = source
+      ? cuesOf(source, [steady(dbToGain(levelling(segment, source)) * segment.volume), ducking(segment)])
+      : [];
+    return { segmentId: segment.id, lane: laneOf(segment), startMs, endMs, cues };
   };
 
   const blocks = [
-    ...sequence.map((slot, index) => {
-      const curves = [ducking(slot.segment), mutingOf(slot, timeline)];
-      const surroundings = { before: sequence[index - 1], after: sequence[index + 1], curves };
-      return block(slot.segment, slot, (source) => slotCues(slot, source, surroundings));
-    }),
-    ...layers.map((slot) =>
-      block(slot.segment, slot, (source) => slotCues(slot, source, { curves: [ducking(slot.segment)] })),
+    ...sequence.map((slot, index) =>
+      block(slot.segment, slot, (source, level) => {
+        const curves = [...level, mutingOf(slot, timeline)];
+        return slotCues(slot, source, { before: sequence[index - 1], after: sequence[index + 1], curves });
+      }),
     ),
+    ...layers.map((slot) => block(slot.segment, slot, (source, curves) => slotCues(slot, source, { curves }))),
     ...segments.filter(isBed).flatMap((bed) => {
       const runs = bedRuns(bed, sequence, heardSourceOf(bed, sources)?.barMs);
-      return runs.map((run) => block(bed, run, (source) => bedCues(bed, run, source, ducking(bed))));
+      return runs.map((run) => block(bed, run, (source, level) => bedCues(bed, run, source, level)));
     }),
   ];
   return { durationMs, blocks, cues: blocks.flatMap(({ cues }) => cues).sort((a, b) => a.startMs - b.startMs) };

@@ -4,13 +4,12 @@ import { sourceStretchOf, type Slot, type Span, type Timeline } from '../arrange
 import type { Source } from '../audio/source';
 import { lengthOf, unite } from '../audio/stretch';
 import { laneOf, type Cue } from './cue';
-import { dips, equalPower, fade, gentle, multiply, shifted, steady, type Curve } from './curve';
+import { dips, equalPower, fade, gentle, multiply, shifted, type Curve } from './curve';
 import { eveningCurve } from './even-voices';
-import { levelledGain } from './levels';
 
 const CLICK_GUARD_MS = 5;
 
-const clickGuard = (silentMs: number, direction: 1 | -1) =>
+export const clickGuard = (silentMs: number, direction: 1 | -1) =>
   fade(silentMs, silentMs + direction * CLICK_GUARD_MS, (progress) => progress, 1);
 
 const shareSource = (a: Slot, b: Slot) => sourceIdOf(a.segment.sourceUrl) === sourceIdOf(b.segment.sourceUrl);
@@ -59,7 +58,7 @@ function eveningOf(span: Span, source: Source): Curve {
 interface Surroundings {
   before?: Slot;
   after?: Slot;
-  /** What the rest of the episode does to this slot: ducking and muting. */
+  /** What depends on the rest of the episode: the slot's level, ducking and muting. */
   curves: Curve[];
 }
 
@@ -67,7 +66,6 @@ interface Surroundings {
 export function slotCues(slot: Slot, source: Source, { before, after, curves }: Surroundings): Cue[] {
   const { segment, spans } = slot;
   const throughout = [
-    steady(levelledGain(segment, source)),
     edgeFade(slot, 1, segment.fadeInMs, crossfadeMs(before, slot)),
     edgeFade(slot, -1, segment.fadeOutMs, crossfadeMs(slot, after)),
     ...curves,
