@@ -9,7 +9,7 @@ import { authenticate } from './http/authentication';
 import { ignoreBlankParameters } from './http/blank-parameters';
 import { setBrowserRules } from './http/browser-rules';
 import { replyWithError } from './http/error-replies';
-import { acceptEmptyJson } from './http/json-bodies';
+import { readJsonBodies } from './http/json-bodies';
 import { finishRequestsOnClose } from './http/last-requests';
 import { RequestLog } from './http/request-log';
 import { throttle } from './http/throttling';
@@ -27,6 +27,7 @@ export async function buildServer(ctx: Context, webDir?: string, moreRoutes: Rou
     loggerInstance,
     logController: new RequestLog(),
     trustProxy: ctx.settings.trustedProxies ?? false,
+    routerOptions: { ignoreTrailingSlash: true },
     frameworkErrors: replyWithError,
     connectionTimeout: 5 * MINUTE,
     return503OnClosing: false,
@@ -39,7 +40,7 @@ export async function buildServer(ctx: Context, webDir?: string, moreRoutes: Rou
     throw notFound('address');
   });
   finishRequestsOnClose(app);
-  acceptEmptyJson(app);
+  readJsonBodies(app);
   ignoreBlankParameters(app);
   await setBrowserRules(app, ctx.settings);
   authenticate(app, ctx);

@@ -83,9 +83,9 @@ describe('a subscription', () => {
     await addShow('Other');
     const path = `/shows/${show.id}/subscription`;
     expect(await server.guest.put(path)).toMatchObject(refusal(401, 'unauthorized'));
-    expect((await listener.put(path)).body).toEqual({ notify: true });
+    expect((await listener.put(path)).body).toEqual({ userId: listener.user.id, podcastId: show.id, notify: true });
     await listener.put(path, { notify: false });
-    expect((await listener.put(path, {})).body).toEqual({ notify: false });
+    expect((await listener.put(path, {})).body.notify).toBe(false);
 
     expect((await listener.get('/subscriptions')).body.items).toMatchObject([{ id: show.id, notify: false }]);
     expect(await titles('/subscriptions/episodes', listener)).toEqual(['Night Tales 1']);

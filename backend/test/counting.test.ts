@@ -80,7 +80,7 @@ test('a scripted day of requests gives exactly the known counts', async () => {
   await fetchAudio(AMERICA, APPS.apple, { method: 'HEAD' });
   await fetchAudio(AMERICA, APPS.apple, { range: 'bytes=0-1' });
   await fetchAudio(AMERICA, APPS.apple, { range: 'bytes=0-0' });
-  for (const bot of [APPS.google, 'curl/8.5.0', '']) await fetchAudio(AMERICA, bot);
+  for (const bot of [APPS.google, 'curl/8.5.0', 'node', 'WhatsApp/2.23.20.0 A', '']) await fetchAudio(AMERICA, bot);
   setClock('10T07:00');
   await fetchAudio(BRITAIN, APPS.apple, { range: seconds(0, 59) });
   setClock('10T08:00');

@@ -2,7 +2,7 @@ import { XMLParser, XMLValidator } from 'fast-xml-parser';
 import { parseFeed } from 'podcast-partytime';
 import sharp from 'sharp';
 import { expect, onTestFinished, test } from 'vitest';
-import { fitDescription, withTrackingPrefix } from '../src/pages/feed-text';
+import { fitDescription, textToHtml, withTrackingPrefix } from '../src/pages/feed-text';
 import { podcastGuid } from '../src/services/hosting/podcast-changes';
 import { DAY, HOUR, later } from '../src/time';
 import { addMergedEpisode, addPublishedEpisode, signInPro } from './support/publishing';
@@ -174,3 +174,10 @@ test('the owner’s email is in the feed, and other hosts may import it, for sev
   expect(await shown()).toBeUndefined();
   expect((await creator.get(`/podcasts/${podcast.id}`)).body.emailInFeedUntil).toBeNull();
 });
+
+test.each(['सुनें https://example.org/a। फिर', '“https://example.org/a” too'])(
+  'a link ends where it does in %s',
+  (text) => {
+    expect(textToHtml(text)).toContain('<a href="https://example.org/a">');
+  },
+);

@@ -44,6 +44,22 @@ describe('a refusal', () => {
   });
 });
 
+test('an empty body can have any type, and any other must say that it is JSON', async () => {
+  const me = await server.signIn();
+  const { error } = (await me.post('/playlists', '{"name":"Mine"}', { 'content-type': 'text/plain' })).body;
+  expect(error.message).toContain('Content-Type: application/json');
+  expect((await me.post('/auth/signout', '', { 'content-type': 'application/x-www-form-urlencoded' })).status).toBe(
+    204,
+  );
+});
+
+test('an address also works with a slash at its end', async () => {
+  const { id, rssUrl } = await addPodcast(await server.signIn());
+  for (const address of ['/shows', rssUrl, `${server.url}/shows/${id}`, `${server.url}/embed/${id}`]) {
+    expect((await server.guest.get(`${address}/`)).status, address).toBe(200);
+  }
+});
+
 test('a new route needs a user, and text that PostgreSQL cannot hold is refused as bad input', async () => {
   const app = await buildServer(server.ctx);
   app.get('/find', ({ query }: any) =>

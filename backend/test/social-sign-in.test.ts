@@ -67,6 +67,7 @@ test.each([
   ['oidc', 'Ravi@Example.com', {}, true],
   ['oidc', 'unverified@example.com', { email_verified: false }, false],
   ['oidc', 'unstated@example.com', { email_verified: undefined }, false],
+  ['oidc', 'alike@example.com', { email: 'ａlike@example.com' }, false],
   ['google', 'ravi@gmail.com', {}, true],
   ['google', 'ravi@workspace.example', { hd: 'workspace.example' }, true],
   ['google', 'ravi@elsewhere.example', {}, false],

@@ -20,7 +20,7 @@ const refusal = (status: number, code: string) => ({ status, body: { error: { co
 const mediaOf = async (id: string) => (await user.get(`/media/${id}`)).body;
 
 describe('an upload', () => {
-  test('goes up in chunks from a tus client, is measured once and then plays', async () => {
+  test.each(['PATCH', 'POST'])('goes up by %s from a tus client, is measured once and then plays', async (method) => {
     const measure = vi.spyOn(server.ctx.integrations.pcm, 'measure');
     const url = await new Promise<string>((resolve, reject) => {
       const sending = new Upload(TAKE, {
@@ -28,6 +28,7 @@ describe('an upload', () => {
         headers: user.headers,
         metadata: { filename: 'कहानी 1.MP3' },
         chunkSize: 20_000,
+        overridePatchMethod: method === 'POST',
         onSuccess: () => resolve(sending.url!),
         onError: reject,
       });

@@ -36,8 +36,9 @@ const PLATFORMS: [RegExp, string][] = [
   [/gaana/i, 'Gaana'],
 ];
 
-/** Scripts, and an Apple Watch fetching its own copy of what its phone has. */
-const NOT_LISTENERS = /^(curl|wget|python|go-http-client|java|libwww|scrapy|atc\/)|bot\/|\bbot\b|crawler|spider|^$/i;
+/** Scripts, a chat's link preview, and an Apple Watch fetching its own copy of what its phone has. */
+const NOT_LISTENERS =
+  /^(curl|wget|python|go-http-client|java|libwww|scrapy|node$|axios|whatsapp|atc\/)|bot\/|\bbot\b|crawler|spider|^$/i;
 
 async function describe(userAgent: string): Promise<Player> {
   const { client, device, os, bot } = await detect(userAgent);

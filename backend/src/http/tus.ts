@@ -8,6 +8,7 @@ import { ApiError, notFound } from '../errors';
 import { isLostUpload } from '../integrations/storage/storage';
 
 interface Exchange {
+  method: 'POST' | 'HEAD' | 'PATCH';
   store: DataStore;
   key: string;
   /** Stops the reading. What has arrived by then is kept. */
@@ -45,8 +46,8 @@ function bodyUntilCut(incoming: IncomingMessage, signal: AbortSignal): PassThrou
 }
 
 /** Sets the reply's status and headers without sending it, and returns how many bytes the upload now has. */
-export async function exchangeTus(reply: FastifyReply, { store, key, signal, beforeCreate }: Exchange) {
-  const { method, headers, raw } = reply.request;
+export async function exchangeTus(reply: FastifyReply, { method, store, key, signal, beforeCreate }: Exchange) {
+  const { headers, raw } = reply.request;
   const tus = new Server({
     path: '/',
     datastore: store,

@@ -20,11 +20,15 @@ const LINKS = {
   validate: { url: (address: string) => /^(https?:\/\/|www\.)/i.test(address) },
 };
 
+/** The full stops of Indian scripts and Urdu, and a closing quotation mark, which would be taken into an address. */
+const AFTER_ADDRESS = /(?=[।॥۔”])/;
+
 /** Plain text as HTML paragraphs. Its web addresses become links, and anything like markup stays text. */
 export const textToHtml = (text: string, link: { rel?: string } = {}) =>
   text
     .split(/\n\s*\n/)
-    .map((paragraph) => `<p>${linkify(paragraph, { ...LINKS, ...link })}</p>`)
+    .map((paragraph) => paragraph.split(AFTER_ADDRESS).map((part) => linkify(part, { ...LINKS, ...link })))
+    .map((parts) => `<p>${parts.join('')}</p>`)
     .join('');
 
 /** Trackers take what follows their prefix as HTTPS unless it says otherwise. */

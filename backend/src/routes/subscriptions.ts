@@ -1,5 +1,5 @@
 import { playableEpisodeSchema, subscribedShowSchema, subscriptionSchema } from '@mynah/core/api/catalog';
-import { idParamsSchema, pageOf, pageQuerySchema } from '@mynah/core/api/common';
+import { idParamsSchema, idSchema, pageOf, pageQuerySchema } from '@mynah/core/api/common';
 import type { Context } from '../context';
 import type { App } from '../http/app';
 import { NO_CONTENT } from '../http/schemas';
@@ -15,12 +15,12 @@ export function subscriptionRoutes(app: App, ctx: Context): void {
         summary: 'Subscribe, or set whether new episodes notify',
         params: idParamsSchema,
         body: subscriptionSchema.partial().nullish(),
-        response: { 200: subscriptionSchema },
+        response: { 200: subscriptionSchema.extend({ userId: idSchema, podcastId: idSchema }) },
       },
     },
     async ({ user, params, body }) => {
       await requirePodcast(ctx, user, params.id, 'listen');
-      return subscribe(ctx, user.id, params.id, body ?? {});
+      return { userId: user.id, podcastId: params.id, ...(await subscribe(ctx, user.id, params.id, body ?? {})) };
     },
   );
 

@@ -50,7 +50,7 @@ const creationHeadersSchema = z.looseObject({
 });
 
 export function uploadRoutes(app: App, ctx: Context): void {
-  const { storage } = ctx.integrations;
+  const placeOf = (id: string) => ({ store: ctx.integrations.storage.uploads(), key: mediaKey(id) });
 
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', (_request, _body, done) => done(null));
@@ -73,7 +73,7 @@ export function uploadRoutes(app: App, ctx: Context): void {
       await requireFreeOrOwnId(ctx, user, id);
       await withUploadLock(ctx, id, async (signal) => {
         const beforeCreate = () => beginUpload(ctx, upload);
-        const offset = await exchangeTus(reply, { store: storage.uploads(), key: mediaKey(id), signal, beforeCreate });
+        const offset = await exchangeTus(reply, { method: 'POST', ...placeOf(id), signal, beforeCreate });
         if (offset === bytes) await finishUpload(ctx, upload);
       });
       return reply.header('location', `${ctx.settings.publicUrl}${API_BASE}/media/${id}`).send();
@@ -81,11 +81,13 @@ export function uploadRoutes(app: App, ctx: Context): void {
   );
 
   app.route({
-    method: ['HEAD', 'PATCH'],
+    // A tus client that cannot send PATCH sends POST, with X-HTTP-Method-Override.
+    method: ['HEAD', 'PATCH', 'POST'],
     url: '/media/:id',
     config: { limit: CHUNKS },
     schema: { summary: 'Ask how far an upload is, or send more of it (tus 1.0)', params: idParamsSchema },
-    async handler({ user, method, params: { id } }, reply) {
+    async handler({ user, method: sent, params: { id } }, reply) {
+      const method = sent === 'HEAD' ? 'HEAD' : 'PATCH';
       // Checked first so that only the owner can interrupt an upload, and again as it may have finished meanwhile.
       await requireOwnMedia(ctx, user, id);
       await withUploadLock(ctx, id, async (signal) => {
@@ -96,7 +98,7 @@ export function uploadRoutes(app: App, ctx: Context): void {
           return void reply.header('upload-offset', media.bytes);
         }
         if (method === 'PATCH') await expectBytes(ctx, id);
-        const offset = await exchangeTus(reply, { store: storage.uploads(), key: mediaKey(id), signal });
+        const offset = await exchangeTus(reply, { method, ...placeOf(id), signal });
         if (offset === media.bytes) await finishUpload(ctx, media);
       });
       return reply.send();

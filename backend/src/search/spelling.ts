@@ -1,6 +1,6 @@
 /** Gives one spelling to texts that read the same. After a change here, the `reindex-search` command must be run. */
+import { withoutInvisibles, withPlainDigits } from '@mynah/core/text';
 
-const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
 const ACCENTS = /(?<=[\p{sc=Latin}\p{sc=Greek}])\p{Mn}+/gu;
 const NUKTAS = /\u093C|\u09BC|\u0A3C|\u0ABC|\u0B3C|\u0C3C|\u0CBC/g;
 const OPTIONAL_ARABIC_MARKS = /[\u064B-\u0652]|\u0670|\u0640/g;
@@ -41,25 +41,15 @@ function spellNasal(written: string, _: string, next: string): string {
   return nasal && !keepsItsSound ? inScriptOf(written, nasal, VIRAMA) : written;
 }
 
-/** Every script's digits run from zero, and sets of ten stand side by side. */
-function digitValue(digit: string): string {
-  let steps = 0;
-  while (/\p{Nd}/u.test(String.fromCodePoint(digit.codePointAt(0)! - steps - 1))) steps++;
-  return String(steps % 10);
-}
-
 export const plainSpelling = (text: string) =>
-  text
-    .replace(INVISIBLE, '')
-    .normalize('NFKD')
+  withPlainDigits(withoutInvisibles(text).normalize('NFKD'))
     .toLowerCase()
     .replace(ACCENTS, '')
     .replace(NUKTAS, '')
     .replace(OPTIONAL_ARABIC_MARKS, '')
     .replace(VARIANT, (variant) => VARIANTS[variant]!)
     .replace(CANDRABINDU_ON_VOWEL, '\u0902')
-    .replace(NASAL_BEFORE_LETTER, spellNasal)
-    .replace(/(?![0-9])\p{Nd}/gu, digitValue);
+    .replace(NASAL_BEFORE_LETTER, spellNasal);
 
 /** How the longer words that begin with this one begin, since the next letter decides how an anusvara is spelt. */
 export function beginningsOf(word: string): string[] {

@@ -1,10 +1,14 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
+import { plainTyping } from '../text';
 import { idSchema, instantSchema, line } from './common';
 
 export const THEMES = ['light', 'dark', 'system'] as const;
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
+/** An email is copied as `Name <email>` from a mail app, with `mailto:` from a page, or with a sentence's last stop. */
+const emailIn = (text: string) => plainTyping(text).replace(/^[^@<]*<|^mailto:|>?[.,;]?$/g, '');
+
+export const emailSchema = z.string().overwrite(emailIn).max(254).pipe(z.email());
 
 const localeSchema = line(35);
 
@@ -35,7 +39,7 @@ export const signInSchema = z.object({
   email: emailSchema,
   code: z
     .string()
-    .overwrite((code) => code.replace(/[\s-]/g, ''))
+    .overwrite((code) => plainTyping(code).replace(/[ .।-]/g, ''))
     .regex(/^\d{6}$/, 'The code has six digits.'),
 });
 

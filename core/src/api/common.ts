@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { withoutInvisibles } from '../text';
 
 export const API_BASE = '/api/v1';
 
@@ -21,21 +22,25 @@ export interface Page<Item> {
   nextPage: number | null;
 }
 
-/** Control characters and halves of a character arrive by pasting, and neither XML nor PostgreSQL can hold them. */
-const tidy = (text: string) =>
-  text
-    .replace(/\r\n?/g, '\n')
-    .replace(/(?![\n\t])[\p{Cc}\p{Cs}\uFEFF\uFFFE\uFFFF]/gu, '')
-    .normalize('NFC')
-    .trim();
+/**
+ * Control characters and halves of a character arrive by pasting, and neither XML nor PostgreSQL can hold them. Text
+ * in which nothing can be seen is empty.
+ */
+function tidy(text: string): string {
+  const storable = text
+    .replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, '\n')
+    .replace(/(?![\n\t])[\p{Cc}\p{Cs}\uFEFF\uFFFE\uFFFF]/gu, '');
+  return withoutInvisibles(storable).trim() && storable.normalize('NFC').trim();
+}
 
 /** Typed or pasted text that may have several lines. */
 export const paragraphs = (longest: number) => z.string().overwrite(tidy).max(longest);
 
-/** Typed or pasted text of one line, not empty. */
-export const line = (longest: number) =>
+/** Typed or pasted text of one line. */
+export const lineOrEmpty = (longest: number) =>
   z
     .string()
     .overwrite((text) => tidy(text).replace(/\s+/g, ' '))
-    .min(1)
     .max(longest);
+
+export const line = (longest: number) => lineOrEmpty(longest).min(1);

@@ -1,16 +1,9 @@
 import { z } from 'zod';
 import { idSchema, instantSchema, line } from './common';
-import { isAddress } from './podcasts';
+import { addressIn, isAddress } from './web-addresses';
 
 /** Share buttons add these to say who shared. */
 const TRACKING = /^(si|uo|igsh|fbclid|utm_\w+)$/;
-
-/** Share sheets put a sentence around the address, and people leave off its scheme. */
-function addressIn(text: string): string {
-  const [found = text] = /https?:\/\/[^\s<>"“”]+/i.exec(text) ?? [];
-  const address = found.replace(found.includes('(') ? /[.,;!'’।]+$/ : /[.,;!'’।)]+$/, '');
-  return /^[a-z][a-z+-]*:/i.test(address) ? address : `https://${address}`;
-}
 
 function withoutTracking(address: string): string {
   const url = new URL(address);
@@ -19,11 +12,8 @@ function withoutTracking(address: string): string {
 }
 
 const pastedLinkSchema = line(1000)
-  .overwrite((text) => text && addressIn(text.replace(/[\u200b\u200e\u200f\u202a-\u202e]/g, '')))
-  .refine(
-    (text) => isAddress(text) && !/^[^/]*\/\/[^/?#]*@/.test(text),
-    'Give a web address, such as https://example.com/my-show.',
-  )
+  .overwrite((text) => text && addressIn(text))
+  .refine(isAddress, 'Give a web address, such as https://example.com/my-show.')
   .transform(withoutTracking);
 
 export const newLinkSchema = z.object({ url: pastedLinkSchema });

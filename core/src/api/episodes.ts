@@ -33,7 +33,21 @@ export const newEpisodeSchema = episodeChangeSchema.extend({
 });
 export type NewEpisode = z.infer<typeof newEpisodeSchema>;
 
-export const scheduleSchema = z.object({ scheduledAt: instantSchema });
+/** Tools also write a time with a space for the T, with no seconds, or with no colon in its offset. */
+const inFullForm = (time: string) =>
+  time
+    .trim()
+    .replace(' ', 'T')
+    .replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00')
+    .replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+
+export const scheduleSchema = z.object({
+  scheduledAt: z
+    .string()
+    .overwrite(inFullForm)
+    .check(z.iso.datetime({ offset: true, error: 'Give a time with its offset, such as 2030-01-31T18:00:00+05:30.' }))
+    .refine((time) => !/^[3-9]\d{3}-/.test(time), 'Choose a time before the year 3000.'),
+});
 
 export const episodeSchema = z.object({
   id: idSchema,

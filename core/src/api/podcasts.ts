@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { CATEGORIES } from '../categories';
 import { ROLES } from '../roles';
+import { plainTyping, withoutInvisibles } from '../text';
 import { userSchema } from './accounts';
 import { idSchema, instantSchema, line, paragraphs } from './common';
+import { addressIn, isAddress } from './web-addresses';
 
 const visibilitySchema = z.enum(['public', 'private']);
 
@@ -11,9 +13,6 @@ export const languageSchema = z
   .trim()
   .toLowerCase()
   .regex(/^[a-z]{2}$/, 'Use a two-letter ISO 639-1 code, such as "en" or "hi".');
-
-export const isAddress = (text: string) =>
-  !/\s/.test(text) && z.url({ protocol: /^https?$/, hostname: /\./ }).safeParse(text).success;
 
 /** An address that can be left out. An emptied field clears it. */
 const optionalAddress = (tidy: (text: string) => string, isRight: (text: string) => boolean, rule: string) =>
@@ -33,13 +32,12 @@ const detailsSchema = z.object({
   language: languageSchema,
   explicit: z.boolean(),
   visibility: visibilitySchema,
-  websiteUrl: optionalAddress(
-    (text) => (/^[a-z]+:/i.test(text) ? text : `https://${text}`),
-    isAddress,
-    'Give a web address, such as https://example.com.',
-  ),
+  websiteUrl: optionalAddress(addressIn, isAddress, 'Give a web address, such as https://example.com.'),
   trackingPrefix: optionalAddress(
-    (text) => text.replace(/^https:/i, 'https:'),
+    (text) =>
+      withoutInvisibles(text)
+        .trim()
+        .replace(/^https:/i, 'https:'),
     (text) => /^https:\/\/[^#]+$/.test(text) && isAddress(text),
     'Give a web address that starts with https://.',
   ),
@@ -94,15 +92,4 @@ export const podcastThemeSchema = z.object({ piece: line(100).nullable() });
 
 export const podcastDeletionSchema = detailsSchema.pick({ title: true });
 
-/** Keyboards choose capitals, quotation marks and dashes by themselves, so those do not tell titles apart. */
-export function isSameTitle(typed: string, title: string): boolean {
-  const plain = (text: string) =>
-    text
-      .normalize('NFKC')
-      .toLowerCase()
-      .replace(/[‘’“”"]/g, "'")
-      .replace(/[–—]/g, '-')
-      .replace(/\s+/g, ' ')
-      .trim();
-  return plain(typed) === plain(title);
-}
+export const isSameTitle = (typed: string, title: string) => plainTyping(typed) === plainTyping(title);

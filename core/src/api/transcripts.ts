@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { idSchema, paragraphs } from './common';
+import { idSchema, lineOrEmpty } from './common';
 
 export const LONGEST_LINE = 1000;
 
-export const lineTextSchema = paragraphs(LONGEST_LINE).overwrite((text) => text.replace(/\s+/g, ' '));
+export const lineTextSchema = lineOrEmpty(LONGEST_LINE);
 
 const transcriptLineSchema = z.object({ startMs: z.int(), endMs: z.int(), text: z.string() });
 export type TranscriptLine = z.infer<typeof transcriptLineSchema>;

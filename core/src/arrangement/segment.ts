@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { paragraphs } from '../api/common';
+import { idSchema as id, lineOrEmpty } from '../api/common';
 import { LIMITS } from '../limits';
 
 export const SEGMENT_KINDS = ['recording', 'upload', 'music', 'sfx'] as const;
@@ -7,13 +7,12 @@ export type SegmentKind = (typeof SEGMENT_KINDS)[number];
 
 export const DEFAULT_BED_VOLUME = 0.5;
 
-const id = z.guid().toLowerCase();
 const ms = z
   .number()
   .min(0)
   .max(2 ** 31 - 1)
   .overwrite(Math.round);
-const title = paragraphs(LIMITS.segmentName);
+const title = lineOrEmpty(LIMITS.segmentName);
 
 const cutSchema = z
   .object({
@@ -61,7 +60,7 @@ export const segmentSchema = z.object({
   reduceNoise: z.boolean().optional(),
   evenVoices: z.boolean().optional(),
   /** The library clip it was made from. The audio is named by `sourceUrl` alone. */
-  clipId: paragraphs(200).optional(),
+  clipId: lineOrEmpty(200).optional(),
   theme: z.enum(['intro', 'sting', 'outro']).optional(),
 });
 export type Segment = z.infer<typeof segmentSchema>;

@@ -1,9 +1,12 @@
-import { emailSchema } from '@mynah/core/api/accounts';
 import type { SignInProvider } from '@mynah/core/api/social-sign-in';
 import * as openid from 'openid-client';
+import { z } from 'zod';
 import type { Identity } from '../../db/tables/social-sign-in';
 
 const PATIENCE_SECONDS = 15;
+
+/** Unlike a typed one it is not tidied, since an email that only looks like another is someone else's. */
+const exactEmailSchema = z.email().max(254).toLowerCase();
 
 type Claims = openid.IDToken | openid.UserInfoResponse;
 
@@ -79,7 +82,7 @@ export function openIdProvider(options: Options): IdentityProvider {
       const idToken = tokens.claims()!;
       const mustAsk = !idToken.email && client.serverMetadata().userinfo_endpoint;
       const claims = mustAsk ? await openid.fetchUserInfo(client, tokens.access_token, idToken.sub) : idToken;
-      const email = emailSchema.safeParse(claims.email).data;
+      const email = exactEmailSchema.safeParse(claims.email).data;
       return {
         issuer: idToken.iss,
         subject: idToken.sub,
