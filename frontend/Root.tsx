@@ -1,4 +1,5 @@
 import { ExpoRoot } from 'expo-router';
+import { InsecureScreen } from '@/components/shell/InsecureScreen';
 import { Providers } from '@/components/shell/Providers';
 import { useStartUp } from '@/hooks/useStartUp';
 import type { Services } from '@/services/context';
@@ -10,7 +11,7 @@ export function Root({ services }: { services: Services }) {
   if (!useStartUp()) return null;
   return (
     <Providers services={services}>
-      <ExpoRoot context={routes} />
+      {globalThis.isSecureContext === false ? <InsecureScreen /> : <ExpoRoot context={routes} />}
     </Providers>
   );
 }

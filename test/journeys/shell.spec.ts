@@ -77,3 +77,13 @@ test('with the server out of reach, the dashboard opens from the device', async 
   await context.setOffline(false);
   await expect(page.getByText('No episodes yet')).toBeVisible();
 });
+
+test('at a plain http address the app says why it cannot run', async ({ page, server }) => {
+  await page.route('http://mynah.test/**', async (route) =>
+    route.fulfill({ response: await route.fetch({ url: server.url + new URL(route.request().url()).pathname }) }),
+  );
+  await page.goto('http://mynah.test/create');
+  await expect(page.getByText('only at an https:// address')).toBeVisible();
+  await capture(page, 'insecure');
+  await page.unrouteAll({ behavior: 'wait' });
+});
