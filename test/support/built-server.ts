@@ -2,7 +2,8 @@
 import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { join } from 'node:path';
+import { cp, mkdir, symlink } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { setTimeout } from 'node:timers/promises';
 import { createDatabase, dropDatabase } from '@mynah/dev/database';
@@ -50,6 +51,22 @@ export async function launch(scope: Scope, [command, ...args]: string[], cwd: st
     return log.some(({ msg }) => msg === 'started');
   });
   return { pid: child.pid!, log, stop, isRunning };
+}
+
+/**
+ * The root of a copy of the built server, with only these other folders of the project beside it. With the sound
+ * library there, each new database would take a minute to measure it.
+ */
+export async function serverAlone({ folder }: Scope, beside: string[] = []) {
+  const root = join(folder, 'app');
+  for (const path of ['package.json', 'backend/dist']) {
+    await cp(join(ROOT, path), join(root, path), { recursive: true });
+  }
+  for (const path of ['node_modules', 'backend/node_modules', ...beside]) {
+    await mkdir(dirname(join(root, path)), { recursive: true });
+    await symlink(join(ROOT, path), join(root, path));
+  }
+  return root;
 }
 
 async function newDatabase(scope: Scope) {

@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { cp, mkdtemp, rm, symlink } from 'node:fs/promises';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -7,22 +7,13 @@ import { createLog } from '@mynah/backend/config/log';
 import { readSettings } from '@mynah/backend/config/settings';
 import { openPool } from '@mynah/backend/db/database';
 import { onTestFinished } from 'vitest';
-import { createSite, ROOT, type Scope } from '../../support/built-server';
+import { createSite, serverAlone, type Scope } from '../../support/built-server';
 
 export async function testScope(): Promise<Scope> {
   const folder = await mkdtemp(join(tmpdir(), 'mynah-release-'));
   const afterwards = (step: () => unknown) => onTestFinished(async () => void (await step()));
   afterwards(() => rm(folder, { recursive: true, force: true }));
   return { folder, afterwards };
-}
-
-/** A copy of the built server with no sounds beside it, since each new database would take minutes to measure them. */
-async function serverAlone({ folder }: Scope) {
-  const root = join(folder, 'app');
-  for (const path of ['package.json', 'backend/dist'])
-    await cp(join(ROOT, path), join(root, path), { recursive: true });
-  for (const path of ['node_modules', 'backend/node_modules']) await symlink(join(ROOT, path), join(root, path));
-  return root;
 }
 
 /** An installation that lasts for this test, with no machine started yet. */
