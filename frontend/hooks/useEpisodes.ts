@@ -3,7 +3,9 @@ import { useMutation, useQuery, useQueryClient, type QueryClient } from '@tansta
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { episodesApi } from '@/services/api/episodes';
+import { isOnServer } from '@/services/drafts/draft';
 import { setDiscarded } from '@/services/drafts/editing';
+import { useWorkspaceState } from '@/services/drafts/workspace';
 import { toast, toastError } from '@/stores/toast';
 import { outdateCatalog } from './useCatalog';
 import { usePagedQuery } from './usePagedQuery';
@@ -44,14 +46,23 @@ export function useEpisodes(podcastId: string) {
   return query;
 }
 
-/** An episode that the user works on, always as it is now. */
-export const useOwnEpisode = (id: string) =>
-  useQuery({
+const withStaleMerge = (episode: Episode): Episode =>
+  episode.merge.status === 'done' ? { ...episode, merge: { ...episode.merge, status: 'stale' } } : episode;
+
+/** An episode that the user works on, always as it is now. Edits that only this device has make its merge stale too. */
+export function useOwnEpisode(id: string) {
+  const isAhead = useWorkspaceState(({ drafts }) => !!drafts[id] && !isOnServer(drafts[id]));
+  const query = useQuery({
     queryKey: episodeKeys.one(id),
     queryFn: () => episodesApi.get(id),
     staleTime: 0,
     refetchInterval: ({ state }) => nextChangeMs(state.data && [state.data]),
+    select: isAhead ? withStaleMerge : undefined,
   });
+  const { refetch } = query;
+  useEffect(() => void refetch({ cancelRefetch: false }), [isAhead, refetch]);
+  return query;
+}
 
 export function useChangeEpisode(id: string) {
   const client = useQueryClient();

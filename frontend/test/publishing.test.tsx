@@ -106,6 +106,15 @@ test('publishing needs a title, and a lost connection keeps the text', async () 
   expect(await screen.findByRole('link', { name: /The keeper’s log/ })).toHaveTextContent(/Published/);
 });
 
+test('a merge is not published while this device has work that the server lacks', async () => {
+  const { episode } = serve();
+  startDraft(episode);
+  await renderApp(`/publish/${episode.id}`);
+  await screen.findByText(/edited since this merge/);
+  await press('Publish now');
+  await screen.findByText(/Merge again in the Studio first/);
+});
+
 test('listeners get a newer merge only once the creator confirms', async () => {
   const { episode } = serve({ status: 'published', hasNewerMerge: true });
   const updated = answer(`POST /episodes/${episode.id}/update-audio`, { ...episode, hasNewerMerge: false });
