@@ -10,7 +10,7 @@ import { useServices } from '@/services/context';
 import { queryClient } from '@/services/query-client';
 import { usePaywall } from '@/stores/paywall';
 import { useSession } from '@/stores/session';
-import { toast } from '@/stores/toast';
+import { toast, toastError } from '@/stores/toast';
 import { storeUser } from './useAccount';
 
 const RETRY_MS = 60_000;
@@ -67,7 +67,11 @@ export const useCheckout = (billing: Billing) =>
   useMutation({
     mutationFn: (action: 'purchase' | 'restore') => (action === 'purchase' ? purchasePro : restorePro)(billing),
     onSuccess: takeClaimed,
-    onError: lookForUnfinished,
+    onError(error) {
+      lookForUnfinished();
+      // The Paywall shows it, unless it was closed while the store was at work.
+      if (!usePaywall.getState().open) toastError(error);
+    },
     meta: { quiet: true },
   });
 

@@ -74,6 +74,18 @@ test('cancel, failure and a refused proof leave the user on Free; a verified pur
   expect([plan(), native.finish.mock.calls]).toEqual(['pro', FINISHED]);
 });
 
+test('a purchase that fails after the Paywall was closed still says so', async () => {
+  const { native } = prepare();
+  let fail;
+  native.purchase.mockReturnValue(new Promise((_, reject) => (fail = reject)));
+  await openPaywall();
+  await purchase();
+  await waitFor(() => expect(native.purchase).toHaveBeenCalled());
+  await press('Close');
+  await act(async () => fail({ code: 'purchase_blocked' }));
+  await screen.findByText(/Check your payment method/);
+});
+
 test('a server without this store says so, and offers nothing to buy', async () => {
   prepare({ stores: [IS_APPLE ? 'google' : 'apple'] });
   await openPaywall();
