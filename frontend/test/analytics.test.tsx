@@ -1,6 +1,6 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { axisTop, dayPoints } from '@/components/analytics/points';
+import { axisTop, dayPoints, peakOf } from '@/components/analytics/points';
 import { files } from '@/services/files';
 import { fill, press } from './support/actions';
 import { answer, refusal } from './support/api';
@@ -94,6 +94,10 @@ test('a long range is drawn by weeks that lose no listen, under a round axis', (
   expect(points).toHaveLength(53);
   expect(points.reduce((total, { listens }) => total + listens, 0)).toBe((364 * 365) / 2);
   expect([0, 1, 3, 5, 21, 100, 101, 48_000].map(axisTop)).toEqual([2, 2, 4, 6, 30, 100, 120, 50_000]);
+});
+
+test('with no listens yet, a chart opens on the day that has streams', () => {
+  expect(peakOf([0, 2, 1].map((streams) => ({ listens: 0, streams })))).toBe(1);
 });
 
 test('an owner invites a viewer, and a refused address stays in the field', async () => {

@@ -43,6 +43,12 @@ describe.each(LOCALES.filter((language) => language !== 'en'))('%s', (language) 
     expect(Object.fromEntries(found)).toEqual(Object.fromEntries(wanted));
   });
 
+  test('has no letter of another Indian script, which would be drawn broken', async () => {
+    const script = new Intl.Locale(language).maximize().script;
+    const foreign = new RegExp(`(?!\\p{Script_Extensions=${script}})[\\u0900-\\u0dff]`, 'u');
+    expect(stringsIn(await loadPack(language)).filter(([, text]) => foreign.test(text))).toEqual([]);
+  });
+
   test('leaves nothing empty or in English', async () => {
     const strings = stringsIn(await loadPack(language));
     expect(strings.filter(([key, text]) => !text.trim() || (text === english[key] && hasWords(text)))).toEqual([]);

@@ -12,3 +12,6 @@ export function initialsOf(name: string) {
   const [first = '', ...others] = name.split(' ').flatMap((word) => SYLLABLE.exec(word) ?? []);
   return hasIndianScript(first) ? first : (first + (others.at(-1) ?? '')).toUpperCase();
 }
+
+/** Lets an email address that ends a text wrap, at its @ and the dots before. Cut short, two could look the same. */
+export const wrapEmail = (text: string) => text.replace(/\S+@(?=\S+$)/, (name) => name.replace(/[@.]/g, '\u200b$&'));

@@ -84,6 +84,8 @@ test('check 6: Generate with AI opens the Paywall on Free, and gives notes to ed
   await button(page, 'Review and save').click();
   await line(page, 'The lamb').click();
   await field(page, 'Line at 0:02').fill('The lamp went out a little after midnight.');
+  await page.keyboard.press('Enter');
+  await expect(line(page, 'The lamp went out')).toBeVisible();
   await line(page, 'Mina had').click();
   await capture(page, 'transcript-editor');
   await expectAccessible(page);

@@ -8,10 +8,11 @@ import { radius, space, useColors } from '@/theme';
 import { formatNumber } from '@/utils/format';
 import { Panel } from './Panel';
 import { Plot, SERIES } from './Plot';
-import { axisTop, describeCounts, type Point } from './points';
+import { axisTop, describeCounts, peakOf, type Point } from './points';
 import { Scrubber } from './Scrubber';
 
 const TICK_WIDTH = 80;
+const LETTER_WIDTH = 8;
 const AXIS_TEXT = { size: 11, color: 'faint', tabular: true, maxFontSizeMultiplier: 1.2 } as const;
 
 /** Stands above the plot, where no finger covers it, and is the legend too. */
@@ -47,16 +48,17 @@ interface Props {
 export function Chart({ title, points, lines, tall }: Props) {
   const { width, onLayout } = useWidth();
   const [touched, setTouched] = useState<number>();
-  const listens = points.map((point) => point.listens);
-  const peak = listens.indexOf(Math.max(...listens));
+  const peak = peakOf(points);
   const chosen = clamp(touched ?? peak, 0, points.length - 1);
   const point = points[chosen]!;
   const top = axisTop(Math.max(...points.map(({ streams }) => streams)));
   const height = tall ? 184 : 140;
-  const tickAt = (index: number) => ({ left: ((index + 0.5) * width) / points.length - TICK_WIDTH / 2 });
+  const slot = width / points.length;
+  const isCrowded = points.some(({ tick = '' }) => tick.length * LETTER_WIDTH > slot);
+  const tickAt = (index: number) => ({ left: (index + 0.5) * slot - TICK_WIDTH / 2 });
   return (
     <Panel title={title}>
-      <Readout point={point} isPeak={chosen === peak && point.listens > 0} />
+      <Readout point={point} isPeak={chosen === peak} />
       <View style={styles.chart}>
         <View aria-hidden style={styles.scale}>
           {[top, top / 2, 0].map((value) => (
@@ -68,10 +70,10 @@ export function Chart({ title, points, lines, tall }: Props) {
         <View style={{ flex: 1, height }} onLayout={onLayout}>
           <Plot {...{ points, chosen, top, width, height, lines }} />
           {points.map(
-            ({ tick }, index) =>
+            ({ tick, shortTick = tick }, index) =>
               !!tick && (
                 <Text key={index} aria-hidden {...AXIS_TEXT} align="center" style={[styles.tick, tickAt(index)]}>
-                  {tick}
+                  {isCrowded ? shortTick : tick}
                 </Text>
               ),
           )}

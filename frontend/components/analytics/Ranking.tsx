@@ -92,7 +92,7 @@ export function Ranking({ title, entries, listens, onChoose }: Props) {
 const styles = StyleSheet.create({
   row: { gap: 6, padding: space.sm, marginHorizontal: -space.sm, borderRadius: radius.md },
   words: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  title: { flex: 1, marginRight: space.xs },
+  title: { flex: 1, minWidth: 0, marginRight: space.xs },
   percent: { minWidth: 36 },
   more: { marginVertical: -space.sm },
 });

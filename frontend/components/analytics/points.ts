@@ -7,6 +7,8 @@ export interface Point extends Counts {
   name: () => string;
   /** What stands under it on the axis, if anything does. */
   tick?: string;
+  /** Stands there instead where the ticks would run into each other. */
+  shortTick?: string;
 }
 
 const MOST_POINTS = 120;
@@ -48,8 +50,17 @@ export const weekdayPoints = (weekdays: Counts[]): Point[] =>
   weekdays.map((counts, index) => {
     // 2024 began on a Monday.
     const day = new Date(2024, 0, 1 + index);
-    return { ...counts, name: () => formatDate(day, { weekday: 'long' }), tick: formatDate(day, { weekday: 'short' }) };
+    return {
+      ...counts,
+      name: () => formatDate(day, { weekday: 'long' }),
+      tick: formatDate(day, { weekday: 'short' }),
+      shortTick: formatDate(day, { weekday: 'narrow' }),
+    };
   });
+
+/** The index of the point with the most listens and, among equals, the most streams. */
+export const peakOf = (points: Counts[]) =>
+  points.indexOf([...points].sort((a, b) => b.listens - a.listens || b.streams - a.streams)[0]!);
 
 /** The top of an axis that holds `highest`, and whose half is a round whole number too. */
 export function axisTop(highest: number): number {

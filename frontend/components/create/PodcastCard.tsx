@@ -17,7 +17,8 @@ import { radius, space } from '@/theme';
 export function PodcastCard({ podcast }: { podcast: Podcast }) {
   const { t } = useTranslation();
   const open = () => router.push(`/podcasts/${podcast.id}`);
-  const isEmpty = episodeCountOf(podcast) === 0;
+  const edits = can(podcast.role, 'edit');
+  const awaitsFirst = edits && episodeCountOf(podcast) === 0;
   return (
     <Card style={styles.card}>
       <Touchable role="link" feedback="fade" style={styles.link} onPress={open}>
@@ -31,12 +32,12 @@ export function PodcastCard({ podcast }: { podcast: Podcast }) {
         />
       )}
       <View style={styles.tools}>
-        {can(podcast.role, 'edit') && (
+        {edits && (
           <View style={styles.address}>
             <AddressField label={t('podcast.rss')} url={podcast.rssUrl} />
           </View>
         )}
-        <MainAction podcast={podcast} variant={isEmpty ? 'primary' : 'secondary'} style={styles.button} />
+        <MainAction podcast={podcast} variant={awaitsFirst ? 'primary' : 'secondary'} style={styles.button} />
       </View>
     </Card>
   );

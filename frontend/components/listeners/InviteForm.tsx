@@ -1,6 +1,7 @@
 import { invitationSchema } from '@mynah/core/api/listeners';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Send from 'lucide-react-native/icons/send';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MainButton } from '@/components/ui/MainButton';
@@ -8,7 +9,6 @@ import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { toast } from '@/stores/toast';
 import { space } from '@/theme';
 
 interface Props {
@@ -20,10 +20,11 @@ interface Props {
 
 export function InviteForm({ hint, invite, children }: Props) {
   const { t } = useTranslation();
+  const [invited, setInvited] = useState<string>();
   const form = useSchemaForm(invitationSchema, {
     defaultValues: { email: '' },
     adds: true,
-    onSubmit: ({ email }) => invite(email).then(() => toast(t('listeners.sent', { email }))),
+    onSubmit: ({ email }) => invite(email).then(() => setInvited(email)),
   });
   useLeaveGuard(form.unsaved);
   return (
@@ -39,11 +40,13 @@ export function InviteForm({ hint, invite, children }: Props) {
         autoCorrect={false}
         enterKeyHint="send"
         submitBehavior="submit"
+        onChangeText={() => setInvited(undefined)}
         onSubmitEditing={form.submit}
       />
       {children}
       <MainButton icon={Send} label={t('listeners.invite')} loading={form.submitting} onPress={form.submit} />
       <Notice message={form.error} />
+      <Notice color="accent" icon={CircleCheck} message={invited && t('listeners.sent', { email: invited })} />
     </View>
   );
 }

@@ -28,13 +28,13 @@ export function PodcastSummary({ podcast, coverSize, titleVariant = 'title' }: P
     <View style={styles.summary}>
       <Cover url={podcast.coverUrl} size={coverSize} />
       <View style={styles.words}>
-        <Text variant="overline" numberOfLines={2}>
+        <Text variant="overline">
           {t(`categories.${podcast.category}`)} · {languageName(podcast.language)}
         </Text>
         <Text variant={titleVariant} align="left" numberOfLines={3}>
           {podcast.title}
         </Text>
-        <Text variant="summary">{counts.join(' · ') || t('podcast.nothingPublished')}</Text>
+        <Text variant="summary">{counts.join('\u00a0· ') || t('podcast.nothingPublished')}</Text>
         <View style={styles.badges}>
           {podcast.visibility === 'private' && <Badge label={t('podcastEditor.private.label')} icon={Lock} />}
           {isTeamRole(podcast.role) && <Badge label={t(`team.roles.${podcast.role}`)} {...ROLE_LOOKS[podcast.role]} />}

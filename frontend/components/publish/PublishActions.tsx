@@ -26,7 +26,7 @@ export function PublishActions({ status, busy, onPress }: Props) {
   const minor = { variant: 'secondary', style: styles.action } as const;
   return (
     <View style={styles.actions}>
-      <Button label={t(isScheduled ? 'common.saveChanges' : 'publish.saveDraft')} {...minor} {...doing('save')} />
+      <Button label={t(isScheduled ? 'common.save' : 'publish.saveDraft')} {...minor} {...doing('save')} />
       <Button label={t(isScheduled ? 'publish.reschedule' : 'publish.schedule')} {...minor} {...doing('schedule')} />
       <Button label={t('publish.now')} style={styles.action} {...doing('publish')} />
     </View>

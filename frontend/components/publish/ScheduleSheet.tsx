@@ -26,6 +26,7 @@ const IN_FULL: Intl.DateTimeFormatOptions = {
   weekday: 'long',
   day: 'numeric',
   month: 'long',
+  year: 'numeric',
   hour: 'numeric',
   minute: '2-digit',
   timeZoneName: 'short',

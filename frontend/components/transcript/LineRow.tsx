@@ -41,6 +41,6 @@ const useStyles = makeStyles((colors) => ({
   marked: { backgroundColor: tint(colors.accent, 0.09) },
   row: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
   time: { minWidth: 36 },
-  words: { flex: 1 },
+  words: { flex: 1, minWidth: 0 },
   leftOut: { fontStyle: 'italic' },
 }));

@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, type ColorName } from '@/theme';
+import { wrapEmail } from '@/utils/people';
 import { Divider } from './Divider';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -22,15 +23,12 @@ export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'>
   divided?: boolean;
 }
 
-/** Lets a long email address wrap before its @ and its dots. Cut short, two of them could look the same. */
-const wrapEmail = (text: string) => text.replace(/\S+@\S+$/, (email) => email.replace(/[@.](?=\S)/g, '\u200b$&'));
-
 export function ListRow({ title, subtitle, icon, color, leading, trailing, actions, divided, ...press }: ListRowProps) {
   const content = (
     <>
       {icon ? <Icon icon={icon} color={color} /> : leading}
       <View style={styles.words}>
-        <Text variant="label" color={color} align="left" numberOfLines={title.includes('@') ? undefined : 2}>
+        <Text variant="label" color={color} align="left" numberOfLines={title.includes('@') ? undefined : 3}>
           {wrapEmail(title)}
         </Text>
         {!!subtitle && <Text variant="caption">{wrapEmail(subtitle)}</Text>}

@@ -20,10 +20,12 @@ export function Notice({ message, color = 'danger', icon = CircleAlert, action }
   if (!message) return null;
   return (
     <View role={color === 'danger' ? 'alert' : 'status'} style={[styles.notice, { backgroundColor }]}>
-      <Icon icon={icon} size={18} color={color} />
-      <Text variant="summary" color="text" style={styles.message}>
-        {message}
-      </Text>
+      <View style={styles.sentence}>
+        <Icon icon={icon} size={18} color={color} />
+        <Text variant="summary" color="text" style={styles.message}>
+          {message}
+        </Text>
+      </View>
       {action && <Button variant="plain" style={styles.action} {...action} />}
     </View>
   );
@@ -32,11 +34,15 @@ export function Notice({ message, color = 'danger', icon = CircleAlert, action }
 const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.md,
+    justifyContent: 'flex-end',
+    gap: space.md,
+    padding: space.md,
     borderRadius: radius.md,
   },
-  message: { flex: 1, paddingVertical: space.md },
-  action: { marginRight: -space.md, maxWidth: '45%' },
+  // An action that would leave the sentence less than this goes below it.
+  sentence: { flexGrow: 1, flexBasis: '60%', flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  message: { flex: 1, minWidth: 0 },
+  action: { flexShrink: 1, margin: -space.md },
 });

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGlide } from '@/hooks/useGlide';
 import { useIsDesktop } from '@/hooks/useIsDesktop';
 import { layout, makeStyles, motion, radius, space } from '@/theme';
+import { wrapEmail } from '@/utils/people';
 import { isStrayTap, type Press } from './double-tap';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -44,7 +45,7 @@ export function SheetPanel({ title, onClose, tall, step, footer, children }: She
       <Animated.View style={[styles.panel, shape, tall && styles.tall, { transform: [{ translateY }] }]}>
         <View style={styles.top}>
           <Text variant="title" role="heading" aria-level={2} numberOfLines={2} style={styles.title}>
-            {title}
+            {wrapEmail(title)}
           </Text>
           <IconButton icon={X} label={t('common.close')} onPress={onClose} />
         </View>
@@ -87,7 +88,7 @@ const useStyles = makeStyles((colors) => ({
     paddingRight: space.xs,
     paddingVertical: space.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: { gap: space.lg, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
   footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
 }));

@@ -1,6 +1,5 @@
 export const plans = {
   pro: 'Mynah Pro',
-  badge: 'Pro',
   headline: 'আপনার শো বেড়ে ওঠার জায়গা',
   notNow: 'এখন নয়',
   seePro: 'Pro দেখুন',

@@ -1,6 +1,5 @@
 export const plans = {
   pro: 'Mynah Pro',
-  badge: 'Pro',
   headline: 'Room for your show to grow',
   notNow: 'Not now',
   seePro: 'See Pro',

@@ -1,6 +1,5 @@
 export const plans = {
   pro: 'Mynah Pro',
-  badge: 'Pro',
   headline: 'आपके शो को बढ़ने की जगह',
   notNow: 'अभी नहीं',
   seePro: 'Pro देखें',

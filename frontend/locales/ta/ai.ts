@@ -12,7 +12,7 @@ export const ai = {
   runsLeft: 'இன்று {{most}}-இல் {{left}} மீதம்',
   usedUp: 'ஒரு எபிசோடுக்கு நாளொன்றுக்கு {{most}} முறை செய்யலாம். நாளை முயலுங்கள்.',
   notesReady: 'குறிப்புகள் சேர்ந்தன, சரிபாருங்கள்',
-  suggestion: 'AI எழুதியது',
+  suggestion: 'AI எழுதியது',
   use: 'இவற்றை வை',
   replace: 'என்னுடையதை மாற்று',
   addBelow: 'கீழே சேர்',

@@ -1,9 +1,8 @@
 export const plans = {
   pro: 'Mynah Pro',
-  badge: 'Pro',
   headline: 'உங்கள் ஷோ வளர இடம்',
   notNow: 'பிறகு',
-  seePro: 'Pro பற்றி',
+  seePro: 'Pro பற்றி அறிக',
   reasons: {
     private_podcasts: 'இலவசத் திட்டத்தில் {{limits.private_podcasts.free}} தனிப்பட்ட பாட்காஸ்ட் உண்டு.',
     monthly_episodes: 'இலவசத் திட்டத்தில் ஒரு பாட்காஸ்டுக்கு மாதம் {{limits.monthly_episodes.free}} எபிசோடுகள் உண்டு.',
