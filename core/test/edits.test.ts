@@ -171,6 +171,11 @@ test('a take that ran to its estimated end runs to its measured end', () => {
   expect([ends(28_000, 28_000), ends(31_000, 31_000), ends(20_000, 28_000)]).toEqual([30_000, 30_000, 20_000]);
 });
 
+test('a layer on the last moment of a take is still heard once the take measures shorter', () => {
+  const estimated = addLayer([{ ...first, trimEndMs: 30_200 }], effect, { segmentId: first.id, atMs: 30_200 });
+  expect(timelineOf(fitToMeasured(estimated, voice, 30_200)).layers).toMatchObject([{ startMs: 29_999 }]);
+});
+
 test('named segments become chapters, and a split take stays one', () => {
   const named = inOrder({ ...first, name: 'Welcome' }, segmentOf(voice), { ...second, name: 'Letters' });
   expect(chaptersOf(split(named, first.id, 5000, newId))).toEqual([

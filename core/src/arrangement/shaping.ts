@@ -125,15 +125,19 @@ export function split(segments: Arrangement, id: string, sourceMs: number, newId
 
 /**
  * Fits segments to the measured length of a source whose length was only estimated. One that ran to the estimated end
- * runs to the true end, so no audio is hidden.
+ * runs to the true end, so no audio is hidden, and a layer between the two ends moves to the true one.
  */
 export function fitToMeasured(segments: Arrangement, source: Source, estimatedMs: number): Segment[] {
+  const hostIds = segments.flatMap(({ id, sourceUrl }) => (sourceIdOf(sourceUrl) === source.id ? id : []));
   return segments.map((segment) => {
+    const { under } = segment;
+    const isPastEnd = under && hostIds.includes(under.segmentId) && under.atMs >= source.durationMs;
+    const placed = isPastEnd ? { ...segment, under: { ...under, atMs: source.durationMs - 1 } } : segment;
     const reachesEnd = segment.trimEndMs >= Math.min(estimatedMs, source.durationMs);
-    if (sourceIdOf(segment.sourceUrl) !== source.id || !reachesEnd) return segment;
+    if (sourceIdOf(segment.sourceUrl) !== source.id || !reachesEnd) return placed;
     const trimEndMs = source.durationMs;
     const trimStartMs = clamp(trimEndMs - LIMITS.shortestCropMs, 0, segment.trimStartMs);
-    const fitted = { ...segment, trimStartMs, trimEndMs };
+    const fitted = { ...placed, trimStartMs, trimEndMs };
     return keptMs(fitted) < Math.min(LIMITS.shortestCropMs, trimEndMs) ? { ...fitted, cuts: undefined } : fitted;
   });
 }
