@@ -3,3 +3,5 @@ export function useBackCloses(_open: boolean, _close: () => void) {}
 
 /** Resolves once a screen can be opened after something has closed. */
 export const whenHistorySettles = () => Promise.resolve();
+
+export function useKeptThroughBack() {}

@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 const isOnOwnEntry = () => (history.state as { covering?: true } | null)?.covering === true;
@@ -35,4 +36,13 @@ export function useBackCloses(open: boolean, close: () => void) {
       });
     };
   }, [open, backs]);
+}
+
+/**
+ * For a screen that such entries will cover. Until its first change of state, the router remembers a screen that was
+ * opened by a link or a reload without its key, and would build it anew on going back to it.
+ */
+export function useKeptThroughBack() {
+  const navigation = useNavigation();
+  useEffect(() => navigation.setParams(undefined), [navigation]);
 }

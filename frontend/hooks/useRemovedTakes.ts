@@ -12,7 +12,7 @@ import { toastError } from '@/stores/toast';
 export function useRemovedTakes(episodeId: string) {
   const workspace = useWorkspace();
   const draft = useWorkspaceState(({ drafts }) => drafts[episodeId]);
-  const { data: onServer = [], isLoading } = useQuery({
+  const { data: onServer = [] } = useQuery({
     queryKey: ['drafts', 'removed', episodeId],
     queryFn: () => segmentsApi.removed(episodeId),
     enabled: Boolean(draft?.server),
@@ -20,20 +20,18 @@ export function useRemovedTakes(episodeId: string) {
     meta: { persist: false },
   });
 
-  /** A failure is shown, and gives false. */
   async function restore(take: RemovedTake) {
     const sent = segmentsOfTakes([take]).filter((segment) => !isUnsent(draft?.files[mediaIdOf(segment)]));
     try {
       await fetchSources(workspace, sent);
+      editDraft(episodeId, (segments) => restoreTake(segments, take, newId));
     } catch (error) {
       toastError(error);
-      return false;
     }
-    return editDraft(episodeId, (segments) => restoreTake(segments, take, newId));
   }
 
   // The server has a take as it was last saved, which can be some edits before this device removed it.
   const elsewhere = onServer.filter((take) => !draft?.removed.some((own) => keyOfTake(own) === keyOfTake(take)));
   const takes = draft ? stillRemoved([...draft.removed, ...elsewhere], draft.segments) : [];
-  return { takes, isLoading: isLoading && takes.length === 0, restore };
+  return { takes, restore };
 }

@@ -30,11 +30,11 @@
       }
       * {
         scrollbar-width: thin;
+        outline-offset: 2px;
       }
       :focus-visible,
       input[type='range']:focus-visible + * {
         outline: 2px solid light-dark(#047857, #10b981);
-        outline-offset: 2px;
       }
       input:focus-visible,
       textarea:focus-visible,

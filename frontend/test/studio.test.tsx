@@ -118,6 +118,31 @@ test('an episode that was begun and deleted on this device does not open to take
   expect(screen.queryByText('Record') === null).toBe(true);
 });
 
+test('a merge that a refused file stopped goes on once that file is sent again', async () => {
+  const { server, id } = await openDraft();
+  server.verdict = 'processing_failed';
+  answer(`POST /episodes/${id}/merge`, () => Object.assign(server.episode, { merge: MERGED }));
+  await importFile(id, 'Guest.wav');
+  await renderPart(<StudioScreen episodeId={id} />);
+  await press('Merge');
+  await screen.findByText('Merge again');
+  server.verdict = undefined;
+  await fireEventAsync.press(screen.getAllByText('Try again').at(-1));
+  expect(await screen.findByText('Next: publish')).toBeOnTheScreen();
+});
+
+test('an episode that was deleted elsewhere is brought back with the edits made since', async () => {
+  const { episode, path } = await openStudio(twoTakes());
+  answer(`PUT ${path}/segments`, refusal(404, 'not_found'));
+  await perform('Move Welcome', 'later');
+  await screen.findByText(/^Deleted elsewhere/);
+  const saves = answer(`PUT ${path}/segments`, ({ body }) => ({ ...body, revision: 2 }));
+  answer(`POST /podcasts/${episode.podcastId}${path}/restore`, episode);
+  await press('Bring back');
+  await screen.findByText('Draft · saved');
+  expect(labelsOf(saves.mock.lastCall[0].body.segments)).toEqual(['Letters', 'Welcome']);
+});
+
 test('a refused merge and a failed one each say why', async () => {
   const { episode, path } = await openStudio(twoTakes());
   answer(`POST ${path}/merge`, refusal(400, 'too_long'));

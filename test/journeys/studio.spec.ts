@@ -63,11 +63,20 @@ test('a take is cropped, cut, split and given an effect on a phone', async ({ pa
 
   await button(page, 'Cut out').click();
   await typeTime(page, 'Cut from', '12');
-  await typeTime(page, 'Cut to', '१४,५');
+  await page.getByRole('textbox', { name: 'Cut to' }).fill('१४,५');
+  // A finger, unlike a mouse, takes no focus from the field.
+  const touches = [{ identifier: 0 }];
+  await button(page, /^Cut out 0/).dispatchEvent('touchstart', { touches, changedTouches: touches });
+  await button(page, 'Cut out 0:02.5').dispatchEvent('touchcancel', { changedTouches: touches });
   await button(page, 'Cut out 0:02.5').click();
   await page.getByRole('switch', { name: 'Shorten pauses' }).click();
   await slider('Fade in').fill('500');
   await button(page, 'Done').click();
+  await test.step('the playhead stays where the editor left it', async () => {
+    await page.waitForFunction(() => !history.state.covering);
+    await expectSaved(page);
+    await expect(button(page, 'Record here')).toBeVisible();
+  });
 
   await button(page, 'Edit Ding').click();
   await page.getByRole('radio', { name: 'An effect' }).click();
@@ -123,7 +132,11 @@ test('on a desktop, files are dropped in and keys do the rest', async ({ page, a
   await expectCards(page, ['Hello', 'Take 1', 'Hello', 'कहानी']);
 
   await expectSaved(page);
-  await button(page, 'Edit कहानी').click();
+  await button(page, 'Edit कहानी').press('Enter');
+  await expect(page.getByRole('region', { name: 'कहानी' })).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'Edit कहानी')).toBeFocused();
+  await page.keyboard.press('Enter');
   await expectAccessible(page);
   await button(page, 'Remove from episode').click();
   await expectSaved(page);

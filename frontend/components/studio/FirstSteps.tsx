@@ -2,7 +2,7 @@ import AudioLines from 'lucide-react-native/icons/audio-lines';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import Mic from 'lucide-react-native/icons/mic';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { Text } from '@/components/ui/Text';
 import { layout, makeStyles, space } from '@/theme';
@@ -13,10 +13,13 @@ const STEPS = [
   { name: 'merge', icon: AudioLines, color: 'accent' },
 ] as const;
 
-/** What the Studio shows until it has a voice. `compact` leaves room for the sounds that are already there. */
-export function FirstSteps({ compact }: { compact: boolean }) {
+const FULL_SIZE_HEIGHT = 640;
+
+/** What the Studio shows until it has a voice. It is smaller in a low window, and above sounds that are already there. */
+export function FirstSteps({ aboveSounds }: { aboveSounds: boolean }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const compact = useWindowDimensions().height < FULL_SIZE_HEIGHT || aboveSounds;
   return (
     <View style={[styles.page, compact && styles.compact]}>
       <View style={styles.intro}>

@@ -62,5 +62,5 @@ export function Pane({ pane: { shows, segment, close }, ...draft }: Props) {
 }
 
 const useStyles = makeStyles((colors) => ({
-  pane: { width: 390, borderLeftWidth: 1, borderLeftColor: colors.border, outlineOffset: -2 },
+  pane: { width: 390, borderLeftWidth: 1, borderLeftColor: colors.border },
 }));

@@ -75,7 +75,7 @@ export function SegmentCard({ row, lifted }: { row: Row; lifted: boolean }) {
         <Touchable
           aria-label={t('studio.edit', { name })}
           feedback="fade"
-          style={styles.face}
+          style={[styles.face, layers.length > 0 && styles.aboveChips]}
           onPress={() => openEditor(segment.id)}
         >
           <View style={styles.heading}>
@@ -118,15 +118,24 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
     outlineOffset: -2,
   },
+  aboveChips: { paddingBottom: 6 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 7 },
   chips: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: 6,
-    marginTop: -7,
+    marginTop: -2,
     paddingLeft: space.md,
     paddingBottom: 6,
   },
-  chip: { justifyContent: 'center', maxWidth: '100%', marginVertical: -6, borderRadius: radius.full },
+  chip: {
+    justifyContent: 'center',
+    maxWidth: '100%',
+    marginVertical: -6,
+    marginHorizontal: -space.sm,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.full,
+    outlineOffset: -space.sm,
+  },
   status: { paddingLeft: space.md, paddingBottom: 10 },
 });

@@ -26,7 +26,7 @@ function BedLine({ bed, says }: { bed: Bed; says: 'bedUnderOne' | 'bedUnderSever
   return (
     <Touchable feedback="fade" style={styles.bed} onPress={() => openEditor(bed.id)}>
       <Icon icon={iconOf(bed)} size={14} color={color} />
-      <Text variant="pill" color={color} align="left" numberOfLines={2} style={styles.bedWords}>
+      <Text variant="pill" color={color} align="left" style={styles.bedWords}>
         {t(`studio.${says}`, { name: titleOf(bed) })}
       </Text>
       <Icon icon={SlidersHorizontal} size={16} color={color} />
@@ -89,7 +89,7 @@ export const SegmentList = memo(function SegmentList({ segments, sources, openId
       renderItem={renderRow}
       onMove={onMove}
       reveal={addedId}
-      header={segments.some(isVoice) ? undefined : <FirstSteps compact={segments.length > 0} />}
+      header={segments.some(isVoice) ? undefined : <FirstSteps aboveSounds={segments.length > 0} />}
       footer={
         <>
           {waitingBeds.map((bed) => (
@@ -120,7 +120,9 @@ const styles = StyleSheet.create({
     paddingRight: 15,
     paddingBottom: space.xs,
     borderRadius: radius.md,
+    marginLeft: -10,
+    paddingLeft: 10,
     outlineOffset: -6,
   },
-  bedWords: { flex: 1 },
+  bedWords: { flex: 1, paddingTop: space.sm, paddingBottom: 6 },
 });

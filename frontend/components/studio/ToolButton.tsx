@@ -10,14 +10,17 @@ interface Props {
   label: string;
   onPress?: () => void;
   disabled?: boolean;
+  /** For a tool that shows more controls: whether it does now. */
+  open?: boolean;
 }
 
 /** An icon over its name. Those in a row share its width. */
-export function ToolButton({ icon, label, ...press }: Props) {
+export function ToolButton({ icon, label, open, ...press }: Props) {
+  const color = open ? 'accent' : 'text';
   return (
-    <Touchable style={styles.tool} {...press}>
-      <Icon icon={icon} size={22} color="text" />
-      <Text variant="pill" align="center">
+    <Touchable aria-expanded={open} style={styles.tool} {...press}>
+      <Icon icon={icon} size={22} color={color} />
+      <Text variant="pill" color={color} align="center">
         {label}
       </Text>
     </Touchable>

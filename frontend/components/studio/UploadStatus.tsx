@@ -15,17 +15,23 @@ interface Props {
   sourceId: string;
   /** Says which segment it is about, where no card does. */
   titled?: boolean;
+  /** A refused file was removed, or is being sent again. */
+  onMended?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** How far a segment's audio is on its way to the server, or why it was refused. Nothing once it is there. */
-export function UploadStatus({ segment, sourceId, titled, style }: Props) {
+export function UploadStatus({ segment, sourceId, titled, onMended, style }: Props) {
   const { t } = useTranslation();
   const { remove } = useStudio();
   const upload = useUpload(sourceId);
   if (!upload) return null;
   const { state, progress } = upload;
   const name = titleOf(segment);
+  const mending = (mend: () => void) => () => {
+    mend();
+    onMended?.();
+  };
   return (
     <View style={[styles.status, style]}>
       {titled && (
@@ -39,9 +45,9 @@ export function UploadStatus({ segment, sourceId, titled, style }: Props) {
             {t('studio.upload.refused', { reason: errorMessage(upload.error) })}
           </Text>
           <View style={styles.actions}>
-            <Chip label={t('common.retry')} onPress={() => retryUpload(sourceId)} />
+            <Chip label={t('common.retry')} onPress={mending(() => retryUpload(sourceId))} />
             <Chip label={t('studio.upload.saveCopy')} onPress={() => void saveLocalCopy(sourceId)} />
-            <Chip label={t('studio.remove')} onPress={() => remove(segment)} />
+            <Chip label={t('studio.remove')} onPress={mending(() => remove(segment))} />
           </View>
         </View>
       ) : (

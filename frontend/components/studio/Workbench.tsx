@@ -2,7 +2,7 @@ import { planMix } from '@mynah/core/mix/plan';
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Recorder } from '@/components/recorder/Recorder';
-import { Notice } from '@/components/ui/Notice';
+import { useKeptThroughBack } from '@/hooks/useBackCloses';
 import type { useDraft } from '@/hooks/useDraft';
 import { useIsDesktop } from '@/hooks/useIsDesktop';
 import { useMerge } from '@/hooks/useMerge';
@@ -11,13 +11,13 @@ import { usePreview } from '@/hooks/usePreview';
 import { redo, undo } from '@/services/drafts/editing';
 import { importFiles } from '@/services/drafts/importing';
 import { space } from '@/theme';
-import { errorMessage } from '@/utils/errors';
 import { AddBar } from './AddBar';
 import { DropZone } from './DropZone';
 import { MergeNotice } from './merge/MergeNotice';
 import { MergeSheet } from './merge/MergeSheet';
 import { Overview } from './Overview';
 import { Pane } from './Pane';
+import { SaveNotice } from './SaveNotice';
 import { SegmentList } from './SegmentList';
 import { studioActions } from './studio-actions';
 import { StudioContext } from './studio-context';
@@ -39,6 +39,7 @@ export function Workbench({ episodeId, draft }: { episodeId: string; draft: Retu
   const [recording, setRecording] = useState<{ atMs?: number }>();
   const [addedId, setAddedId] = useState<string>();
   usePodcastTheme(episodeId);
+  useKeptThroughBack();
 
   useStudioKeys({
     sheets: !desktop && pane.shows === 'editor' ? 1 : 0,
@@ -66,7 +67,7 @@ export function Workbench({ episodeId, draft }: { episodeId: string; draft: Retu
         <View style={styles.main}>
           <StudioHeader draft={draft} status={merging.episode?.status} onMerge={hasAudio ? merge : undefined} />
           <View style={styles.top}>
-            {!!draft.saveError && <Notice message={errorMessage(draft.saveError)} />}
+            <SaveNotice draft={draft} />
             {hasAudio && <Overview plan={plan} sources={sources} onRecordAt={(atMs) => setRecording({ atMs })} />}
             <MergeNotice merging={merging} onOpen={() => setMergeOpen(true)} />
           </View>

@@ -117,7 +117,8 @@ function Rows<Item>({ items, keys, renderItem, reveal, draggedKey, ...props }: R
   useEffect(() => void scrollTo(reveal), [reveal]);
 
   return (
-    <ScrollView ref={scroller} contentContainerStyle={props.contentStyle}>
+    // With no rows to tab to, the keyboard needs the list itself to scroll it.
+    <ScrollView ref={scroller} tabIndex={keys.length === 0 ? 0 : undefined} contentContainerStyle={props.contentStyle}>
       <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>{props.header}</View>
       <View style={{ height: virtualizer.getTotalSize() }}>
         {virtualizer.getVirtualItems().map(({ key, index, start }) => (

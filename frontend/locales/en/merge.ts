@@ -1,7 +1,7 @@
 export const merge = {
   action: 'Merge',
   progress: 'Merge progress',
-  waiting: 'Getting ready',
+  waiting: 'Getting ready to merge',
   waitingMessage: 'Merging starts once your audio and edits have reached Mynah. Keep the app open until then.',
   offline: {
     waiting: 'Your episode is safe on this device. Keep Mynah open, and merging starts once you’re connected.',

@@ -2,8 +2,8 @@ export const studio = {
   title: 'ஸ்டுடியோ',
   redo: 'மீண்டும் செய்',
   saveStates: {
-    saving: 'சேமிக்கிறது… · {{status}}',
-    saved: 'சேமித்தது · {{status}}',
+    saving: '{{status}} · சேமிக்கிறது…',
+    saved: '{{status}} · சேமித்தது',
     local: 'சாதனத்தில் சேமித்தது',
     refused: 'சாதனத்தில் சேமித்தது',
     failed: 'சேமிக்கவில்லை',

@@ -10,6 +10,7 @@ import { audioLengthOf } from '../device/audio-length';
 import { exclusively } from '../device/locks';
 import { records } from '../device/records';
 import { files } from '../files';
+import { seekable } from '../files/seekable';
 import { stingOf } from '../sounds/theme';
 import { emptyDraft, keptMediaIds, type Draft, type LocalFile } from './draft';
 import { commit, newId } from './editing';
@@ -68,7 +69,7 @@ export function destinationOf({ id, podcastId, title, segments }: Draft) {
 /** A plain bar of the length that the device's player finds. The server's measurement replaces it. */
 export async function estimate(path: string): Promise<Measurement> {
   const uri = await files.uriOf(path);
-  const durationMs = (uri && (await audioLengthOf(uri))) || LIMITS.shortestCropMs;
+  const durationMs = (uri && (await audioLengthOf(await seekable(uri).catch(() => uri)))) || LIMITS.shortestCropMs;
   return { durationMs, lufs: ASSUMED_LUFS, peakDb: 0, levels: '', peaks: '' };
 }
 

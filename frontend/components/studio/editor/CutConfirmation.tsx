@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/theme';
 import { formatExact } from '../segment-look';
+import { finishTyping } from './TimeField';
 
 interface Props {
   lengthMs: number;
@@ -20,7 +21,7 @@ export function CutConfirmation({ lengthMs, onCancel, onConfirm }: Props) {
       <Text variant="summary" role="status">
         {t('editor.cutHint')}
       </Text>
-      <View style={styles.buttons}>
+      <View onTouchStart={finishTyping} style={styles.buttons}>
         <Button variant="secondary" label={t('common.cancel')} onPress={onCancel} />
         <Button
           icon={Scissors}

@@ -56,7 +56,7 @@ export function SegmentEditor({ segment, segments, sources, onClose }: EditorPro
               roomMs={longestOverlapMs(before, segment)}
               onChange={(overlapMs) => edit((all) => adjust(all, segment.id, { overlapMs }))}
             />
-            <Text variant="caption" numberOfLines={2} style={styles.hint}>
+            <Text variant="caption" style={styles.hint}>
               {t('editor.crossfadeHint', { name: titleOf(before) })}
             </Text>
           </>

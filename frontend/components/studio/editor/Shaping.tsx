@@ -114,7 +114,12 @@ export function Shaping({ segments, slot, source }: Props) {
           disabled={!!cut}
           onPress={() => edit((all) => split(all, id, cursor.read(), newId), t('editor.splitDone'))}
         />
-        <ToolButton icon={Scissors} label={t('editor.cutOut')} disabled={!!cut} onPress={startCut} />
+        <ToolButton
+          icon={Scissors}
+          label={t('editor.cutOut')}
+          open={!!cut}
+          onPress={cut ? () => setCut(undefined) : startCut}
+        />
         <PlayButton
           label={t('studio.play')}
           playing={cursor.playing}

@@ -3,7 +3,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { Keyboard, TextInput, View } from 'react-native';
 import { Field } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
 import { fieldBox } from '@/components/ui/Input';
@@ -17,6 +17,9 @@ export const NUDGE_MS = 100;
 /** Lengths are shown rounded, so a typed time this far past the end still means the end. */
 const ROUNDING_MS = 500;
 const DIGIT_WIDTH = 9;
+
+/** On a phone a button takes no focus from a field, and so would act on the time from before the typing. */
+export const finishTyping = () => Keyboard.dismiss();
 
 interface Props {
   label: string;

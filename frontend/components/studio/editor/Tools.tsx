@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/theme';
 import { useStudio } from '../studio-context';
 import { ToolButton } from '../ToolButton';
+import { finishTyping } from './TimeField';
 import { ZOOM_STEP, type Zoom } from './useZoom';
 
 /** A sound is played with this much of the words on each side of it. */
@@ -13,7 +14,11 @@ export const CONTEXT_MS = 2000;
 
 /** The row of tools around an editor's play button. */
 export function Tools({ children }: { children: ReactNode }) {
-  return <View style={styles.tools}>{children}</View>;
+  return (
+    <View onTouchStart={finishTyping} style={styles.tools}>
+      {children}
+    </View>
+  );
 }
 
 export function ZoomTool({ zoom, aboutMs }: { zoom: Zoom; aboutMs: () => number }) {

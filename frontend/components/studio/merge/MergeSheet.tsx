@@ -45,10 +45,10 @@ function Summary({ merging: { stage, progress, error }, segments }: Pick<Props, 
   );
 }
 
-function Uploads({ segments }: { segments: Arrangement }) {
+function Uploads({ merging, segments }: Pick<Props, 'merging' | 'segments'>) {
   const bySource = new Map(segments.map((segment) => [mediaIdOf(segment), segment]));
   return [...bySource].map(([sourceId, segment]) => (
-    <UploadStatus key={sourceId} segment={segment} sourceId={sourceId} titled />
+    <UploadStatus key={sourceId} segment={segment} sourceId={sourceId} titled onMended={merging.start} />
   ));
 }
 
@@ -85,7 +85,7 @@ export function MergeSheet({ title, segments, merging, open, onClose }: Props) {
     <Sheet title={title} open={open && stage !== 'none'} onClose={close}>
       <Summary merging={merging} segments={segments} />
       {stage === 'running' && <ProgressBar label={t('merge.progress')} value={progress} height={8} />}
-      {(stage === 'waiting' || stage === 'failed') && <Uploads segments={segments} />}
+      {(stage === 'waiting' || stage === 'failed') && <Uploads merging={merging} segments={segments} />}
       {(stage === 'waiting' || stage === 'running') && (
         <Button variant="secondary" label={t('merge.cancel')} onPress={cancel} />
       )}

@@ -1,0 +1,23 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/ui/Notice';
+import type { useDraft } from '@/hooks/useDraft';
+import { restoreEpisode } from '@/hooks/useEpisodes';
+import { hasStatus } from '@/services/api/api-error';
+import { errorMessage } from '@/utils/errors';
+import { useStudio } from './studio-context';
+
+/** Why the draft is not being saved, if the server or the device refuses it. */
+export function SaveNotice({ draft: { saveError, podcastId, retry } }: { draft: ReturnType<typeof useDraft> }) {
+  const { t } = useTranslation();
+  const client = useQueryClient();
+  const { episodeId } = useStudio();
+  const restoring = useMutation({
+    mutationFn: () => restoreEpisode(client, { id: episodeId, podcastId: podcastId! }),
+    onSuccess: retry,
+  });
+  if (!saveError) return null;
+  if (!hasStatus(saveError, 404)) return <Notice message={errorMessage(saveError)} />;
+  const action = { label: t('drafts.bringBack'), onPress: () => restoring.mutate() };
+  return <Notice message={t('drafts.deletedElsewhere')} action={action} />;
+}
