@@ -139,6 +139,14 @@ describe("an operator's pack", () => {
   });
 
   test.each([
+    ['NFC', 'NFD'],
+    ['NFD', 'NFC'],
+  ])('finds a name typed in %s and stored in %s', async (typed, stored) => {
+    await load([{ ...knock, file: 'கொடி.wav'.normalize(typed) }], { ['கொடி.wav'.normalize(stored)]: KNOCK });
+    expect(await library()).toMatchObject([{ id: 'knock' }]);
+  });
+
+  test.each([
     [{ licence: undefined }, 'Clip "bad", field licence: It is missing.'],
     [{ kind: 'song' }, 'Clip "bad", field kind: Invalid option'],
     [{ looppoints: LOOP }, 'Clip "bad": Unrecognized key: "looppoints"'],

@@ -1,9 +1,12 @@
+import { writeFile } from 'node:fs/promises';
 import { freePort } from '@mynah/dev/free-port';
 import { afterEach, expect, test, vi } from 'vitest';
+import { loadEnvFile } from '../src/config/env-file';
 import { readSettings } from '../src/config/settings';
 import { createContext } from '../src/context';
 import { createIntegrations } from '../src/integrations/integrations';
 import { prepare } from '../src/lifecycle';
+import { withScratchFile } from '../src/scratch';
 import { TEST_ENVIRONMENT } from './support/environment';
 
 const settingsWith = (changes: object) => readSettings({ ...TEST_ENVIRONMENT, ...changes });
@@ -38,6 +41,15 @@ test('settings are read as people write them', () => {
     port: 3000,
     trustedProxies: ['::1', '10.0.0.0/8'],
   });
+});
+
+test('a settings file saved by Notepad keeps its first line, and the environment comes before it', async () => {
+  vi.stubEnv('S3_BUCKET', undefined).stubEnv('PORT', '80');
+  await withScratchFile(async (path) => {
+    await writeFile(path, '\uFEFFS3_BUCKET=media\r\nPORT=3000\r\n');
+    loadEnvFile(path);
+  });
+  expect([process.env.S3_BUCKET, process.env.PORT]).toEqual(['media', '80']);
 });
 
 test('an unreachable database is named without its password, with what to do', async () => {

@@ -37,9 +37,12 @@ test.each([
   ['websiteUrl', '//example.org', 'https://example.org'],
   ['websiteUrl', 'asha@example.org', undefined],
   ['websiteUrl', '@night.tales', undefined],
+  ['language', ' HI', 'hi'],
+  ['language', 'xx', undefined],
+  ['language', 'constructor', undefined],
   ['trackingPrefix', '\u200Ehttps://example.org/e/\u200B', 'https://example.org/e/'],
-])('the %s %j gives %s', (field, text, address) => {
-  expect(podcastChangeSchema.safeParse({ [field]: text }).data?.[field]).toBe(address);
+])('the %s %j gives %s', (field, text, value) => {
+  expect(podcastChangeSchema.safeParse({ [field]: text }).data?.[field]).toBe(value);
 });
 
 test('a title is confirmed without the marks in it that cannot be seen or typed', () => {

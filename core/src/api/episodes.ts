@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { chapterSchema } from '../arrangement/chapters';
 import { idSchema, instantSchema, line, paragraphs } from './common';
 
-export const mergeSchema = z.object({
+const mergeSchema = z.object({
   status: z.enum(['none', 'running', 'done', 'failed', 'stale']),
   /** From 0 to 1. */
   progress: z.number(),

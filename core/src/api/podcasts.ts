@@ -1,3 +1,4 @@
+import ISO6391 from 'iso-639-1';
 import { z } from 'zod';
 import { CATEGORIES } from '../categories';
 import { ROLES } from '../roles';
@@ -12,7 +13,7 @@ export const languageSchema = z
   .string()
   .trim()
   .toLowerCase()
-  .regex(/^[a-z]{2}$/, 'Use a two-letter ISO 639-1 code, such as "en" or "hi".');
+  .refine((code): boolean => ISO6391.validate(code), 'Use a two-letter ISO 639-1 code, such as "en" or "hi".');
 
 /** An address that can be left out. An emptied field clears it. */
 const optionalAddress = (tidy: (text: string) => string, isRight: (text: string) => boolean, rule: string) =>

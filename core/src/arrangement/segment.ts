@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idSchema as id, lineOrEmpty } from '../api/common';
 import { LIMITS } from '../limits';
 
-export const SEGMENT_KINDS = ['recording', 'upload', 'music', 'sfx'] as const;
+const SEGMENT_KINDS = ['recording', 'upload', 'music', 'sfx'] as const;
 export type SegmentKind = (typeof SEGMENT_KINDS)[number];
 
 export const DEFAULT_BED_VOLUME = 0.5;

@@ -4,8 +4,8 @@ import { levelsOf, waveformBars, type Measurement } from '../audio/source';
 import { perObject } from '../memo';
 import { firstPassing, sum } from '../numbers';
 
-export const VOICE_LUFS = -16;
-export const MUSIC_LUFS = -18;
+const VOICE_LUFS = -16;
+const MUSIC_LUFS = -18;
 export const MOST_BOOST_DB = 30;
 /** Where the merge's limiter holds peaks. It leaves room under −1 dBTP for the noise that encoding adds. */
 export const CEILING_DB = -2;

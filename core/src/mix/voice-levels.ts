@@ -27,11 +27,8 @@ function stepsOf(stretches: readonly Stretch[], count: number): number[] {
 /** Above this level a sound is a knock. They are rare: a second in all, more in a long take and less in a short one. */
 function knockLufs(speechLevels: number[]): number {
   const mostKnocks = Math.floor(clamp(1000 / LEVEL_STEP_MS, speechLevels.length / 100, speechLevels.length / 4));
-  return (
-    Float32Array.from(speechLevels)
-      .sort()
-      .at(-mostKnocks - 1)! + KNOCK_DB
-  );
+  const rising = Float32Array.from(speechLevels).sort();
+  return rising[rising.length - 1 - mostKnocks]! + KNOCK_DB;
 }
 
 /** Levels a take by the words that are kept. What was cut away, and a clap or a bump of the microphone, do not count. */

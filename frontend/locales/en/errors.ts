@@ -46,6 +46,7 @@ export const errors = {
   comments_closed: 'You can’t comment on this show.',
   thread_closed: 'This conversation takes no more messages.',
   too_many_segments: 'An episode can hold up to 1,000 segments.',
+  too_many_repeats: 'This bed is too short to repeat for so long. Choose a longer one.',
   too_long: 'An episode can be up to 6 hours long.',
   duplicate_segment: 'That is already in the episode.',
   unknown_segment: 'That is no longer in the episode.',

@@ -1,4 +1,5 @@
 /** Reads a pack from its folder. What is wrong with it is told in words that its maker can act on. */
+import { existsSync } from 'node:fs';
 import { readFile, realpath, stat } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
@@ -86,7 +87,11 @@ function requireInside(root: string, file: string): string {
 }
 
 async function locate(root: string, name: string): Promise<string> {
-  const named = requireInside(root, path.resolve(root, name.replaceAll('\\', '/')));
+  // A Mac decomposes the accents and vowel signs in a file's name, and other systems tell the two forms apart.
+  const forms = [name, name.normalize('NFC'), name.normalize('NFD')].map((form) =>
+    path.resolve(root, form.replaceAll('\\', '/')),
+  );
+  const named = requireInside(root, forms.find(existsSync) ?? forms[0]!);
   const target = await realpath(named);
   const stats = await stat(requireInside(root, target));
   if (!stats.isFile()) throw new OperatorError('This is not a file.');
