@@ -3,11 +3,14 @@ import { problemWith } from '@mynah/core/arrangement/problems';
 import { isBed, sequenceOf } from '@mynah/core/arrangement/segment';
 import { sourceOfClip } from '@mynah/core/api/library';
 import { planMix } from '@mynah/core/mix/plan';
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
 import { auditionOf, clipMsAt, turnedTo } from '@/services/sounds/audition';
 import { soundOfClip } from '@/services/sounds/clips';
 import { entriesOf } from '@/services/sounds/entries';
 import { place, usualPlacement, waysToPlace } from '@/services/sounds/placement';
 import { searchOver } from '@/services/sounds/search';
+import { suggestionsFor, SUITED_CLIPS } from '@/services/sounds/suggestions';
 import { dbAt, inOrder, newId, segmentOf, sourcesOf, sourceWith } from '../../core/test/support';
 import { aClip, bundled, CAFE, LIBRARY, RAIN } from './support/clips';
 
@@ -23,7 +26,7 @@ const cards = (segments) => sequenceOf(segments).map(({ label }) => label);
 const beds = (segments) => segments.filter(isBed).map(({ label, bed }) => [label, bed.segmentIds]);
 
 describe('search', () => {
-  const search = searchOver(entriesOf([...LIBRARY, aClip('शुभ रात्रि')]));
+  const search = searchOver(entriesOf([...LIBRARY, aClip('शुभ रात्रि'), aClip('Doorbell'), aClip('Stream')]));
   const found = (text) => search(text).map(({ main }) => main.name);
 
   test.each([
@@ -35,6 +38,8 @@ describe('search', () => {
     ['whooshes', 'Whoosh'],
     ['cricket', 'Awkward Crickets'],
     ['drumroll', 'Drum Roll'],
+    ['door bell', 'Doorbell'],
+    ['talba', 'Monsoon Letters'],
     ['tabla', 'Monsoon Letters'],
     ['carnatic', 'Monsoon Letters'],
     ['lofi', 'Late Train Home'],
@@ -47,6 +52,7 @@ describe('search', () => {
   ])('"%s" finds %s first', (text, name) => expect(found(text)[0]).toBe(name));
 
   test('guesses at typos only when nothing else matches', () => {
+    expect(found('scream')).toEqual([]);
     expect(found('rain')).not.toContain('Late Train Home');
     for (const text of ['xqzzy', '"*(', 'q'.repeat(100_000)]) expect(found(text)).toEqual([]);
   });
@@ -79,6 +85,15 @@ describe('one tap', () => {
       ['Monsoon Letters', 'all'],
     ]);
   });
+});
+
+test('suggests effects one by one, and only those that the library has', () => {
+  const indian = entriesOf([aClip('Auto Rickshaw', { category: 'indian' }), bundled('temple-bell')]);
+  expect(suggestionsFor('Religion & Spirituality', indian)).toEqual([indian[1]]);
+  const designs = ['effects', 'ambience']
+    .flatMap((folder) => readdirSync(path.join(__dirname, '../../sounds', folder), { recursive: true }))
+    .map((file) => path.basename(file, '.ts'));
+  expect(designs).toEqual(expect.arrayContaining(Object.values(SUITED_CLIPS).flat()));
 });
 
 test('music under one take leaves the earlier music under the others', () => {

@@ -77,6 +77,7 @@ test('suggests, filters by tile, mood and length, and searches every shelf', asy
   expect(listed()).toEqual(['Late Train Home', 'Porch Light', 'Monsoon Letters']);
   await press('Sad', 'radio');
   expect(listed()).toEqual(['Late Train Home']);
+  expect(screen.getByRole('heading', { name: 'Sad' })).toBeOnTheScreen();
   await press('Acoustic', 'radio');
   await press('Clear filters');
   await press('Length');
@@ -108,6 +109,9 @@ test('keeps its search when it is drawn anew, until it is closed', async () => {
   expect(await drawAnew()).toHaveDisplayValue('rain');
   await press('Close');
   expect(await drawAnew()).toHaveDisplayValue('');
+  await press('Add Porch Light');
+  await drawAnew();
+  expect(screen.queryByLabelText('Undo')).toBeNull();
 });
 
 test('filters sounds of my own by their length as cropped', async () => {

@@ -17,7 +17,7 @@ import { LiveWaveform } from './LiveWaveform';
 import { MicrophoneChoice } from './MicrophoneChoice';
 import { RecorderControls } from './RecorderControls';
 import { SoundPads } from './SoundPads';
-import { TakeClock } from './TakeClock';
+import { TakeClock, type Remark } from './TakeClock';
 
 const REMARK_MS = 2500;
 const ROOMY_HEIGHT = 730;
@@ -30,12 +30,12 @@ function warningOf({ phase, isHeldUp, recent, capture }: SessionState) {
 
 /** A few words under the clock that confirm a tap. A toast would cover the clock. */
 function useRemark() {
-  const [remark, setRemark] = useState<{ text: string }>();
+  const [remark, setRemark] = useState<Remark>();
   useEffect(() => {
     const timer = remark && setTimeout(() => setRemark(undefined), REMARK_MS);
     return () => clearTimeout(timer);
   }, [remark]);
-  return [remark?.text, (text: string) => setRemark({ text })] as const;
+  return [remark, (text: string, isDone = true) => setRemark({ text, isDone })] as const;
 }
 
 /** The recorder with a microphone open. Only the clock, the waveform and the meter draw anew with each reading. */
@@ -59,7 +59,10 @@ export function Booth({ session }: { session: RecordingSession }) {
     say(t('recorder.placed', { name: clip.name, time: now() }));
   }
 
-  const redo = () => say(t(session.redoLastSentence() ? 'recorder.redone' : 'recorder.nothingToRedo'));
+  function redo() {
+    const isDone = session.redoLastSentence();
+    say(t(isDone ? 'recorder.redone' : 'recorder.nothingToRedo'), isDone);
+  }
 
   return (
     <View style={styles.booth}>

@@ -5,6 +5,8 @@ import { useStore } from 'zustand';
 import { Header } from '@/components/ui/Header';
 import { useRecordingSession } from '@/hooks/useRecordingSession';
 import { usePutOffSignIn } from '@/hooks/useSignInDue';
+import { i18n } from '@/locales';
+import { DeviceError } from '@/services/device/device-error';
 import { importFiles } from '@/services/drafts/importing';
 import { useWorkspaceState } from '@/services/drafts/workspace';
 import { toastError, useToast } from '@/stores/toast';
@@ -22,6 +24,10 @@ interface Props {
   onClose: () => void;
 }
 
+/** The usual words for a full disk say that saving failed, and here it did not. */
+const reasonFor = (cause: unknown) =>
+  cause instanceof DeviceError && cause.code === 'storage_full' ? i18n.t('recorder.outOfSpace') : errorMessage(cause);
+
 function OpenRecorder({ episodeId, atMs, onAdded, onClose }: Props) {
   const { t } = useTranslation();
   const session = useRecordingSession(episodeId, atMs);
@@ -37,7 +43,7 @@ function OpenRecorder({ episodeId, atMs, onAdded, onClose }: Props) {
     if (segmentId) onAdded?.(segmentId);
     if (!cause) return;
     if (!segmentId) return toastError(cause);
-    useToast.setState({ shown: { message: t('recorder.cutShort', { reason: errorMessage(cause) }), failed: true } });
+    useToast.setState({ shown: { message: t('recorder.cutShort', { reason: reasonFor(cause) }), failed: true } });
   });
   useEffect(() => {
     if (outcome) leave(outcome);

@@ -76,7 +76,7 @@ export function SoundPads({ session, compact, onPlace }: Props) {
             onPress={() => (isChanging ? openChooser(pad) : onPlace?.(clip))}
           >
             <Icon icon={isChanging ? Pencil : iconOfClip(clip)} size={compact ? 18 : 22} color="effects" />
-            <Text variant="pill" align="center">
+            <Text variant="pill" size={compact ? 11 : 12} align="center">
               {clip.name}
             </Text>
           </Touchable>
@@ -100,16 +100,15 @@ const useStyles = makeStyles((colors) => ({
     flexGrow: 1,
     flexBasis: '30%',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: 2,
-    minHeight: 52,
-    padding: 2,
+    paddingHorizontal: 2,
+    paddingVertical: space.sm,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.lg,
     backgroundColor: colors.card,
   },
-  roomy: { gap: 6, minHeight: 76 },
+  roomy: { gap: 6, minHeight: 76, paddingTop: 15 },
   changing: { borderStyle: 'dashed', borderColor: colors.effects },
   hint: { marginTop: space.sm },
 }));

@@ -1,5 +1,6 @@
 import { formatClock } from '@mynah/core/clock';
 import Check from 'lucide-react-native/icons/check';
+import Info from 'lucide-react-native/icons/info';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -20,10 +21,16 @@ const CAPTIONS = {
 
 const figureOf = ({ phase, count, keptMs }: SessionState) => (phase === 'countdown' ? `${count}` : formatClock(keptMs));
 
+export interface Remark {
+  text: string;
+  /** False if the tap that it answers did nothing. */
+  isDone: boolean;
+}
+
 interface Props {
   session: RecordingSession;
   /** Shown in place of the usual caption. */
-  remark: string | undefined;
+  remark: Remark | undefined;
   compact: boolean;
 }
 
@@ -31,7 +38,8 @@ export function TakeClock({ session, remark, compact }: Props) {
   const { t } = useTranslation();
   const phase = useStore(session.store, (state) => state.phase);
   const figure = useStore(session.store, figureOf);
-  const color = remark ? 'accent' : 'secondary';
+  const color = remark?.isDone ? 'accent' : 'secondary';
+  const remarkIcon = remark && (remark.isDone ? Check : Info);
   return (
     <View style={styles.clock}>
       <Text
@@ -47,10 +55,10 @@ export function TakeClock({ session, remark, compact }: Props) {
       </Text>
       <View style={styles.caption}>
         {(phase === 'recording' || phase === 'paused') && (
-          <Icon icon={remark ? Check : ShieldCheck} size={14} color={color} />
+          <Icon icon={remarkIcon ?? ShieldCheck} size={14} color={color} />
         )}
         <Text variant="caption" color={color} align="center" style={styles.words}>
-          {remark ?? t(CAPTIONS[phase])}
+          {remark?.text ?? t(CAPTIONS[phase])}
         </Text>
       </View>
     </View>

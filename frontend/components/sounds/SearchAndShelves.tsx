@@ -17,7 +17,7 @@ export function SearchAndShelves({ browsing, shelves, placeholder }: Props) {
   const { t } = useTranslation();
   const label = t('sounds.search.label');
   return (
-    <View style={styles.top}>
+    <View style={[styles.top, shelves && styles.underHeader]}>
       <SearchInput
         label={label}
         placeholder={placeholder ?? label}
@@ -41,6 +41,7 @@ export function SearchAndShelves({ browsing, shelves, placeholder }: Props) {
 }
 
 const styles = StyleSheet.create({
-  top: { paddingTop: space.md, paddingHorizontal: space.md },
+  top: { paddingHorizontal: space.md },
+  underHeader: { paddingTop: space.md },
   tabs: { paddingTop: space.xs },
 });

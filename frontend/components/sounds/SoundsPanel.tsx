@@ -2,7 +2,7 @@ import type { Segment } from '@mynah/core/arrangement/segment';
 import Mic from 'lucide-react-native/icons/mic';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { titleOf } from '@/components/studio/segment-look';
@@ -15,6 +15,7 @@ import { useDraft } from '@/hooks/useDraft';
 import { useLibrary } from '@/hooks/useLibrary';
 import { useMySounds } from '@/hooks/useMySounds';
 import { usePodcast } from '@/hooks/usePodcasts';
+import { endUndoOffer } from '@/services/sounds/adding';
 import type { Clip } from '@/services/sounds/clips';
 import { entriesOf, ownEntriesOf, SHELVES, shelfOf, type Entry } from '@/services/sounds/entries';
 import { offeredClip } from '@/services/sounds/filters';
@@ -59,6 +60,9 @@ export function SoundsPanel({ onClose, ...destination }: Destination & { onClose
   const [asking, setAsking] = useState<{ clip: Clip; playheadMs: number }>();
   const shelf = browsing.query ? undefined : browsing.shelf;
   const wantedCut = cutNamedIn(browsing.query) ?? cut;
+  // On a phone, the Undo of the sound added a moment ago would lie over the search field.
+  const staysOpen = !destination.onPlaced;
+  useEffect(() => (staysOpen ? undefined : endUndoOffer()), [staysOpen]);
 
   function close() {
     onClose();

@@ -57,7 +57,15 @@ export function Tile({ label, artwork, selected, onPress }: Props) {
 
 const useStyles = makeStyles((colors) => ({
   target: { borderRadius: radius.lg, outlineOffset: -2 },
-  tile: { flexGrow: 1, minWidth: 112, minHeight: 76, padding: 10, borderRadius: radius.lg, overflow: 'hidden' },
+  tile: {
+    flexGrow: 1,
+    minWidth: 112,
+    minHeight: 76,
+    padding: 10,
+    paddingBottom: space.xl,
+    borderRadius: radius.lg,
+    overflow: 'hidden',
+  },
   picture: { position: 'absolute', right: 0, bottom: -6, opacity: 0.35 },
   ring: {
     position: 'absolute',

@@ -2,7 +2,7 @@ import type { Category } from '@mynah/core/categories';
 import { useDeferredValue, useMemo } from 'react';
 import type { Entry, Shelf } from '@/services/sounds/entries';
 import { choicesIn, filtered, type Filters } from '@/services/sounds/filters';
-import { bundledFirst, byShelf, suggestedFirst, type Line } from '@/services/sounds/listing';
+import { bundledFirst, byShelf, suggestedFirst, underFilters, type Line } from '@/services/sounds/listing';
 import { searchOver } from '@/services/sounds/search';
 import { useSoundChoices } from '@/stores/sound-choices';
 import { changeSoundView, useSoundViews } from '@/stores/sound-views';
@@ -32,7 +32,7 @@ export function useBrowsing(entries: readonly Entry[], { viewKey, firstShelf, ca
     if (query) return byShelf(search(query));
     const left = filtered(shelved, filters, collections);
     if (isOutOfReach && shelf !== 'mine') return bundledFirst(left);
-    return isFiltered ? left : suggestedFirst(left, category);
+    return isFiltered ? underFilters(left, filters) : suggestedFirst(left, category);
   }, [query, search, shelved, filters, collections, isOutOfReach, shelf, isFiltered, category]);
 
   return {

@@ -33,6 +33,7 @@ export const recorder = {
   heldUp: 'Something else took the microphone, so recording is paused.',
   silent: 'No sound is reaching Mynah. Check that the microphone isn’t muted or in a call.',
   foregroundOnly: 'Recording pauses while the screen is locked. Allow notifications to keep it going.',
+  outOfSpace: 'This device has run out of space.',
   cutShort: '{{reason}} Your take is kept up to that moment.',
   denied: 'Mynah needs your microphone',
   deniedOnPhone: 'To record, allow the microphone for Mynah in Settings. You can still import audio that you have.',

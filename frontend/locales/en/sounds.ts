@@ -115,7 +115,7 @@ export const sounds = {
   },
   trouble: {
     offline: 'You’re offline. The sounds on this device still work.',
-    failed: 'The full library hasn’t loaded. The sounds on this device still work.',
+    failed: 'The full library hasn’t loaded.',
     retrying: 'Trying…',
   },
   empty: {

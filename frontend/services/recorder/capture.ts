@@ -37,3 +37,6 @@ export interface Recorder {
 }
 
 export const SILENCE: Reading = { lufs: -110, peak: 0 };
+
+/** Of steps that the meter missed. They count as speech, so that nothing cuts them before the server has measured them. */
+export const UNSEEN: Reading = { lufs: -23, peak: 0.2 };

@@ -1,6 +1,7 @@
 import { gainToDb } from '@mynah/core/audio/loudness';
 import { clamp } from '@mynah/core/numbers';
 import type { Reading } from '../drafts/readings';
+import { UNSEEN } from './capture';
 
 type Verdict = 'quiet' | 'good' | 'loud';
 
@@ -11,8 +12,15 @@ const LOUD_ABOVE_DB = -1.5;
 const JUDGED_STEPS = 25;
 const DEAD_STEPS = 20;
 
+const seen = (readings: readonly Reading[]) => readings.filter((reading) => reading !== UNSEEN);
+
 const highestOf = (readings: readonly Reading[], steps: number) =>
-  Math.max(0, ...readings.slice(-steps).map(({ peak }) => peak));
+  Math.max(
+    0,
+    ...seen(readings)
+      .slice(-steps)
+      .map(({ peak }) => peak),
+  );
 
 /** How much of the meter is lit, from 0 to 1. */
 export const meterFill = (readings: readonly Reading[]) =>
@@ -26,4 +34,4 @@ export function verdictOn(readings: readonly Reading[]): Verdict {
 
 /** No room is this quiet. A muted microphone gives such silence, and so does Android during a call. */
 export const isDeadSilent = (readings: readonly Reading[]) =>
-  readings.length >= DEAD_STEPS && highestOf(readings, DEAD_STEPS) === 0;
+  seen(readings).length >= DEAD_STEPS && highestOf(readings, DEAD_STEPS) === 0;

@@ -5,6 +5,7 @@ import { lastSentence } from '@mynah/core/audio/speech';
 import { lengthOf, unite, type Stretch } from '@mynah/core/audio/stretch';
 import { LIMITS } from '@mynah/core/limits';
 import { sum } from '@mynah/core/numbers';
+import { Platform } from 'react-native';
 import { DeviceError } from '../device/device-error';
 import { dropArrival, estimate, land, noteArrival, type Arrival } from '../drafts/arrivals';
 import { newId } from '../drafts/editing';
@@ -12,12 +13,13 @@ import { appendReadings, measurementFrom, type Reading } from '../drafts/reading
 import type { Workspace } from '../drafts/workspace';
 import { files } from '../files';
 import { soundOfClip, type Clip } from '../sounds/clips';
+import { UNSEEN } from './capture';
 
 const STORED_AT_ONCE = 5;
 /** After a longer run of steps without a look at the meter, one reading says nothing of them. A hidden tab misses 10. */
 const MOST_MISSED_STEPS = 7;
-/** What was not seen counts as speech, so that nothing cuts it as a pause before the server has measured it. */
-const UNSEEN: Reading = { lufs: -23, peak: 0.2 };
+/** Nobody knows where the sentences end in an unseen stretch this long, so Redo stops short of it. */
+const LONG_UNSEEN_STEPS = 50;
 /** Dead silence that lasts this long was a call or a muted microphone, and no pause in speech. */
 const SHORTEST_BLANK_MS = 10_000;
 /** Left of a blank at each end, since the meter's clock and the file's differ a little. */
@@ -29,8 +31,8 @@ const MOST_EMPTY_BYTES = 16 * 1024;
 export class LiveTake {
   readonly readings: Reading[] = [];
   private storedReadings = 0;
-  /** Where the meter was last missed. */
-  private seenFromMs = 0;
+  private unseenSteps = 0;
+  private redoFromMs = 0;
   /** Where there was last a sound. A silence before the first, or one that holds a mark or a pad, is no blank. */
   private blankFromMs = Infinity;
 
@@ -57,10 +59,11 @@ export class LiveTake {
     const steps = Math.floor(positionMs / LEVEL_STEP_MS);
     const filler = steps - this.readings.length > MOST_MISSED_STEPS ? UNSEEN : reading;
     while (this.readings.length < steps) {
-      if (filler.peak > 0) this.endBlank();
+      if (filler.peak > 0 && Platform.OS === 'android') this.endBlank();
       this.readings.push(filler);
+      this.unseenSteps = filler === UNSEEN ? this.unseenSteps + 1 : 0;
     }
-    if (filler === UNSEEN) this.seenFromMs = this.lengthMs;
+    if (this.unseenSteps >= LONG_UNSEEN_STEPS) this.redoFromMs = this.lengthMs;
     if (steps - this.storedReadings < STORED_AT_ONCE) return;
     void this.watch(appendReadings(this.arrival.id, this.readings.slice(this.storedReadings)));
     this.storedReadings = steps;
@@ -75,9 +78,8 @@ export class LiveTake {
   /** False if nothing has been said that is not cut already. */
   cutLastSentence() {
     const { cuts = [] } = this.arrival;
-    // Nobody knows where the sentences end in what was not seen, so all of it would go as one.
-    const unseen = { startMs: 0, endMs: this.seenFromMs };
-    const cut = this.lengthMs > 0 && lastSentence(measurementFrom(this.readings), [unseen, ...cuts]);
+    const spared = { startMs: 0, endMs: this.redoFromMs };
+    const cut = this.lengthMs > 0 && lastSentence(measurementFrom(this.readings), [spared, ...cuts]);
     if (cut) this.cut(cut);
     return Boolean(cut);
   }

@@ -2,13 +2,19 @@ import { sourceOfClip } from '@mynah/core/api/library';
 import { formatClock } from '@mynah/core/clock';
 import { i18n } from '@/locales';
 import { noteRecent } from '@/stores/sound-choices';
-import { hideToast, toast, useToast } from '@/stores/toast';
+import { hideToast, toast, useToast, type Toast } from '@/stores/toast';
 import { editDraft, newId, undo } from '../drafts/editing';
 import { addSource, allSources, findMedia } from '../drafts/sources';
 import { currentWorkspace, draftOf } from '../drafts/workspace';
 import { labelOfClip, type Clip } from './clips';
 import { entryKeyOf } from './entries';
 import { place, type Levels, type Placement } from './placement';
+
+let undoOffer: Toast | undefined;
+
+export function endUndoOffer() {
+  if (undoOffer && useToast.getState().shown === undoOffer) hideToast();
+}
 
 /** Offers to undo the edit just made. The offer ends with the next edit, which it would otherwise undo instead. */
 export function toastEdit(episodeId: string, message: string, alsoUndo?: () => void) {
@@ -19,11 +25,11 @@ export function toastEdit(episodeId: string, message: string, alsoUndo?: () => v
       alsoUndo?.();
     },
   });
-  const { shown } = useToast.getState();
+  undoOffer = useToast.getState().shown;
   const stopWatching = currentWorkspace().subscribe((now, before) => {
     if (now.histories[episodeId] === before.histories[episodeId]) return;
     stopWatching();
-    if (useToast.getState().shown === shown) hideToast();
+    endUndoOffer();
   });
 }
 

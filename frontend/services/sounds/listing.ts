@@ -2,8 +2,9 @@ import type { Category } from '@mynah/core/categories';
 import { i18n } from '@/locales';
 import { isBundled } from './clips';
 import type { Entry } from './entries';
-import { varied } from './filters';
+import { varied, type Filters } from './filters';
 import { suggestionsFor } from './suggestions';
+import { categoryName, moodName } from './words';
 
 /** A line of the picker's list: an entry, or the heading of those below it. */
 export type Line = Entry | { key: string; heading: string };
@@ -19,6 +20,17 @@ export const byShelf = (found: readonly Entry[]) =>
       found.filter((entry) => entry.shelf === shelf),
     ),
   );
+
+/** The heading names the filters, since a chosen tile or chip can be scrolled out of view. */
+export function underFilters(entries: readonly Entry[], { collection, category, mood, length }: Filters) {
+  const names = [
+    collection && i18n.t(`sounds.collections.${collection}`),
+    category && categoryName(category),
+    mood && moodName(mood),
+    length && i18n.t(`sounds.lengths.${length}`),
+  ];
+  return section(names.filter(Boolean).join(' · '), entries);
+}
 
 export function bundledFirst(entries: readonly Entry[]): Line[] {
   const bundled = entries.filter(({ main }) => isBundled(main));

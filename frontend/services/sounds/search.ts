@@ -5,12 +5,24 @@ import type { Entry } from './entries';
 import { categoryName, moodName } from './words';
 
 const LONGEST_QUERY = 100;
+const LONGEST_SHORT_WORD = 6;
 
-/** Each is tried only if those before it found nothing, so that "rain" does not also bring "train". */
-const ATTEMPTS: SearchOptions[] = [
+const lettersOf = (word: string) => [...word].sort().join('');
+
+/** A short word with a letter changed is mostly another word: whoever types "scream" does not want a stream. */
+function couldMean(typed: string, word: string, edits: number) {
+  if (word.startsWith(typed) || lettersOf(typed) === lettersOf(word)) return true;
+  return typed.length > LONGEST_SHORT_WORD || (edits === 1 && typed[0] === word[0] && typed.length !== word.length);
+}
+
+/** Each is tried only if those before it found nothing, so that typos are guessed at last. */
+const attemptsFor = (terms: readonly string[]): SearchOptions[] => [
   { combineWith: 'AND' },
-  { combineWith: 'AND', fuzzy: (term) => term.length > 3 && 1 },
-  { combineWith: 'AND', fuzzy: (term) => term.length > 4 && 2 },
+  ...[1, 2].map((edits): SearchOptions => ({
+    combineWith: 'AND',
+    fuzzy: (term) => term.length > edits + 2 && edits,
+    boostDocument: (_id, word) => Number(terms.some((typed) => couldMean(typed, word, edits))),
+  })),
   { combineWith: 'OR', prefix: false },
 ];
 
@@ -77,9 +89,13 @@ export function searchOver(entries: readonly Entry[]) {
   const indexes: Record<string, MiniSearch> = {};
   return (text: string): Entry[] => {
     const index = (indexes[i18n.language] ??= indexOf(entries));
-    for (const attempt of ATTEMPTS) {
-      const hits = index.search(text.slice(0, LONGEST_QUERY), attempt);
-      if (hits.length > 0) return hits.map(({ id }) => entries[id as number]!);
+    const query = text.slice(0, LONGEST_QUERY);
+    const terms = termsOf(query);
+    // "Door bell" is the Doorbell, before any door with a bell in it.
+    const asOneWord = terms.length > 1 ? index.search(terms.join(''), { fields: ['name'], prefix: false }) : [];
+    for (const attempt of attemptsFor(terms)) {
+      const hits = [...asOneWord, ...index.search(query, attempt)];
+      if (hits.length > 0) return [...new Set(hits.map(({ id }) => entries[id as number]!))];
     }
     return [];
   };
