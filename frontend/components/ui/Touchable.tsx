@@ -54,8 +54,8 @@ export function Touchable({ role = 'button', feedback, style, onPress, ...props 
 
 const useStyles = makeStyles((colors) => ({
   target: { minWidth: layout.target, minHeight: layout.target, userSelect: 'none' },
-  // Any fainter, and a label on the light theme's accent falls under AA contrast.
-  hoverFade: { opacity: 0.95 },
+  // Fading into a white page would take a label under AA contrast.
+  hoverFade: { filter: 'brightness(0.94)' },
   pressFade: { opacity: 0.7 },
   hoverWash: { backgroundColor: tint(colors.text, 0.04) },
   pressWash: { backgroundColor: tint(colors.text, 0.1) },
