@@ -1,6 +1,6 @@
 import { dbToGain } from '@mynah/core/audio/loudness';
 import { faded } from '../dsp/curve';
-import { levelled } from '../dsp/level';
+import { level } from '../dsp/level';
 import { asLoop, crossfaded } from '../dsp/loop';
 import { audibleRange } from '../dsp/measure';
 import { excerpt, secondsOf, toSamples, type Stereo } from '../dsp/stereo';
@@ -34,7 +34,7 @@ function finished(design: Sound): Stereo {
   const start = Math.max(0, audibleRange(sound.audio, dbToGain(ONSET_DB))[0] - toSamples(0.001));
   const body = excerpt(sound.audio, start, sound.audio[0].length - start);
   const audio = faded(body, start > 0 ? 0.001 : 0, Math.max(0.008, sound.seconds - sound.trimmed(FADING_DB).seconds));
-  return levelled(excerpt(audio, 0, toSamples(secondsOf(audio) + CLOSING_SILENCE_SECONDS)), LIMITING_DB);
+  return level(excerpt(audio, 0, toSamples(secondsOf(audio) + CLOSING_SILENCE_SECONDS)), LIMITING_DB);
 }
 
 interface Ambience extends Description {
@@ -50,7 +50,7 @@ export function ambience({ design, loopSeconds, ...description }: Ambience): Wor
     const sound = design(createKit(description.name), seconds).highpass(RUMBLE_HZ).normalised();
     if (sound.seconds < seconds - 0.01) throw new Error(`The design must last ${seconds} s.`);
     const loop = crossfaded(sound.audio, toSamples(loopSeconds), toSamples(CROSSFADE_SECONDS));
-    return [{ audio: asLoop(loop, (audio) => levelled(audio, LIMITING_DB)), details: { loop: true } }];
+    return [{ audio: asLoop(loop, (audio) => level(audio, LIMITING_DB)), details: { loop: true } }];
   };
   return { ...description, render };
 }

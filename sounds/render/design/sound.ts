@@ -10,6 +10,7 @@ import {
   addInto,
   excerpt,
   perChannel,
+  scale,
   scaled,
   secondsOf,
   silence,
@@ -43,8 +44,8 @@ export class Sound {
 
   /** Sets how loud its loudest moment is against other levelled layers, whatever filters have taken from it. */
   level(db: number): Sound {
-    const full = this.normalised();
-    return full.gain(REFERENCE_LUFS + db - Math.max(...levelsOf(measure(full.audio))));
+    const { audio } = this.normalised();
+    return new Sound(scale(audio, dbToGain(REFERENCE_LUFS + db - Math.max(...levelsOf(measure(audio))))));
   }
 
   gain(db: number): Sound {

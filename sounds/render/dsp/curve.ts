@@ -51,6 +51,6 @@ export function faded(audio: Stereo, inSeconds: number, outSeconds: number): Ste
 }
 
 /** The gain of something that dies away by 60 dB in `decaySeconds`. */
-export const dying = (seconds: number, decaySeconds: number) => 1000 ** (-seconds / decaySeconds);
+export const dying = (seconds: number, decaySeconds: number) => Math.exp((-3 * Math.LN10 * seconds) / decaySeconds);
 
 export const sine = (hz: number, seconds: number) => Math.sin(2 * Math.PI * hz * seconds);

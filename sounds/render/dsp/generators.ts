@@ -21,9 +21,10 @@ export function noiseChannel(seconds: number, colour: NoiseColour, random: Rando
   for (let i = 0; i < white.length; i++) white[i] = 2 * random.next() - 1;
   const output = new Float32Array(white.length);
   for (const [hz, gain] of NOISE_POLES[colour]) {
-    const speed = 1 - Math.exp((-2 * Math.PI * hz) / SAMPLE_RATE);
+    const kept = Math.exp((-2 * Math.PI * hz) / SAMPLE_RATE);
+    const speed = 1 - kept;
     for (let i = 0, state = 0; i < output.length; i++) {
-      state += speed * (white[i]! - state);
+      state = kept * state + speed * white[i]!;
       output[i]! += state * gain;
     }
   }

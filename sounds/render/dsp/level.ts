@@ -14,20 +14,19 @@ const ATTACK_PER_BLOCK = dbToGain(1.5);
 const RELEASE_PER_BLOCK = dbToGain(0.08);
 
 /** Brings audio to the library's loudness, or as near as shaving `limitingDb` off its peaks allows. */
-export function levelled(audio: Stereo, limitingDb: number): Stereo {
+export function level(audio: Stereo, limitingDb: number): Stereo {
   const { lufs, peakDb } = measure(audio);
   if (lufs === null) throw new Error('The sound is silent, or holds a value that is not a number.');
   const gainDb = Math.min(LIBRARY_LUFS + ENCODER_LOSS_DB - lufs, CEILING_DB + limitingDb - peakDb);
   const gains = limiterGains(audio, dbToGain(gainDb));
   return perChannel(audio, (channel) => {
-    const result = new Float32Array(channel.length);
     for (let block = 0; block < gains.length - 1; block++) {
       let gain = gains[block]!;
       const slope = (gains[block + 1]! - gain) / BLOCK;
       const end = Math.min((block + 1) * BLOCK, channel.length);
-      for (let i = block * BLOCK; i < end; i++, gain += slope) result[i] = channel[i]! * gain;
+      for (let i = block * BLOCK; i < end; i++, gain += slope) channel[i]! *= gain;
     }
-    return result;
+    return channel;
   });
 }
 

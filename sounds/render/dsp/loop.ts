@@ -1,5 +1,5 @@
 import { shaped } from './curve';
-import { addInto, dot, energyOf, excerpt, secondsOf, silence, toSamples, type Stereo } from './stereo';
+import { addInto, dot, energyOf, excerpt, perChannel, secondsOf, silence, toSamples, type Stereo } from './stereo';
 
 /** Longer than any filter or limiter remembers. */
 const SETTLING_SAMPLES = toSamples(1);
@@ -21,7 +21,9 @@ export function wrapped(loop: Stereo, margin: number): Stereo {
 
 /** Processes a loop as if it had always been playing, so that its end still meets its start. */
 export const asLoop = (loop: Stereo, process: (audio: Stereo) => Stereo) =>
-  excerpt(process(wrapped(loop, SETTLING_SAMPLES)), SETTLING_SAMPLES, loop[0].length);
+  perChannel(process(wrapped(loop, SETTLING_SAMPLES)), (channel) =>
+    channel.subarray(SETTLING_SAMPLES, -SETTLING_SAMPLES),
+  );
 
 /** Makes a loop of a texture by fading what follows `length` into its start, at a steady power. */
 export function crossfaded(audio: Stereo, length: number, overlap: number): Stereo {

@@ -1,7 +1,7 @@
 import { SAMPLE_RATE } from '@mynah/core/audio/loudness';
 import { dying } from './curve';
 import { DENORMAL_BIAS } from './filter';
-import { energyOf, silence, toSamples, type Stereo } from './stereo';
+import { energyOf, toSamples, type Stereo } from './stereo';
 
 const SPACES = {
   booth: { decaySeconds: 0.35, size: 0.35, dampingHz: 7000, delaySeconds: 0.003 },
@@ -34,8 +34,9 @@ export function reverberation(audio: Stereo, space: Space): Stereo {
     LEFT_DIFFUSERS.reduce(diffuse, halved(audio[0], length)),
     RIGHT_DIFFUSERS.reduce(diffuse, halved(audio[1], length)),
   ];
+  const energy = energyOf(input);
   const wet = circulate(input, space);
-  const gain = Math.sqrt(energyOf(input) / (energyOf(wet) + 1e-12));
+  const gain = Math.sqrt(energy / (energyOf(wet) + 1e-12));
   return [doubled(wet[0], gain, toSamples(delaySeconds)), doubled(wet[1], gain, toSamples(delaySeconds))];
 }
 
@@ -75,28 +76,42 @@ function diffuse(channel: Float32Array, delay: number): Float32Array {
   return channel;
 }
 
-/** Eight damped delay lines, each feeding all the others through a Hadamard matrix. */
+/** Eight damped delay lines, each feeding all the others through a Hadamard matrix. In place. */
 function circulate([left, right]: Stereo, space: Space): Stereo {
   const { decaySeconds, size, dampingHz } = SPACES[space];
   const delays = Int32Array.from(LINE_LENGTHS, (samples) => Math.round(samples * size) | 1);
   const gains = Float64Array.from(delays, (samples) => dying(samples / RATE, decaySeconds) / Math.sqrt(8));
   const brightness = poleSpeed(dampingHz);
   const ring = new Float32Array(8 * RING);
-  const out = new Float64Array(8);
-  const [wetLeft, wetRight] = silence(left.length);
+  const behind = delays.map((samples, line) => 8 * samples - line);
+  const last = ring.length - 1;
+  // A variable for each line, since a loop over an array of them takes twice as long.
+  let o0 = 0,
+    o1 = 0,
+    o2 = 0,
+    o3 = 0,
+    o4 = 0,
+    o5 = 0,
+    o6 = 0,
+    o7 = 0;
   for (let i = 0; i < left.length; i++) {
-    for (let line = 0; line < 8; line++) {
-      out[line]! += brightness * (gains[line]! * ring[8 * ((i - delays[line]!) & (RING - 1)) + line]! - out[line]!);
-    }
-    const a = out[0]! + out[1]!;
-    const b = out[0]! - out[1]!;
-    const c = out[2]! + out[3]!;
-    const d = out[2]! - out[3]! + left[i]!;
-    const e = out[4]! + out[5]! + right[i]!;
-    const f = out[4]! - out[5]!;
-    const g = out[6]! + out[7]!;
-    const h = out[6]! - out[7]!;
-    const at = 8 * (i & (RING - 1));
+    const at = (i << 3) & last;
+    o0 += brightness * (gains[0]! * ring[(at - behind[0]!) & last]! - o0);
+    o1 += brightness * (gains[1]! * ring[(at - behind[1]!) & last]! - o1);
+    o2 += brightness * (gains[2]! * ring[(at - behind[2]!) & last]! - o2);
+    o3 += brightness * (gains[3]! * ring[(at - behind[3]!) & last]! - o3);
+    o4 += brightness * (gains[4]! * ring[(at - behind[4]!) & last]! - o4);
+    o5 += brightness * (gains[5]! * ring[(at - behind[5]!) & last]! - o5);
+    o6 += brightness * (gains[6]! * ring[(at - behind[6]!) & last]! - o6);
+    o7 += brightness * (gains[7]! * ring[(at - behind[7]!) & last]! - o7);
+    const a = o0 + o1;
+    const b = o0 - o1;
+    const c = o2 + o3;
+    const d = o2 - o3 + left[i]!;
+    const e = o4 + o5 + right[i]!;
+    const f = o4 - o5;
+    const g = o6 + o7;
+    const h = o6 - o7;
     ring[at] = a + c + (e + g);
     ring[at + 1] = b + d + (f + h);
     ring[at + 2] = a - c + (e - g);
@@ -105,8 +120,8 @@ function circulate([left, right]: Stereo, space: Space): Stereo {
     ring[at + 5] = b + d - (f + h);
     ring[at + 6] = a - c - (e - g);
     ring[at + 7] = b - d - (f - h);
-    wetLeft[i] = out[0]! - out[3]! + out[4]! - out[7]!;
-    wetRight[i] = out[1]! - out[2]! + out[5]! - out[6]!;
+    left[i] = o0 - o3 + o4 - o7;
+    right[i] = o1 - o2 + o5 - o6;
   }
-  return [wetLeft, wetRight];
+  return [left, right];
 }

@@ -41,12 +41,17 @@ export function addInto(target: Stereo, source: Stereo, at = 0, leftGain = 1, ri
   addChannel(target[1], source[1], at, rightGain);
 }
 
-export const scaled = (audio: Stereo, gain: number) =>
-  perChannel(audio, (channel) => {
-    const result = new Float32Array(channel.length);
-    addChannel(result, channel, 0, gain);
-    return result;
-  });
+export const copyOf = (audio: Stereo) => perChannel(audio, (channel) => channel.slice());
+
+function scaleChannel(channel: Float32Array, gain: number): Float32Array {
+  for (let i = 0; i < channel.length; i++) channel[i]! *= gain;
+  return channel;
+}
+
+/** In place, as are `filter`, `level` and `master`: allocating audio costs more than a pass over it. */
+export const scale = (audio: Stereo, gain: number) => perChannel(audio, (channel) => scaleChannel(channel, gain));
+
+export const scaled = (audio: Stereo, gain: number) => scale(copyOf(audio), gain);
 
 /** Constant-power gains for a position from −1 (left) to 1 (right). The centre leaves both at 1. */
 export function panGains(pan: number): [number, number] {

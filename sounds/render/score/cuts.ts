@@ -5,7 +5,7 @@ import { excerpt, secondsOf, toSamples, type Stereo } from '../dsp/stereo';
 import type { Master, Work } from '../work';
 import { beatsPerBarOf } from './arrange';
 import { conduct, LEAD_IN_SECONDS, type Performance } from './conduct';
-import { mastered, toneOf, withCrackle, type Tone } from './master';
+import { master, toneOf, withCrackle, type Tone } from './master';
 import { Desk } from './mix';
 import type { Score } from './piece';
 import { proofread } from './proofread';
@@ -35,9 +35,9 @@ function renderCuts(score: Score): Master[] {
       : withTail(desk.mix(performance, 0), performance, TAIL_SECONDS[cut]);
     tone ??= toneOf(mix);
     const own = { ...tone, voiceDb: loop ? tone.voiceDb : tone.voiceDb / 3 };
-    const master = (audio: Stereo) => mastered(audio, own, colour, secondsOf(mix));
+    const finish = (audio: Stereo) => master(audio, own, colour, secondsOf(mix));
     const pressed = colour.vinyl ? withCrackle(mix, score.name) : mix;
-    const audio = loop ? asLoop(pressed, master) : faded(master(pressed), 0.003, 0.8);
+    const audio = loop ? asLoop(pressed, finish) : faded(finish(pressed), 0.003, 0.8);
     return { audio, details: { cut, loop, moods, instruments, bpm, barMs } };
   });
 }

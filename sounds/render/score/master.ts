@@ -1,8 +1,8 @@
 import { dbToGain } from '@mynah/core/audio/loudness';
 import { clamp } from '@mynah/core/numbers';
 import { sine } from '../dsp/curve';
-import { filtered } from '../dsp/filter';
-import { levelled } from '../dsp/level';
+import { filter } from '../dsp/filter';
+import { level } from '../dsp/level';
 import { sideToMidDb } from '../dsp/measure';
 import { Random } from '../dsp/random';
 import { averageSpectrum, BASS_BAND, shareDb, VOICE_BAND } from '../dsp/spectrum';
@@ -37,7 +37,7 @@ export function withCrackle(audio: Stereo, seed: string): Stereo {
     const [at, size] = [Math.floor(random.next() * dust[0].length), 0.008 + 0.09 * random.next() ** 9];
     for (const channel of dust) channel[at] = size * random.between(-1, 1);
   }
-  const result = filtered(dust, 'bandpass', 2400, 0.5);
+  const result = filter(dust, 'bandpass', 2400, 0.5);
   addInto(result, audio);
   return result;
 }
@@ -50,13 +50,13 @@ function wobbled(audio: Stereo, cents: number, periodSeconds: number): Stereo {
   return excerpt(varispeed(audio, speed, secondsOf(audio)), 0, audio[0].length);
 }
 
-export function mastered(mix: Stereo, tone: Tone, { wobbleCents, lowpassHz }: Colour, periodSeconds: number): Stereo {
-  let audio = filtered(mix, 'highpass', 28);
-  if (Math.abs(tone.bassDb) > UNHEARD_DB) audio = filtered(audio, 'lowShelf', 170, undefined, tone.bassDb);
-  if (Math.abs(tone.voiceDb) > UNHEARD_DB) audio = filtered(audio, 'bell', 2000, 0.6, tone.voiceDb);
-  if (lowpassHz) audio = filtered(audio, 'lowpass', lowpassHz);
-  else if (Math.abs(tone.airDb) > UNHEARD_DB) audio = filtered(audio, 'highShelf', 5000, undefined, tone.airDb);
+export function master(mix: Stereo, tone: Tone, { wobbleCents, lowpassHz }: Colour, periodSeconds: number): Stereo {
+  let audio = filter(mix, 'highpass', 28);
+  if (Math.abs(tone.bassDb) > UNHEARD_DB) filter(audio, 'lowShelf', 170, undefined, tone.bassDb);
+  if (Math.abs(tone.voiceDb) > UNHEARD_DB) filter(audio, 'bell', 2000, 0.6, tone.voiceDb);
+  if (lowpassHz) filter(audio, 'lowpass', lowpassHz);
+  else if (Math.abs(tone.airDb) > UNHEARD_DB) filter(audio, 'highShelf', 5000, undefined, tone.airDb);
   if (tone.width !== 1) audio = widened(audio, tone.width);
   if (wobbleCents) audio = wobbled(audio, wobbleCents, periodSeconds);
-  return levelled(audio, LIMITING_DB);
+  return level(audio, LIMITING_DB);
 }

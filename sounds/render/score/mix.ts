@@ -2,7 +2,7 @@ import { dbToGain, integratedLufs } from '@mynah/core/audio/loudness';
 import { levelsOf } from '@mynah/core/audio/source';
 import { echoed, panned } from '../dsp/space';
 import { sine } from '../dsp/curve';
-import { filtered } from '../dsp/filter';
+import { filter } from '../dsp/filter';
 import { measure } from '../dsp/measure';
 import { Random } from '../dsp/random';
 import { reverberation } from '../dsp/reverb';
@@ -67,9 +67,9 @@ export class Desk {
     const hasBass = Object.values(this.score.parts).some((part) => part.role === 'bass');
     let audio = this.player.play(INSTRUMENTS[instrument], notes);
     if (hasBass && !OWN_THE_LOW_END.includes(role) && notes.some(({ key }) => key < 48)) {
-      audio = filtered(audio, 'highpass', BASS_ROOM_HZ);
+      filter(audio, 'highpass', BASS_ROOM_HZ);
     }
-    if (lowpassHz) audio = filtered(audio, 'lowpass', lowpassHz);
+    if (lowpassHz) filter(audio, 'lowpass', lowpassHz);
     if (swayBeats) audio = panned(audio, (seconds) => 0.4 * sine(1 / (swayBeats * beatSeconds), seconds));
     return echoBeats ? echoed(audio, echoBeats * beatSeconds, -9, 3) : audio;
   }

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { SAMPLE_RATE } from '@mynah/core/audio/loudness';
 import { SoundBankLoader, SpessaSynthProcessor, type BasicSoundBank } from 'spessasynth_core';
 import { sideToMidDb } from '../dsp/measure';
-import { excerpt, perChannel, silence, toSamples, type Stereo } from '../dsp/stereo';
+import { excerpt, silence, toSamples, type Stereo } from '../dsp/stereo';
 import { packageFile } from './samples';
 
 export const DRUM_BANK = 128;
@@ -17,6 +17,8 @@ const MONO_DB = -35;
 const MOST_VOICES_IN_A_NOTE = 16;
 
 let generalUser: BasicSoundBank | undefined;
+/** Where notes are synthesised, silent between them. Most die early or are mono, and keep only a part of it. */
+let space = silence(0);
 
 function createSynth(): SpessaSynthProcessor {
   generalUser ??= SoundBankLoader.fromArrayBuffer(new Uint8Array(readFileSync(packageFile('generaluser'))).buffer);
@@ -48,14 +50,17 @@ export class SoundFont {
     if (bank !== DRUM_BANK) synth.controllerChange(channel, BANK_SELECT, bank);
     synth.programChange(channel, program);
     synth.noteOn(channel, key, velocity);
-    const audio = silence(Math.ceil(toSamples(seconds) / BLOCK) * BLOCK);
+    const wanted = Math.ceil(toSamples(seconds) / BLOCK) * BLOCK;
+    if (space[0].length < wanted) space = silence(wanted);
     let length = 0;
     do {
-      synth.process(audio[0], audio[1], length, BLOCK);
+      synth.process(space[0], space[1], length, BLOCK);
       length += BLOCK;
-    } while (length < audio[0].length && synth.voiceCount > 0);
+    } while (length < wanted && synth.voiceCount > 0);
     synth.stopAll(true);
-    const note = perChannel(audio, (samples) => samples.subarray(0, length));
-    return sideToMidDb(excerpt(note, 0, toSamples(0.2))) < MONO_DB ? [note[0], note[0]] : note;
+    const isMono = sideToMidDb(excerpt(space, 0, toSamples(0.2))) < MONO_DB;
+    const note = excerpt(isMono ? [space[0], space[0]] : space, 0, length);
+    for (const channel of space) channel.fill(0, 0, length);
+    return note;
   }
 }

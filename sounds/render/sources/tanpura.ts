@@ -20,11 +20,12 @@ export function tanpuraString(key: number): Stereo {
   for (let harmonic = 1; harmonic <= Math.min(MOST_HARMONICS, HIGHEST_HZ / fundamental); harmonic++) {
     const hz = fundamental * harmonic;
     const strength = 0.1 * random.between(0.7, 1) * random.pick([-1, 1]);
+    const [plain, blooming] = [harmonic ** -1.15, harmonic ** -0.55];
     addPartial(audio[harmonic % 2]!, hz + random.around(0.25), (seconds) => {
       const bloomHz = 750 + 2600 * Math.exp(-seconds / 1.5);
       const bloom = Math.exp(-((Math.log2(hz / bloomHz) / 0.4) ** 2)) * Math.min(1, seconds / 0.35);
       const edges = Math.min(1, seconds / 0.025, TANPURA_SECONDS - seconds);
-      return strength * edges * dying(seconds, 20) * (harmonic ** -1.15 + bloom * harmonic ** -0.55);
+      return strength * edges * dying(seconds, 20) * (plain + bloom * blooming);
     });
   }
   return widened(audio, 0.35);
