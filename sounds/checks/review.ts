@@ -1,9 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { PackClip } from '@mynah/core/library/pack';
-import { clipsOf } from '../pack/build';
 import { cached, cachePath, fingerprint, writeJson } from '../pack/cache';
 import { catalogue, openWork, type Entry } from '../pack/catalogue';
+import { clipsOf } from '../pack/clips';
 import type { RunJob } from '../pack/workers';
 import type inspect from './analyse-job';
 import type { Signature } from './likeness';
@@ -28,8 +28,9 @@ function knownSignatures(entries: readonly Entry[]) {
 
 async function examine(entry: Entry, run: RunJob) {
   try {
+    const rendered = await clipsOf(entry, run);
     const faults = (await openWork(entry)).proofread?.() ?? [];
-    const measuring = (await clipsOf(entry, run)).map(async (clip) => {
+    const measuring = rendered.map(async (clip) => {
       const name = `${clip.file}.${fingerprint(ANALYSE_JOB)}`;
       const { analysis, signature } = await cached(name, () => run<ReturnType<typeof inspect>>(ANALYSE_JOB, clip));
       if (signature) writeJson(cachePath(signatureFile(entry)), signature);

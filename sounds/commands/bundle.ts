@@ -1,17 +1,16 @@
 import { copyFileSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { MANIFEST_FILE } from '@mynah/core/library/pack';
-import { clipsOf } from '../pack/build';
 import { cachePath, writeJson } from '../pack/cache';
 import { catalogue, openWork, SOUNDS_DIR } from '../pack/catalogue';
+import { clipsOf } from '../pack/clips';
 import { describeClip } from '../pack/describe';
 import { withWorkers } from '../pack/workers';
 
 const folder = path.join(SOUNDS_DIR, 'bundled');
 
-const rendered = await withWorkers((run) =>
-  Promise.all(catalogue().map(async (entry) => ((await openWork(entry)).bundled ? clipsOf(entry, run) : []))),
-);
+const entries = await Promise.all(catalogue().map(async (entry) => ((await openWork(entry)).bundled ? entry : [])));
+const rendered = await withWorkers((run) => Promise.all(entries.flat().map((entry) => clipsOf(entry, run))));
 
 for (const file of readdirSync(folder)) if (file.endsWith('.mp3')) rmSync(path.join(folder, file));
 const clips = rendered.flat().map((clip) => {

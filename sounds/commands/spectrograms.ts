@@ -1,8 +1,8 @@
 import path from 'node:path';
 import type { PackClip } from '@mynah/core/library/pack';
-import { clipsOf } from '../pack/build';
 import { cachePath } from '../pack/cache';
 import { select, SOUNDS_DIR } from '../pack/catalogue';
+import { clipsOf } from '../pack/clips';
 import { withWorkers } from '../pack/workers';
 
 const DRAW_JOB = path.join(SOUNDS_DIR, 'checks', 'spectrogram-job.ts');

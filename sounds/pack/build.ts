@@ -1,18 +1,12 @@
 import { copyFileSync, existsSync, readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { MANIFEST_FILE, type Manifest, type PackClip } from '@mynah/core/library/pack';
-import { cached, cachePath, fingerprint, writeJson, writeWhole } from './cache';
+import { cachePath, writeJson, writeWhole } from './cache';
 import type { Entry } from './catalogue';
+import { clipsOf } from './clips';
 import type { RunJob } from './workers';
 
-const RENDER_JOB = path.join(import.meta.dirname, 'render-job.ts');
 const PACK_NAME = 'library';
-
-/** The clips of one source, rendered unless the cache has them. Their files are in the cache. */
-export function clipsOf(entry: Entry, run: RunJob): Promise<PackClip[]> {
-  const version = fingerprint(entry.file, RENDER_JOB);
-  return cached(`${entry.category}.${entry.id}.${version}`, () => run<PackClip[]>(RENDER_JOB, { entry, version }));
-}
 
 /** Renders sources into a pack, and reports each that is done. At every moment the folder is a pack that can be loaded. */
 export async function buildPack(entries: Entry[], folder: string, run: RunJob, onDone: (entry: Entry) => void) {

@@ -30,12 +30,11 @@ export function fingerprint(...files: string[]): string {
 }
 
 /** A reader sees the whole file or none of it, even if the writer is killed. */
-export function writeWhole<Result>(file: string, write: (unfinished: string) => Result): Result {
+export function writeWhole(file: string, write: (unfinished: string) => void) {
   mkdirSync(path.dirname(file), { recursive: true });
   const unfinished = path.join(path.dirname(file), `.${randomUUID()}${path.extname(file)}`);
-  const result = write(unfinished);
+  write(unfinished);
   renameSync(unfinished, file);
-  return result;
 }
 
 export const writeJson = (file: string, value: unknown) =>

@@ -5,22 +5,42 @@ import { HIGHEST_TRUE_PEAK_DB } from '../render/dsp/level';
 import { wrapped } from '../render/dsp/loop';
 import { truePeakDb } from '../render/dsp/measure';
 import { scaled, toSamples, type Stereo } from '../render/dsp/stereo';
-import { decode, encode } from '../render/ffmpeg';
+import { decodeAll, encodeAll } from '../render/ffmpeg';
 
 /** An encoder smears a file's first and last moments, so a loop's own edges are kept away from them. */
 const LOOP_MARGIN = toSamples(0.2);
 const LOOP_SEARCH = toSamples(0.025);
-/** MP3 does not raise a peak by as much as this. */
-const SAFE_HEADROOM_DB = 3;
 
-/** Writes an MP3 that keeps to the peak limit once decoded. For a loop, gives the stretch that repeats. */
-export function writeMp3(audio: Stereo, file: string, kbps: number, isLoop: boolean): Stretch | undefined {
-  encode(isLoop ? wrapped(audio, LOOP_MARGIN) : audio, file, kbps);
-  if (!isLoop && truePeakDb(audio) < HIGHEST_TRUE_PEAK_DB - SAFE_HEADROOM_DB) return undefined;
-  const decoded = decode(file);
-  const excessDb = truePeakDb(decoded) - HIGHEST_TRUE_PEAK_DB;
-  if (excessDb > 0) return writeMp3(scaled(audio, dbToGain(-excessDb - 0.1)), file, kbps, isLoop);
-  return isLoop ? smoothestLoop(decoded, audio[0].length) : undefined;
+interface Track {
+  audio: Stereo;
+  kbps: number;
+  isLoop: boolean;
+}
+
+export interface Mp3 {
+  bytes: Buffer;
+  /** For a loop, the stretch that repeats. */
+  loopPoints?: Stretch;
+}
+
+/** MP3s that keep to the peak limit once decoded. */
+export function toMp3s(tracks: readonly Track[]): Mp3[] {
+  if (tracks.length === 0) return [];
+  const files = encodeAll(
+    tracks.map(({ audio, kbps, isLoop }) => ({ audio: isLoop ? wrapped(audio, LOOP_MARGIN) : audio, kbps })),
+  );
+  const tried = decodeAll(files).map((decoded, index) => {
+    return { ...tracks[index]!, bytes: files[index]!, decoded, excessDb: truePeakDb(decoded) - HIGHEST_TRUE_PEAK_DB };
+  });
+  const tooHigh = tried.filter(({ excessDb }) => excessDb > 0);
+  const lowered = toMp3s(
+    tooHigh.map((each) => ({ ...each, audio: scaled(each.audio, dbToGain(-each.excessDb - 0.1)) })),
+  );
+  return tried.map(({ audio, isLoop, bytes, decoded, excessDb }) =>
+    excessDb > 0
+      ? lowered.shift()!
+      : { bytes, loopPoints: isLoop ? smoothestLoop(decoded, audio[0].length) : undefined },
+  );
 }
 
 /** Coding noise differs at the two ends. Just before the first beat, finds the sample where they agree best. */

@@ -1,15 +1,44 @@
 import { execFileSync } from 'node:child_process';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { SAMPLE_RATE } from '@mynah/core/audio/loudness';
 import { silence, type Stereo } from './dsp/stereo';
 
 const RAW = ['-f', 'f32le', '-ar', String(SAMPLE_RATE), '-ac', '2'];
 const TIME_LIMIT_MS = 10 * 60_000;
 
-const ffmpeg = (args: string[], input?: Uint8Array) =>
-  execFileSync('ffmpeg', ['-v', 'error', '-y', ...args], { input, maxBuffer: Infinity, timeout: TIME_LIMIT_MS });
+interface Conversion {
+  content: NodeJS.ArrayBufferView;
+  from: string[];
+  to: string[];
+}
 
-export function decode(file: string): Stereo {
-  const frames = new Float32Array(new Uint8Array(ffmpeg(['-i', file, ...RAW, '-'])).buffer);
+/** One ffmpeg does them all, because starting it costs as much as encoding seven seconds. */
+function convert(conversions: readonly Conversion[]): Buffer[] {
+  const cwd = mkdtempSync(path.join(tmpdir(), 'mynah-sounds-'));
+  try {
+    conversions.forEach(({ content }, index) => writeFileSync(path.join(cwd, `${index}.in`), content));
+    const inputs = conversions.flatMap(({ from }, index) => [...from, '-i', `${index}.in`]);
+    const outputs = conversions.flatMap(({ to }, index) => ['-map', `${index}:a`, ...to, `${index}.out`]);
+    execFileSync('ffmpeg', ['-v', 'error', ...inputs, ...outputs], { cwd, timeout: TIME_LIMIT_MS });
+    return conversions.map((_, index) => readFileSync(path.join(cwd, `${index}.out`)));
+  } finally {
+    rmSync(cwd, { recursive: true });
+  }
+}
+
+function interleaved([left, right]: Stereo): Float32Array {
+  const frames = new Float32Array(left.length * 2);
+  for (let i = 0; i < left.length; i++) {
+    frames[2 * i] = left[i]!;
+    frames[2 * i + 1] = right[i]!;
+  }
+  return frames;
+}
+
+function separated({ buffer, byteOffset, byteLength }: Buffer): Stereo {
+  const frames = new Float32Array(buffer, byteOffset, byteLength / Float32Array.BYTES_PER_ELEMENT);
   const [left, right] = silence(frames.length / 2);
   for (let i = 0; i < left.length; i++) {
     left[i] = frames[2 * i]!;
@@ -18,12 +47,17 @@ export function decode(file: string): Stereo {
   return [left, right];
 }
 
+export const decodeAll = (contents: readonly Buffer[]) =>
+  convert(contents.map((content) => ({ content, from: [], to: RAW }))).map(separated);
+
+export const decode = (file: string) => decodeAll([readFileSync(file)])[0]!;
+
 /** Written to a file, an MP3 gets the header that lets it decode to its exact length. */
-export function encode([left, right]: Stereo, file: string, kbps: number) {
-  const frames = new Float32Array(left.length * 2);
-  for (let i = 0; i < left.length; i++) {
-    frames[2 * i] = left[i]!;
-    frames[2 * i + 1] = right[i]!;
-  }
-  ffmpeg([...RAW, '-i', '-', '-c:a', 'libmp3lame', '-b:a', `${kbps}k`, file], new Uint8Array(frames.buffer));
-}
+export const encodeAll = (clips: readonly { audio: Stereo; kbps: number }[]) =>
+  convert(
+    clips.map(({ audio, kbps }) => ({
+      content: interleaved(audio),
+      from: RAW,
+      to: ['-c:a', 'libmp3lame', '-b:a', `${kbps}k`, '-f', 'mp3'],
+    })),
+  );

@@ -1,26 +1,20 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { afterAll, describe, expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { analyse, loopOf, seamScore } from '../checks/analysis';
 import { faultsOf } from '../checks/rules';
-import { writeMp3 } from '../pack/mp3';
+import { toMp3s } from '../pack/mp3';
 import { ambience, effect, layer, type Kit, type Sound } from '../render/design';
 import { createKit } from '../render/design/kit';
 import { measure, sideToMidDb, truePeakDb } from '../render/dsp/measure';
 import { reverberation } from '../render/dsp/reverb';
 import { averageSpectrum, shareDb } from '../render/dsp/spectrum';
 import { excerpt, secondsOf, toSamples, type Stereo } from '../render/dsp/stereo';
-import { decode } from '../render/ffmpeg';
+import { decodeAll } from '../render/ffmpeg';
 import { melody, piece, sustain } from '../render/score';
 
-const folder = mkdtempSync(path.join(tmpdir(), 'mynah-sounds-'));
-afterAll(() => rmSync(folder, { recursive: true }));
-
 function throughMp3(audio: Stereo, isLoop = false) {
-  const file = path.join(folder, 'clip.mp3');
-  const loopPoints = writeMp3(audio, file, 112, isLoop);
-  return loopPoints ? loopOf(decode(file), loopPoints) : decode(file);
+  const [{ bytes, loopPoints }] = toMp3s([{ audio, kbps: 112, isLoop }]);
+  const [decoded] = decodeAll([bytes]);
+  return loopPoints ? loopOf(decoded, loopPoints) : decoded;
 }
 
 const lufsAt = (audio: Stereo, from: number, seconds = 0.4) =>
@@ -92,6 +86,21 @@ it.each<[string, (kit: Kit, seconds: number) => Sound]>([
   const [{ audio }] = ambience({ name, tags: [], loopSeconds: 4, design }).render();
   expect(lufsAt(audio, 1.3)).toBeCloseTo(lufsAt(audio, 3.3), 0);
   expect(seamScore(audio)).toBeLessThan(1.5);
+});
+
+it('of clips that are encoded together, only those that peak too high are turned down', () => {
+  const tones = [0, -12, 0.5, -6].map(
+    (db, index) =>
+      createKit('tone')
+        .tone(0.2 + index / 10, 440)
+        .fade(0.05)
+        .normalised()
+        .gain(db).audio,
+  );
+  const mp3s = toMp3s(tones.map((audio) => ({ audio, kbps: 160, isLoop: false })));
+  const decoded = decodeAll(mp3s.map(({ bytes }) => bytes));
+  expect(decoded.map(secondsOf)).toEqual(tones.map(secondsOf));
+  expect(decoded.map(truePeakDb)).toEqual([-1.1, -12.45, -1.1, -6.45].map((db) => expect.closeTo(db, 1)));
 });
 
 it('a hall is wide, and dies away at its stated rate', () => {

@@ -10,6 +10,7 @@ import described from '../bundled/clips.json';
 import { buildPack } from '../pack/build';
 import { fingerprint } from '../pack/cache';
 import { select, SOUNDS_DIR } from '../pack/catalogue';
+import { clipsOf } from '../pack/clips';
 import { withWorkers } from '../pack/workers';
 
 const scratch = mkdtempSync(path.join(tmpdir(), 'mynah-pack-'));
@@ -36,6 +37,15 @@ it('builds a pack around a broken source, renders nothing twice, and drops what 
   const { clips } = await buildPack(entries.slice(1), folder, run, () => {});
   expect(run).not.toHaveBeenCalled();
   expect(readdirSync(folder).sort()).toEqual([clips[0].file, 'manifest.json']);
+});
+
+it('makes one job of each family of effects, and of each other source', async () => {
+  const run = vi.fn().mockRejectedValue(new Error('The worker has ended.'));
+  const entries = select(['bonk', 'splat', 'cuckoo', 'soft-rain', 'open-wind']);
+  const results = await Promise.allSettled(entries.map((entry) => clipsOf(entry, run)));
+  const jobs = run.mock.calls.map(([, orders]) => orders.map(({ entry }) => entry.id));
+  expect(jobs).toEqual([['bonk', 'splat'], ['cuckoo'], ['open-wind'], ['soft-rain']]);
+  expect(results.map(({ status }) => status)).toEqual(entries.map(() => 'rejected'));
 });
 
 it("a source's fingerprint follows what it imports, and not where it lies", () => {

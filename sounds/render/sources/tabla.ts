@@ -21,6 +21,9 @@ export const STROKES = {
 } as const;
 export type Stroke = keyof typeof STROKES;
 
+const recordingOf = (take: string) => `tabla_${take}`;
+const RECORDINGS = Object.values(STROKES).flatMap(({ takes }) => takes.map(recordingOf));
+
 const SPOKEN: [syllables: string, ...strokes: Stroke[]][] = [
   ['dha', 'na', 'ge'],
   ['dhin dheem', 'tin', 'slidingGe'],
@@ -60,7 +63,7 @@ function retuning(sa: number): number {
 
 export function tablaStroke(stroke: Stroke, take: string, sa: number): Stereo {
   const { drum, db } = STROKES[stroke];
-  const whole = recording(`tabla_${take}`);
+  const whole = recording(recordingOf(take), RECORDINGS);
   const start = Math.max(0, audibleRange(whole, peakOf(whole) / 10)[0] - toSamples(0.002));
   const audio = scaled(excerpt(whole, start, whole[0].length - start), dbToGain(db));
   if (drum === 'dayan') return varispeed(audio, semitonesToRatio(retuning(sa)));
