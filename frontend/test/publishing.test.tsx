@@ -202,7 +202,7 @@ test('a save that ends after the user has moved on closes no other screen', asyn
 test('a viewer who follows a link gets no form that the server would refuse', async () => {
   const { podcast, episode } = serve({ status: 'published' }, { role: 'viewer' });
   await renderApp(`/publish/${episode.id}`);
-  await screen.findByText('You can’t open this');
+  await screen.findByText('Your account isn’t allowed to do that.');
   await act(async () => router.replace(`/podcasts/${podcast.id}/edit`));
   expect(screen.queryByText('Save changes')).toBeNull();
 });

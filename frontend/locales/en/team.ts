@@ -33,6 +33,4 @@ export const team = {
   leaveTitle: 'Leave this team?',
   leaveMessage: 'You’ll need a new invitation to come back to “{{title}}”.',
   left: 'You left the team',
-  closed: 'You can’t open this',
-  closedMessage: 'Your role on this podcast doesn’t include it. Ask its owner.',
 };
