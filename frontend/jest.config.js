@@ -1,7 +1,9 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
+const REACT_NATIVE = '/node_modules/@?react-native/.*\\.js$';
 const LARGE_LIBRARIES =
-  '/node_modules/(@formatjs|expo-router|react-native-(draggable-flatlist|gesture-handler|reanimated|screens|svg|worklets))/.*\\.[jt]sx?$';
+  '/node_modules/(@formatjs|expo|expo-(file-system|image|modules-core|router)|react-native-[^/]+)/.*\\.[jt]sx?$';
+const OWN_SOURCES = '^(?!.*/(node_modules|frontend/test)/).*\\.tsx?$';
 
 // These draw no screen, and reach no code that differs by platform.
 const SAME_ON_BOTH = '/(foundation|outbox|preview|sound-rules)\\.test\\.ts$';
@@ -14,7 +16,12 @@ const onPlatform = (platform) => ({
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/native-modules.tsx'],
   setupFilesAfterEnv: ['<rootDir>/test/support/each-test.ts'],
-  transform: { [LARGE_LIBRARIES]: ['<rootDir>/test/support/compile-library.js', { platform }] },
+  transform: {
+    [REACT_NATIVE]: '<rootDir>/test/support/compile-once.js',
+    [`${OWN_SOURCES}|${LARGE_LIBRARIES}`]: ['<rootDir>/test/support/compile-quickly.js', { platform }],
+  },
+  // A global is slow to look up in Jest's sandbox.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object', 'Reflect'],
   transformIgnorePatterns: [
     // FormatJS ships only ES modules, so it joins the packages that the preset compiles.
     ...transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', '(?!(@formatjs|')),
@@ -31,7 +38,6 @@ const onPlatform = (platform) => ({
 module.exports = {
   projects: ['ios', 'android'].map(onPlatform),
   testTimeout: 120_000,
-  // Workers that start together compile the same files, so more of them mostly repeat work.
-  maxWorkers: '50%',
-  workerIdleMemoryLimit: '1500MB',
+  // Each worker would compile the same files, and Jest kills one that takes half a second to end on a busy machine.
+  maxWorkers: 1,
 };
