@@ -4,7 +4,7 @@ import { PodcastScreen } from '@/components/podcast/PodcastScreen';
 import { renameDraft, startDraft } from '@/services/drafts/editing';
 import { whenOnServer } from '@/services/drafts/sync';
 import { lookAfterDrafts } from '@/services/drafts/upkeep';
-import { press } from './support/actions';
+import { inTime, press } from './support/actions';
 import { answer, refusal } from './support/api';
 import { serveDraft } from './support/draft-server';
 import { openDraft } from './support/drafts';
@@ -38,7 +38,7 @@ test('work on an episode that was deleted elsewhere stays in reach, and can brin
   const { episode } = server;
   answer(`PATCH /episodes/${id}`, refusal(404, 'not_found'));
   renameDraft(id, 'Still wanted');
-  await expect(whenOnServer(id)).rejects.toMatchObject({ status: 404 });
+  await expect(inTime(whenOnServer(id))).rejects.toMatchObject({ status: 404 });
   await showPodcast(episode);
   await screen.findByText(/Deleted elsewhere/);
 

@@ -7,6 +7,7 @@ import { settle } from '@/services/drafts/storage';
 import { lookAfterDrafts } from '@/services/drafts/upkeep';
 import { currentWorkspace } from '@/services/drafts/workspace';
 import { endSession, useSession } from '@/stores/session';
+import { inTime } from './actions';
 import { serveDraft } from './draft-server';
 import { signIn } from './session';
 
@@ -24,7 +25,7 @@ export async function restart(episodeId) {
   const session = useSession.getState();
   endSession();
   useSession.setState(session);
-  await lookAfterDrafts();
+  await inTime(lookAfterDrafts());
 }
 
 /** Has the document picker give a file next time. */
@@ -36,5 +37,5 @@ export function offerFile(name, bytes = randomBytes(300), size = bytes.length) {
 
 export async function importFile(episodeId, ...file) {
   offerFile(...file);
-  return (await importFiles(episodeId))[0];
+  return (await inTime(importFiles(episodeId)))[0];
 }

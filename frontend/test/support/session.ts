@@ -12,7 +12,8 @@ import { answer } from './api';
 import { aUser } from './samples';
 
 configure({ asyncUtilTimeout: 20_000 });
-notifyManager.setNotifyFunction((notify) => void act(notify));
+// Not on a timer, so that an answer reaches the screen within the act() that asked for it.
+notifyManager.setScheduler(queueMicrotask);
 const defaults = queryClient.getDefaultOptions();
 queryClient.setDefaultOptions({
   queries: { ...defaults.queries, retry: false, gcTime: Infinity },
