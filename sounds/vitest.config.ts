@@ -1,3 +1,3 @@
 import { defineConfig } from 'vitest/config';
 
-export default defineConfig({ test: { name: 'sounds', testTimeout: 180_000 } });
+export default defineConfig({ test: { name: 'sounds', isolate: false, testTimeout: 180_000 } });

@@ -1,7 +1,3 @@
-import { once } from 'node:events';
-import { connect, createServer, type Socket } from 'node:net';
-import { pipeline } from 'node:stream';
-import { freePort } from '@mynah/dev/free-port';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { jobs } from '../src/admin/jobs';
@@ -10,30 +6,12 @@ import { freeAbandonedJobs, reportAlive } from '../src/jobs/heartbeat';
 import { enqueue } from '../src/jobs/queue';
 import { JOBS } from '../src/jobs/registry';
 import { DAY, later } from '../src/time';
+import { lineTo } from './support/line';
 import { startServer, useServer } from './support/server';
 
 const server = useServer();
 
 const queue = () => jobs.run(server.ctx);
-
-/** A way to the database that can be cut and mended, as a restart of PostgreSQL would. */
-async function relayTo(databaseUrl: string) {
-  const url = new URL(databaseUrl);
-  const target = { host: url.hostname, port: Number(url.port || 5432) };
-  const sockets = new Set<Socket>();
-  const relay = createServer((socket) => {
-    sockets.add(socket);
-    pipeline(socket, connect(target), socket, () => sockets.delete(socket));
-  });
-  url.host = `127.0.0.1:${await freePort()}`;
-  const mend = () => once(relay.listen(Number(url.port), '127.0.0.1'), 'listening');
-  const cut = () => {
-    relay.close();
-    for (const socket of sockets) socket.destroy();
-  };
-  await mend();
-  return { url: url.href, cut, mend };
-}
 
 test('a job runs when it is due, and not at all if its transaction fails', async () => {
   const sessions = () => server.ctx.db.selectFrom('sessions').selectAll().execute();
@@ -89,17 +67,17 @@ test('a worker’s jobs are freed once it has been silent for half a minute, and
 });
 
 test('the API and a worker in the middle of a job both outlive a loss of the database', async () => {
-  const relay = await relayTo(server.env.DATABASE_URL);
+  const relay = await lineTo(server.env.DATABASE_URL, 5432);
   const distant = await startServer({ worker: true, env: { DATABASE_URL: relay.url, LOG_LEVEL: 'silent' } });
   const job = vi.spyOn(JOBS.forgetExpired, 'run').mockImplementationOnce(async () => relay.cut());
-  onTestFinished(() => distant.close().then(relay.cut));
+  onTestFinished(distant.close);
 
   await enqueue(server.ctx, 'forgetExpired', {});
   await expect.poll(() => job).toHaveBeenCalled();
   expect(await distant.guest.get('/health')).toMatchObject({ status: 503, body: { error: { code: 'unavailable' } } });
 
   await enqueue(server.ctx, 'forgetExpired', {});
-  await relay.mend();
+  relay.mend();
   expect((await distant.guest.get('/health')).status).toBe(200);
   await expect.poll(queue).toBe('The queue is empty.');
 });

@@ -133,12 +133,13 @@ async function ownersRows(): Promise<string[]> {
 }
 
 async function call(route: Route, fields: Target['fields'], headers: object) {
-  await server.ctx.db.deleteFrom('rateLimits').execute();
   // Only in a path is a name that of the owner's file. In a body it is the outsider's own text.
   const name = route.url.includes(':name') ? fields.name : 'A name';
   const request = requestFor(route, { ...FIELDS, ...fields, name });
   const sent = JSON.stringify(request).toLowerCase();
-  const reply = await server.app.inject({ ...request, headers: { ...headers, ...TUS, 'upload-length': '1' } });
+  const send = () => server.app.inject({ ...request, headers: { ...headers, ...TUS, 'upload-length': '1' } });
+  let reply = await send();
+  if (reply.statusCode === 429) reply = await server.ctx.db.deleteFrom('rateLimits').execute().then(send);
   const said = (reply.body + JSON.stringify(reply.headers)).toLowerCase();
   return { request, sent, reply, said };
 }

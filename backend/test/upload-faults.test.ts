@@ -9,7 +9,6 @@ import { startServer, type SignedIn, type TestServer } from './support/server';
 import { STORES } from './support/stores';
 
 const TAKE = toneWav(3);
-const PATIENTLY = { timeout: 20_000 };
 
 describe.each(STORES)('two servers with media in $name', ({ name, environment }) => {
   let first: TestServer, second: TestServer, atFirst: SignedIn, atSecond: Client;
@@ -60,7 +59,7 @@ describe.each(STORES)('two servers with media in $name', ({ name, environment })
     const id = await begin();
     (await stall(id, 10_001)).destroy();
 
-    await expect.poll(locks, PATIENTLY).toEqual([]);
+    await expect.poll(locks).toEqual([]);
     await expectResumesAtSecond(id, 10_001);
   });
 

@@ -2,6 +2,7 @@ import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { refusal, ok } from '../../backend/test/support/client';
+import { lineTo } from '../../backend/test/support/line';
 import { sendChunk } from '../../backend/test/support/media';
 import { mergeOf } from '../../backend/test/support/merges';
 import { addPodcast } from '../../backend/test/support/shows';
@@ -17,7 +18,7 @@ import {
   startLongMerge,
   takeOf,
 } from './support/creator';
-import { limitFileSize, lineTo, startPostgres } from './support/faults';
+import { limitFileSize, startPostgres } from './support/faults';
 import { testSite, type TestSite } from './support/site';
 
 const TAKE = takeOf(60);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { mkdtempSync } from 'node:fs';
-import { rm } from 'node:fs/promises';
+import { rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { newBed, newSegment } from '@mynah/core/arrangement/placing';
@@ -13,7 +13,8 @@ import { Mixer } from '../../src/audio/mixer';
 import { msToSamples } from '../../src/audio/pcm';
 import { PcmCache, type Original } from '../../src/audio/pcm-cache';
 import { decodeAudio } from '../support/listening';
-import { writeAudio } from '../support/signals';
+import { interleave, writeAudio } from '../support/signals';
+import { wavOf } from '../support/wav';
 
 export const FLOAT_WAV = ['-c:a', 'pcm_f32le'];
 
@@ -60,9 +61,12 @@ export function useWorkbench() {
 
     async source(
       audio: Float32Array | Float32Array[],
-      { mastered = false, options = FLOAT_WAV, ...extra }: any = {},
+      { mastered = false, options, ...extra }: any = {},
     ): Promise<Source> {
-      const original = originalAt(await writeAudio(newPath('wav'), audio, options), mastered);
+      const [path, channels] = [newPath('wav'), [audio].flat()];
+      if (options || channels.length > 2) await writeAudio(path, channels, options ?? FLOAT_WAV);
+      else await writeFile(path, wavOf(interleave(channels), channels.length));
+      const original = originalAt(path, mastered);
       const { measurement } = await cache.measure(original);
       originals[original.id] = original;
       return (sources[original.id] = { id: original.id, ...measurement, ...extra });

@@ -2,7 +2,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { PRO_PRODUCT_ID } from '@mynah/core/api/billing';
-import { freePort } from '@mynah/dev/free-port';
+import { reservePort } from '@mynah/dev/free-port';
 import fastify from 'fastify';
 import { jwtVerify } from 'jose';
 import { DAY } from '../../src/time';
@@ -117,7 +117,7 @@ function serveGoogle(app, url, sales) {
 }
 
 export async function startAppStores() {
-  const port = await freePort();
+  const { port, release } = await reservePort();
   const url = `http://127.0.0.1:${port}`;
   const app = fastify({ forceCloseConnections: true });
   const sales = new Map();
@@ -143,6 +143,8 @@ export async function startAppStores() {
     await stores.beforeAnswering?.();
     if (stores.isDown) reply.status(503);
   });
+  await app.ready();
+  await release();
   await app.listen({ host: '127.0.0.1', port });
   return stores;
 }

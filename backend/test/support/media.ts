@@ -3,6 +3,7 @@ import { Metadata } from '@tus/server';
 import { expect } from 'vitest';
 import type { Client } from './client';
 import type { TestServer } from './server';
+import { wavOf } from './wav';
 
 export const TUS = { 'tus-resumable': '1.0.0' };
 
@@ -18,13 +19,7 @@ export function toneWav(seconds = 2, hertz = 440, rate = 16_000): Buffer {
     { length: seconds * rate },
     (_, at) => 8000 * Math.sin((2 * Math.PI * hertz * at) / rate),
   );
-  const words = (...values: number[]) => Buffer.from(Uint32Array.from(values).buffer);
-  const pair = (low: number, high: number) => low + high * 0x10000;
-  return Buffer.concat([
-    ...[Buffer.from('RIFF'), words(36 + samples.byteLength)],
-    ...[Buffer.from('WAVEfmt '), words(16, pair(1, 1), rate, rate * 2, pair(2, 16))],
-    ...[Buffer.from('data'), words(samples.byteLength), Buffer.from(samples.buffer)],
-  ]);
+  return wavOf(samples, 1, rate);
 }
 
 export const createUpload = (user: Client, bytes: number, metadata: Record<string, string> = {}) =>

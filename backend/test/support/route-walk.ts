@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { API_BASE } from '@mynah/core/api/common';
+import { perObject } from '@mynah/core/memo';
 import { afterAll } from 'vitest';
 import { z } from 'zod';
 import { DAY, later } from '../../src/time';
@@ -65,12 +66,12 @@ function sampleOf(schema: any, known: Record<string, unknown>, isFull: boolean):
   return byFormat[schema.format as keyof typeof byFormat] ?? 'x'.repeat(schema.minLength || 1);
 }
 
+const jsonSchemaOf = perObject((part: z.ZodType) => z.toJSONSchema(part, { io: 'input', unrepresentable: 'any' }));
+
 /** With `isFull` it has the optional fields too, whose values may not be valid. */
 export function inputsFor({ url, schema = {} }: Route, known: Record<string, unknown>, isFull = false): Inputs {
   const [params = {}, query, payload] = [schema.params, schema.querystring, schema.body].map((part) =>
-    part instanceof z.ZodType
-      ? sampleOf(z.toJSONSchema(part, { io: 'input', unrepresentable: 'any' }), known, isFull)
-      : undefined,
+    part instanceof z.ZodType ? sampleOf(jsonSchemaOf(part), known, isFull) : undefined,
   );
   // A body's own id names what the call would create.
   if (payload?.id) payload.id = randomUUID();

@@ -11,6 +11,7 @@ import { afterAll, beforeAll, inject } from 'vitest';
 import { createLog, type Log } from '../../src/config/log';
 import { readSettings, type Environment } from '../../src/config/settings';
 import { createContext } from '../../src/context';
+import { openPool } from '../../src/db/database';
 import { createIntegrations, type Integrations } from '../../src/integrations/integrations';
 import { queueLogger } from '../../src/jobs/logger';
 import type { JobName } from '../../src/jobs/payloads';
@@ -70,6 +71,8 @@ export async function startServer(options: Options = {}) {
   await release();
   await app.listen({ host: '127.0.0.1', port });
   const worker = options.worker ? startWorker(ctx) : undefined;
+  // One connection, so that a job is marked as done before the next of its series is looked for.
+  const pgPool = openPool(settings, log, 1);
 
   return {
     url,
@@ -94,7 +97,7 @@ export async function startServer(options: Options = {}) {
         select graphile_worker.reschedule_jobs(array_agg(id), run_at => now())
         from graphile_worker.jobs where run_at between now() and ${clock.now()}`.execute(ctx.db);
       const logger = queueLogger(ctx.log);
-      await runOnce({ connectionString: databaseUrl, logger, noHandleSignals: true, taskList: taskList(ctx) });
+      await runOnce({ pgPool, logger, noHandleSignals: true, taskList: taskList(ctx) });
     },
 
     /** Runs one job at once, as its schedule would, and throws what it throws. */
@@ -105,7 +108,7 @@ export async function startServer(options: Options = {}) {
       await worker?.stop();
       app.server.closeAllConnections();
       await app.close();
-      await Promise.all([ctx.db.destroy(), inbox.close(), rm(dataDir, { recursive: true, force: true })]);
+      await Promise.all([ctx.db.destroy(), pgPool.end(), inbox.close(), rm(dataDir, { recursive: true, force: true })]);
     },
   };
 }

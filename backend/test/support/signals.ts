@@ -92,15 +92,19 @@ export function speech(seconds: number, { seed = 1, pitchHz = 130 } = {}): Float
   return samples;
 }
 
-/** Writes mono samples, or a left and a right channel, in the format that the name or `options` for ffmpeg ask for. */
-export async function writeAudio(path: string, audio: Float32Array | Float32Array[], options: string[] = []) {
-  const channels = Array.isArray(audio) ? audio : [audio];
+export function interleave(channels: Float32Array[]): Float32Array {
   const interleaved = new Float32Array(channels[0].length * channels.length);
   channels.forEach((samples, channel) => {
     for (let at = 0; at < samples.length; at++) interleaved[at * channels.length + channel] = samples[at];
   });
+  return interleaved;
+}
+
+/** Writes mono samples, or a left and a right channel, in the format that the name or `options` for ffmpeg ask for. */
+export async function writeAudio(path: string, audio: Float32Array | Float32Array[], options: string[] = []) {
+  const channels = [audio].flat();
   const input = (async function* () {
-    yield interleaved;
+    yield interleave(channels);
   })();
   const raw = ['-f', 'f32le', '-ar', `${SAMPLE_RATE}`, '-ac', `${channels.length}`, '-i', 'pipe:0'];
   await run('ffmpeg', [...raw, ...options, '-y', path], { input, timeLimitMs: 3_600_000 });

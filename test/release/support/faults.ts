@@ -1,37 +1,14 @@
 /** Ways to break what a test has itself started. */
 import { execFile } from 'node:child_process';
-import { once } from 'node:events';
 import { mkdtemp, readdir, rm, stat } from 'node:fs/promises';
-import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { pipeline } from 'node:stream';
 import { promisify } from 'node:util';
 import { freePort } from '@mynah/dev/free-port';
 import { onTestFinished } from 'vitest';
 import type { Machine } from '../../support/built-server';
 
 const run = promisify(execFile);
-
-/** An address that leads to a local server, and resets every connection while it is cut. */
-export async function lineTo(target: string) {
-  const { protocol, hostname, port } = new URL(target);
-  const open = new Set<Socket>();
-  let isCut = false;
-  const relay = createServer((socket) => {
-    if (isCut) return void socket.resetAndDestroy();
-    open.add(socket);
-    pipeline(socket, connect(Number(port), hostname), socket, () => open.delete(socket));
-  }).listen(0, '127.0.0.1');
-  await once(relay, 'listening');
-
-  function cut() {
-    isCut = true;
-    for (const socket of open) socket.destroy();
-  }
-  onTestFinished(() => (relay.close(), cut()));
-  return { url: `${protocol}//127.0.0.1:${(relay.address() as AddressInfo).port}`, cut, mend: () => (isCut = false) };
-}
 
 /** Makes a machine's writes fail part-way, as on a full disk: no file can grow past this size. */
 export const limitFileSize = ({ pid }: Machine, bytes: number | 'unlimited') =>
