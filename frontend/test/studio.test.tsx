@@ -1,5 +1,6 @@
 import { sequenceOf } from '@mynah/core/arrangement/segment';
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { StudioScreen } from '@/components/studio/StudioScreen';
 import { newId, setDiscarded, startDraft } from '@/services/drafts/editing';
 import { files } from '@/services/files';
@@ -54,6 +55,16 @@ test('a removed take comes back from Recently removed, with edits that the serve
   await press('Recently removed');
   await press('Restore Welcome');
   await waitFor(() => expect(labelsOf(segments())).toEqual(['Welcome']));
+});
+
+test('leaving the app ends the preview, and leaves no player that the phone could restart', async () => {
+  await openStudio(twoTakes());
+  await press('Play the episode');
+  await waitFor(() => expect(players.some(({ playing }) => playing)).toBe(true));
+  await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')));
+  expect(players.filter(({ released }) => !released)).toEqual([]);
+  expect(screen.getByLabelText('Play the episode')).toBeOnTheScreen();
+  await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
 });
 
 test('a double tap on Done does not press Merge, which lies under it', async () => {

@@ -61,15 +61,16 @@ test('a bed loops to the sample', async () => {
 
 test('a bleep silences its word, and nothing else', async () => {
   const host = take(await source(tone(4, 300)));
-  const bleep = take(await source(tone(1, 1000)), {
+  const bleep = take(await source(tone(5, 1000)), {
     kind: 'sfx',
-    under: { segmentId: host.id, atMs: 1500, mute: true },
+    under: { segmentId: host.id, atMs: 1500, mute: true, maxMs: 1000 },
   });
   const [left] = await hear([host, bleep]);
   const voiceDb = (from: number, to: number) => toneDb(between(left, from, to), 300);
 
   expect(voiceDb(1.5, 2.5)).toBeLessThan(-80);
   expect(toneDb(between(left, 1.5, 2.5), 1000)).toBeGreaterThan(-20);
+  expect(toneDb(between(left, 2.51, 3.51), 1000)).toBeLessThan(-80);
   expect(voiceDb(1.4, 1.49)).toBeCloseTo(voiceDb(0.5, 1), 1);
   expect(voiceDb(2.51, 2.6)).toBeCloseTo(voiceDb(0.5, 1), 1);
 });

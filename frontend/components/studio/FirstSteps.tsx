@@ -21,7 +21,7 @@ export function FirstSteps({ aboveSounds }: { aboveSounds: boolean }) {
   const { t } = useTranslation();
   const compact = useWindowDimensions().height < FULL_SIZE_HEIGHT || aboveSounds;
   return (
-    <View style={[styles.page, compact && styles.compact]}>
+    <View style={[styles.page, compact && styles.compact, aboveSounds && styles.wide]}>
       <View style={styles.intro}>
         <Text variant={compact ? 'title' : 'hero'} role="heading" aria-level={2}>
           {t('studio.steps.title')}
@@ -57,7 +57,8 @@ const useStyles = makeStyles((colors) => ({
     paddingHorizontal: space.md,
     paddingTop: space.xl,
   },
-  compact: { maxWidth: '100%', gap: space.md, paddingHorizontal: space.xs, paddingTop: space.sm },
+  wide: { maxWidth: '100%' },
+  compact: { gap: space.md, paddingHorizontal: space.xs, paddingTop: space.sm },
   intro: { gap: space.sm },
   step: { flexDirection: 'row', gap: 14 },
   track: { alignItems: 'center' },

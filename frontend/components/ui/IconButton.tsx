@@ -37,7 +37,12 @@ export function IconButton({
   const colors = useColors();
   const { ink, disc } = VARIANTS[variant];
   return (
-    <Touchable aria-label={label} feedback={disc ? 'fade' : 'wash'} style={[styles.round, style]} {...props}>
+    <Touchable
+      aria-label={label}
+      feedback={disc ? 'fade' : 'wash'}
+      style={[styles.round, !disc && styles.bare, style]}
+      {...props}
+    >
       <View style={[styles.round, { width: size, height: size, backgroundColor: disc && colors[disc] }]}>
         <Icon
           icon={icon}
@@ -52,4 +57,5 @@ export function IconButton({
 
 const styles = StyleSheet.create({
   round: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.full },
+  bare: { outlineOffset: -4 },
 });

@@ -32,7 +32,7 @@ const HANDLE: CSSProperties = {
   minWidth: layout.target,
   minHeight: layout.target,
   borderRadius: radius.lg,
-  outlineOffset: -2,
+  outlineOffset: -8,
   touchAction: 'none',
 };
 

@@ -14,11 +14,13 @@ import { useStudio } from '../studio-context';
 interface Props extends Pick<HeaderProps, 'subtitle' | 'titleAction'> {
   segment: Segment;
   onClose: () => void;
+  /** A change that waits for a yes or a no. It stays in view, and Done waits for it. */
+  pending?: ReactNode;
   children: ReactNode;
 }
 
 /** What the three editors share. Each change is saved as it is made, so Close and Done both just leave. */
-export function EditorFrame({ segment, onClose, children, ...header }: Props) {
+export function EditorFrame({ segment, onClose, pending, children, ...header }: Props) {
   const { t } = useTranslation();
   const { remove } = useStudio();
   return (
@@ -28,20 +30,23 @@ export function EditorFrame({ segment, onClose, children, ...header }: Props) {
         title={titleOf(segment)}
         exit="close"
         onExit={onClose}
-        actions={<HeaderButton label={t('common.done')} onPress={onClose} />}
+        actions={<HeaderButton label={t('common.done')} disabled={!!pending} onPress={onClose} />}
       />
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         {children}
-        <Button
-          variant="danger"
-          icon={Trash2}
-          label={t('editor.remove')}
-          onPress={() => {
-            onClose();
-            remove(segment);
-          }}
-        />
+        {!pending && (
+          <Button
+            variant="danger"
+            icon={Trash2}
+            label={t('editor.remove')}
+            onPress={() => {
+              onClose();
+              remove(segment);
+            }}
+          />
+        )}
       </ScrollView>
+      {pending}
     </>
   );
 }

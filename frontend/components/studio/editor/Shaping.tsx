@@ -1,7 +1,7 @@
 import { duplicate } from '@mynah/core/arrangement/placing';
 import { layersOf, type Arrangement } from '@mynah/core/arrangement/segment';
-import { crop, cutOut, leastKeptMs, split } from '@mynah/core/arrangement/shaping';
-import { cropOf, toEpisodeMs, type Slot } from '@mynah/core/arrangement/timeline';
+import { crop, leastKeptMs, split } from '@mynah/core/arrangement/shaping';
+import { cropOf, type Slot } from '@mynah/core/arrangement/timeline';
 import type { Source } from '@mynah/core/audio/source';
 import { gapsIn, lengthOf, unite, type Stretch } from '@mynah/core/audio/stretch';
 import { clamp } from '@mynah/core/numbers';
@@ -15,7 +15,6 @@ import { PlayButton } from '../PlayButton';
 import { colorOf } from '../segment-look';
 import { useStudio, type Edit } from '../studio-context';
 import { ToolButton } from '../ToolButton';
-import { CutConfirmation } from './CutConfirmation';
 import { LayerLane } from './LayerLane';
 import { MarksAndCuts } from './MarksAndCuts';
 import { EDGES, RangeHandles, type Edge } from './RangeHandles';
@@ -44,17 +43,19 @@ interface Props {
   segments: Arrangement;
   slot: Slot;
   source: Source;
+  /** The part that is being chosen to cut out. */
+  cut: Stretch | undefined;
+  setCut: (cut: Stretch | undefined) => void;
 }
 
 /** The waveform and its tools. Its handles crop, or while "Cut out" is on, choose the part to cut. */
-export function Shaping({ segments, slot, source }: Props) {
+export function Shaping({ segments, slot, source, cut, setCut }: Props) {
   const { t } = useTranslation();
   const { edit, editField } = useStudio();
   const { segment } = slot;
   const { id } = segment;
   const zoom = useZoom({ startMs: 0, endMs: source.durationMs });
   const cursor = useCursor(slot);
-  const [cut, setCut] = useState<Stretch>();
   const [dragged, setDragged] = useState<Stretch>();
 
   const cropped = cropOf(segment);
@@ -114,12 +115,7 @@ export function Shaping({ segments, slot, source }: Props) {
           disabled={!!cut}
           onPress={() => edit((all) => split(all, id, cursor.read(), newId), t('editor.splitDone'))}
         />
-        <ToolButton
-          icon={Scissors}
-          label={t('editor.cutOut')}
-          open={!!cut}
-          onPress={cut ? () => setCut(undefined) : startCut}
-        />
+        <ToolButton icon={Scissors} label={t('editor.cutOut')} open={!!cut} onPress={cut ? undefined : startCut} />
         <PlayButton
           label={t('studio.play')}
           playing={cursor.playing}
@@ -134,13 +130,6 @@ export function Shaping({ segments, slot, source }: Props) {
           onPress={() => edit((all) => duplicate(all, id, newId), t('editor.duplicated'))}
         />
       </Tools>
-      {cut && (
-        <CutConfirmation
-          lengthMs={toEpisodeMs(slot, shown.endMs) - toEpisodeMs(slot, shown.startMs)}
-          onCancel={() => setCut(undefined)}
-          onConfirm={() => edit((all) => cutOut(all, id, cut)) && setCut(undefined)}
-        />
-      )}
       <MarksAndCuts segment={segment} onGoTo={cursor.moveTo} />
     </>
   );
