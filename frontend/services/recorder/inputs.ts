@@ -29,7 +29,7 @@ async function chooseOnIos(native: AudioRecorder, wanted?: string) {
   const microphones = native.getAvailableInputs().map(({ uid, name }) => ({ id: uid, name }));
   const chosen = microphones.find(({ id }) => id === wanted);
   if (chosen) native.setInput(chosen.id);
-  return { microphones, microphoneId: (await native.getCurrentInput()).uid };
+  return { microphones, microphoneId: chosen?.id ?? (await native.getCurrentInput()).uid };
 }
 
 const NO_CHOICE = { microphones: [], microphoneId: undefined };
