@@ -99,10 +99,10 @@ test('suggests, filters by tile, mood and length, and searches every shelf', asy
 });
 
 test('keeps its search when it is drawn anew, until it is closed', async () => {
-  const { id } = await openSounds();
+  const { id, onPlaced } = await openSounds();
   async function drawAnew() {
     await screen.unmountAsync();
-    await renderPart(<ThemedPanel episodeId={id} />);
+    await renderPart(<ThemedPanel episodeId={id} onPlaced={onPlaced} />);
     return screen.getByLabelText('Search sounds');
   }
   await fill('Search sounds', 'rain');
