@@ -15,7 +15,8 @@ export function runExpo(command: string[], apiUrl = '', output: IOType = 'inheri
     EXPO_NO_TELEMETRY: '1',
     ...(!process.stdout.isTTY && { EXPO_UNSTABLE_HEADLESS: '1' }),
   };
-  const child = spawn(process.execPath, [cli, ...command], {
+  // Compiling makes much short-lived garbage, which a larger young generation collects in less time.
+  const child = spawn(process.execPath, ['--max-semi-space-size=64', cli, ...command], {
     cwd: CLIENT_DIR,
     stdio: ['inherit', output, output],
     env: { ...defaults, ...process.env, EXPO_PUBLIC_API_URL: apiUrl },

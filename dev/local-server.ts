@@ -2,6 +2,7 @@ import { BUNDLED_PACK, loadBuiltInPack } from '@mynah/backend/built-in-sounds';
 import { createLog } from '@mynah/backend/config/log';
 import { readSettings, type Environment } from '@mynah/backend/config/settings';
 import { createContext } from '@mynah/backend/context';
+import type { Routes } from '@mynah/backend/http/app';
 import { createIntegrations, type Integrations } from '@mynah/backend/integrations/integrations';
 import { prepare, start } from '@mynah/backend/lifecycle';
 import pretty from 'pino-pretty';
@@ -19,12 +20,14 @@ interface Options {
   webDir?: string;
   /** Stand-ins, in place of the real integrations. */
   integrations?: Partial<Integrations>;
+  /** The database and the folder are copies of ones that a server has already started on. */
+  isPrepared?: boolean;
   now?: () => Date;
   onMail?: (mail: ReceivedMail) => void;
 }
 
 /** The real API and worker in this process, with a local inbox, push tray and sign-in provider. */
-export async function startLocalServer({ env, webDir, integrations, now, onMail }: Options) {
+export async function startLocalServer({ env, webDir, integrations, isPrepared, now, onMail }: Options) {
   const inbox = await startInbox(onMail);
   const spare = await reservePort();
   const port = env.PORT || String(spare.port);
@@ -39,10 +42,13 @@ export async function startLocalServer({ env, webDir, integrations, now, onMail 
     { ...createIntegrations(settings), push: tray.senders, appStores: localAppStores, ...integrations },
     { log, now },
   );
-  await prepare(ctx);
-  await loadBuiltInPack(ctx, BUNDLED_PACK);
-  await spare.release();
-  const mynah = await start(ctx, { api: true, worker: true, webDir, routes: [tray.routes] });
+  if (!isPrepared) {
+    await prepare(ctx);
+    await loadBuiltInPack(ctx, BUNDLED_PACK);
+  }
+  // Building the server takes long enough for another process to be given the port.
+  const releasePort: Routes = (app) => void app.addHook('onReady', async () => void (await spare.release()));
+  const mynah = await start(ctx, { api: true, worker: true, webDir, routes: [tray.routes, releasePort] });
 
   return {
     url: settings.publicUrl,

@@ -8,6 +8,8 @@ const UNWANTED_FEATURES = [
   'WebUIOmniboxPopup',
   'WebUIOmniboxAimPopup',
   'WebUIOmniboxFullPopup',
+  // A process started ahead for the next tab, which most journeys never open.
+  'SpareRendererForSitePerProcess',
   // Chromium reads only the last list, so those that Playwright turns off are named again.
   'AimEnabled',
   'AvoidCorsURLLoaderRestartOnRedirect',

@@ -1,5 +1,6 @@
 import { test, type Page } from '@playwright/test';
-import { tone, writeAudio } from '../../backend/test/support/signals';
+import { tone } from '../../backend/test/support/signals';
+import { writeWav } from '../../backend/test/support/wav';
 import type { Account } from './accounts';
 import { button, importAudio } from './studio';
 
@@ -11,7 +12,7 @@ export const storedLabels = async (account: Account, episodeId: string) =>
 
 /** Imports three seconds of a tone, and waits for its card. */
 export async function importTone(page: Page, name: string, hz = 440) {
-  await importAudio(page, await writeAudio(test.info().outputPath(`${name}.wav`), tone(3, hz)));
+  await importAudio(page, await writeWav(test.info().outputPath(`${name}.wav`), tone(3, hz)));
   await button(page, `Edit ${name}`).waitFor();
 }
 

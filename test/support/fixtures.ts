@@ -1,6 +1,7 @@
 import { startLocalServer } from '@mynah/dev/local-server';
 import { test as base, expect } from '@playwright/test';
-import { joined, noise, speech, writeAudio } from '../../backend/test/support/signals';
+import { joined, noise, speech } from '../../backend/test/support/signals';
+import { writeWav } from '../../backend/test/support/wav';
 import { createAccount, signInBrowser, type Account, type LocalServer } from './accounts';
 import { chromiumOptions } from './chromium';
 import { copyTemplate, scratchPath } from './template';
@@ -8,8 +9,7 @@ import { WEB_DIR } from './web-export';
 
 const MICROPHONE = scratchPath(`microphone-${process.pid}.wav`);
 
-const setMicrophone = (sound = joined(speech(1.4), noise(0.9, 0.001))) =>
-  writeAudio(MICROPHONE, sound, ['-c:a', 'pcm_s16le']);
+const setMicrophone = (sound = joined(speech(1.4), noise(0.9, 0.001))) => writeWav(MICROPHONE, sound);
 
 interface TestFixtures {
   /** The real server and worker, with a database that no other test sees. */
@@ -41,7 +41,7 @@ export const test = base.extend<TestFixtures>({
 
   server: async ({ serverEnv }, use) => {
     const env = { ...(await copyTemplate()), DATABASE_CONNECTIONS: '5', ...serverEnv };
-    const server = await startLocalServer({ env, webDir: WEB_DIR });
+    const server = await startLocalServer({ env, webDir: WEB_DIR, isPrepared: true });
     await use(server);
     await server.stop();
   },
