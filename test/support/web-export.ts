@@ -35,7 +35,8 @@ export default async function exportWebApp() {
 
   rmSync(STAMP, { force: true });
   console.log('Exporting the web app.');
-  const expo = runExpo(['export', '--platform', 'web', '--output-dir', WEB_DIR], '', 'pipe');
+  // Minifying would take two fifths of the time. The release tests open the minified app.
+  const expo = runExpo(['export', '--platform', 'web', '--no-minify', '--output-dir', WEB_DIR], '', 'pipe');
   const [[code], ...output] = await Promise.all([once(expo, 'exit'), text(expo.stdout!), text(expo.stderr!)]);
   if (code !== 0) throw new Error(`The web app could not be exported.\n${output.join('')}`);
   execFileSync(process.execPath, [path.join(ROOT, 'frontend/scripts/add-service-worker.js'), WEB_DIR]);
