@@ -1,5 +1,8 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
+// The same on every machine, off UTC, and with no daylight saving.
+process.env.TZ = 'Asia/Kolkata';
+
 const REACT_NATIVE = '/node_modules/@?react-native/.*\\.js$';
 const LARGE_LIBRARIES =
   '/node_modules/(@formatjs|expo|expo-(file-system|image|modules-core|router)|react-native-[^/]+)/.*\\.[jt]sx?$';

@@ -42,7 +42,7 @@ function serve(fields) {
   return { podcast, path: `/podcasts/${podcast.id}`, lastQuery: () => asked.mock.lastCall[0].query };
 }
 
-test('charts give their values to a finger and a screen reader, and the CSV goes to the share sheet', async () => {
+test('check 10: charts answer a finger and a screen reader, and the CSV goes to the share sheet', async () => {
   const { path, lastQuery } = serve({ plan: 'pro' });
   const exported = answer('GET /analytics/export', { url: 'https://mynah.test/a.csv', fileName: 'Night Tales.csv' });
   const saveAs = jest.spyOn(files, 'saveAs').mockResolvedValue();

@@ -9,6 +9,7 @@ import { aPage, aPlayableEpisode, aShow } from './support/samples';
 
 const MEERA = { id: randomUUID(), displayName: 'मीरा जोशी' };
 const NOW = new Date().toISOString();
+beforeEach(() => jest.setSystemTime(new Date(NOW)));
 
 const aComment = (changes) => ({
   ...MEERA,

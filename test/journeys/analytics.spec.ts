@@ -12,7 +12,9 @@ const TITLES = [
 ];
 const WHOLE_PAGE = [320, 390, 1440].map((width) => ({ width, height: width < 1024 ? 2900 : 1780 }));
 
-test.use({ timezoneId: 'Asia/Kolkata' });
+// Half an hour off UTC, and not where the day could end during the journey.
+const timeZone = new Date().getUTCHours() === 18 ? 'Asia/Kabul' : 'Asia/Kolkata';
+test.use({ timezoneId: timeZone });
 
 test('check 10: analytics with data export a CSV with the six columns', async ({ page, account, server }) => {
   const { id } = await account.addPodcast();
@@ -40,7 +42,7 @@ test('check 10: analytics with data export a CSV with the six columns', async ({
   await page.reload();
   await page.getByRole('radio', { name: '90 days' }).click();
   const { totals, days, breakdowns, from, to } = (
-    await account.get(`/analytics?podcast=${id}&range=90d&timeZone=Asia/Kolkata`)
+    await account.get(`/analytics?podcast=${id}&range=90d&timeZone=${timeZone}`)
   ).body;
   const tile = (listens: number) =>
     page.getByRole('group', { name: `Listens: ${listens.toLocaleString('en')}`, exact: true });

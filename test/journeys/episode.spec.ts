@@ -3,6 +3,7 @@ import { between, decodeAddress, decodeAudio, loudnessOfFile, rmsDb } from '../.
 import { joined, signal, silence, speech, writeAudio } from '../../backend/test/support/signals';
 import { signInByCode } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
+import { audioOf, watchPlayer } from '../support/player';
 import { expectAccessible } from '../support/screens';
 import {
   button,
@@ -26,10 +27,11 @@ test.beforeEach(({ setMicrophone }) =>
 const pitchAt = (samples: Float32Array, second: number) =>
   between(samples, second, second + 1).filter((sample, at, all) => sample >= 0 && all[at - 1] < 0).length;
 
-test('two takes are reordered, the first is cropped to 5–20 s, and the merge has that order and length', async ({
+test('check 2: two takes are reordered, the first is cropped to 5–20 s, and the preview has that order and length', async ({
   page,
   account,
 }) => {
+  await watchPlayer(page);
   const id = await openStudio(page, account);
   await recordTake(page, 3);
   await recordTake(page, 21);
@@ -43,13 +45,18 @@ test('two takes are reordered, the first is cropped to 5–20 s, and the merge h
   await expect(page.getByText(/^Keeps 0:15 of/)).toBeVisible();
   await button(page, 'Done').click();
   await mergeEpisode(page);
+  await button(page, 'Play the merged episode').click();
+  await expect.poll(async () => (await audioOf(page)).currentTime).toBeGreaterThan(0);
 
   const { segments } = (await account.get(`/episodes/${id}/segments`)).body;
   const take = async (label: string) =>
     (await decodeAddress(segments.find((each) => each.label === label).sourceUrl, 1))[0];
   const [short, long] = [await take('Take 1'), await take('Take 2')];
-  const [merged] = await decodeAddress((await account.get(`/episodes/${id}`)).body.merge.url, 1);
+  const [merged] = await decodeAddress((await audioOf(page)).src, 1);
 
+  const position = page.getByRole('slider', { name: 'Position in the merged episode' });
+  const [, secondsShown] = (await position.getAttribute('aria-valuetext'))!.split(' of 0:');
+  expect(Math.abs(Number(secondsShown) - merged.length / SAMPLE_RATE)).toBeLessThan(0.53);
   expect(Math.abs((merged.length - short.length) / SAMPLE_RATE - 15)).toBeLessThan(0.03);
   for (const second of [0.5, 7, 13.5]) {
     expect(Math.abs(pitchAt(merged, second) - pitchAt(long, 5 + second))).toBeLessThanOrEqual(2);

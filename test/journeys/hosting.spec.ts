@@ -87,7 +87,7 @@ test('a podcast gets a cover and new details, goes private, and gains and loses 
   await capture(reader, 'invitation', [PHONE]);
 });
 
-test('a podcast deleted by typing its title leaves the dashboard, and its feed answers 410', async ({
+test('check 11: a podcast deleted by typing its title leaves the dashboard, and its feed answers 410', async ({
   page,
   account,
 }) => {

@@ -59,7 +59,7 @@ test('a merged episode is two presses from the feed, and can be edited and unpub
   expect(await feedAt(rssUrl)).not.toContain(id);
 });
 
-test('five minutes ahead is refused, an hour is scheduled, and tomorrow is not published early', async ({
+test('check 3, check 5: five minutes ahead is refused, an hour is scheduled, and tomorrow is not published early', async ({
   page,
   account,
   server,
@@ -97,7 +97,7 @@ test('five minutes ahead is refused, an hour is scheduled, and tomorrow is not p
   expect(await read(account, id)).toMatchObject({ status: 'scheduled', scheduledAt: tomorrow.toISOString() });
 });
 
-test('a fourth scheduled episode opens the Paywall, and all that was entered stays', async ({
+test('check 4: a fourth scheduled episode opens the Paywall, and all that was entered stays', async ({
   page,
   account,
   allowErrors,

@@ -1,7 +1,8 @@
 import { writeFile } from 'node:fs/promises';
 import { loadPack } from '@mynah/backend/services/library/packs';
 import type { Page } from '@playwright/test';
-import { speech, tone, writeAudio } from '../../backend/test/support/signals';
+import { speech, tone } from '../../backend/test/support/signals';
+import { writeWav } from '../../backend/test/support/wav';
 import type { Account } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { capture, DESKTOP, expectAccessible, PHONE, SMALL_PHONE } from '../support/screens';
@@ -17,7 +18,7 @@ const search = (page: Page, text: string) => page.getByRole('searchbox', { name:
 const rows = (page: Page) => button(page, /^(Hear|Pause) ./);
 
 async function importTakes(page: Page, ...names: string[]) {
-  const write = (name: string, seed: number) => writeAudio(test.info().outputPath(`${name}.wav`), speech(12, { seed }));
+  const write = (name: string, seed: number) => writeWav(test.info().outputPath(`${name}.wav`), speech(12, { seed }));
   await importAudio(page, ...(await Promise.all(names.map(write))));
   await button(page, `Edit ${names.at(-1)}`).waitFor();
 }
@@ -209,7 +210,7 @@ test("an operator's clip appears while the picker is open", async ({ page, accou
   await button(page, 'Sounds').click();
   await choose(page, 'tab', 'Ambience');
   const clip = { id: 'engine-room', name: 'Engine Room', kind: 'sfx', loop: true, category: 'at-sea', licence: 'CC0' };
-  await writeAudio(info.outputPath('hum.wav'), tone(8, 110));
+  await writeWav(info.outputPath('hum.wav'), tone(8, 110));
   async function loadShips(...clips: object[]) {
     await writeFile(info.outputPath('manifest.json'), JSON.stringify({ name: 'ships', clips }));
     await loadPack(server.ctx, info.outputPath());

@@ -1,5 +1,7 @@
 import { readFile } from 'node:fs/promises';
+import { MINUTE, pause } from '../../backend/src/time';
 import { joined, silence, speech, tone, writeAudio } from '../../backend/test/support/signals';
+import type { LocalServer } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { DESKTOP, expectAccessible } from '../support/screens';
 import {
@@ -32,6 +34,15 @@ async function multiply(page, account, id: string, count: number) {
   await account.put(`/episodes/${id}/segments`, { revision, segments: Array.from({ length: count }, copy) });
   await page.reload();
   await handleOf(page, 'Part 1').waitFor();
+}
+
+/** Has merges wait for their audio, so that no machine is quick enough to finish one before it is let go. */
+function holdUpMerges({ ctx }: LocalServer) {
+  const { pcm } = ctx.integrations;
+  const lease = pcm.lease.bind(pcm);
+  const holding = new AbortController();
+  pcm.lease = (...asked) => pause(2 * MINUTE, holding.signal).then(() => lease(...asked));
+  return () => holding.abort();
 }
 
 test('a take is cropped, cut, split and given an effect on a phone', async ({ page, account }) => {
@@ -148,6 +159,7 @@ test('on a desktop, files are dropped in and keys do the rest', async ({ page, a
 
 test('a merge goes stale with an edit, and a long one outlives the page and can be cancelled', async ({
   page,
+  server,
   account,
 }) => {
   const id = await openStudio(page, account);
@@ -173,6 +185,7 @@ test('a merge goes stale with an edit, and a long one outlives the page and can 
     await expect(handleOf(page, 'Part 28')).toHaveAttribute('aria-valuenow', '26');
   });
 
+  const letGo = holdUpMerges(server);
   await button(page, 'Merge').click();
   await page.getByRole('progressbar', { name: 'Merge progress' }).waitFor();
   await page.reload();
@@ -180,5 +193,6 @@ test('a merge goes stale with an edit, and a long one outlives the page and can 
   await button(page, 'Show').click();
   await button(page, 'Cancel merge').click();
   await expect(stale).toBeVisible();
+  letGo();
   expect((await account.get(`/episodes/${id}`)).body.merge).toMatchObject({ status: 'stale', durationMs: 40_000 });
 });
