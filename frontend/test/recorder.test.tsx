@@ -20,7 +20,7 @@ import { useToast } from '@/stores/toast';
 import { segmentOf, sourceWith } from '../../core/test/support';
 import { soundingPlayers } from './support/audio-players';
 import { phone, resetPhone } from './support/audio-recorders';
-import { press } from './support/actions';
+import { inTime, press } from './support/actions';
 import { offerFile, openDraft, restart } from './support/drafts';
 import { renderPart } from './support/render';
 
@@ -213,7 +213,10 @@ test('a full disk ends the take while there is room to keep it, and an empty fil
   await screen.unmountAsync();
 
   await startRecording(id);
-  const space = jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(1_000_000);
+  const space = jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(null);
+  await pass(5100);
+  expect(screen.getByText('Recording')).toBeOnTheScreen();
+  space.mockReturnValue(1_000_000);
   await hear(5100, -12);
   space.mockRestore();
   await screen.findByText(/out of space. Your take is kept/);
@@ -233,12 +236,18 @@ test('without permission it explains, leads to Settings, and still imports', asy
 });
 
 if (Platform.OS === 'android') {
-  test('a call is cut out of the take, though the timers stand still behind it', async () => {
+  /** The meter shows a second of speech, 20 of dead silence while the timers stand still, and another of speech. */
+  async function recordThroughSilence(trueLufs) {
     const watch = jest.spyOn(File.prototype, 'watch');
-    const { id } = await openDraft();
+    const { server, id } = await openDraft();
+    server.parts = [
+      [1, -20],
+      [20, trueLufs],
+      [1, -20],
+    ];
     await startRecording(id);
     await hear(1000, -12);
-    const [[onGrowth]] = watch.mock.calls;
+    const [onGrowth] = watch.mock.lastCall;
     const { currentState } = AppState;
     AppState.currentState = 'background';
     // This also sets the clock back.
@@ -252,9 +261,40 @@ if (Platform.OS === 'android') {
       }
     });
     AppState.currentState = currentState;
+    expect(screen.getByText(/0:18 of silence was cut. To put it back/)).toBeOnTheScreen();
     await press('Stop');
     await closed();
-    expect(draftOf(id).segments).toMatchObject([{ trimEndMs: 22_000, cuts: [{ startMs: 1900, endMs: 20_000 }] }]);
+    await inTime(whenOnServer(id));
+    return { server, id };
+  }
+
+  test('a call is cut out of the take, and the creator is told and can undo that', async () => {
+    const { server, id } = await recordThroughSilence(-110);
+    expect(server.segments).toMatchObject([{ trimEndMs: 22_000, cuts: [{ startMs: 1900, endMs: 20_000 }] }]);
+    await press('Undo');
+    expect(draftOf(id).segments).toMatchObject([{ trimEndMs: 22_000, cuts: [] }]);
+  });
+
+  test('a whisper that a failed meter showed as silence is put back before it can be merged', async () => {
+    const { server } = await recordThroughSilence(-65);
+    expect(server.segments).toMatchObject([{ trimEndMs: 22_000, cuts: [] }]);
+  });
+
+  const fail = () => {
+    throw new Error('No watcher');
+  };
+  test.each([
+    ['start', fail],
+    ['stop', () => ({ remove: fail })],
+  ])('a watcher that fails to %s costs no take, and the microphone is given back', async (_, watch) => {
+    jest.spyOn(File.prototype, 'watch').mockImplementationOnce(watch);
+    const { id } = await openDraft();
+    await startRecording(id);
+    await hear(1500, -12);
+    await press('Stop');
+    await closed();
+    expect(draftOf(id).segments).toMatchObject([{ trimEndMs: 1500 }]);
+    expect(phone.recorder).toMatchObject({ isRecording: false, released: true });
   });
 
   test('microphones are told apart, and a Bluetooth headset is given back', async () => {

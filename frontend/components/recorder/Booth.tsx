@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Chip } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
+import { blanksMessage } from '@/services/drafts/blanks';
 import { isDeadSilent } from '@/services/recorder/level';
 import type { RecordingSession, SessionState } from '@/services/recorder/session';
 import type { Clip } from '@/services/sounds/clips';
@@ -43,6 +44,7 @@ export function Booth({ session }: { session: RecordingSession }) {
   const { t } = useTranslation();
   const phase = useStore(session.store, (state) => state.phase);
   const warning = useStore(session.store, warningOf);
+  const blanks = useStore(session.store, (state) => state.arrival?.blanks);
   const insets = useSafeAreaInsets();
   const compact = useWindowDimensions().height - insets.top - insets.bottom < ROOMY_HEIGHT;
   const [remark, say] = useRemark();
@@ -68,7 +70,7 @@ export function Booth({ session }: { session: RecordingSession }) {
     <View style={styles.booth}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.content, compact && styles.compact]}>
         <TakeClock session={session} remark={remark} compact={compact} />
-        <Notice message={warning && t(warning)} color="effects" icon={Info} />
+        <Notice message={warning ? t(warning) : blanksMessage(blanks)} color="effects" icon={Info} />
         <LiveWaveform session={session} />
         <View>
           <LevelMeter session={session} />

@@ -7,6 +7,9 @@ import { useRecordingSession } from '@/hooks/useRecordingSession';
 import { usePutOffSignIn } from '@/hooks/useSignInDue';
 import { i18n } from '@/locales';
 import { DeviceError } from '@/services/device/device-error';
+import type { Arrival } from '@/services/drafts/arrivals';
+import { blanksMessage, putBackBlanks } from '@/services/drafts/blanks';
+import { editDraft } from '@/services/drafts/editing';
 import { importFiles } from '@/services/drafts/importing';
 import { useWorkspaceState } from '@/services/drafts/workspace';
 import { toastError, useToast } from '@/stores/toast';
@@ -28,6 +31,17 @@ interface Props {
 const reasonFor = (cause: unknown) =>
   cause instanceof DeviceError && cause.code === 'storage_full' ? i18n.t('recorder.outOfSpace') : errorMessage(cause);
 
+/** Says what happened to a take that the creator did not ask for, if anything did. */
+function tellOfTake(episodeId: string, { id, blanks }: Pick<Arrival, 'id' | 'blanks'>, cause: unknown) {
+  const cutShort = cause ? i18n.t('recorder.cutShort', { reason: reasonFor(cause) }) : undefined;
+  const message = [cutShort, blanksMessage(blanks)].join(' ').trim();
+  const action = blanks && {
+    label: i18n.t('common.undo'),
+    onPress: () => editDraft(episodeId, (segments) => putBackBlanks(segments, id, blanks)),
+  };
+  if (message) useToast.setState({ shown: { message, failed: Boolean(cause), action } });
+}
+
 function OpenRecorder({ episodeId, atMs, onAdded, onClose }: Props) {
   const { t } = useTranslation();
   const session = useRecordingSession(episodeId, atMs);
@@ -40,10 +54,9 @@ function OpenRecorder({ episodeId, atMs, onAdded, onClose }: Props) {
 
   const leave = useEffectEvent(({ segmentId, cause }: NonNullable<typeof outcome>) => {
     onClose();
-    if (segmentId) onAdded?.(segmentId);
-    if (!cause) return;
-    if (!segmentId) return toastError(cause);
-    useToast.setState({ shown: { message: t('recorder.cutShort', { reason: reasonFor(cause) }), failed: true } });
+    if (!segmentId) return cause ? toastError(cause) : undefined;
+    onAdded?.(segmentId);
+    tellOfTake(episodeId, session.store.getState().arrival ?? { id: segmentId }, cause);
   });
   useEffect(() => {
     if (outcome) leave(outcome);

@@ -32,6 +32,7 @@ export const recorder = {
   placed: '{{name}} added at {{time}}',
   heldUp: 'Something else took the microphone, so recording is paused.',
   silent: 'No sound is reaching Mynah. Check that the microphone isn’t muted or in a call.',
+  silenceCut: '{{length}} of silence was cut. To put it back later, open the take in the Studio.',
   foregroundOnly: 'Recording pauses while the screen is locked. Allow notifications to keep it going.',
   outOfSpace: 'This device has run out of space.',
   cutShort: '{{reason}} Your take is kept up to that moment.',

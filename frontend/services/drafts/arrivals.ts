@@ -12,6 +12,7 @@ import { records } from '../device/records';
 import { files } from '../files';
 import { seekable } from '../files/seekable';
 import { stingOf } from '../sounds/theme';
+import { blanksMessage } from './blanks';
 import { emptyDraft, keptMediaIds, type Draft, type LocalFile } from './draft';
 import { commit, newId } from './editing';
 import { measurementFrom, removeReadings, storedReadings } from './readings';
@@ -23,7 +24,7 @@ import { draftIn, type Workspace } from './workspace';
  * A recording or an import on its way into a draft. It is noted on the device before its first byte, and the note goes
  * only after the draft is stored with it, so the next start finishes whatever a killed app left.
  */
-export interface Arrival extends Pick<LocalFile, 'path' | 'name'> {
+export interface Arrival extends Pick<LocalFile, 'path' | 'name' | 'blanks'> {
   /** Of its source and of its segment, so that finishing it twice adds it once. */
   id: string;
   episode: Pick<Draft, 'id' | 'podcastId' | 'title'>;
@@ -84,12 +85,12 @@ function placed(segments: Arrangement, arrival: Arrival, source: Source): Arrang
 
 /** Puts it into its draft, even one that it makes too long: the creator can crop a take, but not speak it again. */
 export async function land(workspace: Workspace, arrival: Arrival, measurement: Measurement) {
-  const { id, episode, path, name } = arrival;
+  const { id, episode, path, name, blanks } = arrival;
   await settle(workspace, episode.id);
   const draft = draftIn(workspace, episode.id) ?? emptyDraft(episode);
   const withFile = (estimatedMs?: number) => ({
     ...draft,
-    files: { [id]: { path, name, estimatedMs }, ...draft.files },
+    files: { [id]: { path, name, estimatedMs, blanks }, ...draft.files },
   });
   // With a full disk it can have gone to the server, and come back from there, without the draft ever being stored.
   if (id in draft.files || keptMediaIds(draft).includes(id)) {
@@ -113,6 +114,7 @@ export function recoverArrival(workspace: Workspace, id: string) {
     await land(workspace, arrival, readings.length > 0 ? measurementFrom(readings) : await estimate(arrival.path));
     const names = { name: arrival.label, title: arrival.episode.title };
     const open = { label: i18n.t('drafts.open'), onPress: () => router.navigate(`/studio/${arrival.episode.id}`) };
-    if (!workspace.signal.aborted) toast(i18n.t('drafts.recovered', names), open);
+    const sentences = [i18n.t('drafts.recovered', names), blanksMessage(arrival.blanks)];
+    if (!workspace.signal.aborted) toast(sentences.join(' ').trim(), open);
   });
 }

@@ -6,8 +6,10 @@ import { sequenceOf, type Arrangement, type Segment } from '@mynah/core/arrangem
 import { fitToMeasured } from '@mynah/core/arrangement/shaping';
 import { sourceIdOf } from '@mynah/core/arrangement/source-url';
 import type { Sources } from '@mynah/core/audio/source';
+import type { Stretch } from '@mynah/core/audio/stretch';
 import { perObject } from '@mynah/core/memo';
 import type { Revision } from '../api/segments';
+import { mistakenBlanks, putBackBlanks } from './blanks';
 
 /** A recording or an import that is on this device. */
 export interface LocalFile {
@@ -16,6 +18,8 @@ export interface LocalFile {
   name: string;
   /** The length that its segments were laid out by. It goes once the server has the audio and has measured it. */
   estimatedMs?: number;
+  /** What the recorder cut as silent, until the server's measurement has checked it. */
+  blanks?: Stretch[];
   /** Set when its upload begins: its own id, or those of its parts. */
   uploadIds?: string[];
   /** An import that not every player can open or seek in exactly. The server has a copy that all can. */
@@ -96,7 +100,8 @@ export function withSegments(draft: Draft, changed: Arrangement): Draft {
 export function refit(segments: Arrangement, then: Draft['files'], now: Draft['files'], sources: Sources) {
   return Object.entries(then).reduce((fitted, [id, file]) => {
     const source = sources[id];
-    return source && isUnsent(file) && !isUnsent(now[id]) ? fitToMeasured(fitted, source, file.estimatedMs) : fitted;
+    if (!source || !isUnsent(file) || isUnsent(now[id])) return fitted;
+    return fitToMeasured(putBackBlanks(fitted, id, mistakenBlanks(source, file.blanks)), source, file.estimatedMs);
   }, segments);
 }
 

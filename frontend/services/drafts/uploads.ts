@@ -72,7 +72,12 @@ export async function upload(workspace: Workspace, episodeId: string, id: string
     const wasMetered = Boolean(workspace.getState().sources[id]?.levels);
     const playsPoorly = !wasMetered && previewUrl !== audioUrl;
     setEntry(workspace, 'sources', id, source);
-    changeFile(workspace, episodeId, id, { estimatedMs: undefined, uploadIds: undefined, playsPoorly });
+    changeFile(workspace, episodeId, id, {
+      estimatedMs: undefined,
+      blanks: undefined,
+      uploadIds: undefined,
+      playsPoorly,
+    });
   } finally {
     setEntry(workspace, 'progress', id, undefined);
   }

@@ -2,7 +2,7 @@ import { sourceOfClip } from '@mynah/core/api/library';
 import { BLEEP, newSegment } from '@mynah/core/arrangement/placing';
 import { LEVEL_STEP_MS } from '@mynah/core/audio/loudness';
 import { lastSentence } from '@mynah/core/audio/speech';
-import { lengthOf, unite, type Stretch } from '@mynah/core/audio/stretch';
+import { lengthOf, unite } from '@mynah/core/audio/stretch';
 import { LIMITS } from '@mynah/core/limits';
 import { sum } from '@mynah/core/numbers';
 import { Platform } from 'react-native';
@@ -80,7 +80,7 @@ export class LiveTake {
     const { cuts = [] } = this.arrival;
     const spared = { startMs: 0, endMs: this.redoFromMs };
     const cut = this.lengthMs > 0 && lastSentence(measurementFrom(this.readings), [spared, ...cuts]);
-    if (cut) this.cut(cut);
+    if (cut) void this.note({ cuts: unite([...cuts, cut]) });
     return Boolean(cut);
   }
 
@@ -109,16 +109,14 @@ export class LiveTake {
     return true;
   }
 
-  private cut(stretch: Stretch) {
-    void this.note({ cuts: unite([...(this.arrival.cuts ?? []), stretch]) });
-  }
-
   /** Android records on through a call, and is given silence. The editor can put back what this cuts. */
   private endBlank() {
     const { blankFromMs, lengthMs } = this;
     this.blankFromMs = lengthMs;
     if (lengthMs - blankFromMs < SHORTEST_BLANK_MS) return;
-    this.cut({ startMs: blankFromMs + BLANK_MARGIN_MS, endMs: lengthMs - BLANK_MARGIN_MS });
+    const { cuts = [], blanks = [] } = this.arrival;
+    const blank = { startMs: blankFromMs + BLANK_MARGIN_MS, endMs: lengthMs - BLANK_MARGIN_MS };
+    void this.note({ cuts: unite([...cuts, blank]), blanks: [...blanks, blank] });
   }
 
   private watch(write: Promise<void>) {

@@ -55,7 +55,8 @@ function toReading(meteringDb = -Infinity): Reading {
   return { lufs: powerDb + POWER_TO_LUFS_DB, peak: Math.min(1, dbToGain(powerDb + SPEECH_CREST_DB)) };
 }
 
-const isDiskFull = () => Paths.availableDiskSpace < SPARE_BYTES;
+/** Whatever its type says, iOS gives null where it cannot tell. */
+const isDiskFull = () => ((Paths.availableDiskSpace as number | null) ?? Infinity) < SPARE_BYTES;
 
 async function letGo(native: AudioRecorder | undefined) {
   native?.release();
@@ -91,9 +92,8 @@ function control(native: AudioRecorder, { onStep, onEnded }: CaptureOptions) {
       return { isRecording, positionMs, reading: isRecording ? toReading(native.getStatus().metering) : SILENCE };
     },
     async close() {
-      stopStepping();
       endWatch.remove();
-      await Promise.allSettled([native.stop().finally(() => releaseInput(native))]);
+      await Promise.allSettled([stopStepping(), native.stop().finally(() => releaseInput(native))]);
       await letGo(native);
     },
   } satisfies Partial<Capture>;

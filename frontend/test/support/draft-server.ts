@@ -24,6 +24,8 @@ export function serveDraft(episode = anEpisode()) {
     uploads: new Map(),
     /** Each tus request, as `PATCH 1200`. */
     requests: [],
+    /** Set to what an upload is found to hold, as `[seconds, LUFS]` parts. */
+    parts: undefined,
     /** Set to end the next chunk after so many bytes. */
     cutAfter: undefined,
     verdict: undefined,
@@ -43,7 +45,8 @@ export function serveDraft(episode = anEpisode()) {
 
   function measure(id) {
     if (server.verdict) return answer(`GET /media/${id}`, { id, status: 'rejected', reasonCode: server.verdict });
-    server.addSource({ ...sourceWith([[(server.uploads.get(id).bytes.length * MS_PER_BYTE) / 1000, -20]]), id });
+    const seconds = (server.uploads.get(id).bytes.length * MS_PER_BYTE) / 1000;
+    server.addSource({ ...sourceWith(server.parts ?? [[seconds, -20]]), id });
   }
 
   function tus(method, url, headers, body) {
