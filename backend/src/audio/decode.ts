@@ -9,6 +9,7 @@ import { CONTAINERS, guardedInput } from './formats';
 import { Pcm, SAMPLE_BYTES, type PcmLayout } from './pcm';
 import { blameFile, probe, seeksEverywhere } from './probe';
 import { AudioRejection, LONGEST_SOURCE_HOURS } from './rejection';
+import { outrunsHeader } from './wav';
 
 const TIME_LIMIT_MS = 30 * 60_000;
 const CATCH_UP_EVERY_MS = 20;
@@ -107,8 +108,10 @@ export async function decode(
     ...(channels < probed.audio.channels ? [downmixOf(probed.audio.channels)] : []),
     ...(mastered ? [] : [RUMBLE_FILTER]),
   ];
+  const readsOn = probed.container === 'wav' && (await outrunsHeader(path));
+  const args = [...(readsOn ? ['-ignore_length', '1'] : []), ...decodeArgs(path, pcmPath, channels, filters)];
   const file = await open(pcmPath, 'w+');
-  const decoding = run('ffmpeg', decodeArgs(path, pcmPath, channels, filters), { timeLimitMs: TIME_LIMIT_MS, signal });
+  const decoding = run('ffmpeg', args, { timeLimitMs: TIME_LIMIT_MS, signal });
   const { meters, phase } = await meterChannels(file, channels, decoding)
     .catch((error: unknown) => blameFile(error, 'damaged_audio'))
     .finally(() => file.close());

@@ -6,6 +6,7 @@ import { writePreview } from '../../src/audio/preview';
 import { AudioRejection } from '../../src/audio/rejection';
 import { between, decodeAudio, ffmpeg, loudnessOfFile, snrDb, toneDb } from '../support/listening';
 import { mixed, noise, silence, speech, tone, writeAudio } from '../support/signals';
+import { writeWav } from '../support/wav';
 import { FLOAT_WAV, originalAt, useWorkbench } from './workbench';
 
 const { folder, cache, newPath } = useWorkbench();
@@ -67,6 +68,25 @@ describe('accepted audio', () => {
   ])('%s, as a killed recorder leaves it, is whole', async (_, extension, size) => {
     const path = edited(file(extension), (bytes) => (size.copy(bytes, bytes.indexOf('data') + 4), bytes));
     expect(await measure(path)).toMatchObject({ extension, measurement: { durationMs: 3000 }, playsEverywhere: false });
+  });
+
+  test('a WAV whose header stopped counting after a second is whole', async () => {
+    const path = edited(writeWav(newPath('wav'), talk), (bytes) => {
+      bytes.writeUInt32LE(36 + 88_200, 4);
+      bytes.writeUInt32LE(88_200, 40);
+      return bytes;
+    });
+    expect(await measure(path)).toMatchObject({ measurement: { durationMs: 3000 }, playsEverywhere: false });
+  });
+
+  test.each([
+    ['a recorder’s notes', 'iXML\0\x40\0\0'],
+    ['a list that was cut short', 'LIST\0\x50\0\0adtl'],
+    ['a bare ID3 tag', 'ID3\x03\0\0\0\x01\0\0'],
+  ])('a WAV that ends in %s has no more than its audio', async (_, head) => {
+    const tail = [Buffer.from(head), Buffer.alloc(0x4000, 'notes')];
+    const path = edited(writeWav(newPath('wav'), talk), (bytes) => Buffer.concat([bytes, ...tail]));
+    expect((await measure(path)).measurement.durationMs).toBe(3000);
   });
 
   test.each([
