@@ -178,6 +178,17 @@ test('evening out brings a guest 20 dB under the host to the same level', () => 
   expect(-38 + dbAt(plan, talk, 13_000)).toBeCloseTo(-16, 0);
 });
 
+test('evening out is not misled by a clap, even in the words next to it', () => {
+  const talk = sourceWith([
+    [5, -38],
+    [0.2, -4],
+    [10, -38],
+    [2, ROOM],
+  ]);
+  const plan = planMix([segmentOf(talk, { evenVoices: true })], sourcesOf(talk));
+  for (const atMs of [1000, 4800, 12_000]) expect(-38 + dbAt(plan, talk, atMs)).toBeCloseTo(-16, 0);
+});
+
 test('the noise-reduced source plays once it is there', () => {
   const cleaned = { ...voice, id: newId() };
   const played = (known) => planMix([{ ...take, reduceNoise: true }], known).cues[0].sourceId;

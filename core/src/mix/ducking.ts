@@ -17,7 +17,8 @@ const BED_DUCK_DB = -10;
 /** Music that plays at full volume, such as an intro's tail, has further to go. */
 const FOREGROUND_DUCK_DB = -12;
 
-function speechOf({ segment, spans }: Slot, sources: Sources): Stretch[] {
+/** Where in the episode a slot speaks. */
+export function speechOf({ segment, spans }: Slot, sources: Sources): Stretch[] {
   const source = heardSourceOf(segment, sources);
   if (!source || !isVoice(segment) || segment.volume === 0) return [];
   return spans.flatMap((span) => {
@@ -32,8 +33,7 @@ function speechOf({ segment, spans }: Slot, sources: Sources): Stretch[] {
 /** How a segment makes way for speech. */
 export type Ducking = (segment: Segment) => Curve;
 
-export function duckingFor(slots: readonly Slot[], sources: Sources): Ducking {
-  const speech = slots.flatMap((slot) => speechOf(slot, sources));
+export function duckingFor(speech: readonly Stretch[]): Ducking {
   const held = unite(speech, HELD_PAUSE_MS).map(({ startMs, endMs }) => ({
     startMs: startMs - MARGIN_MS,
     endMs: endMs + MARGIN_MS,

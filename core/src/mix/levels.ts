@@ -6,6 +6,8 @@ import { firstPassing, sum } from '../numbers';
 
 const VOICE_LUFS = -16;
 const MUSIC_LUFS = -18;
+/** Leaves half of an episode's tolerance for what fades and the limiter take. */
+const QUIETEST_EPISODE_LUFS = -16.5;
 export const MOST_BOOST_DB = 30;
 /** Where the merge's limiter holds peaks. It leaves room under −1 dBTP for the noise that encoding adds. */
 export const CEILING_DB = -2;
@@ -44,12 +46,22 @@ const wholeVoiceDb = perObject((source: Measurement) =>
   source.lufs === null ? 0 : voiceLevellingDb(source, source.lufs, [...levelsOf(source).keys()]),
 );
 
+/** The level of music that plays between voices. Much of it would drag the episode down, so it then rises. */
+export function musicLufsBeside(speechMs: number, musicMs: number): number {
+  const missing = lufsToPower(QUIETEST_EPISODE_LUFS) * (speechMs + musicMs) - lufsToPower(VOICE_LUFS) * speechMs;
+  return missing > lufsToPower(MUSIC_LUFS) * musicMs ? powerToLufs(missing / musicMs) : MUSIC_LUFS;
+}
+
 /** The change that brings a whole source to the level of its kind. Silence stays as it is. */
-export function levellingDb(segment: Pick<Segment, 'kind' | 'bed'>, source: Measurement): number {
+export function levellingDb(
+  segment: Pick<Segment, 'kind' | 'bed'>,
+  source: Measurement,
+  musicLufs = MUSIC_LUFS,
+): number {
   const { lufs, peakDb } = source;
   if (isVoice(segment)) return wholeVoiceDb(source);
   if (lufs === null) return 0;
   // A click or a knock is all peak: raising it to the loudness of music would only crush it in the limiter.
   const headroom = segment.kind === 'sfx' && !segment.bed ? Math.max(0, HIGHEST_PEAK_DB - peakDb) : Infinity;
-  return Math.min(MUSIC_LUFS - lufs, headroom, MOST_BOOST_DB);
+  return Math.min(musicLufs - lufs, headroom, MOST_BOOST_DB);
 }

@@ -7,9 +7,9 @@ import type { Stretch } from '../audio/stretch';
 import { bedCues, bedRuns } from './bed-cues';
 import { laneOf, type Cue, type Lane } from './cue';
 import { steady, type Curve } from './curve';
-import { duckingFor } from './ducking';
+import { duckingFor, speechOf } from './ducking';
+import { levellingFor } from './levelling';
 import { mutingOf, slotCues } from './slot-cues';
-import { levellingFor } from './voice-levels';
 
 /** What the timeline draws: a segment, or one run of a bed. */
 export interface Block extends Stretch {
@@ -30,8 +30,9 @@ export interface MixPlan {
 export function planMix(segments: Arrangement, sources: Sources): MixPlan {
   const timeline = timelineOf(segments);
   const { sequence, layers, durationMs } = timeline;
-  const ducking = duckingFor([...sequence, ...layers], sources);
-  const levelling = levellingFor(segments);
+  const speech = [...sequence, ...layers].flatMap((slot) => speechOf(slot, sources));
+  const ducking = duckingFor(speech);
+  const levelling = levellingFor(segments, sequence, speech);
 
   const block = (
     segment: Segment,

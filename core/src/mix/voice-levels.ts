@@ -1,10 +1,8 @@
-import { isVoice, type Arrangement, type Segment } from '../arrangement/segment';
-import { sourceIdOf } from '../arrangement/source-url';
-import { keptStretches } from '../arrangement/timeline';
 import { integratedLufs, LEVEL_STEP_MS } from '../audio/loudness';
 import { levelsOf, type Measurement } from '../audio/source';
 import { speechIn } from '../audio/speech';
-import { unite, within, type Stretch } from '../audio/stretch';
+import { within, type Stretch } from '../audio/stretch';
+import { perObject } from '../memo';
 import { clamp } from '../numbers';
 import { levellingDb, voiceLevellingDb } from './levels';
 
@@ -31,51 +29,33 @@ function knockLufs(speechLevels: number[]): number {
   return rising[rising.length - 1 - mostKnocks]! + KNOCK_DB;
 }
 
+interface WordLevel {
+  /** Null for silence. */
+  lufs: number | null;
+  /** A step that is louder than this does not count. */
+  knock: number;
+  /** The change that brings the words to the level of a voice. */
+  db: number;
+}
+
 /** Levels a take by the words that are kept. What was cut away, and a clap or a bump of the microphone, do not count. */
-function heardLevellingDb(source: Measurement, kept: readonly Stretch[]): number | undefined {
+export function wordLevelOf(source: Measurement, kept: readonly Stretch[]): WordLevel {
+  const asMeasured = { lufs: source.lufs, knock: Infinity, db: levellingDb({ kind: 'recording' }, source) };
   const levels = levelsOf(source);
   const levelAt = (step: number) => levels[step]!;
   const speech = stepsOf(
     kept.flatMap((stretch) => within(speechIn(source), stretch)),
     levels.length,
   );
-  if (speech.length < LEAST_SPEECH_STEPS) return undefined;
+  if (speech.length < LEAST_SPEECH_STEPS) return asMeasured;
   const knock = knockLufs(speech.map(levelAt));
   const steps = stepsOf(kept, levels.length).filter((step) => levelAt(step) <= knock);
   const lufs = integratedLufs(steps.map(levelAt));
-  if (lufs === null || source.lufs === null || Math.abs(lufs - source.lufs) < NOTICEABLE_DB) return undefined;
-  return voiceLevellingDb(source, lufs, steps);
+  if (lufs === null || source.lufs === null || Math.abs(lufs - source.lufs) < NOTICEABLE_DB) return asMeasured;
+  return { lufs, knock, db: voiceLevellingDb(source, lufs, steps) };
 }
 
-/** An edit changes what is kept of one take at most, so each remembers its last answer. */
-const lastAnswers = new WeakMap<Measurement, { kept: string; db: number | undefined }>();
-
-function rememberedDb(source: Measurement, stretches: readonly Stretch[]): number | undefined {
-  const kept = JSON.stringify(stretches);
-  const last = lastAnswers.get(source);
-  const db = last?.kept === kept ? last.db : heardLevellingDb(source, stretches);
-  lastAnswers.set(source, { kept, db });
-  return db;
-}
-
-/** The change, in dB, that brings a segment to the level of its kind. */
-export type Levelling = (segment: Segment, source: Measurement) => number;
-
-/** All the parts of one take share a level, so that a split changes nothing. */
-export function levellingFor(segments: Arrangement): Levelling {
-  const parts = new Map<string | undefined, Segment[]>();
-  for (const segment of segments.filter(isVoice)) {
-    const id = sourceIdOf(segment.sourceUrl);
-    parts.set(id, [...(parts.get(id) ?? []), segment]);
-  }
-  const answers = new Map<Measurement, number | undefined>();
-  return (segment, source) => {
-    // Evening out has already brought each phrase to the loudness of the whole take.
-    if (!isVoice(segment) || segment.evenVoices) return levellingDb(segment, source);
-    if (!answers.has(source)) {
-      const kept = unite(parts.get(sourceIdOf(segment.sourceUrl))!.flatMap(keptStretches));
-      answers.set(source, rememberedDb(source, kept));
-    }
-    return answers.get(source) ?? levellingDb(segment, source);
-  };
-}
+/** For evening out, which works on all of a take whatever is kept of it. */
+export const wholeTakeLevel = perObject((source: Measurement) =>
+  wordLevelOf(source, [{ startMs: 0, endMs: source.durationMs }]),
+);
