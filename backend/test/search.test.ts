@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { reindexSearch } from '../src/admin/reindex-search';
+import { migrate } from '../src/db/migrate';
 import { DAY, later } from '../src/time';
 import { refusal } from './support/client';
 import { addMergedEpisode, addPublishedEpisode, signInPro } from './support/publishing';
@@ -46,6 +47,10 @@ describe('what reads the same finds each other', () => {
     ['Urdu from an Arabic keyboard', '\u0643\u0647ان\u064A', 'کہانی'],
     ['accents and capitals', 'CAFÉ', 'cafe'],
     ['apostrophes', 'Ajji’s', 'ajjis'],
+    ['a hyphen', 'Lo-fi', 'lofi'],
+    ['a hyphen before a number', 'COVID‑19', 'covid19'],
+    ['dotted initials', 'U.P.S.C.', 'upsc'],
+    ['dotted initials in Hindi', 'यू.पी.एस.सी.', 'यूपीएससी'],
   ])('%s', async (_, one, other) => {
     await addShow(`${one} one`);
     await addShow(`${other} two`);
@@ -67,6 +72,7 @@ test.each([
   ['ਦਿਲ', 'ਦਾਲ'],
   ['દિલ', 'દાલ'],
   ['ଫଳ', 'ଫୁଲ'],
+  ['3.5', '35'],
 ])('%s and %s do not find each other', async (...words) => {
   for (const word of words) await addShow(word);
   for (const word of words) expect(await titles(word)).toEqual([word]);
@@ -79,6 +85,9 @@ test.each([
   ['திண்ணைக் கதைகள்', 'திண்ணை கதைகள்'],
   ['Grandma’s Small Wonders', 'grandma wonder'],
   ['東京の夜の物語', '物語'],
+  ['UPSC Daily', 'u.p.s.c. da'],
+  ['Lo-fi Hour', 'lo fi'],
+  ['Hip Hop', 'hip-hop'],
 ])('%s is found at every keystroke of %s', async (title, typed) => {
   await addShow(title);
   for (let end = 1; end <= typed.length; end++) expect(await titles(typed.slice(0, end))).toEqual([title]);
@@ -176,6 +185,18 @@ test('pages hold 20 and miss nothing, also of shows that a thousand others outra
   const found = pages.flatMap(({ items }) => items.map(({ title }: any) => title));
   expect(found.slice(0, 25).sort()).toEqual(all.slice(0, 25).sort());
   expect(found.sort()).toEqual(all.sort());
+});
+
+test('an upgrade writes entries again that know a compound only by its parts', async () => {
+  await publish(await addShow('Lo-fi'), 'U.P.S.C.');
+  await sql`
+    update show_entries set title = 'lo:1A fi:2A', words = 'lo:1A fi:2A';
+    update episode_entries set title = ts_delete(title, 'upsc'), words = ts_delete(words, 'upsc');
+    delete from kysely_migration where name = '121-compound-words'`.execute(server.ctx.db);
+  await migrate(server.ctx);
+  expect(await titles('lo-fi')).toEqual(['Lo-fi']);
+  await server.runJobs();
+  expect([await titles('lofi'), await titles('upsc')]).toEqual([['Lo-fi'], ['U.P.S.C.']]);
 });
 
 test('the operator can have every entry written again', async () => {

@@ -29,6 +29,8 @@ export interface JobPayloads {
   mailTakedown: ReportSubject;
   submitToPodcastIndex: { id: string };
   findListings: object;
+  /** Queued by a migration, when the rules for words have changed. */
+  reindexSearch: object;
   /** Its row went with the account. */
   revokeSignIn: { issuer: string; refreshToken: string };
 }

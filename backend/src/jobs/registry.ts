@@ -1,4 +1,5 @@
 import { continueAnnouncement } from '../services/listening/announcements';
+import { indexEverything } from '../services/listening/search-entries';
 import { purgeDeletedEpisodes } from '../services/hosting/episodes';
 import { mailListenerInvitation } from '../services/hosting/listeners';
 import { mailTakedown } from '../services/social/takedowns';
@@ -50,5 +51,6 @@ export const JOBS: { [Name in JobName]: Job<Name> } = {
   mailTakedown: { run: mailTakedown },
   submitToPodcastIndex: { run: submitToPodcastIndex },
   findListings: { run: findListings, cron: '*/5 * * * *' },
+  reindexSearch: { run: (ctx, _, { signal }) => indexEverything(ctx, signal) },
   revokeSignIn: { run: revokeSignIn },
 };

@@ -1,4 +1,4 @@
-/** Gives one spelling to texts that read the same. After a change here, the `reindex-search` command must be run. */
+/** Gives one spelling to texts that read the same. A change here needs a migration that queues `reindexSearch`. */
 import { withoutInvisibles, withPlainDigits } from '@mynah/core/text';
 
 const ACCENTS = /(?<=[\p{sc=Latin}\p{sc=Greek}])\p{Mn}+/gu;

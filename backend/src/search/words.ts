@@ -12,34 +12,52 @@ const MOST_SOUGHT_WORDS = 12;
 /** From this length a finished word may go on too, so that திண்ணை finds திண்ணைக் and "wonder" finds "wonders". */
 const SHORTEST_STEM = 5;
 
-const RUN = /[\p{L}\p{N}](?:[\p{L}\p{M}\p{N}]|'(?=\p{L}))*/gu;
+const RUN = /[\p{L}\p{N}](?:[\p{L}\p{M}\p{N}]|'(?=\p{L}))*/u;
+/** Not between digits, since 3.5 is not 35. */
+const TIE = /(?<!\p{N})[-‐.॰]|[-‐.॰](?!\p{N})/u;
+const TIED_RUNS = new RegExp(`${RUN.source}(?:(?:${TIE.source})${RUN.source})*`, 'gu');
 const UNSPACED = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]/u;
 
 const segmenter = new Intl.Segmenter('en', { granularity: 'word' });
 
 const split = (run: string) => (UNSPACED.test(run) ? Array.from(segmenter.segment(run), (part) => part.segment) : run);
 
-function wordsOf(text: string): string[] {
-  const runs = plainSpelling(text.replace(/[‘’ʼ]/g, "'").replace(/\p{So}/gu, ' ')).match(RUN) ?? [];
-  return runs.flatMap(split).map((word) => word.slice(0, LONGEST_WORD));
+/** Words that a hyphen or a dot ties together, as in "lo-fi" and "U.P.S.C.", or one word alone. */
+type Compound = string[];
+
+function compoundsOf(text: string): Compound[] {
+  const tied = plainSpelling(text.replace(/[‘’ʼ]/g, "'").replace(/\p{So}/gu, ' ')).match(TIED_RUNS) ?? [];
+  return tied.flatMap((runs) => {
+    const words = runs.split(TIE);
+    return UNSPACED.test(runs) ? words.flatMap(split).map((word) => [word]) : [words];
+  });
 }
 
-const joined = (word: string) => word.replaceAll("'", '');
+const joined = (...words: string[]) => words.join('').replaceAll("'", '').slice(0, LONGEST_WORD);
 
-/** The same for any two titles that read the same. */
-export const titleKeyOf = (title: string) => joined(wordsOf(title).join(' ')).slice(0, LONGEST_TITLE_KEY);
+/** The same for any two titles that read the same, however they are spaced. */
+export const titleKeyOf = (title: string) =>
+  compoundsOf(title)
+    .map((words) => joined(...words))
+    .join('')
+    .slice(0, LONGEST_TITLE_KEY);
 
 const WEIGHTS = { title: 'A', labels: 'B', showTitle: 'C', text: 'D' };
 
-/** "Ajji's" is found by "ajjis" and by "ajji". */
+/** "Ajji's" is found by "ajjis" and by "ajji". A compound is also found as one word, in the place of its first. */
+const formsOf = (words: Compound) =>
+  words.map((word, index) => [word, ...word.split("'"), index === 0 ? words.join('') : ''].map((form) => joined(form)));
+
 export function vectorOf(fields: Partial<Record<keyof typeof WEIGHTS, string>>): string {
-  const words = Object.entries(fields).flatMap(([field, text]) =>
-    wordsOf(text).map((word) => ({ word, weight: WEIGHTS[field as keyof typeof WEIGHTS] })),
+  const places = Object.entries(fields).flatMap(([field, text]) =>
+    compoundsOf(text)
+      .flatMap(formsOf)
+      .map((forms) => ({ forms, weight: WEIGHTS[field as keyof typeof WEIGHTS] })),
   );
-  return words
+  return places
     .slice(0, MOST_WORDS)
-    .flatMap(({ word, weight }, index) =>
-      [...new Set([joined(word), ...word.split("'")])].filter(Boolean).map((form) => `'${form}':${index + 1}${weight}`),
+    .flatMap(({ forms, weight }, index) =>
+      [...new Set(forms)].filter(Boolean).map((form) => `'${form}':${index + 1}${weight}`),
     )
     .join(' ');
 }
@@ -51,22 +69,33 @@ function begun(word: string, weights = ''): string {
   return `(${terms.join(' | ')})`;
 }
 
+/** Matches a compound as one word, or word by word. */
+function eitherWay(words: Compound, term: (word: string, isLast: boolean) => string, operator = '&'): string {
+  const apart = words.map((word, index) => term(joined(word), index === words.length - 1)).join(` ${operator} `);
+  return words.length > 1 ? `(${term(joined(...words), true)} | ${apart})` : apart;
+}
+
+const ownWord = (word: string) => begun(joined(word), WEIGHTS.title + WEIGHTS.labels + WEIGHTS.text);
+
 /** Undefined if the text has no words. */
 export function soughtBy(text: string) {
-  const words = wordsOf(text).slice(0, MOST_SOUGHT_WORDS).map(joined);
-  if (words.length === 0) return undefined;
-  const terms = words.map((word, index) => {
-    const mayGoOn = index === words.length - 1 || word.length >= SHORTEST_STEM;
-    return { whole: whole(word), asTyped: mayGoOn ? begun(word) : whole(word) };
-  });
+  const compounds = compoundsOf(text).slice(0, MOST_SOUGHT_WORDS);
+  if (compounds.length === 0) return undefined;
+  const terms = compounds.map((words) => ({
+    whole: eitherWay(words, whole),
+    asTyped: eitherWay(words, (word, isLast) => {
+      const mayGoOn = (isLast && words === compounds.at(-1)) || word.length >= SHORTEST_STEM;
+      return mayGoOn ? begun(word) : whole(word);
+    }),
+  }));
   return {
     terms,
     titleKey: titleKeyOf(text),
-    wholeWords: words.map(whole).join(' & '),
-    phrase: words.map(whole).join(' <-> '),
+    wholeWords: terms.map((term) => term.whole).join(' & '),
+    phrase: compounds.map((words) => eitherWay(words, whole, '<->')).join(' <-> '),
     asTyped: terms.map(({ asTyped }) => asTyped).join(' & '),
     /** An episode's show can narrow a search, but is not enough to find it by. */
-    anyOwnWord: words.map((word) => begun(word, WEIGHTS.title + WEIGHTS.labels + WEIGHTS.text)).join(' | '),
+    anyOwnWord: [...new Set(compounds.flat())].map(ownWord).join(' | '),
   };
 }
 export type Sought = NonNullable<ReturnType<typeof soughtBy>>;

@@ -18,6 +18,7 @@ import { push } from './090-push';
 import { socialSignIn } from './091-social-sign-in';
 import { transcripts } from './110-transcripts';
 import { catalogVersion } from './120-catalog-version';
+import { compoundWords } from './121-compound-words';
 
 /** SQL by name, run once each in the order of the names. A released migration is never edited. */
 export const MIGRATIONS: Record<string, string> = {
@@ -41,4 +42,5 @@ export const MIGRATIONS: Record<string, string> = {
   '091-social-sign-in': socialSignIn,
   '110-transcripts': transcripts,
   '120-catalog-version': catalogVersion,
+  '121-compound-words': compoundWords,
 };

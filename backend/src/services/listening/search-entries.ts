@@ -59,9 +59,10 @@ export async function indexNewTitle(ctx: Context, podcastId: string, showTitle: 
 }
 
 /** Safe while the server is in use. Returns the number of shows. */
-export async function indexEverything(ctx: Context): Promise<number> {
+export async function indexEverything(ctx: Context, signal?: AbortSignal): Promise<number> {
   const shows = await ctx.db.selectFrom('podcasts').select('id').where('deletedAt', 'is', null).execute();
   for (const { id } of shows) {
+    signal?.throwIfAborted();
     await transaction(ctx, async (tx) => {
       const episodes = tx.db.selectFrom('episodes').selectAll().where('podcastId', '=', id).forShare();
       for (const episode of await episodes.execute()) await indexEpisode(tx, episode);
