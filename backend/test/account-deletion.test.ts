@@ -29,6 +29,11 @@ async function tablesHolding(...traces: string[]) {
   return rows.map(({ name }) => name);
 }
 
+async function untilBlocked() {
+  const blocked = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+  await expect.poll(async () => (await blocked.execute(server.ctx.db)).rows, { interval: 10 }).toHaveLength(1);
+}
+
 test('only the account’s own email confirms its deletion', async () => {
   const person = await server.signIn();
   expect(await person.delete('/me', { email: 'other@example.com' })).toMatchObject(refusal(400, 'wrong_email'));
@@ -66,17 +71,30 @@ test.each([
 ] as const)('deletion and work that locks %s both succeed', async (_, first, finish) => {
   const { creator, love, [first]: row } = await addAudience(server);
   await creator.post(love);
-  const blocked = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
 
   const { deleting } = await transaction(server.ctx, async (tx) => {
     await lockRow(tx, `${first}s`, row.id);
     const deleting = creator.delete('/me', creator.user);
-    await expect.poll(async () => (await blocked.execute(server.ctx.db)).rows, { interval: 10 }).toHaveLength(1);
+    await untilBlocked();
     await finish(tx, row);
     return { deleting };
   });
   expect(await deleting).toMatchObject({ status: 204 });
   expect(await tablesHolding(creator.user.id)).toEqual([]);
+});
+
+test.each([
+  ['post', '/devices', { token: 'late', platform: 'ios' }],
+  ['patch', '/me', { displayName: 'Late' }],
+] as const)('a %s to %s that its account’s deletion overtakes is refused', async (method, path, body) => {
+  const leaver = await server.signIn();
+  const { writing } = await transaction(server.ctx, async ({ db }) => {
+    await db.deleteFrom('users').where('id', '=', leaver.user.id).execute();
+    const writing = leaver[method](path, body);
+    await untilBlocked();
+    return { writing };
+  });
+  expect(await writing).toMatchObject(refusal(404, 'not_found'));
 });
 
 test('nothing of a person is left, and their podcasts go as deleted ones do', async () => {

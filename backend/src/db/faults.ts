@@ -1,3 +1,4 @@
+import { NoResultError } from 'kysely';
 import pg from 'pg';
 import { OperatorError } from '../errors';
 
@@ -11,6 +12,11 @@ export const isUnstorableValue = (error: unknown) =>
   error instanceof pg.DatabaseError && UNSTORABLE.test(error.code ?? '');
 
 export const isLockTimeout = (error: unknown) => error instanceof pg.DatabaseError && error.code === '55P03';
+
+/** A row that was there when the work began has been deleted: it cannot be read again, or referred to. */
+export const isVanishedRow = (error: unknown) =>
+  error instanceof NoResultError ||
+  (error instanceof pg.DatabaseError && error.code === '23503' && !error.message.startsWith('update or delete'));
 
 export function isLostConnection(error: Error & { code?: string }): boolean {
   if (error instanceof pg.DatabaseError) return UNAVAILABLE.test(error.code ?? '');

@@ -1,6 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
-import { isLockTimeout, isLostConnection, isUnstorableValue } from '../db/faults';
+import { isLockTimeout, isLostConnection, isUnstorableValue, isVanishedRow } from '../db/faults';
 import { ApiError } from '../errors';
 import { isStorageOutage } from '../integrations/storage/storage';
 
@@ -11,6 +11,10 @@ function explain(error: FastifyError, request: FastifyRequest): ApiError {
   const { statusCode = 500, message, validationContext } = error;
 
   if (isUnstorableValue(error)) return invalid('A value holds a character, number or date that cannot be stored.');
+  if (isVanishedRow(error)) {
+    request.log.warn({ err: error }, 'request lost a row');
+    return new ApiError(404, 'not_found', 'Your account, or something else that this needs, has just been deleted.');
+  }
   if (isLostConnection(error) || isLockTimeout(error) || (statusCode >= 500 && isStorageOutage(error))) {
     return new ApiError(503, 'unavailable', 'Mynah is unavailable for a moment. Try again shortly.', {
       headers: { 'retry-after': '5' },
