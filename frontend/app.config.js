@@ -1,3 +1,4 @@
+const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
 const path = require('node:path');
 const locales = require('./locales/permissions.json');
 const { version } = require('./package.json');
@@ -20,6 +21,13 @@ const linksOf = (host) => ({
   category: ['BROWSABLE', 'DEFAULT'],
   data: LINKED_PATHS.map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
 });
+
+/** Drafts live in AsyncStorage, which on Android holds 6 MB in all unless the build says otherwise. */
+const withRoomForDrafts = (config) =>
+  withGradleProperties(config, (gradle) => {
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(gradle.modResults, 'AsyncStorage_db_size_in_MB', '200');
+    return gradle;
+  });
 
 module.exports = ({ projectRoot }) => {
   const image = (name) => path.relative(projectRoot, path.join(__dirname, 'assets/brand', name));
@@ -76,6 +84,7 @@ module.exports = ({ projectRoot }) => {
         },
       ],
       ['expo-localization', { supportedLocales: ['en', ...Object.keys(locales)] }],
+      withRoomForDrafts,
     ],
   };
 };

@@ -4,12 +4,14 @@ import { restoreTake } from '@mynah/core/arrangement/removed';
 import { adjust } from '@mynah/core/arrangement/settings';
 import { crop } from '@mynah/core/arrangement/shaping';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 import fc from 'fast-check';
+import { records } from '@/services/device/records';
 import { editDraft, newId, redo, renameDraft, startDraft, undo } from '@/services/drafts/editing';
 import { pullDraft, pushDraft } from '@/services/drafts/exchange';
 import { allSources } from '@/services/drafts/sources';
-import { settle } from '@/services/drafts/storage';
+import { keyOf, settle } from '@/services/drafts/storage';
 import { whenOnServer } from '@/services/drafts/sync';
 import { lookAfterDrafts } from '@/services/drafts/upkeep';
 import { currentWorkspace, draftOf } from '@/services/drafts/workspace';
@@ -97,6 +99,30 @@ test('an hour’s waveform is written once, apart from the draft, and both outla
   expect(writes).toHaveBeenCalledTimes(1);
   const key = (await AsyncStorage.getAllKeys()).find((each) => each.endsWith(id));
   expect((await AsyncStorage.getItem(key)).length).toBeLessThan(2000);
+});
+
+test('a draft too large for Android to read as one value outlasts a restart, also after a write that failed', async () => {
+  const { server, id } = await openDraft();
+  const source = server.addSource(sourceWith([[60, -20]]));
+  const name = 'அ'.repeat(120);
+  const takes = Array.from({ length: 1000 }, (_, order) =>
+    segmentOf(source, { order, label: name, name, trimEndMs: 2000, marks: Array(300).fill(1000) }),
+  );
+  onlineManager.setOnline(false);
+  editDraft(id, () => takes, { sources: [source] });
+  await settle(currentWorkspace(), id);
+  const key = keyOf(currentWorkspace(), 'draft', id);
+  const text = await records.read(key);
+  expect(Buffer.byteLength(text)).toBeGreaterThan(2 ** 21);
+  expect(Buffer.byteLength(await AsyncStorage.getItem(key))).toBeLessThan(2 ** 21);
+
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('The disk is full'));
+  await expect(records.write(key, text.slice(1))).rejects.toThrow('full');
+  await restart(id);
+  expect(draftOf(id).segments).toHaveLength(1000);
+
+  await records.remove(key);
+  expect(await Promise.all(['a', 'b'].map((end) => files.sizeOf(`records/${key}.${end}`)))).toEqual([0, 0]);
 });
 
 test('work waits through a refused token and another account, which never sees it', async () => {

@@ -1,4 +1,4 @@
-/** Small texts that last on the device. A write that fails rejects. */
+/** Texts that last on the device. A write that fails rejects. */
 export interface RecordStore {
   keys: () => Promise<readonly string[]>;
   read: (key: string) => Promise<string | null>;
