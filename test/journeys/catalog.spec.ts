@@ -74,4 +74,6 @@ test('the sidebar finds an episode as it is typed, and its shared link opens it'
   await expect(page).toHaveTitle('मैदान से · Mynah');
   await link(page, 'Home').click();
   await expect(page).toHaveTitle('Home · Mynah');
+  await link(page, 'Library').click();
+  await expect(page.getByText('Discover'), 'a place out of view is out of the keyboard’s reach').toBeHidden();
 });
