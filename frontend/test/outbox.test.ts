@@ -1,5 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { keepSending } from '@/services/outbox/sending';
+import { queryClient } from '@/services/query-client';
+import { socialKeys } from '@/services/social/keys';
 import { queueAction, useOutbox } from '@/stores/outbox';
 import { endSession, useSession } from '@/stores/session';
 import { answer, refusal } from './support/api';
@@ -76,4 +78,21 @@ test('a new action does not sit out the wait that an outage built up', async () 
   await queue('b');
   await pass(0);
   expect(sent.slice(7)).toEqual(['a', 'b']);
+});
+
+test('a message outlasts a connection that the device wrongly believes in', async () => {
+  const { id: authorId } = signIn();
+  await queueAction('message', 'm', { kind: 'message', id: 'm', parentId: 't', authorId, text: 'Hello' });
+  await pass(1000);
+  const sent = answer('POST /threads/t/messages', { id: 'm' });
+  await pass(60_000);
+  expect(sent).toHaveBeenCalledTimes(1);
+});
+
+test('a new display name outdates the lists that show the old one', async () => {
+  answer('PATCH /me', signIn());
+  queryClient.setQueryData(socialKeys.comments('e'), []);
+  await queueAction('displayName', 'own', { displayName: 'Tobi' });
+  await pass(0);
+  expect(queryClient.getQueryState(socialKeys.comments('e')).isInvalidated).toBe(true);
 });

@@ -67,14 +67,14 @@ async function sendDeletion({ id, episodeId }: { id: string; episodeId: string }
   refresh(catalogKeys.episode(episodeId));
 }
 
-/** In a conversation a failure is shown at once, and not tried again unseen for minutes. */
+/** In a conversation the server's refusal is shown at once, and not tried again unseen for minutes. */
 async function sendMessage(post: Post) {
   const { id, parentId, text } = post;
   try {
     await callInto(socialKeys.messages(parentId), threadsApi.send(parentId, { id, text }), withNewest);
     refresh(socialKeys.threads);
   } catch (error) {
-    if (hasStatus(error, 401)) throw error;
+    if (hasStatus(error, 0, 401)) throw error;
     keepFailed(post, error);
   }
 }
