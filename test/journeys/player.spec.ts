@@ -91,9 +91,15 @@ test.describe('with the service worker', () => {
     allowErrors(/ERR_INTERNET_DISCONNECTED/);
     const episode = await publish(server);
     const other = await publish(server, { title: 'Not downloaded' });
+    const firstPart = Buffer.from(await (await fetch(episode.audioUrl)).arrayBuffer(), 0, 500_000);
+    await context.route('**/enclosures/**', (route) => route.fulfill({ contentType: 'audio/mpeg', body: firstPart }), {
+      times: 1,
+    });
     await page.goto(`/episode/${episode.id}`);
     await button(page, `Download ${LIGHTHOUSE}`).click();
+    const resumed = page.waitForRequest((request) => request.headers().range === 'bytes=500000-');
     await signInByCode(page, server);
+    await resumed;
     await expect(button(page, /^Downloaded/)).toBeVisible();
     await waitForServiceWorker(page);
     await page.goto(`/episode/${other.id}`);
