@@ -35,7 +35,7 @@ export function CoverCard(props: Props) {
           <Text variant="strong" align="left" numberOfLines={titleLines}>
             {title}
           </Text>
-          <Text variant="caption" align="left" numberOfLines={1}>
+          <Text variant="caption" align="left" numberOfLines={2}>
             {caption}
           </Text>
           {children && <View style={styles.last}>{children}</View>}

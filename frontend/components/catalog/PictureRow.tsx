@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
-import { radius, space } from '@/theme';
+import { radius, space, type ColorName } from '@/theme';
 
 export const PICTURE_SIZE = 60;
 
@@ -13,6 +13,7 @@ interface Props extends Pick<TouchableProps, 'role' | 'aria-label' | 'onPress' |
   picture: ReactNode;
   overline?: string;
   title: string;
+  titleColor?: ColorName;
   /** At the end of the overline's line. */
   aside?: ReactNode;
   /** Shown at the end, as part of the row. */
@@ -25,11 +26,11 @@ interface Props extends Pick<TouchableProps, 'role' | 'aria-label' | 'onPress' |
 
 /** A picture beside a title: the row of shows, playlists, kept episodes and threads. */
 export function PictureRow(props: Props) {
-  const { href, picture, overline, aside, title, trailing, actions, style, children, ...press } = props;
+  const { href, picture, overline, aside, title, titleColor, trailing, actions, style, children, ...press } = props;
   const link = href && ({ role: 'link', onPress: () => router.push(href) } as const);
   return (
     <View style={styles.line}>
-      <Touchable style={[styles.row, style]} {...link} {...press}>
+      <Touchable style={[styles.row, !!actions && styles.beforeActions, style]} {...link} {...press}>
         {picture}
         <View style={styles.words}>
           {!!overline && (
@@ -40,7 +41,7 @@ export function PictureRow(props: Props) {
               {aside}
             </View>
           )}
-          <Text variant="title" size={15} align="left" numberOfLines={2}>
+          <Text variant="title" size={15} color={titleColor} align="left" numberOfLines={2}>
             {title}
           </Text>
           {children}
@@ -59,12 +60,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    paddingLeft: space.sm,
-    paddingRight: space.xs,
+    paddingHorizontal: space.sm,
     paddingVertical: space.md,
     borderRadius: radius.lg,
     outlineOffset: -2,
   },
+  beforeActions: { paddingRight: space.xs },
   above: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   words: { flex: 1, gap: 2 },
 });

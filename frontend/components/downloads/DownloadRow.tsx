@@ -51,6 +51,7 @@ function Unfinished({ download }: { download: Download }) {
     <PictureRow
       href={`/episode/${episode.id}`}
       picture={<Cover url={episode.coverUrl} size={PICTURE_SIZE} />}
+      overline={episode.showTitle}
       title={title}
       actions={
         <>

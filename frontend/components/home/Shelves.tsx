@@ -14,8 +14,8 @@ export function TrendingShelf({ language, onSeeAll }: { language?: string; onSee
   const shows = data.filter((show) => show.episodeCount > 0).slice(0, MOST_CARDS);
   if (shows.length === 0 && !isLoading) return null;
   return (
-    <Shelf title={t('catalog.trending')} action={{ label: t('catalog.seeAll'), onPress: onSeeAll }}>
-      {isLoading ? <CardSkeletons count={5} /> : shows.map((show) => <ShowCard key={show.id} show={show} />)}
+    <Shelf title={t('catalog.trending')} action={{ label: t('catalog.seeAll'), onPress: onSeeAll }} loading={isLoading}>
+      {isLoading ? <CardSkeletons count={MOST_CARDS} /> : shows.map((show) => <ShowCard key={show.id} show={show} />)}
     </Shelf>
   );
 }

@@ -11,6 +11,7 @@ import { useTimeLeft } from '@/components/player/useTimeLeft';
 import { ActionMenu, type MenuAction } from '@/components/ui/ActionMenu';
 import { Cover } from '@/components/ui/Cover';
 import { Text } from '@/components/ui/Text';
+import { usePlayer } from '@/stores/player';
 import { space } from '@/theme';
 
 interface Props {
@@ -27,12 +28,14 @@ export function KeptEpisodeRow({ episode, playlist, note, menu, handle }: Props)
   const { t } = useTranslation();
   const toggle = usePlayToggle(episode, playlist);
   const { text, isFinished } = useTimeLeft(episode);
+  const isCurrent = usePlayer((player) => player.episode?.id === episode.id);
   const open = { label: t('player.goToEpisode'), icon: Info, onPress: () => router.push(`/episode/${episode.id}`) };
   return (
     <PictureRow
       {...toggle}
       overline={episode.showTitle}
       title={episode.title}
+      titleColor={isCurrent ? 'accent' : undefined}
       picture={
         <View>
           <Cover url={episode.coverUrl} size={PICTURE_SIZE} />

@@ -43,7 +43,7 @@ export function Bubble({ message: { id, text }, from, unsent, children }: Props)
 }
 
 const useStyles = makeStyles((colors) => ({
-  message: { alignSelf: 'flex-start', alignItems: 'flex-start', width: '82%', maxWidth: 520, marginTop: space.xs },
+  message: { alignSelf: 'flex-start', alignItems: 'flex-start', width: '85%', maxWidth: 520, marginTop: space.xs },
   onRight: { alignSelf: 'flex-end', alignItems: 'flex-end' },
   bubble: {
     justifyContent: 'center',

@@ -10,9 +10,10 @@ import { ActionMenu } from '@/components/ui/ActionMenu';
 import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
-import { Column, Footer } from '@/components/ui/Screen';
+import { Column, Footer, Screen } from '@/components/ui/Screen';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useConversation } from '@/hooks/useThreads';
+import { isGone } from '@/services/api/api-error';
 import { unblock } from '@/services/social/safety';
 import { nameOf } from '@/utils/people';
 import { MessageList } from './MessageList';
@@ -44,31 +45,38 @@ function Reply({ thread: { id, other, blocked } }: { thread: Thread }) {
   );
 }
 
-export function Conversation({ id, onExit }: { id: string; onExit?: () => void }) {
+/** A screen of its own, or with `asPane` the half of one. */
+export function Conversation({ id, asPane }: { id: string; asPane?: boolean }) {
   const { t } = useTranslation();
   const { thread: query, messages } = useConversation(id);
-  const known = query.data;
+  const known = isGone(query.error) ? undefined : query.data;
   const lastReceived = messages.data?.find(({ senderId }) => senderId === known?.other.id);
-  return (
+  const header = known
+    ? { ...namesOf(known), actions: <ThreadMenu thread={known} lastReceivedId={lastReceived?.id} /> }
+    : { title: t('messages.conversation') };
+  const body = (
+    <QueryView query={query} skeleton={skeleton}>
+      {(thread) => (
+        <>
+          <QueryView query={messages} skeleton={skeleton}>
+            {() => <MessageList thread={thread} messages={messages} />}
+          </QueryView>
+          <Footer>
+            <Reply thread={thread} />
+          </Footer>
+        </>
+      )}
+    </QueryView>
+  );
+  return asPane ? (
     <View style={styles.pane}>
-      <Header
-        {...(known ? namesOf(known) : { title: t('messages.conversation') })}
-        actions={known && <ThreadMenu thread={known} lastReceivedId={lastReceived?.id} />}
-        onExit={onExit}
-      />
-      <QueryView query={query} skeleton={skeleton}>
-        {(thread) => (
-          <>
-            <QueryView query={messages} skeleton={skeleton}>
-              {() => <MessageList thread={thread} messages={messages} />}
-            </QueryView>
-            <Footer>
-              <Reply thread={thread} />
-            </Footer>
-          </>
-        )}
-      </QueryView>
+      <Header {...header} />
+      {body}
     </View>
+  ) : (
+    <Screen {...header} back="/messages" scroll={false}>
+      {body}
+    </Screen>
   );
 }
 

@@ -23,7 +23,7 @@ export function Panes({ openId }: { openId?: string }) {
           <ThreadList threads={threads} openId={openId} />
         </View>
         {openId ? (
-          <Conversation key={openId} id={openId} />
+          <Conversation key={openId} id={openId} asPane />
         ) : (
           split && (
             <EmptyState icon={MessagesSquare} title={t('messages.choose')} message={t('messages.chooseMessage')} />

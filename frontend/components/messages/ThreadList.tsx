@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { NothingYet } from '@/components/library/NothingYet';
 import { PagedList } from '@/components/ui/PagedList';
 import { useColumnStyle } from '@/components/ui/Screen';
 import { useIsDesktop } from '@/hooks/useIsDesktop';
@@ -19,14 +19,7 @@ export function ThreadList({ threads, openId }: { threads: ReturnType<typeof use
       extraData={openId}
       contentContainerStyle={[useColumnStyle(), { paddingTop: space.xs }]}
       renderItem={(thread) => <ThreadRow thread={thread} open={thread.id === openId} onPress={() => open(thread.id)} />}
-      empty={
-        <EmptyState
-          icon={MessagesSquare}
-          title={t('messages.none')}
-          message={t('messages.noneMessage')}
-          action={{ label: t('catalog.browse'), onPress: () => router.navigate('/') }}
-        />
-      }
+      empty={<NothingYet icon={MessagesSquare} title={t('messages.none')} message={t('messages.noneMessage')} />}
     />
   );
 }

@@ -37,7 +37,7 @@ export function ThreadRow({ thread, open, onPress }: Props) {
         )
       }
       title={title}
-      style={open && styles.open}
+      style={[styles.row, open && styles.open]}
       onPress={onPress}
     >
       <View style={styles.line}>
@@ -58,6 +58,7 @@ export function ThreadRow({ thread, open, onPress }: Props) {
 }
 
 const useStyles = makeStyles((colors) => ({
+  row: { marginVertical: 2, paddingVertical: 10 },
   open: { backgroundColor: colors.raised },
   words: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },

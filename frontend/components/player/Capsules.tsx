@@ -20,9 +20,8 @@ import { makeStyles, radius, space } from '@/theme';
 
 interface CapsuleProps<Value> extends ChoiceProps<Value> {
   icon: LucideIcon;
-  text: string;
-  /** What a screen reader says, where the text is not enough. */
-  spoken?: string;
+  text?: string;
+  spoken: string;
   active?: boolean;
 }
 
@@ -33,14 +32,16 @@ function Capsule<Value extends string | number>({ icon, text, spoken, active, ..
   return (
     <>
       <Touchable
-        aria-label={spoken ?? text}
-        style={[styles.capsule, active && styles.active]}
+        aria-label={spoken}
+        style={[styles.capsule, !!text && styles.wide, active && styles.active]}
         onPress={() => setOpen(true)}
       >
         <Icon icon={icon} size={16} color={ink} />
-        <Text size={13} weight={700} color={ink} tabular>
-          {text}
-        </Text>
+        {!!text && (
+          <Text size={13} weight={700} color={ink} tabular>
+            {text}
+          </Text>
+        )}
       </Touchable>
       <OptionSheet {...choice} open={open} onClose={() => setOpen(false)} />
     </>
@@ -95,7 +96,7 @@ function ChaptersCapsule({ episode }: { episode: PlayableEpisode }) {
   return (
     <Capsule
       icon={List}
-      text={t('player.chapters')}
+      spoken={t('player.chapters')}
       label={t('player.chapters')}
       options={episode.chapters.map(({ title, startMs }) => ({
         value: startMs,
@@ -127,12 +128,12 @@ const useStyles = makeStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    minWidth: 80,
     paddingHorizontal: space.md,
     borderRadius: radius.full,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  wide: { minWidth: 80 },
   active: { borderColor: colors.accent },
 }));

@@ -5,6 +5,7 @@ import { EpisodeRow } from '@/components/catalog/EpisodeRow';
 import { ShowRow } from '@/components/catalog/ShowRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
+import { useColumnStyle } from '@/components/ui/Screen';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useSearch } from '@/hooks/useSearch';
 
@@ -24,6 +25,7 @@ export function Results({ q, type }: Omit<SearchQuery, 'page'>) {
       aria-busy={hits.isPlaceholderData}
       keyboardDismissMode="on-drag"
       renderItem={(hit) => (hit.type === 'show' ? <ShowRow show={hit} /> : <EpisodeRow episode={hit} />)}
+      contentContainerStyle={[useColumnStyle(), { paddingTop: 0 }]}
       skeleton={skeleton}
       empty={hits.isPlaceholderData ? skeleton : nothing}
     />

@@ -1,13 +1,11 @@
 import type { ShowDetails } from '@mynah/core/api/catalog';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { useMessageCreator } from '@/hooks/useThreads';
 import { withAccount } from '@/services/sign-in';
 
-const grow = { flexGrow: 1 };
-
-export function MessageCreatorButton({ show }: { show: ShowDetails }) {
+export function MessageCreatorButton({ show, style }: { show: ShowDetails; style: ButtonProps['style'] }) {
   const { t } = useTranslation();
   const { mutate, isPending } = useMessageCreator();
   if (show.role === 'owner') return null;
@@ -17,7 +15,7 @@ export function MessageCreatorButton({ show }: { show: ShowDetails }) {
       icon={MessageCircle}
       label={t('messages.messageCreator')}
       loading={isPending}
-      style={grow}
+      style={style}
       onPress={() => withAccount(() => mutate(show.id))}
     />
   );

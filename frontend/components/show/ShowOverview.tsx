@@ -38,8 +38,8 @@ export function ShowOverview({ show }: { show: ShowDetails }) {
         </View>
       </Masthead>
       <View style={styles.actions}>
-        <SubscribeButtons show={show} />
-        <MessageCreatorButton show={show} />
+        <SubscribeButtons show={show} style={styles.button} />
+        <MessageCreatorButton show={show} style={styles.button} />
         {!!show.websiteUrl && <WebsiteButton url={show.websiteUrl} />}
       </View>
       {!!show.description && <Prose text={show.description} folded />}
@@ -56,5 +56,6 @@ const styles = StyleSheet.create({
   overview: { gap: space.lg },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: space.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm, maxWidth: 460 },
+  button: { flexGrow: 1, paddingHorizontal: space.sm },
   count: { marginTop: space.sm },
 });

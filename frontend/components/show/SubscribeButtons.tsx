@@ -4,13 +4,11 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { useSubscription } from '@/hooks/useSubscriptions';
 
-const grow = { flexGrow: 1 };
-
-export function SubscribeButtons({ show }: { show: ShowDetails }) {
+export function SubscribeButtons({ show, style }: { show: ShowDetails; style: ButtonProps['style'] }) {
   const { t } = useTranslation();
   const { subscription, subscribe, unsubscribe, setNotify } = useSubscription(show.id, show.subscription);
   return (
@@ -19,7 +17,7 @@ export function SubscribeButtons({ show }: { show: ShowDetails }) {
         variant={subscription ? 'secondary' : 'primary'}
         icon={subscription ? Check : Plus}
         label={t(subscription ? 'catalog.subscribed' : 'catalog.subscribe')}
-        style={grow}
+        style={style}
         onPress={subscription ? unsubscribe : subscribe}
       />
       {subscription && (

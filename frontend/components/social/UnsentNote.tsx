@@ -20,7 +20,7 @@ export function UnsentNote({ post }: { post: UnsentPost }) {
   const online = useOnline();
   if (!post.errorCode) {
     return (
-      <View style={[styles.line, styles.note]}>
+      <View style={styles.note}>
         <Icon icon={Clock} size={13} color="faint" />
         <Text variant="caption" color="faint" style={styles.words}>
           {t(online ? 'social.sending' : 'social.waiting')}
@@ -30,13 +30,13 @@ export function UnsentNote({ post }: { post: UnsentPost }) {
   }
   return (
     <>
-      <View role="alert" style={[styles.line, styles.note]}>
+      <View role="alert" style={styles.note}>
         <Icon icon={CircleAlert} size={13} color="danger" />
         <Text variant="caption" color="danger" style={styles.words}>
           {t('social.notSent', { reason: errorMessage({ code: post.errorCode }) })}
         </Text>
       </View>
-      <View style={styles.line}>
+      <View style={styles.choices}>
         <Chip icon={RotateCw} label={t('common.retry')} selected onPress={() => retryPost(post)} />
         <Chip icon={Trash} label={t('common.delete')} onPress={() => forgetFailedPost(post.id)} />
       </View>
@@ -45,7 +45,7 @@ export function UnsentNote({ post }: { post: UnsentPost }) {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
-  note: { marginTop: space.xs },
+  note: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%', marginTop: space.xs },
+  choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, maxWidth: '100%' },
   words: { flexShrink: 1 },
 });
