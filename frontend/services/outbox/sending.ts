@@ -42,7 +42,9 @@ export function keepSending() {
     const [next] = useOutbox.getState().actions;
     if (!next || busy || stopped || !onlineManager.isOnline() || isRefused(useSession.getState())) return;
     busy = true;
-    const settled = await deliver(next).finally(() => (busy = false));
+    const settled = await deliver(next);
+    // No await may come between this and the action's removal, or it could be sent again.
+    busy = false;
     if (settled) {
       waitMs = FIRST_WAIT_MS;
       useOutbox.setState(({ actions }) => ({ actions: actions.filter(({ id }) => id !== next.id) }));
