@@ -10,6 +10,12 @@ import { usePagedQuery } from './usePagedQuery';
 /** How often each is asked for again, while it is in view and the app is in front. */
 const POLL_MS = { badge: 20_000, list: 5000, thread: 3000 };
 
+/** One that never loaded is not polled, since each try would swap its error for a skeleton. */
+const onceLoaded =
+  (everyMs: number) =>
+  ({ state }: { state: { data: unknown; error: Error | null } }) =>
+    state.data !== undefined && !isGone(state.error) && everyMs;
+
 export function useUnreadCount() {
   const enabled = useSession(({ token }) => token !== null);
   const { data } = useQuery({
@@ -28,7 +34,7 @@ export function useThreads() {
     fetchPage: threadsApi.list,
     enabled: useIsFocused(),
     staleTime: 0,
-    refetchInterval: POLL_MS.list,
+    refetchInterval: onceLoaded(POLL_MS.list),
   });
   // Keeps the badge in step with the list.
   useEffect(() => void client.invalidateQueries({ queryKey: socialKeys.unread }), [client, threads.data]);
@@ -55,7 +61,7 @@ export function useConversation(id: string) {
     queryFn: () => threadsApi.get(id),
     enabled: focused,
     staleTime: 0,
-    refetchInterval: ({ state }) => !isGone(state.error) && POLL_MS.thread,
+    refetchInterval: onceLoaded(POLL_MS.thread),
   });
   const messages = usePagedQuery({
     queryKey: socialKeys.messages(id),

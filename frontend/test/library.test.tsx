@@ -179,7 +179,7 @@ test('a first playlist is made from an episode, once, even if adding the episode
   await screen.findByLabelText('Name of the new playlist');
   await act(async () => void signIn());
   await pass(1000);
-  expect(screen.queryByRole('heading', { name: 'Add to playlist' })).toBeNull();
+  expect(screen.queryByRole('heading', { name: 'Add to playlist' })).not.toBeOnTheScreen();
 });
 
 test('a playlist’s changes show at once, can be undone, and are taken back when refused', async () => {

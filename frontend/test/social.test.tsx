@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { initialsOf } from '@/utils/people';
 import { fill, press } from './support/actions';
@@ -142,6 +142,15 @@ test('an unread thread is read by opening it, and a failed reply is sent again a
   await screen.findByText('Sent');
   expect(messages[0]).toMatchObject(failing.mock.calls[0][0].body);
   expect(screen.getAllByText('My uncle!')).toHaveLength(1);
+});
+
+test('a thread that fails to load keeps its error until it is tried again', async () => {
+  const { thread } = serveThread(signIn());
+  const asked = answer(`GET /threads/${thread.id}`, refusal(500, 'internal'));
+  await renderApp(`/thread/${thread.id}`);
+  await screen.findByText('That didn’t load');
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
+  expect(asked).toHaveBeenCalledTimes(1);
 });
 
 test('Message creator opens a thread, in which the other person can be blocked', async () => {

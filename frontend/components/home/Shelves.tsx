@@ -10,7 +10,9 @@ const MOST_CARDS = 12;
 
 export function TrendingShelf({ language, onSeeAll }: { language?: string; onSeeAll: () => void }) {
   const { t } = useTranslation();
-  const { data = [], isLoading } = useShows({ language });
+  const { data = [], isFetching, isFetched, failureCount } = useShows({ language });
+  // The list below reports a failure.
+  const isLoading = isFetching && !isFetched && failureCount === 0;
   const shows = data.filter((show) => show.episodeCount > 0).slice(0, MOST_CARDS);
   if (shows.length === 0 && !isLoading) return null;
   return (

@@ -20,7 +20,6 @@ export const catalog = {
   showAllLanguages: 'সব ভাষা দেখুন',
   show: 'শো',
   episode: 'পর্ব',
-  episodes: 'পর্ব',
   episodeCount_one: '{{count, number}}টি পর্ব',
   episodeCount_other: '{{count, number}}টি পর্ব',
   noEpisodes: 'এখনও কোনও পর্ব নেই',

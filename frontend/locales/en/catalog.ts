@@ -20,7 +20,6 @@ export const catalog = {
   showAllLanguages: 'Show all languages',
   show: 'Show',
   episode: 'Episode',
-  episodes: 'Episodes',
   episodeCount_one: '{{count, number}} episode',
   episodeCount_other: '{{count, number}} episodes',
   noEpisodes: 'No episodes yet',

@@ -20,7 +20,6 @@ export const catalog = {
   showAllLanguages: 'सभी भाषाएँ दिखाएँ',
   show: 'शो',
   episode: 'एपिसोड',
-  episodes: 'एपिसोड',
   episodeCount_one: '{{count, number}} एपिसोड',
   episodeCount_other: '{{count, number}} एपिसोड',
   noEpisodes: 'अभी कोई एपिसोड नहीं',

@@ -20,7 +20,6 @@ export const catalog = {
   showAllLanguages: 'எல்லா மொழியும் காட்டு',
   show: 'ஷோ',
   episode: 'எபிசோடு',
-  episodes: 'எபிசோடுகள்',
   episodeCount_one: '{{count, number}} எபிசோடு',
   episodeCount_other: '{{count, number}} எபிசோடுகள்',
   noEpisodes: 'இன்னும் எபிசோடு இல்லை',

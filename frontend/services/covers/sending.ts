@@ -3,6 +3,7 @@ import { storePodcast } from '@/hooks/usePodcasts';
 import { i18n } from '@/locales';
 import { toast, toastError } from '@/stores/toast';
 import { useWaitingCovers, type WaitingCover } from '@/stores/waiting-covers';
+import { wait } from '@/utils/wait';
 import { ApiError, isTemporary } from '../api/api-error';
 import { mediaApi } from '../api/media';
 import { podcastsApi } from '../api/podcasts';
@@ -17,8 +18,6 @@ const RETRY_MS = 10_000;
 
 /** Of any other cover, the server may already have a part. */
 const untried = new Set<string>();
-
-const wait = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
 
 async function forget(isDropped: (cover: WaitingCover) => boolean, ...added: WaitingCover[]) {
   const { covers } = useWaitingCovers.getState();
