@@ -43,6 +43,18 @@ test('an upload or a part is abandoned a week after its last bytes', async () =>
   expect(await createUpload(user, 100, { id: abandoned })).toMatchObject({ status: 201 });
 });
 
+test('a deleted episode’s takes go with it after 30 days, unless another episode has them', async () => {
+  const [own, shared] = [await addMedia(server, user), await addMedia(server, user)];
+  const { id, podcastId } = await addEpisode(user);
+  await arrange(user, id, [segmentOf(own), segmentOf(shared)]);
+  await arrange(user, (await addEpisode(user, { podcastId })).id, [segmentOf(shared)]);
+  await user.delete(`/episodes/${id}`);
+
+  await pass(30);
+  await server.runJob('purgeDeletedEpisodes');
+  expect(await kept(own.id, shared.id)).toEqual([false, true]);
+});
+
 test('audio goes 30 days after its last use by a draft, a removed take or a saved sound', async () => {
   const add = () => addMedia(server, user);
   const [unused, drafted, removed, saved] = [await add(), await add(), await add(), await add()];

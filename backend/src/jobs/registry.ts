@@ -1,6 +1,5 @@
 import { continueAnnouncement } from '../services/listening/announcements';
 import { indexEverything } from '../services/listening/search-entries';
-import { purgeDeletedEpisodes } from '../services/hosting/episodes';
 import { mailListenerInvitation } from '../services/hosting/listeners';
 import { mailTakedown } from '../services/social/takedowns';
 import { mailTeamInvitation } from '../services/hosting/team';
@@ -13,7 +12,7 @@ import { makePreview } from './make-preview';
 import { mergeEpisode } from './merge-episode';
 import type { JobName } from './payloads';
 import { mailPublishingFailure, publishDueEpisodes } from './publish-due-episodes';
-import { purgeDeletedPodcasts } from './purge-deleted-podcasts';
+import { purgeDeletedEpisodes, purgeDeletedPodcasts } from './purge-deleted';
 import type { Job } from './queue';
 import { recoverUpload } from './recover-upload';
 import { revokeSignIn } from './revoke-sign-in';

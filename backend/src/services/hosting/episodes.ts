@@ -1,14 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@mynah/core/api/common';
 import type { Episode, EpisodeChange, NewEpisode } from '@mynah/core/api/episodes';
-import { LIMITS } from '@mynah/core/limits';
 import { can } from '@mynah/core/roles';
 import { sql } from 'kysely';
 import { transaction, type Context } from '../../context';
 import { readPage } from '../../db/paging';
 import type { EpisodeRow, EpisodeUpdate } from '../../db/tables/podcasts';
 import { ApiError, notFound } from '../../errors';
-import { DAY, earlier } from '../../time';
 import type { EpisodeAccess, PodcastAccess } from '../access';
 import { stopRuns } from '../ai/ai-runs';
 import { mergesOf, NO_MERGE } from '../studio/merge-status';
@@ -122,8 +120,3 @@ export const restoreEpisode = (ctx: Context, access: PodcastAccess, id: string):
     }
     return presentEpisode(tx, access, restored);
   });
-
-export async function purgeDeletedEpisodes(ctx: Context): Promise<void> {
-  const deletedBefore = earlier(ctx.now(), LIMITS.removedTakeDays * DAY);
-  await ctx.db.deleteFrom('episodes').where('deletedAt', '<', deletedBefore).execute();
-}
