@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -46,6 +47,15 @@ it('makes one job of each family of effects, and of each other source', async ()
   const jobs = run.mock.calls.map(([, orders]) => orders.map(({ entry }) => entry.id));
   expect(jobs).toEqual([['bonk', 'splat'], ['cuckoo'], ['open-wind'], ['soft-rain']]);
   expect(results.map(({ status }) => status)).toEqual(entries.map(() => 'rejected'));
+});
+
+it('a command outlasts a worker that is slow to end', () => {
+  const job = path.join(scratch, 'lingering.mjs');
+  writeFileSync(job, "process.on('SIGTERM', () => {}); export default () => 'done';");
+  const command = `import { withWorkers } from './pack/workers';
+    console.log(await withWorkers((run) => run(${JSON.stringify(job)})));`;
+  const args = ['--import', 'tsx', '--input-type=module', '--eval', command];
+  expect(execFileSync(process.execPath, args, { cwd: SOUNDS_DIR, encoding: 'utf8' })).toBe('done\n');
 });
 
 it("a source's fingerprint follows what it imports, and not where it lies", () => {
