@@ -4,7 +4,7 @@ import { restoreTake } from '@mynah/core/arrangement/removed';
 import { adjust } from '@mynah/core/arrangement/settings';
 import { crop } from '@mynah/core/arrangement/shaping';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { records } from '@/services/device/records';
@@ -123,6 +123,18 @@ test('a draft too large for Android to read as one value outlasts a restart, als
 
   await records.remove(key);
   expect(await Promise.all(['a', 'b'].map((end) => files.sizeOf(`records/${key}.${end}`)))).toEqual([0, 0]);
+});
+
+test('an edit that a full device refused is stored on returning to the app, also offline', async () => {
+  const { id } = await openDraft();
+  onlineManager.setOnline(false);
+  await lookAfterDrafts();
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('The disk is full'));
+  renameDraft(id, 'A new title');
+  expect(await settle(currentWorkspace(), id)).toBe(false);
+  focusManager.onFocus();
+  const key = keyOf(currentWorkspace(), 'draft', id);
+  await waitFor(async () => expect(await records.read(key)).toContain('A new title'));
 });
 
 test('work waits through a refused token and another account, which never sees it', async () => {

@@ -2,6 +2,7 @@ import { sequenceOf } from '@mynah/core/arrangement/segment';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { StudioScreen } from '@/components/studio/StudioScreen';
+import { records } from '@/services/device/records';
 import { newId, setDiscarded, startDraft } from '@/services/drafts/editing';
 import { files } from '@/services/files';
 import { inOrder } from '../../core/test/support';
@@ -164,4 +165,17 @@ test('a refused merge and a failed one each say why', async () => {
   );
   await press('Merge again');
   expect(await screen.findByText(/Nothing is lost/)).toBeOnTheScreen();
+});
+
+test('an edit that a full device refused is stored by Try again', async () => {
+  await openStudio([aTake('Welcome')]);
+  await setOnline(false);
+  const write = jest.spyOn(records, 'write').mockRejectedValue(new Error('The disk is full'));
+  await press('Edit Welcome');
+  await press('Duplicate');
+  await press('Done');
+  expect(await screen.findByText('Not saved')).toBeOnTheScreen();
+  write.mockRestore();
+  await press('Try again');
+  expect(await screen.findByText('Saved on this device')).toBeOnTheScreen();
 });

@@ -8,7 +8,8 @@ import { errorMessage } from '@/utils/errors';
 import { useStudio } from './studio-context';
 
 /** Why the draft is not being saved, if the server or the device refuses it. */
-export function SaveNotice({ draft: { saveError, podcastId, retry } }: { draft: ReturnType<typeof useDraft> }) {
+export function SaveNotice({ draft }: { draft: ReturnType<typeof useDraft> }) {
+  const { saveState, saveError, podcastId, retry } = draft;
   const { t } = useTranslation();
   const client = useQueryClient();
   const { episodeId } = useStudio();
@@ -17,7 +18,10 @@ export function SaveNotice({ draft: { saveError, podcastId, retry } }: { draft: 
     onSuccess: retry,
   });
   if (!saveError) return null;
-  if (!hasStatus(saveError, 404)) return <Notice message={errorMessage(saveError)} />;
-  const action = { label: t('drafts.bringBack'), onPress: () => restoring.mutate() };
-  return <Notice message={t('drafts.deletedElsewhere')} action={action} />;
+  if (hasStatus(saveError, 404)) {
+    const bringBack = { label: t('drafts.bringBack'), onPress: () => restoring.mutate() };
+    return <Notice message={t('drafts.deletedElsewhere')} action={bringBack} />;
+  }
+  const tryAgain = { label: t('common.retry'), onPress: retry };
+  return <Notice message={errorMessage(saveError)} action={saveState === 'failed' ? tryAgain : undefined} />;
 }

@@ -6,6 +6,7 @@ import { fetchCleanedCopy, hasCleanedCopy } from './cleaning';
 import { hasEditsToSend, isOnServer, mediaIdOf, sendable, unsentMediaIds, type Draft } from './draft';
 import { pushDraft } from './exchange';
 import { canCallServer, isRefusal, willPass, workKeys } from './faults';
+import { settle } from './storage';
 import { upload, uploadRefusal } from './uploads';
 import { currentWorkspace, draftsOf, pause, setEntry, type Workspace, type WorkspaceState } from './workspace';
 
@@ -92,6 +93,8 @@ export const keepInSync = perObject((workspace: Workspace) => {
   }
 
   function tryAgain() {
+    const { unwritable } = workspace.getState();
+    for (const id of Object.keys(unwritable)) if (unwritable[id]) void settle(workspace, id);
     if (!canCallServer()) return;
     resting.clear();
     workspace.setState({ faults: {} });
