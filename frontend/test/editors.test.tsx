@@ -83,6 +83,17 @@ test('a layer whose word is cropped away says so, and is moved by a time on its 
   expect(segments()[1]).toMatchObject({ trimEndMs: 4000, under: { atMs: 8000, mute: true, maxMs: 300 } });
 });
 
+test('zoomed in, a layer shows for as long as any of it is in view', async () => {
+  const host = aTake('Welcome', { marks: [15_000] });
+  const layer = (name, atMs) => aSound(name, { under: { segmentId: host.id, atMs } });
+  await openStudio([host, layer('Knock', 1000), layer('Thunder', 10_000)]);
+  await press('Edit Welcome');
+  await press('Go to the mark at 0:15');
+  await press('Zoom');
+  expect(screen.getByLabelText('Thunder')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Knock')).toBeNull();
+});
+
 test('an import is marked as music, put under one take, and ended early', async () => {
   const [song, welcome, letters] = inOrder(aSound('Song', { kind: 'upload' }), aTake('Welcome'), aTake('Letters'));
   const { segments } = await openStudio([song, welcome, letters]);

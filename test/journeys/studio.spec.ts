@@ -82,6 +82,9 @@ test('a take is cropped, cut, split and given an effect on a phone', async ({ pa
   await button(page, 'Cut out 0:02.5').click();
   await page.getByRole('switch', { name: 'Shorten pauses' }).click();
   await slider('Fade in').fill('500');
+  await button(page, 'Rename Story').click();
+  await expect(page.getByRole('textbox', { name: 'Chapter name' })).toBeFocused();
+  await page.keyboard.type('Opening\n');
   await button(page, 'Done').click();
   await test.step('the playhead stays where the editor left it', async () => {
     await page.waitForFunction(() => !history.state.covering);
@@ -98,7 +101,11 @@ test('a take is cropped, cut, split and given an effect on a phone', async ({ pa
   await page.keyboard.press('Escape');
 
   const [first, second, ding] = (await stored(page, account, id)).segments;
-  expect(first).toMatchObject({ fadeInMs: 500, cuts: [{ startMs: 12_000, endMs: 14_500 }, { pause: true }] });
+  expect(first).toMatchObject({
+    name: 'Opening',
+    fadeInMs: 500,
+    cuts: [{ startMs: 12_000, endMs: 14_500 }, { pause: true }],
+  });
   expect(second).toMatchObject({ trimStartMs: first.trimEndMs, trimEndMs: 40_000 });
   expect(ding).toMatchObject({ kind: 'sfx', under: { segmentId: second.id } });
   await expectAccessible(page);

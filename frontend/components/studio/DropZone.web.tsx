@@ -38,21 +38,23 @@ export function DropZone({ onDrop }: DropZoneProps) {
 
   if (depth === 0) return null;
   return (
-    <View style={styles.zone}>
-      <EmptyState icon={FolderOpen} title={t('studio.dropTitle')} message={t('studio.dropMessage')} />
+    <View style={styles.cover}>
+      <View style={styles.zone}>
+        <EmptyState icon={FolderOpen} title={t('studio.dropTitle')} message={t('studio.dropMessage')} />
+      </View>
     </View>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
+  cover: { ...StyleSheet.absoluteFill, zIndex: 1, backgroundColor: colors.page, pointerEvents: 'none' },
   zone: {
-    ...StyleSheet.absoluteFill,
-    margin: space.sm,
+    flex: 1,
+    margin: space.md,
     borderRadius: radius.xl,
     borderWidth: 2,
     borderStyle: 'dashed',
     borderColor: colors.accent,
-    backgroundColor: tint(colors.page, 0.94),
-    pointerEvents: 'none',
+    backgroundColor: tint(colors.accent, 0.04),
   },
 }));

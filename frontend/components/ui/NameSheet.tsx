@@ -1,4 +1,5 @@
 import { line } from '@mynah/core/api/common';
+import { useDeferredValue, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -26,6 +27,14 @@ export function NameForm({ label, hint, name = '', longest, onSave, onClose }: F
       onClose();
     },
   });
+
+  // In a browser, a sheet under this one takes the focus back for as long as this one is opening.
+  const hasOpened = useDeferredValue(true, false);
+  const { setFocus } = form;
+  useEffect(() => {
+    if (hasOpened) setFocus('name');
+  }, [hasOpened, setFocus]);
+
   return (
     <>
       <TextField

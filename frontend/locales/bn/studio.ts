@@ -18,7 +18,7 @@ export const studio = {
   recordHere: 'এখানে রেকর্ড',
   sounds: 'সাউন্ড',
   dropTitle: 'পর্বে যোগ করতে এখানে ছাড়ুন',
-  dropMessage: 'MP3, M4A বা WAV, প্রতিটি 500 MB পর্যন্ত',
+  dropMessage: 'MP3, M4A বা WAV, প্রতিটি 500\u00a0MB পর্যন্ত',
   kinds: { recording: 'টেক', upload: 'ইমপোর্ট', music: 'মিউজিক', sfx: 'এফেক্ট' },
   edit: '{{name}} এডিট করুন',
   layerAt: '{{name}} · {{time}}',
@@ -39,7 +39,7 @@ export const studio = {
   recentlyRemoved: {
     title: 'সম্প্রতি সরানো',
     note: 'সরানো টেক এখানে {{days}} দিন থাকে।',
-    detail: '{{length}} · সরানো হয়েছে: {{when}}',
+    detail: '{{length}} · সরানো: {{when}}',
     restore: 'ফিরিয়ে আনুন',
     restoreOne: '{{name}} ফিরিয়ে আনুন',
   },

@@ -18,7 +18,7 @@ export const studio = {
   recordHere: 'Record here',
   sounds: 'Sounds',
   dropTitle: 'Drop to add to this episode',
-  dropMessage: 'MP3, M4A or WAV, up to 500 MB each',
+  dropMessage: 'MP3, M4A or WAV, up to 500\u00a0MB each',
   kinds: { recording: 'Take', upload: 'Import', music: 'Music', sfx: 'Effect' },
   edit: 'Edit {{name}}',
   layerAt: '{{name}} · {{time}}',

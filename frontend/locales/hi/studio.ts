@@ -18,7 +18,7 @@ export const studio = {
   recordHere: 'यहाँ रिकॉर्ड करें',
   sounds: 'साउंड',
   dropTitle: 'एपिसोड में जोड़ने के लिए यहाँ छोड़ें',
-  dropMessage: 'MP3, M4A या WAV, हर फ़ाइल 500 MB तक',
+  dropMessage: 'MP3, M4A या WAV, हर फ़ाइल 500\u00a0MB तक',
   kinds: { recording: 'टेक', upload: 'इंपोर्ट', music: 'संगीत', sfx: 'इफ़ेक्ट' },
   edit: '{{name}} एडिट करें',
   layerAt: '{{name}} · {{time}}',

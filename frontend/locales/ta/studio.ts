@@ -18,7 +18,7 @@ export const studio = {
   recordHere: 'இங்கே பதிவு',
   sounds: 'ஒலிகள்',
   dropTitle: 'எபிசோடில் சேர்க்க இங்கே விடுங்கள்',
-  dropMessage: 'MP3, M4A அல்லது WAV, ஒவ்வொன்றும் 500 MB வரை',
+  dropMessage: 'MP3, M4A அல்லது WAV, ஒவ்வொன்றும் 500\u00a0MB வரை',
   kinds: { recording: 'டேக்', upload: 'ஃபைல்', music: 'இசை', sfx: 'எஃபெக்ட்' },
   edit: 'திருத்து: {{name}}',
   layerAt: '{{name}} · {{time}}',

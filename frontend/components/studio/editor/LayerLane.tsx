@@ -1,6 +1,7 @@
 import { changeLayer } from '@mynah/core/arrangement/placing';
 import type { Layer, Segment } from '@mynah/core/arrangement/segment';
 import { keptMs } from '@mynah/core/arrangement/timeline';
+import { overlap } from '@mynah/core/audio/stretch';
 import { clamp } from '@mynah/core/numbers';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -27,15 +28,15 @@ function Pin({ layer, host, scale }: Props & { layer: Layer }) {
   const { atMs } = layer.under;
   const draggedBy = (points: number) => clamp(atMs + points * scale.msPerPx, host.trimStartMs, host.trimEndMs);
   const moveTo = (ms: number) => edit((all) => changeLayer(all, layer.id, { atMs: ms }));
-  const left = clamp(scale.xOf(draggedBy(distance)), 0, scale.width);
-  const length = Math.min(keptMs(layer) / scale.msPerPx, scale.width - left);
+  const startMs = draggedBy(distance);
+  const xOf = (ms: number) => clamp(scale.xOf(ms), 0, scale.width);
+  const left = xOf(startMs);
+  const length = xOf(startMs + keptMs(layer)) - left;
+  const borderColor = scale.shows(startMs) ? ink : 'transparent';
   return (
     <>
       <View
-        style={[
-          styles.span,
-          { left, top: -scale.height, width: length, borderColor: ink, backgroundColor: tint(ink, 0.1) },
-        ]}
+        style={[styles.span, { left, top: -scale.height, width: length, borderColor, backgroundColor: tint(ink, 0.1) }]}
       />
       <Grip
         label={titleOf(layer)}
@@ -59,7 +60,11 @@ function Pin({ layer, host, scale }: Props & { layer: Layer }) {
 /** Layers as flags that hang from their host's waveform, and are dragged along it. */
 export function LayerLane({ layers, ...props }: Props & { layers: Layer[] }) {
   if (layers.length === 0) return null;
-  const shown = layers.filter(({ under }) => props.scale.shows(under.atMs));
+  const { view, shows } = props.scale;
+  const shown = layers.filter((layer) => {
+    const { atMs } = layer.under;
+    return shows(atMs) || overlap(view, { startMs: atMs, endMs: atMs + keptMs(layer) });
+  });
   return (
     <View style={styles.lane}>
       {shown.map((layer) => (

@@ -74,8 +74,9 @@ export function SegmentEditor({ segment, segments, sources, onClose }: EditorPro
         </>
       )}
       <NameSheet
-        title={t('editor.nameIt')}
+        title={segment.name ? t('common.rename') : t('editor.nameIt')}
         label={t('editor.name')}
+        hint={t('editor.nameHint')}
         name={segment.name}
         longest={LIMITS.segmentName}
         open={renaming}
