@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { Linking } from 'react-native';
+import { AccessibilityInfo, Linking } from 'react-native';
 import { usePaywall } from '@/stores/paywall';
 import { fill, press } from './support/actions';
 import { answer, refusal } from './support/api';
@@ -54,6 +54,7 @@ test('Distribute everywhere sends what it can, then guides through the forms wit
   await press('Submitted', 'radio');
   await press('Save and go on');
   await screen.findByText('Gaana · 2 of 2');
+  expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledWith(expect.anything(), 'focus');
   await press('Done');
   for (const name of ['Spotify: Submitted', 'Gaana: Not submitted', 'Samsung: Submitted']) {
     expect(await screen.findByRole('button', { name })).toBeOnTheScreen();

@@ -48,11 +48,11 @@ test('a creator goes through the checklist, keeps a link, and embeds the player 
   const copied = () => page.evaluate(() => navigator.clipboard.readText());
 
   await page.goto(`/podcasts/${podcast.id}`);
-  await page.getByRole('link', { name: 'Distribution' }).click();
+  await page.getByRole('link', { name: 'Distribution' }).press('Enter');
   await button(page, 'Distribute everywhere').waitFor();
   await expectAccessible(page);
   await capture(page, 'distribution');
-  await button(page, 'Distribute everywhere').click();
+  await button(page, 'Distribute everywhere').press('Enter');
   await page.getByRole('heading', { name: 'Spotify · 1 of 11' }).waitFor();
   await capture(page, 'distribution-checklist');
   await button(page, 'Copy feed and open the form').click();
@@ -62,12 +62,18 @@ test('a creator goes through the checklist, keeps a link, and embeds the player 
   await expect.poll(async () => (await account.get(podcast.rssUrl)).body).toContain(account.user.email);
   await page.getByRole('radio', { name: 'Submitted', exact: true }).click();
   await button(page, 'Save and go on').click();
-  await page.getByRole('heading', { name: 'Apple Podcasts · 2 of 11' }).waitFor();
+  await expect(page.getByRole('heading', { name: 'Apple Podcasts · 2 of 11' })).toBeFocused();
   await page.getByRole('radio', { name: 'Live' }).click();
   await page.getByRole('textbox', { name: 'Your show’s link there' }).fill('podcasts.apple.com/podcast/id1');
   await button(page, 'Save and go on').click();
   await page.getByRole('heading', { name: /3 of 11/ }).waitFor();
-  await button(page, 'Close').first().click();
+  await button(page, 'Close').first().press('Enter');
+  await expect(button(page, 'Distribute everywhere')).toBeFocused();
+  // This opener is gone by the time that its sheet closes.
+  await button(page, 'Submit to JioSaavn').press('Enter');
+  await page.getByRole('radio', { name: 'Submitted', exact: true }).press('Space');
+  await button(page, 'Save').press('Enter');
+  await expect(button(page, 'JioSaavn: Submitted')).toBeFocused();
   await button(page, 'Gaana: Not submitted').scrollIntoViewIfNeeded();
   await expect(button(page, 'Spotify: Submitted')).toBeVisible();
   await capture(page, 'distribution-platforms');

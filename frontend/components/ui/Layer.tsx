@@ -4,6 +4,7 @@ import { useBackCloses } from '@/hooks/useBackCloses';
 import { BottomInsetContext } from '@/hooks/useBottomInset';
 import { useSignInDue } from '@/hooks/useSignInDue';
 import { holdBrowserBack } from '@/utils/browser-back';
+import { FocusReturn } from './FocusReturn';
 import { GestureRoot } from './GestureRoot';
 import { createStack } from './stack';
 
@@ -52,6 +53,7 @@ export function Layer({ title, open, onClose, onClosed, inHistory = false, child
       onRequestClose={onClose}
       onDismiss={onClosed}
     >
+      <FocusReturn />
       <GestureRoot style={styles.fill}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <BottomInsetContext value={0}>{children}</BottomInsetContext>

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Animated, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGlide } from '@/hooks/useGlide';
 import { useIsDesktop } from '@/hooks/useIsDesktop';
@@ -16,7 +16,7 @@ export interface SheetPanelProps {
   onClose: () => void;
   /** Takes most of the height, and leaves padding and scrolling to the children: for a long list. */
   tall?: boolean;
-  /** For a sheet of several steps: each starts afresh, from the top. */
+  /** For a sheet of several steps: each starts afresh, from the top, with the focus on its title. The first is 1. */
   step?: number;
   /** Buttons that stay in view below the content. */
   footer?: ReactNode;
@@ -31,11 +31,23 @@ function onBackdropPress(close: () => void): object {
     : { onStartShouldSetResponder: () => true, onResponderRelease: onPress };
 }
 
+/** The button that led to a step is gone with the step before, so the keyboard and a screen reader go to the title. */
+function useStepFocus(step = 1) {
+  const ref = useRef<View>(null);
+  useEffect(() => {
+    if (!ref.current) return;
+    if (Platform.OS === 'web') ref.current.focus();
+    else AccessibilityInfo.sendAccessibilityEvent(ref.current, 'focus');
+  }, [step]);
+  return step > 1 && { ref, tabIndex: -1 };
+}
+
 export function SheetPanel({ title, onClose, tall, step, footer, children }: SheetPanelProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const desktop = useIsDesktop();
   const insets = useSafeAreaInsets();
+  const stepFocus = useStepFocus(step);
   const opacity = useGlide(1, { from: 0, duration: motion.normal });
   const translateY = opacity.interpolate({ inputRange: [0, 1], outputRange: [desktop ? 12 : 120, 0] });
   const shape = desktop ? styles.dialog : [styles.sheet, { paddingBottom: insets.bottom }];
@@ -44,7 +56,7 @@ export function SheetPanel({ title, onClose, tall, step, footer, children }: She
       <View style={StyleSheet.absoluteFill} {...onBackdropPress(onClose)} />
       <Animated.View style={[styles.panel, shape, tall && styles.tall, { transform: [{ translateY }] }]}>
         <View style={styles.top}>
-          <Text variant="title" role="heading" aria-level={2} numberOfLines={2} style={styles.title}>
+          <Text variant="title" role="heading" aria-level={2} numberOfLines={2} style={styles.title} {...stepFocus}>
             {wrapEmail(title)}
           </Text>
           <IconButton icon={X} label={t('common.close')} onPress={onClose} />

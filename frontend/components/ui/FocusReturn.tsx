@@ -1,0 +1,2 @@
+/** A phone returns the focus from a closed window by itself. */
+export const FocusReturn = () => null;
