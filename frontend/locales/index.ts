@@ -1,6 +1,6 @@
 import { firstLocale } from '@mynah/core/locales';
 import { getLocales } from 'expo-localization';
-import { createInstance } from 'i18next';
+import { createInstance, type PostProcessorModule } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { Platform } from 'react-native';
 import { en } from './en';
@@ -12,12 +12,20 @@ declare module 'i18next' {
   }
 }
 
-export const i18n = createInstance();
-void i18n.use(initReactI18next).init({
+/** Bengali and Tamil join a case ending to a foreign word with a hyphen. A word joiner keeps the two on one line. */
+const keepEndings: PostProcessorModule = {
+  type: 'postProcessor',
+  name: 'keepEndings',
+  process: (text) => text.replace(/[^\s\u0980-\u0bff]-(?=[\u0980-\u0bff])/g, '$&\u2060'),
+};
+
+export const i18n = createInstance().use(initReactI18next).use(keepEndings);
+void i18n.init({
   lng: 'en',
   fallbackLng: 'en',
   resources: { en: { translation: en } },
   interpolation: { escapeValue: false },
+  postProcess: keepEndings.name,
 });
 
 /** Every language writes 0 to 9, as the clocks and number pads do. Bengali would otherwise mix in digits of its own. */

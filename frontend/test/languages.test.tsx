@@ -75,6 +75,13 @@ test('plurals, numbers, dates and lengths follow the language', async () => {
   expect(formatAgo(Date.now() - 2 * 3_600_000)).toBe('2 ঘণ্টা আগে');
 });
 
+test('a case ending stays on the line of the name that it is joined to', async () => {
+  await loadLanguage('bn');
+  expect(i18n.t('plans.reasons.team')).toContain('Pro-\u2060তে');
+  await loadLanguage('ta');
+  expect(i18n.t('plans.reasons.team')).toContain('Pro-\u2060வில்');
+});
+
 test('the app starts in the first language of the device that it speaks, and Settings changes it', async () => {
   setDeviceLanguages('mr-IN', 'hi-IN', 'en-IN');
   const user = signIn();

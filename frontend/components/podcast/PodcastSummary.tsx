@@ -23,7 +23,7 @@ export function PodcastSummary({ podcast, coverSize, titleVariant = 'title' }: P
     podcast.publishedCount > 0 && t('podcast.published', { count: podcast.publishedCount }),
     podcast.scheduledCount > 0 && t('podcast.scheduled', { count: podcast.scheduledCount }),
     podcast.draftCount > 0 && t('podcast.drafts', { count: podcast.draftCount }),
-  ].filter(Boolean);
+  ].filter((count) => count !== false);
   return (
     <View style={styles.summary}>
       <Cover url={podcast.coverUrl} size={coverSize} />
@@ -34,7 +34,14 @@ export function PodcastSummary({ podcast, coverSize, titleVariant = 'title' }: P
         <Text variant={titleVariant} align="left" numberOfLines={3}>
           {podcast.title}
         </Text>
-        <Text variant="summary">{counts.join('\u00a0· ') || t('podcast.nothingPublished')}</Text>
+        <View style={styles.counts}>
+          {counts.length === 0 && <Text variant="summary">{t('podcast.nothingPublished')}</Text>}
+          {counts.map((count, index) => (
+            <Text key={count} variant="summary">
+              {index < counts.length - 1 ? `${count}\u00a0·` : count}
+            </Text>
+          ))}
+        </View>
         <View style={styles.badges}>
           {podcast.visibility === 'private' && <Badge label={t('podcastEditor.private.label')} icon={Lock} />}
           {isTeamRole(podcast.role) && <Badge label={t(`team.roles.${podcast.role}`)} {...ROLE_LOOKS[podcast.role]} />}
@@ -47,5 +54,6 @@ export function PodcastSummary({ podcast, coverSize, titleVariant = 'title' }: P
 const styles = StyleSheet.create({
   summary: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.lg },
   words: { flex: 1, gap: space.xs },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
 });

@@ -28,8 +28,8 @@ export const LineRow = memo(function LineRow({ startMs, text, mark, onPress }: P
         <Text variant="pill" color={mark ? 'accent' : 'faint'} tabular style={styles.time}>
           {formatClock(startMs)}
         </Text>
-        <Text size={15} color={text ? 'text' : 'secondary'} style={[styles.words, !text && styles.leftOut]}>
-          {text || t('transcript.leftOut')}
+        <Text size={15} color={text ? 'text' : 'secondary'} style={styles.words}>
+          {text || `(${t('transcript.leftOut')})`}
         </Text>
       </View>
     </Touchable>
@@ -42,5 +42,4 @@ const useStyles = makeStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
   time: { minWidth: 36 },
   words: { flex: 1, minWidth: 0 },
-  leftOut: { fontStyle: 'italic' },
 }));
