@@ -74,6 +74,8 @@ test('check 10: analytics with data export a CSV with the six columns', async ({
   await button(page, 'Show these days').click();
   await expect(page.getByText('in that order')).toBeVisible();
   await capture(page, 'analytics-dates', [PHONE]);
+  await page.getByLabel('First day').fill('2999-01-01');
+  await expect(page.locator('[aria-invalid=true]')).toHaveAccessibleName('First day');
   await page.getByLabel('First day').fill(days[80].date);
   await button(page, 'Show these days').click();
   await expect(tile(days[80].listens)).toBeVisible();

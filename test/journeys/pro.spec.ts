@@ -19,13 +19,13 @@ test('cancel and error leave the user on Free, and a purchase lifts the limits',
   await expect(paywall).toContainText('$7.99');
   await capture(page, 'pro-offer');
 
-  for (const [outcome, said] of [
-    ['cancel', 'cancelled'],
-    ['error', 'couldn’t complete'],
-  ]) {
+  for (const [outcome, role, said] of [
+    ['cancel', 'status', 'cancelled'],
+    ['error', 'alert', 'couldn’t complete'],
+  ] as const) {
     await setSwitch(page, outcome);
     await press('Purchase Pro');
-    await expect(paywall.getByRole('alert')).toContainText(said);
+    await expect(paywall.getByRole(role)).toContainText(said);
     expect(await planOf(account)).toBe('free');
   }
   await capture(page, 'pro-error');

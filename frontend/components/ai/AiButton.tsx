@@ -31,7 +31,7 @@ function whyNotStarted(error: unknown) {
 
 function whyFailed(run?: AiRun) {
   if (run?.status !== 'error') return undefined;
-  return run.reasonCode === 'no_speech' ? `${i18n.t('ai.failed')}\n${i18n.t('ai.noSpeech')}` : i18n.t('ai.failed');
+  return run.reasonCode === 'no_speech' ? `${i18n.t('ai.noSpeech')}\n${i18n.t('ai.failed')}` : i18n.t('ai.failed');
 }
 
 /** Starts an AI task, and gives way to its progress while it runs. */

@@ -14,6 +14,7 @@ import { formatDate } from '@/utils/format';
 
 export type Dates = Record<'from' | 'to', string>;
 
+const ENDS = ['from', 'to'] as const;
 const TEN_YEARS = 3653;
 
 interface Props {
@@ -29,12 +30,14 @@ export function DatesForm({ initial, mostDays, onChoose }: Props) {
   const today = toWallClock(limits.latest).date;
   const [dates, setDates] = useState({ from: initial?.from ?? today, to: initial?.to ?? today });
   const [tried, setTried] = useState(false);
-  const isRight = toWallClock(limits.earliest).date <= dates.from && dates.from <= dates.to && dates.to <= today;
+  const outOfReach = ENDS.filter((end) => dates[end] < toWallClock(limits.earliest).date || dates[end] > today);
+  const wrong = outOfReach.length === 0 && dates.from > dates.to ? ENDS : outOfReach;
+  const isRight = wrong.length === 0;
   const invalid = tried && !isRight;
   return (
     <>
       <View style={styles.ends}>
-        {(['from', 'to'] as const).map((end) => (
+        {ENDS.map((end) => (
           <View key={end} style={styles.end}>
             <Field label={t(`analytics.${end}`)}>
               <ClockPicker
@@ -42,7 +45,7 @@ export function DatesForm({ initial, mostDays, onChoose }: Props) {
                 label={t(`analytics.${end}`)}
                 part="date"
                 value={{ date: dates[end], time: '12:00' }}
-                invalid={invalid}
+                invalid={tried && wrong.includes(end)}
                 onChange={(date) => setDates({ ...dates, [end]: date })}
               />
             </Field>

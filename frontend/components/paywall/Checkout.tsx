@@ -1,4 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock';
+import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -11,8 +12,12 @@ import { DeviceError } from '@/services/device/device-error';
 import { space } from '@/theme';
 import { errorMessage } from '@/utils/errors';
 
-const isOnItsWay = (error: unknown) =>
-  error instanceof DeviceError && ['purchase_pending', 'purchase_unconfirmed'].includes(error.code);
+/** A purchase that is on its way, or that the user called off, is no failure. */
+function lookOf(error: unknown) {
+  const code = error instanceof DeviceError && error.code;
+  if (code === 'purchase_pending' || code === 'purchase_unconfirmed') return { color: 'accent', icon: Clock } as const;
+  return code === 'purchase_cancelled' && ({ color: 'secondary', icon: Info } as const);
+}
 
 export function Checkout({ billing }: { billing: Billing }) {
   const { t } = useTranslation();
@@ -22,7 +27,7 @@ export function Checkout({ billing }: { billing: Billing }) {
   const retry = { label: t('common.retry'), onPress: () => void offer.refetch() };
   return (
     <>
-      {error && <Notice message={errorMessage(error)} {...(isOnItsWay(error) && { color: 'accent', icon: Clock })} />}
+      {error && <Notice message={errorMessage(error)} {...lookOf(error)} />}
       {offer.isLoadingError ? (
         <Notice message={errorMessage(offer.error)} action={retry} />
       ) : (

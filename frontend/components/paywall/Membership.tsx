@@ -1,5 +1,6 @@
 import type { BillingStatus, StoreName } from '@mynah/core/api/billing';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clock from 'lucide-react-native/icons/clock';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
@@ -18,9 +19,10 @@ export function Membership({ status }: { status: BillingStatus }) {
   const { t } = useTranslation();
   const { purchase } = status;
   const urgent = needsAttention(status);
+  const icon = purchase?.state === 'ending' ? Clock : CircleCheck;
   return (
     <>
-      <Notice message={standingOf(status)} {...(!urgent && { color: 'accent', icon: CircleCheck })} />
+      <Notice message={standingOf(status)} {...(!urgent && { color: 'accent', icon })} />
       {purchase && (
         <Button
           role="link"

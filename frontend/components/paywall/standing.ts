@@ -6,16 +6,18 @@ import { formatDate } from '@/utils/format';
 export const needsAttention = ({ purchase }: BillingStatus) =>
   purchase !== null && ['grace', 'on_hold', 'paused', 'pending'].includes(purchase.state);
 
+const onOneLine = (day: string) => formatDate(day).replaceAll(' ', '\u00a0');
+
 /** Where the user's Pro comes from and what happens next, unless they simply have none. */
 export function standingOf(status: BillingStatus): string | undefined {
   const { user, purchase } = status;
   if (user.plan === 'free' && !needsAttention(status)) return undefined;
   if (purchase) {
     return i18n.t(`billing.states.${purchase.state}`, {
-      date: purchase.activeUntil && formatDate(purchase.activeUntil),
+      date: purchase.activeUntil && onOneLine(purchase.activeUntil),
     });
   }
   return user.proExpiresAt
-    ? i18n.t('billing.grantedUntil', { date: formatDate(user.proExpiresAt) })
+    ? i18n.t('billing.grantedUntil', { date: onOneLine(user.proExpiresAt) })
     : i18n.t('billing.granted');
 }
