@@ -5,6 +5,7 @@ import { EffectChooser } from '@/components/sounds/EffectChooser';
 import { SaveSoundSheet } from '@/components/sounds/SaveSoundSheet';
 import { SoundsPanel } from '@/components/sounds/SoundsPanel';
 import { usePodcastTheme } from '@/hooks/usePodcastTheme';
+import { loadLanguage } from '@/locales';
 import { editDraft, undo } from '@/services/drafts/editing';
 import { draftOf } from '@/services/drafts/workspace';
 import { keepSending } from '@/services/outbox/sending';
@@ -75,6 +76,10 @@ test('suggests, filters by tile, mood and length, and searches every shelf', asy
   const { added } = await openSounds();
   await screen.findByText('Good for Education');
   expect(listed()).toEqual(['Late Train Home', 'Porch Light', 'Monsoon Letters']);
+  await act(() => loadLanguage('hi'));
+  const inHindi = screen.queryByRole('heading', { name: 'और आज़माएँ' });
+  await act(() => loadLanguage('en'));
+  expect(inHindi).not.toBeNull();
   await press('Sad', 'radio');
   expect(listed()).toEqual(['Late Train Home']);
   expect(screen.getByRole('heading', { name: 'Sad' })).toBeOnTheScreen();
@@ -93,6 +98,8 @@ test('suggests, filters by tile, mood and length, and searches every shelf', asy
   await fill('Search sounds', 'xqzzy');
   await press('Clear search');
   expect(listed()).toEqual(['Café Corner']);
+  await press('Show all');
+  expect(listed()).toContain('Soft Rain');
   await fill('Search sounds', 'tabla intro');
   await press('Add Monsoon Letters');
   expect(added()[0]).toMatchObject({ clipId: 'monsoon-letters-intro', order: 0 });

@@ -42,6 +42,12 @@ export function LiveWaveform({ session }: { session: RecordingSession }) {
       <View style={StyleSheet.absoluteFill}>
         <Bars {...shape} bars={bars.map((bar, index) => (isKept(index) ? bar : undefined))} stroke={colors.accent} />
       </View>
+      <View
+        style={[
+          styles.now,
+          { left: count * PITCH + 2, backgroundColor: phase === 'recording' ? colors.danger : colors.border },
+        ]}
+      />
       {pins.map(({ key, atMs, icon, color, end }) => (
         <View
           key={key}
@@ -53,12 +59,6 @@ export function LiveWaveform({ session }: { session: RecordingSession }) {
           <Icon icon={icon} size={14} color={color} filled />
         </View>
       ))}
-      <View
-        style={[
-          styles.now,
-          { left: count * PITCH + 2, backgroundColor: phase === 'recording' ? colors.danger : colors.border },
-        ]}
-      />
     </View>
   );
 }

@@ -69,5 +69,5 @@ export function SoundDetails({ entry, auditioning, placing, other }: Props) {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  button: { flexGrow: 1, flexBasis: 156, paddingHorizontal: space.xs },
+  button: { flexGrow: 1, flexShrink: 1, minWidth: 148, paddingHorizontal: space.sm },
 });

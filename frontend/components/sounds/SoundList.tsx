@@ -52,7 +52,8 @@ function NothingFound({ browsing, bareShelf }: Pick<Props, 'browsing' | 'bareShe
 }
 
 export function SoundList({ browsing, isLoading, openKey, notice, bareShelf, renderEntry }: Props) {
-  const { lines, query, shelf, choices, filters, setFilters } = browsing;
+  const { t } = useTranslation();
+  const { lines, query, shelf, choices, filters, isFiltered, setFilters } = browsing;
   const paddingBottom = useBottomInset() + space.md;
   const list = useRef<FlatList<Line>>(null);
   const frame = useRef<View>(null);
@@ -74,9 +75,17 @@ export function SoundList({ browsing, isLoading, openKey, notice, bareShelf, ren
 
   function renderLine({ item, index }: { item: Line; index: number }) {
     if ('heading' in item) {
+      if (index === 0 && isFiltered && !query) {
+        return (
+          <SectionLabel
+            title={item.heading(t)}
+            action={{ label: t('sounds.showAll'), onPress: () => setFilters({}) }}
+          />
+        );
+      }
       return (
         <View style={[styles.heading, index > 0 && styles.laterHeading]}>
-          <SectionLabel title={item.heading} />
+          <SectionLabel title={item.heading(t)} />
         </View>
       );
     }

@@ -62,6 +62,7 @@ export const sounds = {
     medium: '8–30 সেকেন্ড',
     long: '30 সেকেন্ডের বেশি',
   },
+  showAll: 'সব দেখান',
   sections: {
     suggested: '{{category}} বিভাগে মানানসই',
     rest: 'আরও শুনে দেখুন',

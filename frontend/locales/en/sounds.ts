@@ -56,6 +56,7 @@ export const sounds = {
   },
   length: 'Length',
   lengths: { any: 'Any length', instant: 'Under 2 s', short: '2 to 8 s', medium: '8 to 30 s', long: 'Over 30 s' },
+  showAll: 'Show all',
   sections: {
     suggested: 'Good for {{category}}',
     rest: 'More to try',

@@ -56,6 +56,7 @@ export const sounds = {
   },
   length: 'लंबाई',
   lengths: { any: 'कोई भी लंबाई', instant: '2 सेकंड से कम', short: '2–8 सेकंड', medium: '8–30 सेकंड', long: '30 सेकंड से ज़्यादा' },
+  showAll: 'सब दिखाएँ',
   sections: {
     suggested: '{{category}} के लिए बढ़िया',
     rest: 'और आज़माएँ',

@@ -56,6 +56,7 @@ export const sounds = {
   },
   length: 'நீளம்',
   lengths: { any: 'எந்த நீளமும்', instant: '2 வி.க்குள்', short: '2–8 வி.', medium: '8–30 வி.', long: '30 வி.க்கு மேல்' },
+  showAll: 'எல்லாம்',
   sections: {
     suggested: '{{category}} ஷோவுக்கு ஏற்றவை',
     rest: 'மேலும் சில',

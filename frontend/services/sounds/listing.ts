@@ -1,43 +1,46 @@
 import type { Category } from '@mynah/core/categories';
-import { i18n } from '@/locales';
+import type { TFunction } from 'i18next';
 import { isBundled } from './clips';
 import type { Entry } from './entries';
 import { varied, type Filters } from './filters';
 import { suggestionsFor } from './suggestions';
 import { categoryName, moodName } from './words';
 
-/** A line of the picker's list: an entry, or the heading of those below it. */
-export type Line = Entry | { key: string; heading: string };
+/** Worded as it is drawn, since the lines outlast a change of language. */
+type Heading = (t: TFunction) => string;
 
-const section = (heading: string, entries: readonly Entry[]): Line[] =>
-  entries.length > 0 ? [{ key: heading, heading }, ...entries] : [];
+/** A line of the picker's list: an entry, or the heading of those below it. */
+export type Line = Entry | { key: string; heading: Heading };
+
+const section = (heading: Heading, entries: readonly Entry[]): Line[] =>
+  entries[0] ? [{ key: `above ${entries[0].key}`, heading }, ...entries] : [];
 
 /** Search results, with the shelf of the best one first. */
 export const byShelf = (found: readonly Entry[]) =>
   [...new Set(found.map(({ shelf }) => shelf))].flatMap((shelf) =>
     section(
-      i18n.t(`sounds.shelves.${shelf}`),
+      (t) => t(`sounds.shelves.${shelf}`),
       found.filter((entry) => entry.shelf === shelf),
     ),
   );
 
 /** The heading names the filters, since a chosen tile or chip can be scrolled out of view. */
 export function underFilters(entries: readonly Entry[], { collection, category, mood, length }: Filters) {
-  const names = [
-    collection && i18n.t(`sounds.collections.${collection}`),
+  const names = (t: TFunction) => [
+    collection && t(`sounds.collections.${collection}`),
     category && categoryName(category),
     mood && moodName(mood),
-    length && i18n.t(`sounds.lengths.${length}`),
+    length && t(`sounds.lengths.${length}`),
   ];
-  return section(names.filter(Boolean).join(' · '), entries);
+  return section((t) => names(t).filter(Boolean).join(' · '), entries);
 }
 
 export function bundledFirst(entries: readonly Entry[]): Line[] {
   const bundled = entries.filter(({ main }) => isBundled(main));
   const others = entries.filter((entry) => !bundled.includes(entry));
   return [
-    ...section(i18n.t('sounds.sections.onDevice'), bundled),
-    ...section(i18n.t('sounds.sections.onServer'), others),
+    ...section((t) => t('sounds.sections.onDevice'), bundled),
+    ...section((t) => t('sounds.sections.onServer'), others),
   ];
 }
 
@@ -46,7 +49,7 @@ export function suggestedFirst(entries: readonly Entry[], category: Category | u
   const others = varied(entries).filter((entry) => !suggested.includes(entry));
   if (!category || suggested.length === 0) return others;
   return [
-    ...section(i18n.t('sounds.sections.suggested', { category: i18n.t(`categories.${category}`) }), suggested),
-    ...section(i18n.t('sounds.sections.rest'), others),
+    ...section((t) => t('sounds.sections.suggested', { category: t(`categories.${category}`) }), suggested),
+    ...section((t) => t('sounds.sections.rest'), others),
   ];
 }
