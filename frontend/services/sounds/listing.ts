@@ -32,7 +32,7 @@ export function underFilters(entries: readonly Entry[], { collection, category, 
     mood && moodName(mood),
     length && t(`sounds.lengths.${length}`),
   ];
-  return section((t) => names(t).filter(Boolean).join(' · '), entries);
+  return section((t) => names(t).filter(Boolean).join('\u00a0· '), entries);
 }
 
 export function bundledFirst(entries: readonly Entry[]): Line[] {
