@@ -20,7 +20,7 @@ export function ConfirmDialog({ question }: { question: OpenQuestion }) {
   );
   return (
     <Layer title={title} open={choice === undefined} onClose={cancel} onClosed={() => answer(choice === true)}>
-      <SheetPanel title={title} onClose={cancel} footer={buttons}>
+      <SheetPanel title={title} wholeTitle onClose={cancel} footer={buttons}>
         <Text color="secondary">{message}</Text>
       </SheetPanel>
     </Layer>

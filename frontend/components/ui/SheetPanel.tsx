@@ -13,6 +13,8 @@ import { Text } from './Text';
 
 export interface SheetPanelProps {
   title: string;
+  /** For a question, whose verb comes last in some languages. Any other title is cut after two lines. */
+  wholeTitle?: boolean;
   onClose: () => void;
   /** Takes most of the height, and leaves padding and scrolling to the children: for a long list. */
   tall?: boolean;
@@ -42,7 +44,7 @@ function useStepFocus(step = 1) {
   return step > 1 && { ref, tabIndex: -1 };
 }
 
-export function SheetPanel({ title, onClose, tall, step, footer, children }: SheetPanelProps) {
+export function SheetPanel({ title, wholeTitle, onClose, tall, step, footer, children }: SheetPanelProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const desktop = useIsDesktop();
@@ -56,7 +58,14 @@ export function SheetPanel({ title, onClose, tall, step, footer, children }: She
       <View style={StyleSheet.absoluteFill} {...onBackdropPress(onClose)} />
       <Animated.View style={[styles.panel, shape, tall && styles.tall, { transform: [{ translateY }] }]}>
         <View style={styles.top}>
-          <Text variant="title" role="heading" aria-level={2} numberOfLines={2} style={styles.title} {...stepFocus}>
+          <Text
+            variant="title"
+            role="heading"
+            aria-level={2}
+            numberOfLines={wholeTitle ? undefined : 2}
+            style={styles.title}
+            {...stepFocus}
+          >
             {wrapEmail(title)}
           </Text>
           <IconButton icon={X} label={t('common.close')} onPress={onClose} />
@@ -100,7 +109,7 @@ const useStyles = makeStyles((colors) => ({
     paddingRight: space.xs,
     paddingVertical: space.sm,
   },
-  title: { flex: 1, minWidth: 0 },
+  title: { flex: 1, minWidth: 0, marginVertical: space.sm },
   content: { gap: space.lg, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
   footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
 }));
