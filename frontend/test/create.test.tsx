@@ -3,6 +3,7 @@ import { getItemAsync } from 'expo-secure-store';
 import { palettes } from '@/theme';
 import { fill, press } from './support/actions';
 import { answer, refusal } from './support/api';
+import { allowErrors } from './support/console';
 import { renderApp, signIn } from './support/render';
 import { anEpisode, aPage, aPodcast, aUser } from './support/samples';
 
@@ -89,7 +90,7 @@ test('Settings shows the plan that the server now reports, and changes the theme
 });
 
 test('after a crash on a bad reply, another try asks the server again', async () => {
-  const reports = jest.spyOn(console, 'error').mockImplementation(() => {});
+  allowErrors(/TypeError.*null/);
   signIn();
   answer('GET /podcasts', [null]);
   await renderApp('/create');
@@ -99,5 +100,4 @@ test('after a crash on a bad reply, another try asks the server again', async ()
   expect(await screen.findByRole('link', { name: 'Create' })).toBeVisible();
   await press('Create', 'link');
   expect(await screen.findByText('Night Tales')).toBeVisible();
-  reports.mockRestore();
 });
