@@ -128,6 +128,7 @@ test('a theme takes one tap and one undo, and new episodes start with it', async
   await expectCards(page, ['Welcome', 'Story']);
   await button(page, 'Redo').click();
   await expect.poll(remembered).toBe('porch-light');
+  await expectSaved(page);
 
   const next = await account.addEpisode(podcastId, { title: 'The second night' });
   await page.goto(`/studio/${next.id}`);
