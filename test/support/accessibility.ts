@@ -9,8 +9,10 @@ export async function accessibilityFaults(page: Page) {
   for (const frame of page.frames()) {
     if (await frame.evaluate(() => !window.axe)) await frame.evaluate(AXE);
   }
+  // `region` is slow, and finds nothing worse than moderate.
   const violations = await page.evaluate(
-    async () => (await window.axe.run({ resultTypes: ['violations'] })).violations,
+    async () =>
+      (await window.axe.run({ resultTypes: ['violations'], rules: { region: { enabled: false } } })).violations,
   );
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   return serious.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));

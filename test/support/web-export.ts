@@ -5,6 +5,7 @@ import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'no
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
 import { runExpo } from '@mynah/dev/expo';
+import { build } from 'esbuild';
 
 const ROOT = path.join(import.meta.dirname, '../..');
 const SOURCES = ['core/src', 'frontend', 'dev/client', 'sounds/bundled'];
@@ -35,10 +36,19 @@ export default async function exportWebApp() {
 
   rmSync(STAMP, { force: true });
   console.log('Exporting the web app.');
-  // Minifying would take two fifths of the time. The release tests open the minified app.
+  // Metro's own minifier would take two fifths of the time. The release tests open what it makes.
   const expo = runExpo(['export', '--platform', 'web', '--no-minify', '--output-dir', WEB_DIR], '', 'pipe');
   const [[code], ...output] = await Promise.all([once(expo, 'exit'), text(expo.stdout!), text(expo.stderr!)]);
   if (code !== 0) throw new Error(`The web app could not be exported.\n${output.join('')}`);
+  const entryPoints = filesIn(WEB_DIR).filter((file) => file.endsWith('.js'));
+  await build({
+    entryPoints,
+    outbase: WEB_DIR,
+    outdir: WEB_DIR,
+    allowOverwrite: true,
+    minify: true,
+    logLevel: 'error',
+  });
   execFileSync(process.execPath, [path.join(ROOT, 'frontend/scripts/add-service-worker.js'), WEB_DIR]);
   writeFileSync(STAMP, wanted);
 }
