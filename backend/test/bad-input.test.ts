@@ -6,7 +6,16 @@ import { MINUTE } from '../src/time';
 import { addCreator, addEverything } from './support/lived-in';
 import { chunkHeaders } from './support/media';
 import { mutationsOf } from './support/mutations';
-import { collectRoutes, FIELDS, inputsFor, nameOf, toRequest, type Inputs, type Route } from './support/route-walk';
+import {
+  collectRoutes,
+  FIELDS,
+  inputsFor,
+  nameOf,
+  toRequest,
+  withOwnHandlers,
+  type Inputs,
+  type Route,
+} from './support/route-walk';
 import { useServer } from './support/server';
 
 /** How many odd values each field gets. MUTATIONS=100 tries them all. */
@@ -18,9 +27,6 @@ const UNDOES = /^DELETE |\/(draft|signout)$/;
 const routes = collectRoutes();
 let lastError: unknown;
 const server = useServer({ log: createLog('error', { write: (line) => (lastError = JSON.parse(line).err?.message) }) });
-
-const hasOwnHandler = ({ method, url, schema }: Route) =>
-  method !== 'HEAD' || !routes.some((other) => other.method === 'GET' && other.url === url && other.schema === schema);
 
 const liftLimits = () => server.ctx.db.deleteFrom('rateLimits').execute();
 
@@ -56,7 +62,7 @@ test('no mutation of a valid request makes any route fail or hang', { timeout: 1
   }
 
   let world = await setUp();
-  for (const [seed, route] of routes.filter(hasOwnHandler).entries()) {
+  for (const [seed, route] of withOwnHandlers(routes).entries()) {
     const subject = await subjectOf(route, world.ids, world.fields, world.headers);
     if (subject === undefined) unreached.push(nameOf(route));
     const undoes = UNDOES.test(nameOf(route));

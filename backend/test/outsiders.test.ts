@@ -8,7 +8,7 @@ import { setPlan } from '../src/services/pro/plans';
 import { DAY, later } from '../src/time';
 import { addMedia, arrange, segmentOf, TUS } from './support/media';
 import { addMergedEpisode, addPublishedEpisode, signInPro } from './support/publishing';
-import { collectRoutes, FIELDS, nameOf, requestFor, type Route } from './support/route-walk';
+import { collectRoutes, FIELDS, nameOf, requestFor, withOwnHandlers, type Route } from './support/route-walk';
 import { useServer } from './support/server';
 import { addEpisode, addPodcast } from './support/shows';
 import { addTeamMember } from './support/team';
@@ -132,10 +132,20 @@ async function ownersRows(): Promise<string[]> {
   return rows.map(({ line }) => line);
 }
 
-async function call(route: Route, fields: Target['fields'], headers: object) {
+function aimedRequest(route: Route, fields: Target['fields']) {
   // Only in a path is a name that of the owner's file. In a body it is the outsider's own text.
   const name = route.url.includes(':name') ? fields.name : 'A name';
-  const request = requestFor(route, { ...FIELDS, ...fields, name });
+  return requestFor(route, { ...FIELDS, ...fields, name });
+}
+
+/** A route that names nothing gets the same request whatever the target, and is tried once. */
+function distinctTargets(route: Route) {
+  const requests = new Set(targets.map(({ fields }) => JSON.stringify(aimedRequest(route, fields))));
+  return requests.size > 1 ? targets : targets.slice(-1);
+}
+
+async function call(route: Route, fields: Target['fields'], headers: object) {
+  const request = aimedRequest(route, fields);
   const sent = JSON.stringify(request).toLowerCase();
   const send = () => server.app.inject({ ...request, headers: { ...headers, ...TUS, 'upload-length': '1' } });
   let reply = await send();
@@ -163,13 +173,11 @@ test.each(OUTSIDERS)(
   async ({ email, may = [] }) => {
     const before = await ownersRows();
     const faults: string[] = [];
-    for (const route of routes.filter((each) => !may.some((allowed) => allowed.test(nameOf(each))))) {
+    for (const route of withOwnHandlers(routes).filter((each) => !may.some((allowed) => allowed.test(nameOf(each))))) {
       const { headers } = email ? await server.signIn(email) : server.guest;
       const hasTwoIds = /:id\b.*:\w+Id\b/.test(route.url);
-      for (const target of [
-        ...targets,
-        ...(hasTwoIds ? [{ what: 'mixed ids', isOpen: false, fields: crossed }] : []),
-      ]) {
+      const mixed = hasTwoIds ? [{ what: 'mixed ids', isOpen: false, fields: crossed }] : [];
+      for (const target of [...distinctTargets(route), ...mixed]) {
         const fault = await faultOf(route, target, headers);
         if (fault) faults.push(`${nameOf(route)}, for ${target.what}, ${fault}`);
       }
@@ -185,7 +193,9 @@ test.each(OUTSIDERS)(
 
 test.each(TEAM)('what $who may read shows nothing beyond the role', async ({ email, may, hidden }) => {
   const { headers } = await server.signIn(email);
-  for (const route of routes.filter((each) => isRead(each) && may.some((allowed) => allowed.test(nameOf(each))))) {
+  for (const route of withOwnHandlers(routes).filter(
+    (each) => isRead(each) && may.some((allowed) => allowed.test(nameOf(each))),
+  )) {
     for (const target of targets) {
       const { said } = await call(route, target.fields, headers);
       const fault =

@@ -44,6 +44,14 @@ export function collectRoutes(): Route[] {
   return routes;
 }
 
+/** Leaves out the HEAD routes that Fastify adds, which run their GET's handler. */
+export const withOwnHandlers = (routes: Route[]) =>
+  routes.filter(
+    ({ method, url, schema }) =>
+      method !== 'HEAD' ||
+      !routes.some((other) => other.method === 'GET' && other.url === url && other.schema === schema),
+  );
+
 /** A value for a JSON schema. Fields are taken from `known` by name, and an id that it does not name is `known.id`. */
 function sampleOf(schema: any, known: Record<string, unknown>, isFull: boolean): any {
   const [choice] = schema.anyOf ?? schema.oneOf ?? [];
