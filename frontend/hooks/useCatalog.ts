@@ -1,10 +1,9 @@
 import type { Category } from '@mynah/core/categories';
 import { useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
-import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
 import { isGone } from '@/services/api/api-error';
 import { catalogApi } from '@/services/api/catalog';
 import { useUser } from '@/stores/session';
+import { reload, useFreshInView } from './useFreshInView';
 import { usePagedQuery } from './usePagedQuery';
 
 const ASK_AGAIN_MS = 10 * 60 * 1000;
@@ -28,19 +27,12 @@ export const catalogKeys = {
 export const outdateCatalog = (client: QueryClient) =>
   void client.invalidateQueries({ queryKey: catalogKeys.all, refetchType: 'none' });
 
-const reloadCatalog = (client: QueryClient, stale?: true) =>
-  client.refetchQueries({ queryKey: catalogKeys.all, type: 'active', stale }, { cancelRefetch: false });
-
-/** Screens stay mounted behind others, so each reloads what is stale when it comes back into view. */
-export function useFreshCatalog() {
-  const client = useQueryClient();
-  useFocusEffect(useCallback(() => void reloadCatalog(client, true), [client]));
-}
+export const useFreshCatalog = () => useFreshInView(catalogKeys.all);
 
 /** Pull-to-refresh for a list that shows several of the catalogue's queries. */
 export function useRefreshCatalog() {
   const client = useQueryClient();
-  const { isPending, mutate } = useMutation({ mutationFn: () => reloadCatalog(client) });
+  const { isPending, mutate } = useMutation({ mutationFn: () => reload(client, catalogKeys.all) });
   return { refreshing: isPending, onRefresh: () => mutate() };
 }
 

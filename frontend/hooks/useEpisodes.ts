@@ -8,8 +8,9 @@ import { setDiscarded } from '@/services/drafts/editing';
 import { useWorkspaceState } from '@/services/drafts/workspace';
 import { toast, toastError } from '@/stores/toast';
 import { outdateCatalog } from './useCatalog';
+import { reload } from './useFreshInView';
 import { usePagedQuery } from './usePagedQuery';
-import { podcastKeys, reloadStalePodcasts } from './usePodcasts';
+import { podcastKeys } from './usePodcasts';
 
 export const episodeKeys = {
   list: (podcastId: string) => ['episodes', 'list', podcastId] as const,
@@ -42,7 +43,8 @@ export function useEpisodes(podcastId: string) {
     fetchPage: (page) => episodesApi.list(podcastId, page),
     refetchInterval: ({ state }) => nextChangeMs(state.data?.pages.flatMap(({ items }) => items)),
   });
-  useEffect(() => reloadStalePodcasts(client), [client, query.data]);
+  // Counts change on the server too, when a scheduled episode goes out or a team member adds one.
+  useEffect(() => void reload(client, podcastKeys.all, { stale: true }), [client, query.data]);
   return query;
 }
 

@@ -19,10 +19,6 @@ export function storePodcast(client: QueryClient, podcast: Podcast) {
   return client.invalidateQueries({ queryKey: podcastKeys.mine });
 }
 
-/** Counts change on the server too, when a scheduled episode goes out or a team member adds one. */
-export const reloadStalePodcasts = (client: QueryClient) =>
-  void client.refetchQueries({ queryKey: podcastKeys.all, type: 'active', stale: true }, { cancelRefetch: false });
-
 export function useMyPodcasts() {
   const enabled = useUser() !== null;
   return useQuery({ queryKey: podcastKeys.mine, queryFn: podcastsApi.mine, enabled });

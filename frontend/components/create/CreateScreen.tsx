@@ -1,13 +1,12 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { SettingsButton } from '@/components/shell/SettingsButton';
 import { HeaderButton } from '@/components/ui/HeaderButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { Column, Screen } from '@/components/ui/Screen';
 import { SkeletonRows } from '@/components/ui/Skeleton';
-import { reloadStalePodcasts, useMyPodcasts } from '@/hooks/usePodcasts';
+import { useFreshInView } from '@/hooks/useFreshInView';
+import { podcastKeys, useMyPodcasts } from '@/hooks/usePodcasts';
 import { withAccount } from '@/services/sign-in';
 import { useUser } from '@/stores/session';
 import { Dashboard } from './Dashboard';
@@ -19,9 +18,7 @@ export function CreateScreen() {
   const { t } = useTranslation();
   const user = useUser();
   const query = useMyPodcasts();
-  const client = useQueryClient();
-  // It stays mounted while other places are in view.
-  useFocusEffect(useCallback(() => reloadStalePodcasts(client), [client]));
+  useFreshInView(podcastKeys.all);
 
   const invitation = <Invitation onStart={startPodcast} />;
   const actions = (
