@@ -36,8 +36,9 @@ export function TimeField({ label, valueMs, maxMs, stepMs = NUDGE_MS, onChange }
   const colors = useColors();
   const { t } = useTranslation();
   const [focused, setFocused] = useState(false);
-  // What was typed is dropped when the field changes by another way, such as a drag or Undo.
-  const over = `${label} ${valueMs}`;
+  // What was typed is dropped when the field changes by another way, such as a drag or Undo. The end stays the
+  // end when the server's measurement corrects a new take's length.
+  const over = `${label} ${valueMs === maxMs ? 'end' : valueMs}`;
   const [entry, setEntry] = useState<{ over: string; typed?: string; error?: string }>();
   const { typed, error } = entry?.over === over ? entry : {};
   const refuse = (message: string) => setEntry({ over, typed, error: message });
