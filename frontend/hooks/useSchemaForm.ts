@@ -5,6 +5,7 @@ import type { z } from 'zod';
 import { i18n } from '@/locales';
 import { useUser } from '@/stores/session';
 import { errorMessage } from '@/utils/errors';
+import { useKeptThroughSignIn } from './useKeptThroughSignIn';
 
 function describeIssue(issue: z.core.$ZodRawIssue) {
   if (issue.code === 'invalid_value') return i18n.t('forms.choose');
@@ -32,6 +33,7 @@ export function useSchemaForm<Input extends FieldValues, Output>(
     resolver: zodResolver(schema, { error: describeIssue }),
     defaultValues,
   });
+  useKeptThroughSignIn(form);
   const busy = useRef(false);
 
   /** `next` is part of the submission: it follows `onSubmit`, and fails in the same way. */

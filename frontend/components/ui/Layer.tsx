@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, StyleSheet } from 'react-native';
 import { useBackCloses } from '@/hooks/useBackCloses';
 import { BottomInsetContext } from '@/hooks/useBottomInset';
+import { SetAsideContext, useSetAside } from '@/hooks/useKeptThroughSignIn';
 import { useSignInDue } from '@/hooks/useSignInDue';
 import { holdBrowserBack } from '@/utils/browser-back';
 import { FocusReturn } from './FocusReturn';
@@ -34,6 +35,7 @@ export function Layer({ title, open, onClose, onClosed, inHistory = false, child
 
   // Sign in is a screen, and so lies under every layer. They make way, and return after it.
   const shown = !useSignInDue() && open;
+  const setAside = useSetAside(open);
   const close = useEffectEvent(onClose);
   const holdsBack = shown && !inHistory;
   useEffect(() => (holdsBack ? holdBrowserBack(() => close()) : undefined), [holdsBack]);
@@ -56,7 +58,9 @@ export function Layer({ title, open, onClose, onClosed, inHistory = false, child
       <FocusReturn />
       <GestureRoot style={styles.fill}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <BottomInsetContext value={0}>{children}</BottomInsetContext>
+          <BottomInsetContext value={0}>
+            <SetAsideContext value={setAside}>{children}</SetAsideContext>
+          </BottomInsetContext>
         </KeyboardAvoidingView>
       </GestureRoot>
     </Modal>
