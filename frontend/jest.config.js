@@ -6,7 +6,7 @@ process.env.TZ = 'Asia/Kolkata';
 const REACT_NATIVE = '/node_modules/@?react-native/.*\\.js$';
 const LARGE_LIBRARIES =
   '/node_modules/(@formatjs|expo|expo-(file-system|image|modules-core|router)|react-native-[^/]+)/.*\\.[jt]sx?$';
-const OWN_SOURCES = '^(?!.*/(node_modules|frontend/test)/).*\\.tsx?$';
+const OWN_SOURCES = '^(?!.*/(node_modules/|frontend/test/(?!screens/))).*\\.tsx?$';
 
 // These draw no screen, and reach no code that differs by platform.
 const SAME_ON_BOTH = '/(foundation|outbox|preview|sound-rules)\\.test\\.ts$';

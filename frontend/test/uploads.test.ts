@@ -20,8 +20,6 @@ import { errorMessage } from '@/utils/errors';
 import { answer, refusal } from './support/api';
 import { importFile, openDraft, restart } from './support/drafts';
 
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-
 const MB = 1024 * 1024;
 
 const daysPass = (days) => jest.spyOn(Date, 'now').mockReturnValue(Date.now() + days * 24 * 60 * 60 * 1000);

@@ -6,6 +6,7 @@ import { expectNoErrors, watchConsole } from './console';
 watchConsole();
 beforeEach(resetApi);
 beforeEach(resetPlayers);
+afterEach(() => jest.clearAllMocks().restoreAllMocks());
 afterEach(expectNoErrors);
 afterAll(expectNoErrors);
 

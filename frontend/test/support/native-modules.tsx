@@ -52,3 +52,32 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 // The build that Metro chooses.
 jest.mock('tus-js-client', () => require('tus-js-client/lib.es5/browser'));
+
+jest.mock('expo-notifications', () => {
+  const phone = {};
+  return {
+    phone,
+    AndroidImportance: { DEFAULT: 5 },
+    setNotificationHandler: jest.fn(),
+    setNotificationChannelAsync: async (id) => phone.channels.add(id),
+    getPermissionsAsync: async () => phone.permission,
+    requestPermissionsAsync: jest.fn(async () => (phone.permission = phone.choice)),
+    getDevicePushTokenAsync: async () => ({ data: phone.token }),
+    getLastNotificationResponse: () => phone.lastTap,
+    clearLastNotificationResponse: () => (phone.lastTap = null),
+    addNotificationResponseReceivedListener: (listener) => ((phone.tap = listener), { remove() {} }),
+  };
+});
+
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  launchImageLibraryAsync: jest.fn(),
+}));
+
+jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), impactAsync: jest.fn() }));
+
+jest.mock('expo-web-browser', () => ({ maybeCompleteAuthSession() {}, openAuthSessionAsync: jest.fn() }));
+
+jest.mock('@/modules/store-billing', () => ({ storeBilling: jest.fn() }));
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));

@@ -4,12 +4,12 @@ import { PodcastScreen } from '@/components/podcast/PodcastScreen';
 import { renameDraft, startDraft } from '@/services/drafts/editing';
 import { whenOnServer } from '@/services/drafts/sync';
 import { lookAfterDrafts } from '@/services/drafts/upkeep';
-import { inTime, press } from './support/actions';
-import { answer, refusal } from './support/api';
-import { serveDraft } from './support/draft-server';
-import { openDraft } from './support/drafts';
-import { renderPart, setOnline, signIn } from './support/render';
-import { aPage, aPodcast } from './support/samples';
+import { inTime, press } from '../support/actions';
+import { answer, refusal } from '../support/api';
+import { serveDraft } from '../support/draft-server';
+import { openDraft } from '../support/drafts';
+import { renderPart, setOnline, signIn } from '../support/render';
+import { aPage, aPodcast } from '../support/samples';
 
 function showPodcast({ podcastId }) {
   answer(`GET /podcasts/${podcastId}`, aPodcast({ id: podcastId }));

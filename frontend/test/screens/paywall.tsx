@@ -5,11 +5,9 @@ import { usePurchaseUpkeep } from '@/hooks/useBilling';
 import { storeBilling } from '@/modules/store-billing';
 import { billing } from '@/services/billing/device-billing';
 import { useSession } from '@/stores/session';
-import { press } from './support/actions';
-import { answer, refusal } from './support/api';
-import { renderPart, setOnline, signIn } from './support/render';
-
-jest.mock('@/modules/store-billing', () => ({ storeBilling: jest.fn() }));
+import { press } from '../support/actions';
+import { answer, refusal } from '../support/api';
+import { renderPart, setOnline, signIn } from '../support/render';
 
 const IS_APPLE = Platform.OS === 'ios';
 const store = IS_APPLE ? 'apple' : 'google';

@@ -12,22 +12,14 @@ import { keepSending } from '@/services/outbox/sending';
 import { queryClient } from '@/services/query-client';
 import { place } from '@/services/sounds/placement';
 import { stingOf } from '@/services/sounds/theme';
-import { inOrder, newId, segmentOf, sourceWith } from '../../core/test/support';
-import { fill, press } from './support/actions';
-import { answer, refusal } from './support/api';
-import { playersOf, soundingPlayers } from './support/audio-players';
-import { aClip, bundled, LIBRARY, RAIN } from './support/clips';
-import { renderPart, setOnline, signIn } from './support/render';
-import { anEpisode, aPodcast } from './support/samples';
-import { perform } from './support/studio';
-
-// Jest gives every asset the same number, so the bundled files go by their clips' ids here.
-jest.mock('@mynah/bundled-sounds', () => ({
-  BUNDLED_SOUNDS: require('@mynah/bundled-sounds/clips.json').map((clip) => ({ clip, asset: clip.id })),
-}));
-jest.mock('expo-asset', () => ({
-  Asset: { fromModule: (asset) => ({ downloadAsync: async () => ({ localUri: `file:///${asset}` }) }) },
-}));
+import { inOrder, newId, segmentOf, sourceWith } from '../../../core/test/support';
+import { fill, press } from '../support/actions';
+import { answer, refusal } from '../support/api';
+import { playersOf, soundingPlayers } from '../support/audio-players';
+import { aClip, bundled, LIBRARY, RAIN } from '../support/clips';
+import { renderPart, setOnline, signIn } from '../support/render';
+import { anEpisode, aPodcast } from '../support/samples';
+import { perform } from '../support/studio';
 
 const voices = [sourceWith([[30, -20]]), sourceWith([[30, -20]])];
 const takes = inOrder(segmentOf(voices[0], { label: 'Welcome' }), segmentOf(voices[1], { label: 'Story' }));

@@ -6,14 +6,14 @@ import { loadPack } from '@/locales/packs';
 import { agreeOnLanguage, chooseLanguage } from '@/services/language';
 import { usePreferences } from '@/stores/preferences';
 import { formatAgo, formatBytes, formatDate, formatDuration, formatNumber } from '@/utils/format';
-import { press } from './support/actions';
-import { answer } from './support/api';
-import { renderApp, signIn } from './support/render';
-
-const getLocales = jest.spyOn(jest.requireActual('expo-localization'), 'getLocales');
+import { press } from '../support/actions';
+import { answer } from '../support/api';
+import { renderApp, signIn } from '../support/render';
 
 const setDeviceLanguages = (...tags) =>
-  getLocales.mockReturnValue(tags.map((languageTag) => ({ languageTag, languageCode: languageTag.slice(0, 2) })));
+  jest
+    .spyOn(jest.requireActual('expo-localization'), 'getLocales')
+    .mockReturnValue(tags.map((languageTag) => ({ languageTag, languageCode: languageTag.slice(0, 2) })));
 
 beforeEach(() => setDeviceLanguages('en-IN'));
 afterEach(() => act(() => loadLanguage('en')));

@@ -12,17 +12,12 @@ import { files } from '@/services/files';
 import { startDraft } from '@/services/drafts/editing';
 import { draftOf } from '@/services/drafts/workspace';
 import { queryClient } from '@/services/query-client';
+import { completeSignIn } from '@/services/sign-in';
 import { useSession } from '@/stores/session';
-import { fill, press } from './support/actions';
-import { answer, refusal } from './support/api';
-import { outdateReplies, renderApp, renderStack, setOnline, signIn } from './support/render';
-import { anEpisode, aPage, aPodcast } from './support/samples';
-
-jest.mock('@/services/api/tus', () => ({ transfer: jest.fn(async () => {}) }));
-jest.mock('expo-image-picker', () => ({
-  ...jest.requireActual('expo-image-picker'),
-  launchImageLibraryAsync: jest.fn(),
-}));
+import { fill, press } from '../support/actions';
+import { answer, refusal } from '../support/api';
+import { outdateReplies, renderApp, renderStack, setOnline, signIn } from '../support/render';
+import { anEpisode, aPage, aPodcast } from '../support/samples';
 
 const MERGE = { status: 'done', progress: 1, url: 'https://mynah.test/audio/merge.mp3?expires=1', durationMs: 90_000 };
 
@@ -131,6 +126,7 @@ test('a cover chosen offline is sent later, and the editor saves only what was c
   launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'file:///photo.jpg' }] });
   const kept = jest.spyOn(files, 'keep').mockResolvedValue();
   const removed = jest.spyOn(files, 'remove').mockResolvedValue();
+  jest.spyOn(jest.requireMock('@/services/api/tus'), 'transfer').mockResolvedValue();
   jest.spyOn(files, 'sizeOf').mockResolvedValue(1234);
   jest.spyOn(files, 'open').mockResolvedValue({ close() {} });
   await renderApp(`/podcasts/${podcast.id}/edit`);
@@ -249,6 +245,26 @@ test('a sheet makes way for Sign in when the token is refused, and returns after
   expect(sheet() === null).toBe(true);
   await act(async () => useSession.setState({ token: 'second-token' }));
   expect(sheet()).not.toBeNull();
+});
+
+test('a title typed in a sheet is still there after signing in again, and not once the sheet was closed', async () => {
+  const { podcast, episode } = serve();
+  answer(`PATCH /episodes/${episode.id}`, refusal(401, 'unauthorized'));
+  async function rename() {
+    await press(`More for ${episode.title}`);
+    await press('Rename');
+  }
+  await renderApp(`/podcasts/${podcast.id}`);
+  await rename();
+  await fill('Title', 'The keeper');
+  await press('Save');
+  await screen.findByText('Sign in again');
+  await act(async () => completeSignIn({ token: 'second-token', user: useSession.getState().user }));
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('The keeper');
+
+  await press('Close');
+  await rename();
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue(episode.title);
 });
 
 test('a listener is invited and removed', async () => {

@@ -2,10 +2,10 @@ import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-nat
 import { router } from 'expo-router';
 import { axisTop, dayPoints, peakOf } from '@/components/analytics/points';
 import { files } from '@/services/files';
-import { fill, press } from './support/actions';
-import { answer, refusal } from './support/api';
-import { outdateReplies, renderApp, signIn } from './support/render';
-import { aPodcast } from './support/samples';
+import { fill, press } from '../support/actions';
+import { answer, refusal } from '../support/api';
+import { outdateReplies, renderApp, signIn } from '../support/render';
+import { aPodcast } from '../support/samples';
 
 const counts = (listens) => ({ listens, streams: listens + 1 });
 const series = (length) => Array.from({ length }, (_, index) => counts(index));

@@ -5,10 +5,10 @@ import { completeSignIn } from '@/services/sign-in';
 import { savePosition, useListening } from '@/stores/listening';
 import { usePreferences } from '@/stores/preferences';
 import { useSearchText } from '@/stores/search';
-import { fill, press } from './support/actions';
-import { answer, refusal } from './support/api';
-import { renderApp, setOnline, signIn } from './support/render';
-import { aPage, aPlayableEpisode, aShow, aUser } from './support/samples';
+import { fill, press } from '../support/actions';
+import { answer, refusal } from '../support/api';
+import { renderApp, setOnline, signIn } from '../support/render';
+import { aPage, aPlayableEpisode, aShow, aUser } from '../support/samples';
 
 const show = aShow({ description: 'Stories for the dark.' });
 const episode = aPlayableEpisode({ podcastId: show.id, showNotes: 'The map: https://example.org/map.' });

@@ -14,10 +14,10 @@ import { useEpisodes } from '@/hooks/useEpisodes';
 import { usePodcast } from '@/hooks/usePodcasts';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { confirm } from '@/stores/confirm';
-import { answer, refusal } from './support/api';
-import { press } from './support/actions';
-import { renderPart, setOnline } from './support/render';
-import { anEpisode, aPage, aPodcast } from './support/samples';
+import { answer, refusal } from '../support/api';
+import { press } from '../support/actions';
+import { renderPart, setOnline } from '../support/render';
+import { anEpisode, aPage, aPodcast } from '../support/samples';
 
 function TitleForm({ onSubmit }) {
   const form = useSchemaForm(newPodcastSchema.pick({ title: true }), { defaultValues: { title: '' }, onSubmit });

@@ -3,12 +3,10 @@ import { openAuthSessionAsync } from 'expo-web-browser';
 import { hash } from 'node:crypto';
 import { redirectSystemPath } from '@/app/+native-intent';
 import { useSession } from '@/stores/session';
-import { press } from './support/actions';
-import { answer, refusal } from './support/api';
-import { renderApp } from './support/render';
-import { aUser } from './support/samples';
-
-jest.mock('expo-web-browser', () => ({ maybeCompleteAuthSession() {}, openAuthSessionAsync: jest.fn() }));
+import { press } from '../support/actions';
+import { answer, refusal } from '../support/api';
+import { renderApp } from '../support/render';
+import { aUser } from '../support/samples';
 
 const backWith = (query) => ({ type: 'success', url: `mynah://sign-in?${query}` });
 

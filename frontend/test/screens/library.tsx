@@ -4,12 +4,12 @@ import { SwipeRow } from 'react-native-swipe-list-view';
 import { startDownloads } from '@/services/downloads/actions';
 import { keepDownloading } from '@/services/downloads/upkeep';
 import { useDownloads } from '@/stores/downloads';
-import { fill, press } from './support/actions';
-import { answer, refusal } from './support/api';
-import { playersOf, soundingPlayers } from './support/audio-players';
-import { holdTransfers } from './support/downloads';
-import { renderApp, setOnline, signIn } from './support/render';
-import { aPage, aPlayableEpisode, aShow } from './support/samples';
+import { fill, press } from '../support/actions';
+import { answer, refusal } from '../support/api';
+import { playersOf, soundingPlayers } from '../support/audio-players';
+import { holdTransfers } from '../support/downloads';
+import { renderApp, setOnline, signIn } from '../support/render';
+import { aPage, aPlayableEpisode, aShow } from '../support/samples';
 
 const chapters = [
   { title: 'Welcome', startMs: 0, endMs: 120_000 },
@@ -26,11 +26,9 @@ async function swipeFirstRow() {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   answer(`GET /episodes/${episode.id}/published`, episode);
   answer(`GET /episodes/${episode.id}/comments`, aPage([]));
 });
-afterEach(() => jest.useRealTimers());
 
 test('a guest plays from a chapter, and works the mini and the full player', async () => {
   const recorded = answer(`POST /episodes/${episode.id}/plays`);

@@ -1,11 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { getItemAsync } from 'expo-secure-store';
 import { palettes } from '@/theme';
-import { fill, press } from './support/actions';
-import { answer, refusal } from './support/api';
-import { allowErrors } from './support/console';
-import { renderApp, signIn } from './support/render';
-import { anEpisode, aPage, aPodcast, aUser } from './support/samples';
+import { fill, press } from '../support/actions';
+import { answer, refusal } from '../support/api';
+import { allowErrors } from '../support/console';
+import { renderApp, signIn } from '../support/render';
+import { anEpisode, aPage, aPodcast, aUser } from '../support/samples';
 
 test('a newcomer signs in past a wrong code, starts a podcast in Tamil and shares its address', async () => {
   const user = aUser();

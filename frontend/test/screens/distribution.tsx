@@ -2,10 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { AccessibilityInfo, Linking } from 'react-native';
 import { usePaywall } from '@/stores/paywall';
-import { fill, press } from './support/actions';
-import { answer, refusal } from './support/api';
-import { renderApp, signIn } from './support/render';
-import { aPage, aPlayableEpisode, aPodcast } from './support/samples';
+import { fill, press } from '../support/actions';
+import { answer, refusal } from '../support/api';
+import { renderApp, signIn } from '../support/render';
+import { aPage, aPlayableEpisode, aPodcast } from '../support/samples';
 
 const EMBED = 'https://mynah.test/embed/1';
 

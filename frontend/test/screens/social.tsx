@@ -2,10 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { initialsOf } from '@/utils/people';
-import { fill, press } from './support/actions';
-import { answer, refusal } from './support/api';
-import { renderApp, setOnline, signIn } from './support/render';
-import { aPage, aPlayableEpisode, aShow } from './support/samples';
+import { fill, press } from '../support/actions';
+import { answer, refusal } from '../support/api';
+import { renderApp, setOnline, signIn } from '../support/render';
+import { aPage, aPlayableEpisode, aShow } from '../support/samples';
 
 const MEERA = { id: randomUUID(), displayName: 'मीरा जोशी' };
 const NOW = new Date().toISOString();

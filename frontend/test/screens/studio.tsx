@@ -5,13 +5,13 @@ import { StudioScreen } from '@/components/studio/StudioScreen';
 import { records } from '@/services/device/records';
 import { newId, setDiscarded, startDraft } from '@/services/drafts/editing';
 import { files } from '@/services/files';
-import { inOrder } from '../../core/test/support';
-import { fill, press } from './support/actions';
-import { answer, refusal } from './support/api';
-import { players } from './support/audio-players';
-import { importFile, openDraft } from './support/drafts';
-import { renderPart, setOnline, signIn } from './support/render';
-import { aSound, aTake, openStudio, perform } from './support/studio';
+import { inOrder } from '../../../core/test/support';
+import { fill, press } from '../support/actions';
+import { answer, refusal } from '../support/api';
+import { players } from '../support/audio-players';
+import { importFile, openDraft } from '../support/drafts';
+import { renderPart, setOnline, signIn } from '../support/render';
+import { aSound, aTake, openStudio, perform } from '../support/studio';
 
 const MERGED = {
   status: 'done',

@@ -1,10 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { useDownloads } from '@/stores/downloads';
 import { usePlayer } from '@/stores/player';
-import { fill, press } from './support/actions';
-import { answer, refusal } from './support/api';
-import { renderApp, signIn } from './support/render';
-import { anEpisode, aPage, aPlayableEpisode, aPodcast } from './support/samples';
+import { fill, press } from '../support/actions';
+import { answer, refusal } from '../support/api';
+import { renderApp, signIn } from '../support/render';
+import { anEpisode, aPage, aPlayableEpisode, aPodcast } from '../support/samples';
 
 const IDLE = { available: true, status: 'none', step: null, progress: 0, reasonCode: null, runsLeft: 5 };
 

@@ -3,9 +3,8 @@ import { timelineOf } from '@mynah/core/arrangement/timeline';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { impactAsync } from 'expo-haptics';
-import { openSettings } from 'expo-linking';
 import { useState } from 'react';
-import { AppState, Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import { Recorder } from '@/components/recorder/Recorder';
 import { takeAudioFocus } from '@/services/audio-focus';
 import { destinationOf } from '@/services/drafts/arrivals';
@@ -17,22 +16,14 @@ import { recorder } from '@/services/recorder/recorder';
 import { BUNDLED_CLIPS } from '@/services/sounds/clips';
 import { addTheme, themeClipsOf } from '@/services/sounds/theme';
 import { useToast } from '@/stores/toast';
-import { segmentOf, sourceWith } from '../../core/test/support';
-import { soundingPlayers } from './support/audio-players';
-import { phone, resetPhone } from './support/audio-recorders';
-import { inTime, press } from './support/actions';
-import { offerFile, openDraft, restart } from './support/drafts';
-import { renderPart } from './support/render';
+import { segmentOf, sourceWith } from '../../../core/test/support';
+import { soundingPlayers } from '../support/audio-players';
+import { phone, resetPhone } from '../support/audio-recorders';
+import { inTime, press } from '../support/actions';
+import { offerFile, openDraft, restart } from '../support/drafts';
+import { renderPart } from '../support/render';
 
-jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), impactAsync: jest.fn() }));
-jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openSettings: jest.fn() }));
-jest.mock('@/services/sounds/local-copy', () => ({ localCopyOf: async () => 'file:///clip' }));
-
-beforeEach(() => {
-  resetPhone();
-  jest.useFakeTimers();
-});
-afterEach(() => jest.useRealTimers());
+beforeEach(resetPhone);
 
 const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
@@ -228,7 +219,7 @@ test('without permission it explains, leads to Settings, and still imports', asy
   phone.allowsMicrophone = false;
   await renderPart(<Opened episodeId={id} />);
   await press('Open settings');
-  expect(openSettings).toHaveBeenCalled();
+  expect(Linking.openSettings).toHaveBeenCalled();
   offerFile('Interview.mp3');
   await press('Import a file');
   await closed();

@@ -5,26 +5,10 @@ import { Linking } from 'react-native';
 import { push } from '@/services/push/push';
 import { push as browserPush } from '@/services/push/push.web';
 import { signOut } from '@/services/sign-in';
-import { press } from './support/actions';
-import { answer, refusal } from './support/api';
-import { renderApp, setOnline, signIn } from './support/render';
-import { aPage, aPlayableEpisode, aShow } from './support/samples';
-
-jest.mock('expo-notifications', () => {
-  const phone = {};
-  return {
-    phone,
-    AndroidImportance: { DEFAULT: 5 },
-    setNotificationHandler: jest.fn(),
-    setNotificationChannelAsync: async (id) => phone.channels.add(id),
-    getPermissionsAsync: async () => phone.permission,
-    requestPermissionsAsync: jest.fn(async () => (phone.permission = phone.choice)),
-    getDevicePushTokenAsync: async () => ({ data: phone.token }),
-    getLastNotificationResponse: () => phone.lastTap,
-    clearLastNotificationResponse: () => (phone.lastTap = null),
-    addNotificationResponseReceivedListener: (listener) => ((phone.tap = listener), { remove() {} }),
-  };
-});
+import { press } from '../support/actions';
+import { answer, refusal } from '../support/api';
+import { renderApp, setOnline, signIn } from '../support/render';
+import { aPage, aPlayableEpisode, aShow } from '../support/samples';
 
 const { phone } = Notifications;
 const platform = process.env.EXPO_OS;

@@ -1,9 +1,12 @@
 import { chaptersOf } from '@mynah/core/arrangement/chapters';
 import { fireEventAsync, screen } from '@testing-library/react-native';
+import { StudioScreen } from '@/components/studio/StudioScreen';
 import { parseClock } from '@/utils/parse-clock';
-import { inOrder } from '../../core/test/support';
-import { fill, press } from './support/actions';
-import { aSound, aTake, openStudio, perform, typeTime } from './support/studio';
+import { inOrder } from '../../../core/test/support';
+import { fill, press } from '../support/actions';
+import { importFile, openDraft } from '../support/drafts';
+import { renderPart, setOnline } from '../support/render';
+import { aSound, aTake, openStudio, perform, typeTime } from '../support/studio';
 
 test.each([
   ['5', 5000],
@@ -37,6 +40,20 @@ test('a crop is typed and nudged, a bad one is explained, and Done keeps what wa
   await fill('End', '20');
   await press('Done');
   expect(segments()).toMatchObject([{ trimStartMs: 5100, trimEndMs: 20_000 }]);
+});
+
+test('an end that is being typed stays when the server corrects the length of the file', async () => {
+  const { server, id } = await openDraft();
+  server.parts = [[30, -20]];
+  await setOnline(false);
+  await importFile(id, 'Guest.wav');
+  await renderPart(<StudioScreen episodeId={id} />);
+  await press('Edit Guest');
+  await fill('End', '20');
+  await setOnline(true);
+  await screen.findByText('Keeps 0:30 of 0:30');
+  await fireEventAsync(screen.getByLabelText('End'), 'submitEditing');
+  expect(screen.getByText('Keeps 0:20 of 0:30')).toBeOnTheScreen();
 });
 
 test('a take is cut, cleaned up, named, and split at a mark', async () => {

@@ -1,0 +1,22 @@
+/**
+ * Runs every file in screens/ as a suite of this one. Jest would load React Native and the app anew for each test file,
+ * which takes longer than most files' tests.
+ */
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+import './support/render';
+
+describe.each(readdirSync(path.join(__dirname, 'screens')))('%s', (file) => {
+  require(`./screens/${file}`);
+});
+
+// Jest gives every asset the same number, so the bundled files go by their clips' ids here.
+jest.mock('@mynah/bundled-sounds', () => ({
+  BUNDLED_SOUNDS: require('@mynah/bundled-sounds/clips.json').map((clip) => ({ clip, asset: clip.id })),
+}));
+jest.mock('expo-asset', () => ({
+  Asset: { fromModule: (asset) => ({ downloadAsync: async () => ({ localUri: `file:///${asset}` }) }) },
+}));
+
+// A copy, since a spy cannot replace a module's own exports.
+jest.mock('@/services/api/tus', () => ({ ...jest.requireActual('@/services/api/tus') }));
