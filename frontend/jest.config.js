@@ -34,7 +34,7 @@ const onPlatform = (platform) => ({
     '^@/(.*)$': '<rootDir>/$1',
     // The build that Metro chooses.
     '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
-    '^lucide-react-native/icons/(.*)$': require.resolve('lucide-react-native/icons/x').replace(/x\.js$/, '$$1.js'),
+    '^lucide-react-native/icons/': '<rootDir>/test/support/icon.tsx',
   },
 });
 

@@ -6,6 +6,10 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import './support/render';
 
+// React takes a stack trace for each of the first 10,000 elements of every second. It keeps the clock that it found
+// before Jest's took over, so with that one stopped it does so only once.
+performance.now = () => 0;
+
 describe.each(readdirSync(path.join(__dirname, 'screens')))('%s', (file) => {
   require(`./screens/${file}`);
 });

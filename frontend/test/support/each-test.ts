@@ -12,8 +12,3 @@ afterAll(expectNoErrors);
 
 // With less motion, sheets and toasts are in place at once and leave no animation running.
 AccessibilityInfo.isReduceMotionEnabled = async () => true;
-
-// React takes a stack trace for every element and reads the clock for every component. Jest would make each trace 100
-// frames deep, and React Native's preset would record each reading.
-Error.stackTraceLimit = 12;
-performance.now = Date.now;
