@@ -3,7 +3,7 @@ import { PHONE } from './support/screens';
 
 export default defineConfig({
   testDir: 'journeys',
-  globalSetup: ['./support/web-export.ts', './support/template.ts'],
+  globalSetup: './support/set-up.ts',
   fullyParallel: true,
   // More than two cores would suggest, since journeys often wait while audio plays or records.
   workers: 3,

@@ -1,7 +1,8 @@
 import { startAiServer } from '@mynah/dev/ai/server';
 import type { Locator, Page } from '@playwright/test';
-import { tone, writeAudio } from '../../backend/test/support/signals';
+import { tone } from '../../backend/test/support/signals';
 import { addTranscript } from '../../backend/test/support/transcripts';
+import { writeWav } from '../../backend/test/support/wav';
 import { test as base, expect } from '../support/fixtures';
 import { capture, DESKTOP, expectAccessible, PHONE, SMALL_PHONE } from '../support/screens';
 import { button, importAudio, mergeEpisode, openStudio } from '../support/studio';
@@ -47,7 +48,7 @@ test('check 6: Generate with AI opens the Paywall on Free, and gives notes to ed
   allowErrors(/status of 402/);
   const id = await openStudio(page, account);
   const read = async () => (await account.get(`/episodes/${id}`)).body;
-  await importAudio(page, await writeAudio(test.info().outputPath('Story.wav'), tone(12, 220)));
+  await importAudio(page, await writeWav(test.info().outputPath('Story.wav'), tone(12, 220)));
   await mergeEpisode(page);
   await button(page, 'Next: publish').click();
 

@@ -3,7 +3,8 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { SAMPLE_RATE } from '@mynah/core/audio/loudness';
 import type { Page } from '@playwright/test';
 import { between, decodeAddress, toneDb } from '../../backend/test/support/listening';
-import { noise, writeAudio } from '../../backend/test/support/signals';
+import { noise } from '../../backend/test/support/signals';
+import { writeWav } from '../../backend/test/support/wav';
 import { signInBrowser, signInByCode } from '../support/accounts';
 import { importTone, removeCard, storedLabels, storedSegments } from '../support/drafts';
 import { expect, test } from '../support/fixtures';
@@ -112,7 +113,7 @@ test('a cut upload goes on from the server’s offset, and a refused file keeps 
   account,
 }, info) => {
   const id = await openStudio(page, account);
-  const file = await writeAudio(info.outputPath('Interview.wav'), noise(40));
+  const file = await writeWav(info.outputPath('Interview.wav'), noise(40));
   allowErrors(/ERR_CONNECTION|ERR_EMPTY_RESPONSE|409/);
   const offsets: number[] = [];
   page.on('request', (request) => request.method() === 'PATCH' && offsets.push(+request.headers()['upload-offset']));

@@ -3,7 +3,8 @@ import { sourceOfClip } from '@mynah/core/api/library';
 import { BLEEP, newBed, newSegment } from '@mynah/core/arrangement/placing';
 import { SAMPLE_RATE } from '@mynah/core/audio/loudness';
 import { between, decodeAddress, rmsDb, toneDb } from '../../backend/test/support/listening';
-import { joined, silence, tone, writeAudio } from '../../backend/test/support/signals';
+import { joined, silence, tone } from '../../backend/test/support/signals';
+import { writeWav } from '../../backend/test/support/wav';
 import { expect, test } from '../support/fixtures';
 import { heardDuring, tapSpeakers } from '../support/speakers';
 import { button, expectCards, expectSaved, importAudio, mergeEpisode, openStudio } from '../support/studio';
@@ -46,8 +47,8 @@ test('the preview sounds as the merge does, in levels and in timing', async ({ p
   const words = [BEFORE_CUT, CUT_OUT, AFTER_CUT].map((hz) => tone(1, hz));
   await importAudio(
     page,
-    await writeAudio(info.outputPath('Host.wav'), joined(tone(1.5, FIRST), silence(1), ...words, silence(3))),
-    await writeAudio(info.outputPath('Guest.wav'), tone(4, GUEST, 0.02)),
+    await writeWav(info.outputPath('Host.wav'), joined(tone(1.5, FIRST), silence(1), ...words, silence(3))),
+    await writeWav(info.outputPath('Guest.wav'), tone(4, GUEST, 0.02)),
   );
   await expectCards(page, ['Host', 'Guest']);
   await expectSaved(page);

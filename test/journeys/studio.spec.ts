@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { MINUTE, pause } from '../../backend/src/time';
 import { joined, silence, speech, tone, writeAudio } from '../../backend/test/support/signals';
+import { writeWav } from '../../backend/test/support/wav';
 import type { LocalServer } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { DESKTOP, expectAccessible } from '../support/screens';
@@ -17,10 +18,10 @@ import {
   typeTime,
 } from '../support/studio';
 
-const fileOf = (name: string, samples: Float32Array) => writeAudio(test.info().outputPath(name), samples);
+const wavOf = (name: string, samples: Float32Array) => writeWav(test.info().outputPath(name), samples);
 
 /** 40 s of unbroken sound, but for pauses at 8–9 s and 20–24 s. */
-const story = () => fileOf('Story.wav', joined(tone(8, 300), silence(1), tone(11, 400), silence(4), tone(16, 500)));
+const story = () => wavOf('Story.wav', joined(tone(8, 300), silence(1), tone(11, 400), silence(4), tone(16, 500)));
 
 async function stored(page, account, id: string) {
   await expectSaved(page);
@@ -48,7 +49,7 @@ function holdUpMerges({ ctx }: LocalServer) {
 test('a take is cropped, cut, split and given an effect on a phone', async ({ page, account }) => {
   const id = await openStudio(page, account);
   const slider = (name: string) => page.getByRole('slider', { name, exact: true });
-  await importAudio(page, await story(), await fileOf('Ding.wav', tone(2, 900)));
+  await importAudio(page, await story(), await wavOf('Ding.wav', tone(2, 900)));
   await expectCards(page, ['Story', 'Ding']);
   await expectSaved(page);
   await button(page, 'Edit Story').click();
@@ -84,7 +85,9 @@ test('a take is cropped, cut, split and given an effect on a phone', async ({ pa
   await slider('Fade in').fill('500');
   await button(page, 'Rename Story').click();
   await expect(page.getByRole('textbox', { name: 'Chapter name' })).toBeFocused();
-  await page.keyboard.type('Opening\n');
+  // In one go, since the field selects its text a moment after it gets the focus.
+  await page.keyboard.insertText('Opening');
+  await page.keyboard.press('Enter');
   await button(page, 'Done').click();
   await test.step('the playhead stays where the editor left it', async () => {
     await page.waitForFunction(() => !history.state.covering);
@@ -114,7 +117,7 @@ test('a take is cropped, cut, split and given an effect on a phone', async ({ pa
 test('on a desktop, files are dropped in and keys do the rest', async ({ page, account }) => {
   await page.setViewportSize(DESKTOP);
   await openStudio(page, account);
-  const base64 = await readFile(await fileOf('talk.mp3', speech(20)), 'base64');
+  const base64 = await readFile(await writeAudio(test.info().outputPath('talk.mp3'), speech(20)), 'base64');
   const dataTransfer = await page.evaluateHandle((content) => {
     const dropped = new DataTransfer();
     const bytes = Uint8Array.from(atob(content), (character) => character.charCodeAt(0));

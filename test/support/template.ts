@@ -14,20 +14,14 @@ const TEMPLATE = (process.env.JOURNEYS_TEMPLATE ??= `mynah_journeys_${unique()}`
 /** A path in a folder that lasts as long as the run. */
 export const scratchPath = (name = '') => path.join(tmpdir(), TEMPLATE, name);
 
-async function removeAll() {
+export async function removeTemplate() {
   await Promise.all([dropDatabasesStartingWith(TEMPLATE), rm(scratchPath(), { recursive: true, force: true })]);
 }
 
-export default async function createTemplate() {
-  try {
-    await mkdir(scratchPath());
-    const env = { DATABASE_URL: await createDatabase(TEMPLATE), DATA_DIR: scratchPath('template') };
-    await (await startLocalServer({ env })).stop();
-  } catch (error) {
-    await removeAll();
-    throw error;
-  }
-  return removeAll;
+export async function createTemplate() {
+  await mkdir(scratchPath());
+  const env = { DATABASE_URL: await createDatabase(TEMPLATE), DATA_DIR: scratchPath('template') };
+  await (await startLocalServer({ env })).stop();
 }
 
 /** Returns the settings that name the copy. */

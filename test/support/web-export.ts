@@ -30,7 +30,7 @@ function fingerprint() {
 }
 
 /** Exports the app with its stand-ins for the browser, unless nothing that goes into it has changed. */
-export default async function exportWebApp() {
+export async function exportWebApp() {
   const wanted = fingerprint();
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === wanted) return;
 
