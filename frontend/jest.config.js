@@ -6,16 +6,12 @@ process.env.TZ = 'Asia/Kolkata';
 const REACT_NATIVE = '/node_modules/@?react-native/.*\\.js$';
 const LARGE_LIBRARIES =
   '/node_modules/(@formatjs|expo|expo-(file-system|image|modules-core|router)|react-native-[^/]+)/.*\\.[jt]sx?$';
-const OWN_SOURCES = '^(?!.*/(node_modules/|frontend/test/(?!screens/))).*\\.tsx?$';
-
-// These draw no screen, and reach no code that differs by platform.
-const SAME_ON_BOTH = '/(foundation|outbox|preview|sound-rules)\\.test\\.ts$';
+const OWN_SOURCES = '^(?!.*/(node_modules/|frontend/test/(?!screens/|services/))).*\\.tsx?$';
 
 const onPlatform = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
   roots: ['<rootDir>/test'],
-  testPathIgnorePatterns: platform === 'android' ? [SAME_ON_BOTH] : [],
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/native-modules.tsx'],
   setupFilesAfterEnv: ['<rootDir>/test/support/each-test.ts'],

@@ -9,10 +9,6 @@ import { recorder } from '@/services/recorder/recorder';
 
 export { setOnline, signIn } from './session';
 
-// Time passes only inside `findBy`, `waitFor` and `act`, so no timer changes a screen behind a test's back.
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 const APP = path.join(__dirname, '../../app');
 
 const quietPush = { platform: process.env.EXPO_OS, getPermission: async () => 'askable', onOpen: () => () => {} };

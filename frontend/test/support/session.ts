@@ -1,7 +1,8 @@
-/** The account and the connection, reset after each test. Tests that draw nothing import this, which is quick to load. */
+/** The account, the connection and the device's storage, reset after each test. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, cleanupAsync, configure } from '@testing-library/react-native';
+import { Paths } from 'expo-file-system';
 import { queryClient } from '@/services/query-client';
 import { useConfirm } from '@/stores/confirm';
 import { closePaywall } from '@/stores/paywall';
@@ -30,6 +31,7 @@ afterEach(async () => {
   useConfirm.setState({ question: undefined });
   usePreferences.setState(usePreferences.getInitialState(), true);
   await AsyncStorage.clear();
+  for (const entry of Paths.document.list()) entry.delete();
 });
 
 /** Call before rendering. Each test gets a new account, and so empty account stores. */

@@ -11,8 +11,8 @@ import { entriesOf } from '@/services/sounds/entries';
 import { place, usualPlacement, waysToPlace } from '@/services/sounds/placement';
 import { searchOver } from '@/services/sounds/search';
 import { suggestionsFor, SUITED_CLIPS } from '@/services/sounds/suggestions';
-import { dbAt, inOrder, newId, segmentOf, sourcesOf, sourceWith } from '../../core/test/support';
-import { aClip, bundled, CAFE, LIBRARY, RAIN } from './support/clips';
+import { dbAt, inOrder, newId, segmentOf, sourcesOf, sourceWith } from '../../../core/test/support';
+import { aClip, bundled, CAFE, LIBRARY, RAIN } from '../support/clips';
 
 const voice = sourceWith([[30, -24]]);
 const takes = inOrder(segmentOf(voice, { label: 'One' }), segmentOf(voice, { label: 'Two' }));
@@ -91,7 +91,7 @@ test('suggests effects one by one, and only those that the library has', () => {
   const indian = entriesOf([aClip('Auto Rickshaw', { category: 'indian' }), bundled('temple-bell')]);
   expect(suggestionsFor('Religion & Spirituality', indian)).toEqual([indian[1]]);
   const designs = ['effects', 'ambience']
-    .flatMap((folder) => readdirSync(path.join(__dirname, '../../sounds', folder), { recursive: true }))
+    .flatMap((folder) => readdirSync(path.join(__dirname, '../../../sounds', folder), { recursive: true }))
     .map((file) => path.basename(file, '.ts'));
   expect(designs).toEqual(expect.arrayContaining(Object.values(SUITED_CLIPS).flat()));
 });

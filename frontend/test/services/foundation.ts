@@ -7,8 +7,8 @@ import { endSession, useSession } from '@/stores/session';
 import { useToast } from '@/stores/toast';
 import { errorMessage } from '@/utils/errors';
 import { formatAgo, formatBytes, formatDuration } from '@/utils/format';
-import { answer, refusal } from './support/api';
-import { aUser } from './support/samples';
+import { answer, refusal } from '../support/api';
+import { aUser } from '../support/samples';
 
 const become = (user, token = 'token') => useSession.setState({ user, token });
 

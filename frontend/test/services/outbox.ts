@@ -4,8 +4,8 @@ import { queryClient } from '@/services/query-client';
 import { socialKeys } from '@/services/social/keys';
 import { queueAction, useOutbox } from '@/stores/outbox';
 import { endSession, useSession } from '@/stores/session';
-import { answer, refusal } from './support/api';
-import { signIn } from './support/session';
+import { answer, refusal } from '../support/api';
+import { signIn } from '../support/session';
 
 const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
 const queue = (id, secondsPlayed = 0) => queueAction('play', id, { id, episodeId: 'e', secondsPlayed });
@@ -25,10 +25,7 @@ beforeEach(() => {
   jest.useFakeTimers();
   stop = keepSending();
 });
-afterEach(() => {
-  stop();
-  jest.useRealTimers();
-});
+afterEach(() => stop());
 
 test('actions wait on the device for their own account, and go in order, the latest for each subject', async () => {
   const sent = serve();

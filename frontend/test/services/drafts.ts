@@ -18,12 +18,12 @@ import { currentWorkspace, draftOf } from '@/services/drafts/workspace';
 import { files } from '@/services/files';
 import { useSession } from '@/stores/session';
 import { useToast } from '@/stores/toast';
-import { anyEdits, applyEdit, SOURCES } from '../../core/test/random-edits';
-import '../../core/test/seed';
-import { segmentOf, sourceWith } from '../../core/test/support';
-import { answer } from './support/api';
-import { openDraft, restart } from './support/drafts';
-import { signIn } from './support/session';
+import { anyEdits, applyEdit, SOURCES } from '../../../core/test/random-edits';
+import '../../../core/test/seed';
+import { segmentOf, sourceWith } from '../../../core/test/support';
+import { answer } from '../support/api';
+import { openDraft, restart } from '../support/drafts';
+import { signIn } from '../support/session';
 
 const labelsOf = ({ segments }) => segments.map(({ label }) => label);
 

@@ -17,9 +17,9 @@ import {
   soundOf,
   sourcesOf,
   sourceWith,
-} from '../../core/test/support';
-import { players, playersOf, soundingPlayers } from './support/audio-players';
-import { phone } from './support/audio-recorders';
+} from '../../../core/test/support';
+import { players, playersOf, soundingPlayers } from '../support/audio-players';
+import { phone } from '../support/audio-recorders';
 
 const host = sourceWith([
   [4, -16],
@@ -65,7 +65,6 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => {
   takeAudioFocus();
   jest.clearAllTimers();
-  jest.useRealTimers();
 });
 
 test('plays voices, a cut, a layer and a bed within 50 ms of the plan, and stops at the end', async () => {

@@ -7,12 +7,12 @@ import { useListening } from '@/stores/listening';
 import { useOutbox } from '@/stores/outbox';
 import { usePlayer } from '@/stores/player';
 import { endSession } from '@/stores/session';
-import { answer, refusal } from './support/api';
-import { players, playersOf, soundingPlayers } from './support/audio-players';
-import { phone } from './support/audio-recorders';
-import { addDownload } from './support/downloads';
-import { signIn } from './support/session';
-import { aPlayableEpisode } from './support/samples';
+import { answer, refusal } from '../support/api';
+import { players, playersOf, soundingPlayers } from '../support/audio-players';
+import { phone } from '../support/audio-recorders';
+import { addDownload } from '../support/downloads';
+import { signIn } from '../support/session';
+import { aPlayableEpisode } from '../support/samples';
 
 const [first, second, third] = ['First', 'Second', 'Third'].map((title) =>
   aPlayableEpisode({ title, audioUrl: `https://mynah.test/${title}.mp3` }),
@@ -31,10 +31,7 @@ beforeEach(async () => {
   quit = lookAfterPlayer();
   await pass(0);
 });
-afterEach(() => {
-  quit();
-  jest.useRealTimers();
-});
+afterEach(() => quit());
 
 test('it plays in the background and on the lock screen, whose buttons it follows', async () => {
   playEpisode(first, { atMs: 90_000 });

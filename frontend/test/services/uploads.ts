@@ -17,14 +17,12 @@ import { toFileName } from '@/services/files/file-store';
 import { seekable } from '@/services/files/seekable.android';
 import { useToast } from '@/stores/toast';
 import { errorMessage } from '@/utils/errors';
-import { answer, refusal } from './support/api';
-import { importFile, openDraft, restart } from './support/drafts';
+import { answer, refusal } from '../support/api';
+import { importFile, openDraft, restart } from '../support/drafts';
 
 const MB = 1024 * 1024;
 
 const daysPass = (days) => jest.spyOn(Date, 'now').mockReturnValue(Date.now() + days * 24 * 60 * 60 * 1000);
-
-afterEach(() => Date.now.mockRestore?.());
 
 test('a file goes up in chunks through its handle, and on from the server’s offset after a cut', async () => {
   const { server, id } = await openDraft();
