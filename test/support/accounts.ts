@@ -50,11 +50,15 @@ export async function createAccount(server: LocalServer, email = newEmail()) {
   };
 }
 
-/** Leaves the session in the browser as signing in would. */
-export function signInBrowser(context: BrowserContext, server: LocalServer, { token, user }: Account) {
-  const session = { name: 'mynah.session', value: JSON.stringify({ version: 1, state: { token, user } }) };
-  return context.setStorageState({ cookies: [], origins: [{ origin: server.url, localStorage: [session] }] });
-}
+/** Leaves the session for the first page to find. `setStorageState` would start a browser process of its own for it. */
+export const signInBrowser = (context: BrowserContext, server: LocalServer, { token, user }: Account) =>
+  context.addInitScript(
+    ([origin, session]) => {
+      if (location.origin !== origin || localStorage.wasSignedIn) return;
+      Object.assign(localStorage, { wasSignedIn: true, 'mynah.session': session });
+    },
+    [server.url, JSON.stringify({ version: 1, state: { token, user } })],
+  );
 
 /** Goes through the Sign in screen, which must be showing. */
 export async function signInByCode(page: Page, server: LocalServer, email = newEmail()) {
