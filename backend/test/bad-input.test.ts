@@ -21,8 +21,8 @@ import { useServer } from './support/server';
 /** How many odd values each field gets. MUTATIONS=100 tries them all. */
 const EFFORT = Number(process.env.MUTATIONS ?? 5);
 
-/** What these take away is made again for the next route. */
-const UNDOES = /^DELETE |\/(draft|signout)$/;
+/** What these take away is made again for the next route. No route needs a love, a device or the like. */
+const UNDOES = /^DELETE (?!.*\/(love|subscription|devices|player-colors|merge)$)|\/(draft|signout)$/;
 
 const routes = collectRoutes();
 let lastError: unknown;
