@@ -199,9 +199,17 @@ test('an unplugged microphone or a full disk ends the take, keeps it, and says s
   expect(await storedSegments(account, id)).toHaveLength(2);
 });
 
-test('without the microphone the recorder explains, and importing still works', async ({ page, context, account }) => {
-  await context.clearPermissions();
-  await context.grantPermissions([]);
+test('without the microphone the recorder explains, and importing still works', async ({
+  page,
+  account,
+  allowErrors,
+}) => {
+  // These browsers say yes to every question, so the page's own policy has to forbid it.
+  allowErrors(/Permissions policy violation/);
+  await page.route('**/studio/*', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, headers: { ...response.headers(), 'permissions-policy': 'microphone=()' } });
+  });
   await openStudio(page, account);
   await button(page, 'Record').click();
   await expect(page.getByText('allow the microphone for this site')).toBeVisible();

@@ -54,7 +54,7 @@ export async function createAccount(server: LocalServer, email = newEmail()) {
 export const signInBrowser = (context: BrowserContext, server: LocalServer, { token, user }: Account) =>
   context.addInitScript(
     ([origin, session]) => {
-      if (location.origin !== origin || localStorage.wasSignedIn) return;
+      if (window !== top || location.origin !== origin || localStorage.wasSignedIn) return;
       Object.assign(localStorage, { wasSignedIn: true, 'mynah.session': session });
     },
     [server.url, JSON.stringify({ version: 1, state: { token, user } })],

@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell comes first, since it builds no window around each page. */
+const NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 const UNWANTED_FEATURES = [
   // The address bar's pages, which Chromium would load for every context though nobody sees them.
@@ -38,6 +39,8 @@ export const chromiumOptions = (microphoneWav?: string) => ({
   executablePath: process.env.CHROMIUM_PATH || findChromium(),
   args: [
     '--use-fake-device-for-media-stream',
+    // The headless shell has no other way to allow the microphone.
+    '--use-fake-ui-for-media-stream',
     ...(microphoneWav ? [`--use-file-for-fake-audio-capture=${microphoneWav}`] : []),
     `--disable-features=${UNWANTED_FEATURES.join()}`,
     '--disable-background-networking',
