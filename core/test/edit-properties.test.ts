@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { problemWith } from '../src/arrangement/problems';
-import { reconcile } from '../src/arrangement/reconcile';
+import { arrangementText, isSameArrangement, reconcile } from '../src/arrangement/reconcile';
 import { isLayer, isVoice, segmentSchema, sequenceOf } from '../src/arrangement/segment';
 import { sourceIdOf } from '../src/arrangement/source-url';
 import { timelineOf, toEpisodeMs, toSourceMs } from '../src/arrangement/timeline';
@@ -124,6 +124,15 @@ test('where only one device edited, joining gives that device’s draft', () => 
       const edited = edits.reduce(applyEdit, base);
       expect(sortedById(reconcile(base, edited, base))).toEqual(sortedById(edited));
       expect(sortedById(reconcile(base, base, edited))).toEqual(sortedById(edited));
+    }),
+  );
+});
+
+test('two arrangements have one text just when they are the same, in whichever order they are listed', () => {
+  fc.assert(
+    fc.property(anyArrangement, anyEdit, (before, edit) => {
+      const after = applyEdit(before, edit).toReversed();
+      expect(arrangementText(after) === arrangementText(before)).toBe(isSameArrangement(before, after));
     }),
   );
 });

@@ -41,6 +41,13 @@ export function reusing(before: Arrangement, after: Arrangement): Arrangement {
 
 export const isSameArrangement = (a: Arrangement, b: Arrangement) => reusing(a, b) === a;
 
+/** Two arrangements have one text just when they are the same. */
+export const arrangementText = (segments: Arrangement) =>
+  segments
+    .map((segment) => [segment.order, ...printed(segment)].join())
+    .sort()
+    .join('\n');
+
 const orderOf = (segments: Arrangement) => sequenceOf(segments).map(({ id }) => id);
 
 /** The order of whichever side reordered (mine if both), with the other side's own segments after their neighbours. */

@@ -27,13 +27,19 @@ export interface LocalFile {
   refusal?: { code: string | null; message: string | null };
 }
 
+export interface ServerCopy extends Revision {
+  title: string;
+  /** Digests of saves that were sent on top of this revision. The server may have taken one, though no reply came. */
+  unanswered?: string[];
+}
+
 export interface Draft {
   id: string;
   podcastId: string;
   title: string;
   segments: Arrangement;
   /** What the server had when last heard from. Null for an episode that it does not know yet. */
-  server: (Revision & { title: string }) | null;
+  server: ServerCopy | null;
   /** By source id. */
   files: Readonly<Record<string, LocalFile>>;
   removed: readonly RemovedTake[];
@@ -70,9 +76,13 @@ export const sendable = perObject(({ segments, files }: Draft) => {
   return assemble(sequenceOf(known), known);
 });
 
-export const hasEditsToSend = perObject(
-  (draft: Draft) => draft.server?.title !== draft.title || !isSameArrangement(draft.server.segments, sendable(draft)),
+/** True after an unanswered save even if its edits were undone: only a later revision shuts that save out. */
+export const hasSegmentsToSend = perObject(
+  (draft: Draft) =>
+    !draft.server || Boolean(draft.server.unanswered) || !isSameArrangement(draft.server.segments, sendable(draft)),
 );
+
+export const hasEditsToSend = (draft: Draft) => draft.server?.title !== draft.title || hasSegmentsToSend(draft);
 
 export const isOnServer = (draft: Draft) => unsentMediaIds(draft).length === 0 && !hasEditsToSend(draft);
 

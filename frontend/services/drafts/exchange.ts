@@ -1,7 +1,7 @@
-import { isSameArrangement, reconcile } from '@mynah/core/arrangement/reconcile';
+import { arrangementText, isSameArrangement, reconcile } from '@mynah/core/arrangement/reconcile';
 import { restoreTake } from '@mynah/core/arrangement/removed';
 import type { Arrangement } from '@mynah/core/arrangement/segment';
-import { perObject } from '@mynah/core/memo';
+import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { episodeKeys, storeEpisode } from '@/hooks/useEpisodes';
 import { i18n } from '@/locales';
 import { toast } from '@/stores/toast';
@@ -10,16 +10,21 @@ import { episodesApi } from '../api/episodes';
 import { segmentsApi, type Revision } from '../api/segments';
 import { exclusively } from '../device/locks';
 import { queryClient } from '../query-client';
-import { emptyDraft, mediaIdsOf, sendable, withSegments, type Draft } from './draft';
+import {
+  emptyDraft,
+  hasSegmentsToSend,
+  mediaIdsOf,
+  sendable,
+  withSegments,
+  type Draft,
+  type ServerCopy,
+} from './draft';
 import { editDraft, newId } from './editing';
 import { fetchSources, findMedia } from './sources';
 import { changeDraft, changeFile, putDraft, settle } from './storage';
 import { asOwner, draftIn, type Workspace } from './workspace';
 
-type ServerCopy = NonNullable<Draft['server']>;
-
-/** All that was sent on top of a known revision. The server may have taken one of them even though no reply came. */
-const sentAfter = perObject((_: ServerCopy) => new Set<Arrangement>());
+const digestOf = (segments: Arrangement) => digestStringAsync(CryptoDigestAlgorithm.SHA256, arrangementText(segments));
 
 function tellOfRemoved(before: Draft, { id, title, removed }: Draft) {
   const takes = removed.filter((take) => !before.removed.includes(take));
@@ -31,21 +36,23 @@ function tellOfRemoved(before: Draft, { id, title, removed }: Draft) {
   });
 }
 
-function joinServer(draft: Draft, theirs: ServerCopy): Draft {
+function joinServer(draft: Draft, theirs: ServerCopy, digest: string): Draft {
   const { server } = draft;
-  if (server?.revision === theirs.revision && server.title === theirs.title && !draft.discarded) return draft;
-  const isOwnSave = server && [...sentAfter(server)].some((sent) => isSameArrangement(sent, theirs.segments));
+  const isSameRevision = server?.revision === theirs.revision;
+  if (isSameRevision && server.title === theirs.title && !draft.discarded) return draft;
+  const isOwnSave = server?.unanswered?.includes(digest);
   const base = (isOwnSave ? theirs : server)?.segments ?? [];
   const joined = withSegments(draft, reconcile(base, draft.segments, theirs.segments));
   const title = draft.title === server?.title ? theirs.title : draft.title;
-  return { ...joined, title, server: theirs, discarded: false };
+  return { ...joined, title, server: isSameRevision ? { ...server, ...theirs } : theirs, discarded: false };
 }
 
 async function pull(workspace: Workspace, id: string) {
   const [episode, stored] = await asOwner(workspace, () => Promise.all([episodesApi.get(id), segmentsApi.get(id)]));
   await fetchSources(workspace, stored.segments);
+  const digest = await digestOf(stored.segments);
   const draft = draftIn(workspace, id) ?? emptyDraft(episode);
-  const joined = joinServer(draft, { ...stored, title: episode.title });
+  const joined = joinServer(draft, { ...stored, title: episode.title }, digest);
   putDraft(workspace, joined);
   tellOfRemoved(draft, joined);
 }
@@ -68,7 +75,7 @@ async function pushTitle(workspace: Workspace, { id, podcastId, title, server }:
 function acceptReply(draft: Draft, sent: Arrangement, reply: Revision): Draft {
   const isAsSent = isSameArrangement(sent, reply.segments);
   const segments = isAsSent ? draft.segments : reconcile(sent, draft.segments, reply.segments);
-  const server = { title: draft.title, ...draft.server, ...reply, ...(isAsSent && { segments: sent }) };
+  const server = { title: (draft.server ?? draft).title, ...reply, ...(isAsSent && { segments: sent }) };
   return { ...withSegments(draft, segments), server };
 }
 
@@ -84,11 +91,22 @@ async function queueLostUploads(workspace: Workspace, draft: Draft) {
   return queued;
 }
 
+/** Stored before the save goes out, so that even after a restart it is not taken for another device's edit. */
+async function noteUnanswered(workspace: Workspace, id: string, segments: Arrangement) {
+  const digest = await digestOf(segments);
+  changeDraft(workspace, id, (draft) => {
+    const { server } = draft;
+    if (!server || server.unanswered?.includes(digest)) return draft;
+    return { ...draft, server: { ...server, unanswered: [...(server.unanswered ?? []), digest] } };
+  });
+  await settle(workspace, id);
+}
+
 async function pushSegments(workspace: Workspace, draft: Draft) {
   const { id, server } = draft;
+  if (!server || !hasSegmentsToSend(draft)) return;
   const segments = sendable(draft);
-  if (!server || isSameArrangement(server.segments, segments)) return;
-  sentAfter(server).add(segments);
+  await noteUnanswered(workspace, id, segments);
   try {
     const reply = await asOwner(workspace, () => segmentsApi.put(id, { revision: server.revision, segments }));
     changeDraft(workspace, id, (now) => acceptReply(now, segments, reply));
@@ -117,6 +135,7 @@ export const pullDraft = (workspace: Workspace, id: string) =>
 export const pushDraft = (workspace: Workspace, id: string) =>
   inTurn(workspace, id, async (draft) => {
     if (!draft) return;
-    await pushTitle(workspace, draft);
+    if (draft.server?.unanswered) await pull(workspace, id);
+    await pushTitle(workspace, draftIn(workspace, id) ?? draft);
     await pushSegments(workspace, draftIn(workspace, id) ?? draft);
   });

@@ -1,5 +1,6 @@
 import { perObject } from '@mynah/core/memo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import { shallow } from 'zustand/shallow';
 import { useSession } from '@/stores/session';
 import { ApiError } from '../api/api-error';
 import { fetchCleanedCopy, hasCleanedCopy } from './cleaning';
@@ -25,7 +26,9 @@ function workFor(workspace: Workspace, draft: Draft): Work[] {
   const { id, files, discarded } = draft;
   if (discarded) return [];
   const { sources } = workspace.getState();
-  const push = { key: workKeys.push(id), subject: draft, run: () => pushDraft(workspace, id) };
+  // A push notes its save in the server's copy, which must not count as a change of the draft.
+  const subject = { ...draft, server: draft.server?.revision };
+  const push = { key: workKeys.push(id), subject, run: () => pushDraft(workspace, id) };
   const uploads = unsentMediaIds(draft)
     .filter((sourceId) => !files[sourceId]?.refusal)
     .map((sourceId) => ({
@@ -79,7 +82,7 @@ export const keepInSync = perObject((workspace: Workspace) => {
     const state = workspace.getState();
     for (const work of draftsOf(state).flatMap((draft) => workFor(workspace, draft))) {
       const fault = state.faults[work.key];
-      const stillRefused = isRefusal(fault) && fault?.subject === work.subject;
+      const stillRefused = isRefusal(fault) && shallow(fault?.subject, work.subject);
       if (!running.has(work.key) && !resting.has(work.key) && !stillRefused) void run(work);
     }
   }

@@ -12,7 +12,7 @@ import { editDraft, newId, redo, renameDraft, startDraft, undo } from '@/service
 import { pullDraft, pushDraft } from '@/services/drafts/exchange';
 import { allSources } from '@/services/drafts/sources';
 import { keyOf, settle } from '@/services/drafts/storage';
-import { whenOnServer } from '@/services/drafts/sync';
+import { keepInSync, whenOnServer } from '@/services/drafts/sync';
 import { lookAfterDrafts } from '@/services/drafts/upkeep';
 import { currentWorkspace, draftOf } from '@/services/drafts/workspace';
 import { files } from '@/services/files';
@@ -21,7 +21,7 @@ import { useToast } from '@/stores/toast';
 import { anyEdits, applyEdit, SOURCES } from '../../../core/test/random-edits';
 import '../../../core/test/seed';
 import { segmentOf, sourceWith } from '../../../core/test/support';
-import { answer } from '../support/api';
+import { answer, refusal } from '../support/api';
 import { openDraft, restart } from '../support/drafts';
 import { signIn } from '../support/session';
 
@@ -193,6 +193,52 @@ test('a save that arrived after several tries, with no reply, does not overturn 
   undo(id);
   await pullDraft(currentWorkspace(), id);
   expect(draftOf(id).segments.map(({ volume, name }) => [volume, name])).toEqual([[0.5, undefined]]);
+});
+
+/** The server takes the next save, and its reply never comes. */
+async function saveUnanswered(server) {
+  const { id } = server.episode;
+  server.losesNextReply = true;
+  await expect(pushDraft(currentWorkspace(), id)).rejects.toMatchObject({ code: 'unreachable' });
+}
+
+test('a take that was removed after an unanswered save stays removed through a restart', async () => {
+  const { server, id } = await openDraft();
+  addTake(server, 'Kept');
+  const slip = addTake(server, 'A slip');
+  await saveUnanswered(server);
+  editDraft(id, (segments) => remove(segments, slip.id));
+  await restart(id);
+  await whenOnServer(id);
+
+  expect([labelsOf(server), labelsOf(draftOf(id))]).toEqual([['Kept'], ['Kept']]);
+  expect(server.saves).toEqual([0, 1]);
+});
+
+test.each(['arrived', 'is still on its way'])('undoing an unanswered save that %s reaches the server', async (fate) => {
+  const { server, id } = await openDraft();
+  const take = addTake(server, 'One');
+  await pushDraft(currentWorkspace(), id);
+  const { revision, segments } = server;
+  editDraft(id, (all) => adjust(all, take.id, { volume: 0.5 }));
+  await saveUnanswered(server);
+  if (fate !== 'arrived') Object.assign(server, { revision, segments });
+  undo(id);
+  await whenOnServer(id);
+
+  expect(server.segments).toMatchObject([{ volume: 1 }]);
+  expect(server.revision).toBeGreaterThan(revision);
+});
+
+test('a refused save is sent once', async () => {
+  const { server, id } = await openDraft();
+  const saves = answer(`PUT /episodes/${id}/segments`, refusal(400, 'too_long'));
+  addTake(server, 'One');
+  jest.useFakeTimers();
+  keepInSync(currentWorkspace());
+  await jest.advanceTimersByTimeAsync(5000);
+  jest.useRealTimers();
+  expect(saves).toHaveBeenCalledTimes(1);
 });
 
 test('"Reduce noise" fetches the cleaned copy, which is then on the device too', async () => {

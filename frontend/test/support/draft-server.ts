@@ -24,6 +24,9 @@ export function serveDraft(episode = anEpisode()) {
     uploads: new Map(),
     /** Each tus request, as `PATCH 1200`. */
     requests: [],
+    /** The revision that each save was made from. */
+    saves: [],
+    losesNextReply: false,
     /** Set to what an upload is found to hold, as `[seconds, LUFS]` parts. */
     parts: undefined,
     /** Set to end the next chunk after so many bytes. */
@@ -84,11 +87,14 @@ export function serveDraft(episode = anEpisode()) {
   answer(`POST /podcasts/${episode.podcastId}/episodes`, () => episode);
   answer(`GET /episodes/${episode.id}/segments`, stored);
   answer(`PUT /episodes/${episode.id}/segments`, ({ body }) => {
+    server.saves.push(body.revision);
     if (body.revision !== server.revision) return refusal(409, 'stale_revision');
     const problem = problemWith(body.segments, server.sources);
     if (problem) return refusal(400, problem.code);
     server.edit(() => body.segments);
-    return stored();
+    if (!server.losesNextReply) return stored();
+    server.losesNextReply = false;
+    throw new Error('The connection was lost.');
   });
   answer('POST /media/joined', ({ body: { id, partIds } }) => {
     server.uploads.set(id, { bytes: Buffer.concat(partIds.map((part) => server.uploads.get(part).bytes)) });
