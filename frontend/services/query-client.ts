@@ -1,4 +1,10 @@
-import { MutationCache, QueryClient } from '@tanstack/react-query';
+import {
+  MutationCache,
+  QueryClient,
+  type InvalidateOptions,
+  type InvalidateQueryFilters,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { usePaywall } from '@/stores/paywall';
 import { onAccountChange } from '@/stores/session';
 import { toastError } from '@/stores/toast';
@@ -15,7 +21,23 @@ declare module '@tanstack/react-query' {
 
 export const CACHE_AGE_MS = 21 * 24 * 60 * 60 * 1000;
 
-export const queryClient = new QueryClient({
+/** React Query lets a first load that began before an invalidation count as fresh. Here it is made again. */
+class StrictQueryClient extends QueryClient {
+  override async invalidateQueries<Key extends QueryKey>(
+    filters?: InvalidateQueryFilters<Key>,
+    options?: InvalidateOptions,
+  ) {
+    const firstLoads = this.getQueryCache()
+      .findAll({ ...filters, fetchStatus: 'fetching' })
+      .filter(({ state }) => state.data === undefined);
+    await super.invalidateQueries(filters, options);
+    if (firstLoads.length === 0 || options?.cancelRefetch === false) return;
+    await Promise.allSettled(firstLoads.flatMap(({ promise }) => promise ?? []));
+    await super.invalidateQueries({ ...filters, predicate: (query) => firstLoads.includes(query) }, options);
+  }
+}
+
+export const queryClient = new StrictQueryClient({
   defaultOptions: {
     queries: {
       staleTime: 15_000,

@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { getItemAsync } from 'expo-secure-store';
 import { palettes } from '@/theme';
 import { fill, press } from '../support/actions';
@@ -43,6 +44,24 @@ test('a newcomer signs in past a wrong code, starts a podcast in Tamil and share
   expect(sharing.shareLink).toHaveBeenCalledWith(podcasts[0].rssUrl);
   expect(screen.getByText('இரவுக் கதைகள்')).toHaveStyle({ fontFamily: 'NotoSansTamil700' });
   expect(JSON.parse(await getItemAsync('mynah.session')).state.token).toBe('new');
+});
+
+test('a podcast that is created while the list is first loading shows in it', async () => {
+  signIn();
+  let replyLate;
+  answer('GET /podcasts', () => new Promise((resolve) => (replyLate = resolve)));
+  const created = answer('POST /podcasts', ({ body }) => aPodcast(body));
+  await renderApp('/create');
+  await act(async () => router.push('/podcasts/new'));
+  await fill('Title', 'Chai Break');
+  await press(/^Category/);
+  await press('Comedy', 'radio');
+  await press('Create podcast');
+  await waitFor(() => expect(created).toHaveBeenCalled());
+
+  answer('GET /podcasts', [created.mock.results[0].value]);
+  await act(async () => replyLate([]));
+  expect(await screen.findByRole('link', { name: /Chai Break/ })).toBeVisible();
 });
 
 test('a draft is renamed, and a failed save keeps the typed title', async () => {
