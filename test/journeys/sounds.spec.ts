@@ -183,7 +183,7 @@ test('bundled sounds work with no library and no connection, and merge later', a
 }) => {
   allowErrors(/ERR_FAILED|ERR_INTERNET_DISCONNECTED/);
   await page.route('**/api/v1/library', (route) => route.abort());
-  const lastBundled = page.waitForEvent('requestfinished', (request) => request.url().includes('whoosh'));
+  const bedKept = page.waitForEvent('requestfinished', (request) => request.url().includes('late-train-home-bed'));
   const id = await openStudio(page, account);
   await importTakes(page, 'Welcome');
   await expectSaved(page);
@@ -191,7 +191,7 @@ test('bundled sounds work with no library and no connection, and merge later', a
   await expect(button(page, 'Try again')).toBeVisible();
   await capture(page, 'sounds-failed', PHONES);
 
-  await lastBundled;
+  await bedKept;
   await page.context().setOffline(true);
   await button(page, 'Hear Late Train Home').click();
   await expectSound(page);
