@@ -62,6 +62,8 @@ export const test = base.extend<TestFixtures>({
       context.on('console', (message) => {
         if (message.type() === 'error') errors.push(`${message.text()} ${message.location().url}`);
       });
+      // A call that is under way when the user signs out may arrive with the ended token.
+      context.on('request', (request) => request.url().endsWith('/auth/signout') && allowed.push(/status of 401/));
       await use((pattern) => void allowed.push(pattern));
       const unexpected = errors.filter((error) => !allowed.some((pattern) => pattern.test(error)));
       expect(unexpected, "errors in the browser's console").toEqual([]);
