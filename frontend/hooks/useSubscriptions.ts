@@ -34,8 +34,6 @@ export function useSubscription(showId: string, saved: Subscription | null) {
     async onSuccess(_reply, wanted) {
       if (outcomeOf(wanted)?.notify) void offerNotifications(push);
       client.setQueryData<ShowDetails>(showKey, (show) => show && { ...show, subscription: outcomeOf(wanted) });
-      // Signing in reloads the show, and that reply may be from before this change.
-      await Promise.all([showKey, ALL].map((queryKey) => client.cancelQueries({ queryKey })));
       await Promise.all([showKey, ALL].map((queryKey) => client.invalidateQueries({ queryKey })));
     },
   });

@@ -21,19 +21,26 @@ declare module '@tanstack/react-query' {
 
 export const CACHE_AGE_MS = 21 * 24 * 60 * 60 * 1000;
 
-/** React Query lets a first load that began before an invalidation count as fresh. Here it is made again. */
+/**
+ * An invalidation in React Query restarts only reloads that it would refetch. Any other running load would land with
+ * what was true before, and count as fresh. Here such a reload is dropped, and a first load is invalidated once it lands.
+ */
 class StrictQueryClient extends QueryClient {
   override async invalidateQueries<Key extends QueryKey>(
     filters?: InvalidateQueryFilters<Key>,
     options?: InvalidateOptions,
   ) {
-    const firstLoads = this.getQueryCache()
-      .findAll({ ...filters, fetchStatus: 'fetching' })
-      .filter(({ state }) => state.data === undefined);
-    await super.invalidateQueries(filters, options);
-    if (firstLoads.length === 0 || options?.cancelRefetch === false) return;
-    await Promise.allSettled(firstLoads.flatMap(({ promise }) => promise ?? []));
-    await super.invalidateQueries({ ...filters, predicate: (query) => firstLoads.includes(query) }, options);
+    const running = this.getQueryCache().findAll({ ...filters, fetchStatus: 'fetching' });
+    const loads = running.map(({ promise }) => promise);
+    const refetching = super.invalidateQueries(filters, options);
+    const missed = running.filter(({ promise }, index) => promise === loads[index]);
+    if (missed.length > 0 && options?.cancelRefetch !== false) {
+      await Promise.allSettled(
+        missed.map(async (query) => (query.state.data === undefined ? query.promise : query.cancel({ revert: true }))),
+      );
+      await super.invalidateQueries({ ...filters, predicate: (query) => missed.includes(query) }, options);
+    }
+    await refetching;
   }
 }
 

@@ -2,6 +2,7 @@ import { formatClock } from '@mynah/core/clock';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { ApiError } from '@/services/api/api-error';
 import { http } from '@/services/api/client';
+import { queryClient } from '@/services/query-client';
 import { createAccountStore } from '@/stores/account-store';
 import { endSession, useSession } from '@/stores/session';
 import { useToast } from '@/stores/toast';
@@ -77,6 +78,20 @@ describe('an account store', () => {
     await pace.setState({ rate: 2 });
     expect(useToast.getState().shown.message).toMatch(/Couldn’t save on this device/);
   });
+});
+
+test('a reply that was asked for before a change does not undo it, or count as fresh', async () => {
+  const queryKey = ['shows'];
+  let replyLate;
+  queryClient.setQueryData(queryKey, ['Kept', 'Deleted']);
+  const queryFn = () => new Promise((resolve) => (replyLate = resolve));
+  const reload = queryClient.prefetchQuery({ queryKey, queryFn, staleTime: 0 });
+
+  queryClient.setQueryData(queryKey, ['Kept']);
+  const invalidation = queryClient.invalidateQueries({ refetchType: 'none' });
+  replyLate(['Kept', 'Deleted']);
+  await Promise.all([reload, invalidation]);
+  expect(queryClient.getQueryState(queryKey)).toMatchObject({ data: ['Kept'], isInvalidated: true });
 });
 
 test('an error is told by its code, else in the server’s words, and never in a programmer’s', () => {
