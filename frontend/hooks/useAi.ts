@@ -23,6 +23,8 @@ export function useAiAction(action: 'start' | 'dismiss', episodeId: string, task
   const client = useQueryClient();
   return useMutation({
     mutationFn: () => aiApi[action](episodeId, task),
+    // A dismissal that was overtaken by the next start would dismiss that run.
+    scope: { id: `ai-${episodeId}` },
     meta: { quiet: action === 'start' },
     async onSuccess(state) {
       const queries = { queryKey: aiKey(episodeId) };

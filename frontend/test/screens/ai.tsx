@@ -69,6 +69,22 @@ test('typed notes outlast an error, the daily limit and a suggestion', async () 
   await expectNotes('Mine.');
 });
 
+test('a new run waits until the last one is dismissed', async () => {
+  const { path } = await openPublish(
+    { shownotes: { status: 'done' }, suggestedNotes: 'Theirs.' },
+    { showNotes: 'Mine.' },
+  );
+  let replyLate;
+  answer(`DELETE ${path}/shownotes`, () => new Promise((resolve) => (replyLate = resolve)));
+  const started = answer(`POST ${path}/shownotes`, aiState({ shownotes: { status: 'error' } }));
+  await press('Replace mine');
+  await press('Generate with AI');
+  expect(started).not.toHaveBeenCalled();
+
+  await act(async () => replyLate(aiState()));
+  expect(await screen.findByText("Couldn't generate, try again")).toBeVisible();
+});
+
 test('a line is found and corrected in a long transcript, and a failed save keeps it', async () => {
   const { episodeId, path } = await openPublish({ transcripts: [{ id: 'new', standing: 'draft', opening: 'Hello.' }] });
   answer(`GET ${path}/transcripts/new`, { id: 'new', episodeId, lines: linesOf(4000) });
