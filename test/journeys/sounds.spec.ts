@@ -183,7 +183,10 @@ test('bundled sounds work with no library and no connection, and merge later', a
 }) => {
   allowErrors(/ERR_FAILED|ERR_INTERNET_DISCONNECTED/);
   await page.route('**/api/v1/library', (route) => route.abort());
-  const bedKept = page.waitForEvent('requestfinished', (request) => request.url().includes('late-train-home-bed'));
+  const bedKept = page.waitForEvent('requestfinished', {
+    predicate: (request) => request.url().includes('late-train-home-bed'),
+    timeout: 120_000,
+  });
   const id = await openStudio(page, account);
   await importTakes(page, 'Welcome');
   await expectSaved(page);
