@@ -51,6 +51,8 @@ export async function drag(target: Locator, { x = 0, y = 0 }) {
   await mouse.down();
   await mouse.move(box.x + box.width / 2 + x, box.y + box.height / 2 + y, { steps: 12 });
   await mouse.up();
+  // A list swallows clicks for 50 ms after a drop. The page's own timer cannot fire before the list's.
+  await target.page().evaluate(() => new Promise((resolve) => setTimeout(resolve, 50)));
 }
 
 export async function typeTime(page: Page, name: string, text: string) {
