@@ -36,11 +36,10 @@ function tellOfRemoved(before: Draft, { id, title, removed }: Draft) {
   });
 }
 
-function joinServer(draft: Draft, theirs: ServerCopy, digest: string): Draft {
+function joinServer(draft: Draft, theirs: ServerCopy, isOwnSave: boolean): Draft {
   const { server } = draft;
   const isSameRevision = server?.revision === theirs.revision;
   if (isSameRevision && server.title === theirs.title && !draft.discarded) return draft;
-  const isOwnSave = server?.unanswered?.includes(digest);
   const base = (isOwnSave ? theirs : server)?.segments ?? [];
   const joined = withSegments(draft, reconcile(base, draft.segments, theirs.segments));
   const title = draft.title === server?.title ? theirs.title : draft.title;
@@ -50,9 +49,10 @@ function joinServer(draft: Draft, theirs: ServerCopy, digest: string): Draft {
 async function pull(workspace: Workspace, id: string) {
   const [episode, stored] = await asOwner(workspace, () => Promise.all([episodesApi.get(id), segmentsApi.get(id)]));
   await fetchSources(workspace, stored.segments);
-  const digest = await digestOf(stored.segments);
+  const unanswered = draftIn(workspace, id)?.server?.unanswered;
+  const isOwnSave = unanswered !== undefined && unanswered.includes(await digestOf(stored.segments));
   const draft = draftIn(workspace, id) ?? emptyDraft(episode);
-  const joined = joinServer(draft, { ...stored, title: episode.title }, digest);
+  const joined = joinServer(draft, { ...stored, title: episode.title }, isOwnSave);
   putDraft(workspace, joined);
   tellOfRemoved(draft, joined);
 }
